@@ -3,7 +3,7 @@ import { formatFraction, isPlural } from './fractions';
 import { formatGrams, formatMillilitres } from './metric';
 import { EPSILON, isWhole, scaleQuantity, type Measures, type Quantity } from './quantity';
 import { formatSpoons, ML_PER_TSP, SMALLEST_SPOON, TSP_PER_TBSP } from './spoons';
-import { formatOunces, formatUsVolume, GRAMS_PER_OUNCE, TSP_PER_CUP } from './us';
+import { formatOunces, formatUsSpoons, formatUsVolume, GRAMS_PER_OUNCE, TSP_PER_CUP } from './us';
 
 /** An ingredient as it reads for one serving count. The list and every text share it. */
 export interface IngredientLine {
@@ -25,13 +25,12 @@ function orPinch(teaspoons: number, liquid: boolean | undefined, format: typeof 
   return liquid ? 'a few drops of' : 'a pinch of';
 }
 
-function formatSpooned({ liquid }: Ingredient, teaspoons: Quantity, measures: Measures): string {
-  const { exact, rounded } = teaspoons;
-  if (measures === 'us' && rounded >= TSP_PER_CUP / 4) return formatUsVolume(exact);
-  if (liquid && rounded >= JUG_TEASPOONS && isWhole(rounded)) {
-    return formatMillilitres(rounded * ML_PER_TSP);
+function formatSpooned({ liquid }: Ingredient, teaspoons: number, measures: Measures): string {
+  if (measures === 'us') return orPinch(teaspoons, liquid, formatUsSpoons);
+  if (liquid && teaspoons >= JUG_TEASPOONS && isWhole(teaspoons)) {
+    return formatMillilitres(teaspoons * ML_PER_TSP);
   }
-  return orPinch(rounded, liquid, formatSpoons);
+  return orPinch(teaspoons, liquid, formatSpoons);
 }
 
 function formatUsWeight({ gramsPerCup }: Ingredient, { exact, rounded }: Quantity): string {
@@ -49,13 +48,9 @@ function formatAmount(ingredient: Ingredient, quantity: Quantity, measures: Meas
         ? orPinch(exact / ML_PER_TSP, true, formatUsVolume)
         : formatMillilitres(rounded);
     case 'tsp':
-      return formatSpooned(ingredient, quantity, measures);
+      return formatSpooned(ingredient, rounded, measures);
     case 'tbsp':
-      return formatSpooned(
-        ingredient,
-        { exact: exact * TSP_PER_TBSP, rounded: rounded * TSP_PER_TBSP },
-        measures,
-      );
+      return formatSpooned(ingredient, rounded * TSP_PER_TBSP, measures);
     case 'pinch':
       return isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of';
     case 'piece':

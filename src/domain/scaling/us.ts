@@ -1,5 +1,5 @@
 import { countOf, formatFraction } from './fractions';
-import { roundToStep } from './quantity';
+import { isWhole, roundToStep } from './quantity';
 import { formatSpoons, SMALLEST_SPOON, TSP_PER_TBSP } from './spoons';
 
 export const TSP_PER_CUP = 48;
@@ -7,9 +7,9 @@ export const GRAMS_PER_OUNCE = 28.35;
 const OUNCES_PER_POUND = 16;
 
 /** A rounder measure wins while it is this close to the exact amount. */
-const TOLERANCE = 0.05;
+const TOLERANCE = 0.065;
 const CUP_MARKS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1];
-const SPOON_STEPS = [TSP_PER_TBSP, 1, 1 / 2, 1 / 4];
+const SPOON_STEPS = [TSP_PER_TBSP, TSP_PER_TBSP / 2, 1, 1 / 2, 1 / 4];
 const OUNCE_STEPS = [1, 1 / 2, 1 / 4];
 
 const isClose = (value: number, exact: number, whole = exact) =>
@@ -31,6 +31,14 @@ export function formatUsVolume(teaspoons: number): string {
   const below = marks.findLast((mark) => mark <= cups);
   if (!below) return spoons(teaspoons);
   return `${countOf(below, 'cup', 'cups')} + ${spoons(teaspoons - below * TSP_PER_CUP)}`;
+}
+
+/** Spoons are US measures already, so they turn into cups only where that is exact. */
+export function formatUsSpoons(teaspoons: number): string {
+  const cups = Math.floor((teaspoons / TSP_PER_CUP) * 4) / 4;
+  if (cups === 0 || !isWhole(teaspoons / TSP_PER_TBSP)) return formatSpoons(teaspoons);
+  const rest = teaspoons - cups * TSP_PER_CUP;
+  return countOf(cups, 'cup', 'cups') + (rest < 1 ? '' : ` + ${formatSpoons(rest)}`);
 }
 
 export function formatOunces(ounces: number): string {

@@ -1,0 +1,4 @@
+export const alerts = {
+  stop: 'Stop',
+  extend: '+1 min',
+} as const;

@@ -1,0 +1,3 @@
+import { alerts } from './alerts';
+
+export const en = { alerts } as const;

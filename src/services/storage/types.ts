@@ -1,0 +1,9 @@
+/** Each write is atomic. Any call may reject, a write above all when storage is full. */
+export interface KeyValueStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+  keys(): Promise<readonly string[]>;
+  /** Reports writes by another browser tab. Returns a function that unsubscribes. */
+  onOutsideChange(listener: (key: string) => void): () => void;
+}

@@ -1,0 +1,19 @@
+export function memoryStorage(entries = new Map()) {
+  const storage = {
+    entries,
+    /** The keys written, in order. */
+    writes: [],
+    /** Replace to make chosen writes fail. */
+    refuses: (_key) => false,
+    get: async (key) => entries.get(key) ?? null,
+    async set(key, value) {
+      if (storage.refuses(key)) throw new Error('The disk is full');
+      storage.writes.push(key);
+      entries.set(key, value);
+    },
+    remove: async (key) => void entries.delete(key),
+    keys: async () => [...entries.keys()],
+    onOutsideChange: () => () => {},
+  };
+  return storage;
+}
