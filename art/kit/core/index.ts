@@ -1,0 +1,4 @@
+export * from './arrange';
+export * from './paint';
+export * from './part';
+export * from './shapes';

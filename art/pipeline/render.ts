@@ -1,0 +1,55 @@
+import sharp, { type Sharp } from 'sharp';
+import { toSvg, type Part } from '../kit';
+
+export const MAX_BYTES = 50_000;
+
+export interface Format {
+  width: number;
+  height: number;
+  /** How many of the scene's units the picture's width shows. */
+  view: number;
+  /** Quality steps down until the file is this small. */
+  budget: number;
+}
+
+export const FORMATS = {
+  dish: { width: 960, height: 720, view: 960, budget: 42_000 },
+  step: { width: 800, height: 600, view: 960, budget: 22_000 },
+  thumb: { width: 192, height: 192, view: 600, budget: 7_000 },
+  hero: { width: 960, height: 540, view: 960, budget: MAX_BYTES },
+  yolk: { width: 320, height: 320, view: 184, budget: 16_000 },
+  frame: { width: 1080, height: 1080, view: 1080, budget: MAX_BYTES },
+} satisfies Record<string, Format>;
+
+const BEST_QUALITY = 86;
+const WORST_QUALITY = 30;
+const QUALITY_STEP = 7;
+
+/** Draws at no less than a pixel to a unit, since textures need that, and then scales down. */
+export async function rasterise(
+  part: Part,
+  seed: string,
+  { width, height, view }: Omit<Format, 'budget'>,
+): Promise<Sharp> {
+  const drawnWidth = Math.max(width, view);
+  const svg = toSvg(part, seed, drawnWidth, (drawnWidth * height) / width, drawnWidth / view);
+  // Resizing in the same pipeline would make sharp draw the SVG at the smaller size.
+  const { data, info } = await sharp(Buffer.from(svg)).raw().toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } }).resize(
+    width,
+    height,
+  );
+}
+
+export async function renderWebp(part: Part, seed: string, format: Format): Promise<Buffer> {
+  const image = await rasterise(part, seed, format);
+  for (let quality = BEST_QUALITY; ; quality -= QUALITY_STEP) {
+    const file = await image
+      .clone()
+      .webp({ quality, alphaQuality: quality, smartSubsample: true })
+      .toBuffer();
+    if (file.length <= (quality > WORST_QUALITY ? format.budget : MAX_BYTES)) return file;
+    if (quality <= WORST_QUALITY)
+      throw new Error(`${seed} has too much detail for ${MAX_BYTES} bytes`);
+  }
+}
