@@ -1,0 +1,121 @@
+import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withGradleProperties,
+  withInfoPlist,
+  withStringsXml,
+} from 'expo/config-plugins';
+import { description, version } from './package.json';
+
+const APP_ID = 'app.eggrecipecooking';
+const HOME_SCREEN_NAME = 'Egg Recipes';
+const PRIMARY = '#6B3F22';
+const GROUND = '#E2D6C7';
+
+const android = (...names: string[]) => names.map((name) => `android.permission.${name}`);
+
+const config: ExpoConfig = {
+  name: 'Egg Recipe Cooking',
+  slug: 'egg-recipe-cooking',
+  description,
+  version,
+  scheme: 'eggcooking',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/app/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/app/adaptive-icon.png', backgroundColor: PRIMARY },
+    // The first is granted at install from Android 13; the second covers Android 12.
+    permissions: android('USE_EXACT_ALARM', 'SCHEDULE_EXACT_ALARM'),
+    // What the template and the libraries ask for, and the app never uses.
+    blockedPermissions: [
+      ...android(
+        'ACCESS_NOTIFICATION_POLICY',
+        'ACCESS_WIFI_STATE',
+        'FOREGROUND_SERVICE',
+        'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_VISUAL_USER_SELECTED',
+        'RECORD_AUDIO',
+        'SYSTEM_ALERT_WINDOW',
+      ),
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: './assets/app/favicon.png',
+    themeColor: GROUND,
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/app/splash.png', imageWidth: 200, backgroundColor: GROUND },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/app/notification-icon.png',
+        color: PRIMARY,
+        sounds: ['./assets/sounds/timer_alert.wav'],
+      },
+    ],
+    ['expo-widgets', { bundleIdentifier: `${APP_ID}.timers`, groupIdentifier: `group.${APP_ID}` }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera takes a photo of the dish you made.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: 'The framed photo of your dish is saved to your library.',
+        photosPermission: false,
+        granularPermissions: [],
+      },
+    ],
+  ],
+};
+
+/** The full name is cut off under an icon. */
+const withHomeScreenName: ConfigPlugin = (base) => {
+  const namedOnIos = withInfoPlist(base, (mod) => {
+    mod.modResults.CFBundleDisplayName = HOME_SCREEN_NAME;
+    return mod;
+  });
+  return withStringsXml(namedOnIos, (mod) => {
+    const name = { $: { name: 'app_name' }, _: HOME_SCREEN_NAME };
+    mod.modResults = AndroidConfig.Strings.setStringItem([name], mod.modResults);
+    return mod;
+  });
+};
+
+/** Android's default of 6 MB would in time be filled by the cooking log. */
+const withRoomyStorage: ConfigPlugin = (base) =>
+  withGradleProperties(base, (mod) => {
+    mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '64',
+    );
+    return mod;
+  });
+
+export default withRoomyStorage(withHomeScreenName(config));

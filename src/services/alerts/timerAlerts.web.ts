@@ -1,0 +1,76 @@
+import { alertTimes } from './alertTimes';
+import { closeNotification, onWorkerClick, showNotification } from './browserNotification';
+import type { AlertPermission, AlertResponse, TimerAlerts } from './types';
+
+const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'unasked' } as const;
+
+/** This tab's alerts. A timer's id is also its alert's id and its notification's tag. */
+const standing = new Map<string, { fireAt: number; timeouts: ReturnType<typeof setTimeout>[] }>();
+const listeners = new Set<(response: AlertResponse) => void>();
+
+function permission(): AlertPermission {
+  return typeof Notification === 'undefined' ? 'denied' : PERMISSIONS[Notification.permission];
+}
+
+function forget(timerId: string): void {
+  standing.get(timerId)?.timeouts.forEach((timeout) => clearTimeout(timeout));
+  standing.delete(timerId);
+}
+
+function notifyIfHidden(timerId: string, title: string, body: string): void {
+  if (!document.hidden) return;
+  const stillWanted = () => standing.has(timerId);
+  const open = () => listeners.forEach((listener) => listener({ timerId, action: 'open' }));
+  // The page's own sound rings either way, and the next repeat tries again.
+  showNotification({ tag: timerId, title, body }, stillWanted, open).catch(() => {});
+}
+
+export const timerAlerts: TimerAlerts = {
+  soundsInFront: false,
+  obeysSilentSwitch: false,
+  openSettings: null,
+
+  async schedule(timerId, fireAt, label, body) {
+    forget(timerId);
+    if (permission() !== 'granted') return null;
+    const now = Date.now();
+    const timeouts = alertTimes(fireAt, now).map((time) =>
+      setTimeout(() => notifyIfHidden(timerId, label, body), time - now),
+    );
+    standing.set(timerId, { fireAt, timeouts });
+    return timerId;
+  },
+
+  async cancel(timerId) {
+    forget(timerId);
+    await closeNotification(timerId);
+  },
+
+  startLive: async () => null,
+  endLive: async () => {},
+
+  list: async () => ({
+    alerts: [...standing].map(([timerId, { fireAt }]) => ({
+      notificationId: timerId,
+      timerId,
+      fireAt,
+    })),
+    liveActivityIds: [],
+  }),
+
+  permissionStatus: async () => permission(),
+
+  async requestPermission() {
+    if (permission() === 'unasked') await Notification.requestPermission();
+    return permission();
+  },
+
+  onResponse(listener) {
+    listeners.add(listener);
+    const stopWorkerClicks = onWorkerClick((timerId) => listener({ timerId, action: 'open' }));
+    return () => {
+      listeners.delete(listener);
+      stopWorkerClicks();
+    };
+  },
+};
