@@ -1,0 +1,9 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import type { RemotePicture } from '@/domain/pictures/catalogue';
+
+/** A status of 200 proves nothing: a Wi-Fi login page and a host's index.html have one too. */
+export async function verifyPicture({ hash }: RemotePicture, bytes: Uint8Array<ArrayBuffer>) {
+  const sum = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  const hex = Array.from(sum, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  if (!hex.startsWith(hash)) throw new Error('The reply is not the picture');
+}

@@ -1,0 +1,2 @@
+/** A phone has the app installed already. */
+export function keepAppOffline(): void {}
