@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <meta name="theme-color" content="#E2D6C7" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,

@@ -1,0 +1,71 @@
+// Stands in for expo-file-system on a real folder. It follows the Android source, the harsher of
+// the two: a download is written straight into its target and a failure leaves that behind.
+import * as fs from 'node:fs';
+import { basename, join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type * as Expo from 'expo-file-system';
+
+export const phoneDisk = { documents: '', isFull: false };
+
+class Entry {
+  path: string;
+
+  constructor(...parts: (string | Entry)[]) {
+    this.path = join(...parts.map((part) => (typeof part === 'string' ? part : part.path)));
+  }
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+  get name() {
+    return basename(this.path);
+  }
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+}
+
+export class File
+  extends Entry
+  implements Pick<Expo.File, 'uri' | 'name' | 'exists' | 'bytes' | 'delete'>
+{
+  static async downloadFileAsync(url: string, target: File, options?: Expo.DownloadOptions) {
+    const reply = await fetch(url, { signal: options?.signal });
+    if (!reply.ok || !reply.body) throw new Error(`response has status: ${reply.status}`);
+    if (target.exists && !options?.idempotent) throw new Error('Destination already exists');
+    fs.writeFileSync(target.path, '');
+    for await (const chunk of reply.body) {
+      if (phoneDisk.isFull) throw new Error('write failed: ENOSPC (No space left on device)');
+      fs.appendFileSync(target.path, chunk);
+    }
+    return new File(target);
+  }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+  /** Throws when there is no file. */
+  delete() {
+    fs.unlinkSync(this.path);
+  }
+  /** Afterwards this object stands for the target. */
+  async move(target: File, options?: Expo.RelocationOptions) {
+    if (target.exists && !options?.overwrite) throw new Error('Destination already exists');
+    fs.renameSync(this.path, target.path);
+    this.path = target.path;
+  }
+}
+
+export class Directory extends Entry implements Pick<Expo.Directory, 'create'> {
+  create(options?: Expo.DirectoryCreateOptions) {
+    if (!(this.exists && options?.idempotent)) fs.mkdirSync(this.path);
+  }
+  /** Throws when there is no folder. */
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this, name));
+  }
+}
+
+export const Paths = {
+  get document() {
+    return new Directory(phoneDisk.documents);
+  },
+};
