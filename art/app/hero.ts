@@ -5,8 +5,7 @@ export const hero = k.group(
   k.cloth('red').at(-130, 90, 68),
   k
     .skillet(
-      k.oil(200),
-      k.bacon().at(10, 150, -6, 0.95),
+      k.oil(200).fade(0.6),
       k.cluster(3, 98, k.friedEgg()).at(0, -22),
       k.tomatoSlice().at(-160, 85, 0, 0.6),
       k.tomatoSlice().at(170, -25, 0, 0.6),
@@ -25,9 +24,14 @@ export const hero = k.group(
     )
     .at(-362, -105, 0, 0.5),
   k
-    .plate('white', k.toast().size(1.2), k.curds(105).stretch(1.35, 0.9), k.chives(26, 110))
+    .plate(
+      'white',
+      k.toast().size(1.2),
+      k.row(2, 110, k.curds(92, undefined, 28)),
+      k.chives(26, 110),
+    )
     .at(362, 100, -20, 0.54),
-  k.mug('white', k.liquid('#5a2f14')).at(395, -150, 20, 0.8),
+  k.coffee().at(395, -150, 20, 0.8),
   k.egg().at(-400, 130, -30, 0.6),
   k.egg('white').at(-318, 165, 50, 0.6),
   k.parsleySprig().at(215, 215, 200, 0.7),

@@ -10,6 +10,7 @@ export * from './kitchen/appliances';
 export * from './kitchen/crockery';
 export * from './kitchen/motion';
 export * from './kitchen/pans';
+export * from './kitchen/props';
 export * from './kitchen/surfaces';
 export * from './kitchen/tones';
 export * from './kitchen/tools';

@@ -21,6 +21,8 @@ export const FORMATS = {
   frame: { width: 1080, height: 1080, view: 1080, budget: MAX_BYTES },
 } satisfies Record<string, Format>;
 
+/** Filters treat the canvas's edge as a part's edge, so a margin is drawn and cut off. */
+const BLEED = 32;
 const BEST_QUALITY = 86;
 const WORST_QUALITY = 30;
 const QUALITY_STEP = 7;
@@ -31,14 +33,21 @@ export async function rasterise(
   seed: string,
   { width, height, view }: Omit<Format, 'budget'>,
 ): Promise<Sharp> {
-  const drawnWidth = Math.max(width, view);
-  const svg = toSvg(part, seed, drawnWidth, (drawnWidth * height) / width, drawnWidth / view);
-  // Resizing in the same pipeline would make sharp draw the SVG at the smaller size.
-  const { data, info } = await sharp(Buffer.from(svg)).raw().toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: 4 } }).resize(
-    width,
-    height,
+  const density = Math.max(width, view) / width;
+  const shown = { width: Math.round(width * density), height: Math.round(height * density) };
+  const svg = toSvg(
+    part,
+    seed,
+    shown.width + 2 * BLEED,
+    shown.height + 2 * BLEED,
+    shown.width / view,
   );
+  // Resizing in the same pipeline would make sharp draw the SVG at the smaller size.
+  const pixels = await sharp(Buffer.from(svg))
+    .extract({ left: BLEED, top: BLEED, ...shown })
+    .raw()
+    .toBuffer();
+  return sharp(pixels, { raw: { ...shown, channels: 4 } }).resize(width, height);
 }
 
 export async function renderWebp(part: Part, seed: string, format: Format): Promise<Buffer> {

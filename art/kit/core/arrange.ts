@@ -59,6 +59,6 @@ export const grid = (columns: number, rows: number, gapX: number, gapY: number, 
 
 export const row = (count: number, gap: number, item: Part) => grid(count, 1, gap, 0, item);
 
-/** Stacks ever smaller layers into a mound. `layer` gets the radius and the share of the area. */
-export const pile = (radius: number, layer: (radius: number, share: number) => Part) =>
-  group(...[1, 0.9, 0.68, 0.4].map((reach) => layer(radius * reach, reach ** 2)));
+/** Stacks ever smaller layers into a mound. */
+export const pile = (radius: number, layer: (radius: number) => Part) =>
+  group(...[1, 0.9, 0.68, 0.4].map((reach) => layer(radius * reach)));

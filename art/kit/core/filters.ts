@@ -11,7 +11,7 @@ const shiftedOutline = (shift: number, softness: number) =>
 const noise = (frequency: number | string, seed: number, octaves: number) =>
   `<feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="${octaves}" seed="${seed}"/>`;
 const highlights = (height: number, strength: number, softness: number) =>
-  `<feSpecularLighting surfaceScale="${height}" specularConstant="${strength}" specularExponent="70" lighting-color="#fffaf0">
+  `<feSpecularLighting surfaceScale="${height}" specularConstant="${strength * 1.5}" specularExponent="60" lighting-color="#fffaf0">
      <feDistantLight azimuth="235" elevation="38"/>
    </feSpecularLighting>
    <feGaussianBlur stdDeviation="${softness}"/>${over('SourceGraphic')}`;
@@ -24,9 +24,9 @@ export const blur =
 export const shadow =
   (height: number, colour: string, opacity: number): Filter =>
   () =>
-    `${shiftedOutline(height, height * 0.85)}${tinted(colour, opacity * 0.8, 'shifted')}
+    `${shiftedOutline(height, height * 0.75)}${tinted(colour, opacity * 1.15, 'shifted')}
      <feComposite in="SourceGraphic" result="lifted"/>
-     ${shiftedOutline(height * 0.25, height * 0.2 + 0.4)}${tinted(colour, opacity * 0.6, 'shifted')}
+     ${shiftedOutline(height * 0.25, height * 0.2 + 0.4)}${tinted(colour, opacity * 0.75, 'shifted')}
      <feComposite in="lifted"/>`;
 
 /** Shades one inner edge and lights the other. A negative depth makes a hollow. */
@@ -53,13 +53,13 @@ export const bumps =
 export const glints =
   (size: number, strength: number): Filter =>
   ({ scale, noiseSeed }) =>
-    noise(1 / size, noiseSeed, 1) + highlights(size * scale * 0.17, strength, 0.5 + size / 60);
+    noise(1 / size, noiseSeed, 1) + highlights(size * scale * 0.26, strength, 0.5 + size / 60);
 
 export const gloss =
   (depth: number, strength: number): Filter =>
   ({ scale }) =>
     `<feGaussianBlur in="SourceAlpha" stdDeviation="${depth}"/>
-     ${highlights(depth * scale * 1.3, strength, 0.4 + depth / 8)}`;
+     ${highlights(depth * scale * 1.6, strength, 0.4 + depth / 8)}`;
 
 export const patches =
   (colour: string, width: number, height: number, cover: number, opacity: number): Filter =>

@@ -12,9 +12,12 @@ export interface Place {
 
 const SHADOW = '#2e1608';
 const EVERYWHERE = 'maskUnits="userSpaceOnUse" x="-2000" y="-2000" width="4000" height="4000"';
-const REGION = 'x="-30%" y="-30%" width="170%" height="170%"';
-// A filter's region is a share of the bounding box, so thin parts need padding.
-const PADDING = '<circle r="45" fill-opacity="0"/>';
+// Drawing time grows with a filter's region, so its margin is kept slim.
+const REGION = 'x="-12%" y="-12%" width="124%" height="124%"';
+
+/** The margin is a share of the bounding box, so a small or thin part is padded to fit a blur. */
+const padding = (softness: number) =>
+  `<circle r="${Math.max(70, softness * 11)}" fill-opacity="0"/>`;
 
 /** A piece of a picture, drawn around its own origin. Every method returns a new part. */
 export class Part {
@@ -71,16 +74,16 @@ export class Part {
   }
 
   blur(softness: number): Part {
-    return this.filtered(filters.blur(softness));
+    return this.filtered(filters.blur(softness), softness);
   }
 
   shadow(height = 6, colour = SHADOW, opacity = 0.4): Part {
-    return this.filtered(filters.shadow(height, colour, opacity));
+    return this.filtered(filters.shadow(height, colour, opacity), height);
   }
 
   /** Rounds the edges like a cushion. */
   puff(depth: number, shade = '#7a4415', opacity = 0.45): Part {
-    return this.filtered(filters.relief(depth, shade, opacity));
+    return this.filtered(filters.relief(depth, shade, opacity), Math.abs(depth));
   }
 
   hollow(depth: number, shade = SHADOW, opacity = 0.4): Part {
@@ -99,7 +102,7 @@ export class Part {
 
   /** Runs a highlight along the edges that face the light. */
   gloss(depth = 6, strength = 0.8): Part {
-    return this.filtered(filters.gloss(depth, strength));
+    return this.filtered(filters.gloss(depth, strength), depth);
   }
 
   /** Adds cloudy patches, such as browning, over roughly `cover` (0 to 1) of the surface. */
@@ -117,13 +120,13 @@ export class Part {
   }
 
   /** Filters run upright, so that light and shadow agree however a part is turned. */
-  private filtered(filter: filters.Filter): Part {
+  private filtered(filter: filters.Filter, softness = 0): Part {
     return new Part((place) => {
       const content = this.draw(place);
       const noiseSeed = Math.floor(seededRandom(place.seed).between(0, 9999));
       const reference = place.define('filter', REGION, filter({ scale: place.scale, noiseSeed }));
       const turned = `<g transform="rotate(${place.angle})">${content}</g>`;
-      return `<g transform="rotate(${-place.angle})"><g filter="${reference}">${PADDING}${turned}</g></g>`;
+      return `<g transform="rotate(${-place.angle})"><g filter="${reference}">${padding(softness)}${turned}</g></g>`;
     });
   }
 }

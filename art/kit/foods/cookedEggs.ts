@@ -4,13 +4,13 @@ import {
   disc,
   domed,
   group,
+  hoop,
   lighter,
   line,
   mix,
   oval,
   pile,
   radial,
-  ring,
   scatter,
   shape,
   varied,
@@ -52,8 +52,12 @@ export const friedEgg = (edge: 'crisp' | 'soft' = 'crisp') =>
 /** An egg set in a sauce of the given colour, which laps over its edge. */
 export const nestledEgg = (sauceColour: string) =>
   group(
-    blob(76, lighter(sauceColour, 0.45), 0.14, 12).blur(5),
-    setWhite(68).coat(ring(7, 72, scatter(1, 10, blob(13, `${sauceColour}b0`, 0.4))).blur(3)),
+    blob(75, mix(sauceColour, '#ffc070', 0.5), 0.16, 14).blur(4),
+    setWhite(69).coat(
+      hoop(76, mix(sauceColour, '#f79a2a', 0.4), 20)
+        .blur(5)
+        .fade(0.7),
+    ),
     yolk(31),
   );
 
@@ -82,16 +86,16 @@ export const runningYolk = () =>
     .shadow(2.5, '#8a4400');
 
 /** Soft folds of scrambled egg. */
-export function curds(radius = 130, colour = '#fcd04a', size = 30) {
+export function curds(radius = 130, colour = '#fcd04a', size = 22) {
   const folds = [colour, lighter(colour, 0.2), mix(colour, '#f9b420', 0.4)].map((shade) =>
-    blob(size, shade, 0.3, 9).stretch(1.3, 0.75),
+    blob(size, shade, 0.3, 10).stretch(1.25, 0.85),
   );
   return pile(radius, (reach) =>
-    scatter(Math.ceil((reach / size) ** 2 * 1.05), reach, ...folds)
+    scatter(Math.ceil((reach / size) ** 2 * 0.95), reach, ...folds)
       .puff(size / 5, '#d98a0a', 0.55)
       .shadow(size / 8, '#9a5600', 0.42),
   )
-    .rough(size * 0.8, 0.22)
+    .rough(size, 0.25)
     .wet(size, 0.5);
 }
 
@@ -104,7 +108,7 @@ const YOLK_STAGES = [
   { set: '#fbc638', heart: 23 },
   { set: '#fbbd25', heart: 12 },
   { set: '#f8d04e', heart: 0 },
-  { set: '#f5e294', heart: 0 },
+  { set: '#f4dd80', heart: 0 },
 ] as const;
 
 export type Doneness = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7;
@@ -147,7 +151,7 @@ function cutYolk(doneness: Doneness) {
 }
 
 /** The cut face of a boiled egg's white. `edge` is the colour of its outside. */
-export const cutWhite = (edge = '#e3d2b0') =>
+export const cutWhite = (edge = '#d6c096') =>
   group(
     eggShape(edge),
     eggShape(radial(WHITE, [WHITE, 0.78], mix(WHITE, edge, 0.45))).size(0.975),

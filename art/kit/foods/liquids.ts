@@ -71,7 +71,7 @@ export const water = (boil: Boil = 'still') => liquid(LIQUIDS.water, boil, 220);
 
 /** A spill or spoonful with a rounded, glossy edge. */
 export const puddle = (colour: string, radius = 90) =>
-  blob(radius, colour)
+  blob(radius, radial(lighter(colour, 0.12), colour), 0.12, 12)
     .puff(radius / 12, darker(colour), 0.4)
     .gloss(radius / 14)
     .shadow(2.5, darker(colour, 0.6));
@@ -81,7 +81,7 @@ export const sauce = (colour: string, radius = 220) =>
   blob(radius, radial(lighter(colour, 0.05), [colour, 0.75], darker(colour, 0.2)), 0.025, 30)
     .mottle(darker(colour, 0.3), 46, 0.35, 0.6)
     .mottle('#f79a2a', 30, 0.2, 0.45)
-    .rough(30, 0.5)
+    .rough(26, 0.7)
     .wet(22, 0.45)
     .shadow(2);
 
@@ -102,8 +102,8 @@ export function whipped(colour: string, radius = 190) {
 /** A see-through film of oil. */
 export const oil = (radius = 165) =>
   group(
-    blob(radius, radial('#e9b63048', '#e9b63080'), 0.16, 11).gloss(4, 0.9).wet(70, 0.5),
-    ring(5, radius * 1.1, scatter(2, 18, blob(6, '#e9b63090'))),
+    blob(radius, radial('#ffb52e38', '#ffb52e70'), 0.13, 14).gloss(4, 0.9).wet(60, 0.7),
+    ring(5, radius * 1.1, scatter(2, 18, blob(6, '#f5a52470'))),
   );
 
 export const foamingButter = (radius = 170) =>

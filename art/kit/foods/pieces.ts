@@ -6,6 +6,7 @@ import {
   group,
   lighter,
   line,
+  mix,
   oval,
   pile,
   radial,
@@ -16,9 +17,9 @@ import {
 
 /** Strews three shades of one food, with rounded edges and a shadow. */
 export function pieces(colour: string, count: number, area: Area, cut: (shade: string) => Part) {
-  const shades = [colour, lighter(colour, 0.16), darker(colour, 0.08)].map(cut);
+  const shades = [colour, lighter(colour, 0.16), darker(colour, 0.04)].map(cut);
   return scatter(count, area, ...shades)
-    .puff(2, darker(colour, 0.5), 0.4)
+    .puff(2, mix(colour, '#7a4200', 0.5), 0.35)
     .shadow(2.5, darker(colour, 0.85));
 }
 
@@ -65,10 +66,13 @@ export const dusting = (colour: string, radius = 110) =>
     specks(colour, 160, radius * 0.55, 1.5),
   );
 
-export const rice = (radius = 180, colour = '#fbf5e4') =>
-  group(
-    blob(radius, darker(colour, 0.16), 0.04, 14).shadow(5),
+export function rice(radius = 180, colour = '#fdf8e8') {
+  const shade = mix(colour, '#a8701c', 0.7);
+  const grains = [colour, lighter(colour, 0.4)].map((tint) => oval(11, 4.4, tint));
+  return group(
+    blob(radius, mix(colour, shade, 0.3), 0.04, 14).shadow(5),
     pile(radius, (reach) =>
-      pieces(colour, Math.round(reach ** 2 / 75), reach, (shade) => oval(12, 4.6, shade)),
+      scatter(Math.round(reach ** 2 / 70), reach, ...grains).shadow(2, shade, 0.55),
     ),
-  ).puff(radius / 7, darker(colour, 0.5), 0.3);
+  ).puff(radius / 7, shade, 0.35);
+}

@@ -70,7 +70,8 @@ export const halfPeeledEgg = (shell: Shell = 'brown') =>
 /** An empty half, open towards the top. */
 export const shellHalf = (shell: Shell = 'brown') =>
   group(
-    oval(58, 26, '#fbf0df').hollow(9, '#8a5a2a').at(0, -4),
+    oval(59, 40, SHELLS[shell]).at(0, -6),
+    oval(56, 37, '#fdf3e2').hollow(10, '#a8763a').at(0, -6),
     eggBody(SHELLS[shell]).within(belowTheBreak),
   ).shadow(8);
 

@@ -1,4 +1,4 @@
-import { box, disc, grid, group, hoop, linear, radial, ring, row, scatter, shape } from '../core';
+import { box, disc, grid, group, linear, radial, ring, row, scatter, shape } from '../core';
 import { backdrop, table } from './surfaces';
 import type { Tone } from './tones';
 
@@ -18,9 +18,7 @@ function flames(heat: keyof typeof FLAMES) {
     linear(tip, ['#2f7ff0', 0.55], '#b5e6ff'),
   );
   return group(
-    hoop(254, tip, 60 * length)
-      .blur(16)
-      .fade(0.45),
+    disc(260 + 60 * length, radial([`${tip}c0`, 0.72], `${tip}00`)),
     ring(count, 250, flame.stretch(0.85, length).turn(90)).blur(0.9),
   );
 }
@@ -29,10 +27,8 @@ function flames(heat: keyof typeof FLAMES) {
 export const hob = (heat: Heat, tone: Tone = 'cream') =>
   group(
     table(tone),
-    disc(318, '#00000014').hollow(5),
-    group(ring(4, 250, box(290, 24, 10, IRON)).turn(45), disc(90, IRON))
-      .gloss(3, 0.4)
-      .shadow(7),
+    disc(318, radial(['#2e160810', 0.94], '#2e160830')),
+    group(ring(4, 250, box(230, 26, 10, IRON)).turn(45), disc(90, IRON)).shadow(7),
     group(disc(36, '#d8d4cc').puff(5), box(12, 62, 6, IRON))
       .shadow(6)
       .at(-405, 205, { off: 0, low: 45, medium: 90, high: 135 }[heat]),

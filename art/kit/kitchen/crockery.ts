@@ -1,6 +1,7 @@
 import {
   arc,
   box,
+  darker,
   diagonal,
   disc,
   group,
@@ -26,7 +27,7 @@ export function plate(tone: Tone, ...contents: Part[]) {
       .size(1.06)
       .shadow(12),
     scatter(110, 255, disc(1.1, '#5a3a2040')),
-    disc(208, lighter(colour, 0.08)).hollow(6, '#4a3018', 0.22).blur(1.5),
+    disc(208, diagonal(darker(colour, 0.04), lighter(colour, 0.14))).hollow(6, '#4a3018', 0.22),
     ...contents,
   );
 }
@@ -45,7 +46,7 @@ export const rimmedPlate = (tone: Tone, ...contents: Part[]) =>
 export const bowl = (tone: Tone, ...contents: Part[]) =>
   group(
     glaze(TONES[tone]).shadow(22),
-    well(232, mix('#f8f2e6', TONES[tone], 0.12), contents, 0.55),
+    well(232, mix('#fcf4e4', TONES[tone], 0.05), contents, 0.55),
   );
 
 /** A bowl a third of the size. Its contents shrink with it. */

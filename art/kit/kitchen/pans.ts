@@ -24,7 +24,7 @@ export const STEEL = diagonal('#f6f5f1', '#b4b6b6', '#eceae5', '#8f9292');
 export const well = (radius: number, colour: string, contents: Part[], floor = 0.8) =>
   group(
     disc(radius, diagonal(darker(colour, 0.14), colour)).upright(),
-    disc(radius * floor, colour).blur(5),
+    disc(radius * floor, radial([colour, 0.92], `${colour}00`)),
     group(...contents).within(disc(radius, '#000000')),
   ).hollow(11, '#2e1608', 0.3);
 
@@ -45,12 +45,12 @@ const sheen = group(arc(214, 5, 80, '#ffffff30', 16), arc(120, 195, 260, '#fffff
 
 function darkPan(handle: Part, edge: string, floor: string, contents: Part[]) {
   const body = group(handle, rim(edge)).shadow(16);
-  return group(body, well(238, floor, [hoop(196, '#00000030', 4).blur(2), sheen, ...contents]));
+  return group(body, well(238, floor, [hoop(196, '#00000018', 4), sheen, ...contents]));
 }
 
 /** Non-stick, with a wooden handle. */
 export const pan = (...contents: Part[]) =>
-  darkPan(longHandle('#a96a36').turn(-20), '#a9a6a1', '#403d3e', contents);
+  darkPan(longHandle('#a96a36').turn(-20), '#a9a6a1', '#3e3836', contents);
 
 const CAST_IRON = '#2f2b2a';
 

@@ -1,12 +1,23 @@
-import { box, darker, diagonal, disc, grid, group, lighter, line, row, shape } from '../core';
+import {
+  box,
+  darker,
+  diagonal,
+  disc,
+  grid,
+  group,
+  lighter,
+  line,
+  linear,
+  row,
+  shape,
+} from '../core';
 import { TONES, type Tone } from './tones';
 
 /** Fills any picture. */
 export const backdrop = (colour: string) =>
   box(1100, 1100, 0, diagonal(lighter(colour, 0.28), colour, darker(colour, 0.12)));
 
-export const table = (tone: Tone) =>
-  backdrop(TONES[tone]).mottle(lighter(TONES[tone], 0.5), 150, 0.4, 0.22);
+export const table = (tone: Tone) => backdrop(TONES[tone]);
 
 const WOODS = { oak: '#d2a56e', walnut: '#7d5134', pale: '#e8d5b5' };
 
@@ -34,6 +45,14 @@ export const board = (wood: keyof typeof WOODS = 'oak') =>
     .puff(4)
     .shadow(10);
 
+const folds = row(
+  3,
+  140,
+  box(540, 140, 0, linear('#ffffff28', ['#6b4a2000', 0.5], ['#6b4a2022', 0.9], '#ffffff28')).turn(
+    90,
+  ),
+);
+
 /** A tea towel, 420 by 520. */
 export function cloth(tone: Tone, pattern: 'stripes' | 'checks' | 'plain' = 'stripes') {
   const colour = TONES[tone];
@@ -44,7 +63,7 @@ export function cloth(tone: Tone, pattern: 'stripes' | 'checks' | 'plain' = 'str
     checks: group(bands, bands.turn(90)),
     plain: disc(400, colour),
   };
-  return box(420, 520, 8, '#f8f1e4').coat(weave[pattern]).rough(170, 0.2).puff(3).shadow(4);
+  return box(420, 520, 8, '#f8f1e4').coat(weave[pattern], folds).shadow(4);
 }
 
 /** Baking or kitchen paper. */
