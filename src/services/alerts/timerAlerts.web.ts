@@ -1,12 +1,12 @@
 import { alertTimes } from './alertTimes';
-import { closeNotification, onWorkerClick, showNotification } from './browserNotification';
-import type { AlertPermission, AlertResponse, TimerAlerts } from './types';
+import { closeNotification, listenToWorker, showNotification } from './browser/notification';
+import { onResponse } from './responses';
+import type { AlertPermission, TimerAlerts } from './types';
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'unasked' } as const;
 
-/** This tab's alerts. A timer's id is also its alert's id and its notification's tag. */
+/** This tab's alerts. A timer's id is also its alert's id. */
 const standing = new Map<string, { fireAt: number; timeouts: ReturnType<typeof setTimeout>[] }>();
-const listeners = new Set<(response: AlertResponse) => void>();
 
 function permission(): AlertPermission {
   return typeof Notification === 'undefined' ? 'denied' : PERMISSIONS[Notification.permission];
@@ -20,10 +20,11 @@ function forget(timerId: string): void {
 function notifyIfHidden(timerId: string, title: string, body: string): void {
   if (!document.hidden) return;
   const stillWanted = () => standing.has(timerId);
-  const open = () => listeners.forEach((listener) => listener({ timerId, action: 'open' }));
   // The page's own sound rings either way, and the next repeat tries again.
-  showNotification({ tag: timerId, title, body }, stillWanted, open).catch(() => {});
+  showNotification({ timerId, title, body }, stillWanted).catch(() => {});
 }
+
+listenToWorker();
 
 export const timerAlerts: TimerAlerts = {
   soundsInFront: false,
@@ -65,12 +66,5 @@ export const timerAlerts: TimerAlerts = {
     return permission();
   },
 
-  onResponse(listener) {
-    listeners.add(listener);
-    const stopWorkerClicks = onWorkerClick((timerId) => listener({ timerId, action: 'open' }));
-    return () => {
-      listeners.delete(listener);
-      stopWorkerClicks();
-    };
-  },
+  onResponse,
 };

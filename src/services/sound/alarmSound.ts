@@ -1,40 +1,41 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer, preload, setAudioModeAsync } from 'expo-audio';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { loopFile } from './loopFile';
 import { createPulse } from './pulse';
 import type { AlarmSound } from './types';
 
-let loading: Promise<AudioPlayer> | undefined;
+let player: AudioPlayer | undefined;
 let wanted = false;
 
-async function createPlayer(): Promise<AudioPlayer> {
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-  const player = createAudioPlayer(loopFile);
+/** A fault here must not reach the timers, which still show that they are ringing. */
+const ignore = () => {};
+
+async function start(): Promise<void> {
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(
+    ignore,
+  );
+  if (!wanted) return;
+  player ??= createAudioPlayer(loopFile);
   player.loop = true;
-  return player;
+  player.play();
 }
 
-/** Reads `wanted` only once the player is there, so a Stop during loading is not overtaken. */
-async function matchWanted(): Promise<void> {
-  try {
-    const player = await (loading ??= createPlayer());
-    if (wanted) player.play();
-    else if (player.playing || player.currentTime > 0) {
-      player.pause();
-      await player.seekTo(0);
-    }
-  } catch {
-    loading = undefined;
-  }
+async function stop(): Promise<void> {
+  const stopped = player;
+  player = undefined;
+  stopped?.pause();
+  // On return to the front, expo-audio resumes a player that it paused, even one paused again since.
+  stopped?.remove();
+  stopped?.release();
 }
 
 export const alarmSound: AlarmSound = {
-  prepare: () => void matchWanted(),
+  prepare: () => void preload(loopFile).catch(ignore),
   setSounding(on) {
     wanted = on;
-    void matchWanted();
+    (on ? start() : stop()).catch(ignore);
   },
-  setVibrating: createPulse(() => {
-    notificationAsync(NotificationFeedbackType.Error).catch(() => {});
-  }),
+  setVibrating: createPulse(
+    () => void notificationAsync(NotificationFeedbackType.Error).catch(ignore),
+  ),
 };

@@ -1,0 +1,148 @@
+import { readFileSync } from 'node:fs';
+import { runInNewContext } from 'node:vm';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import {
+  advanceTo,
+  collectResponses,
+  ENDS_AT,
+  runOnFakeClock,
+  scheduleEggs,
+} from './doubles/phone';
+
+const WORKER_SCRIPT = readFileSync('src/services/alerts/browser/notificationClick.js', 'utf8');
+const MUCH_LATER = ENDS_AT + 3_600_000;
+
+async function openTab({ needsWorker = false, permission = 'granted' } = {}) {
+  const tray = new Map<string, Shown>();
+  const shownAt: number[] = [];
+  const focus = vi.fn();
+  const document = { hidden: true };
+
+  class Shown {
+    onclick?: () => void;
+    tag: string;
+    constructor(
+      readonly title: string,
+      readonly options: { tag: string },
+    ) {
+      this.tag = options.tag;
+      tray.set(this.tag, this);
+      shownAt.push(Date.now());
+    }
+    close() {
+      tray.delete(this.tag);
+    }
+  }
+
+  class Notification extends Shown {
+    static permission = permission;
+    static requestPermission = async () => (Notification.permission = 'granted');
+    constructor(title: string, options: { tag: string }) {
+      if (needsWorker) throw new TypeError('Illegal constructor');
+      super(title, options);
+    }
+  }
+
+  const serviceWorker = Object.assign(new EventTarget(), {
+    getRegistration: async () => ({
+      showNotification: async (title: string, options: { tag: string }) =>
+        new Shown(title, options),
+      getNotifications: async ({ tag }: { tag: string }) =>
+        [...tray.values()].filter((shown) => shown.tag === tag),
+    }),
+  });
+
+  async function clickInWorker(notification: Shown) {
+    const postMessage = (data: unknown) =>
+      serviceWorker.dispatchEvent(new MessageEvent('message', { data }));
+    const tab = { focus: focus.mockResolvedValue({ postMessage }) };
+    await new Promise((waitUntil) => {
+      const addEventListener = (_: string, onClick: (event: object) => void) =>
+        onClick({ notification, waitUntil });
+      const self = { addEventListener, clients: { matchAll: async () => [tab] } };
+      runInNewContext(WORKER_SCRIPT, { self });
+    });
+  }
+
+  vi.stubGlobal('Notification', Notification);
+  vi.stubGlobal('document', document);
+  vi.stubGlobal('window', { focus });
+  vi.stubGlobal('navigator', needsWorker ? { serviceWorker } : {});
+  vi.resetModules();
+  const { timerAlerts: alerts } = await import('@/services/alerts/timerAlerts.web');
+  const click = async (shown: Shown) => (needsWorker ? clickInWorker(shown) : shown.onclick?.());
+  return { alerts, tray, shownAt, document, focus, click };
+}
+
+runOnFakeClock();
+afterEach(() => void vi.unstubAllGlobals());
+
+describe.each([
+  ['the page', false],
+  ['the service worker', true],
+])('through %s', (_, needsWorker) => {
+  test('a hidden tab shows one notification, renewed by each repeat', async () => {
+    const { alerts, tray, shownAt } = await openTab({ needsWorker });
+    await scheduleEggs(alerts);
+    await advanceTo(MUCH_LATER);
+    expect(shownAt).toEqual([0, 30, 60, 90, 120].map((sec) => ENDS_AT + sec * 1000));
+    expect([...tray.values()]).toMatchObject([
+      { title: 'Soft eggs', options: { body: 'Time is up', renotify: true } },
+    ]);
+  });
+
+  test('cancelling closes it and ends the repeats', async () => {
+    const { alerts, tray, shownAt } = await openTab({ needsWorker });
+    const id = String(await scheduleEggs(alerts));
+    await advanceTo(ENDS_AT);
+    await alerts.cancel(id);
+    await advanceTo(MUCH_LATER);
+    expect([tray.size, shownAt.length]).toEqual([0, 1]);
+    expect((await alerts.list()).alerts).toEqual([]);
+  });
+
+  test('a click focuses the tab and opens the timer', async () => {
+    const { alerts, tray, focus, click } = await openTab({ needsWorker });
+    const responses = collectResponses(alerts);
+    await scheduleEggs(alerts);
+    await advanceTo(ENDS_AT);
+    await click(tray.get('eggs')!);
+    expect(focus).toHaveBeenCalledOnce();
+    expect(responses).toEqual([{ timerId: 'eggs', action: 'open' }]);
+    expect(tray.size).toBe(0);
+  });
+});
+
+test('a visible tab shows nothing', async () => {
+  const { alerts, document, shownAt } = await openTab();
+  document.hidden = false;
+  await scheduleEggs(alerts);
+  await advanceTo(MUCH_LATER);
+  expect(shownAt).toEqual([]);
+});
+
+test('scheduling again replaces the alert', async () => {
+  const { alerts, shownAt } = await openTab();
+  await scheduleEggs(alerts);
+  const notificationId = await scheduleEggs(alerts, MUCH_LATER);
+  expect((await alerts.list()).alerts).toEqual([
+    { notificationId, timerId: 'eggs', fireAt: MUCH_LATER },
+  ]);
+  await advanceTo(MUCH_LATER);
+  expect(shownAt).toEqual([MUCH_LATER]);
+});
+
+test('schedules nothing until permission is given', async () => {
+  const { alerts } = await openTab({ permission: 'default' });
+  expect(await alerts.permissionStatus()).toBe('unasked');
+  expect(await scheduleEggs(alerts)).toBeNull();
+  expect(await alerts.requestPermission()).toBe('granted');
+  expect(await scheduleEggs(alerts)).toBe('eggs');
+});
+
+test('a browser without notifications counts as a refusal', async () => {
+  const { alerts } = await openTab();
+  vi.stubGlobal('Notification', undefined);
+  expect(await alerts.requestPermission()).toBe('denied');
+  expect(await scheduleEggs(alerts)).toBeNull();
+});
