@@ -4,8 +4,8 @@ import { resolve } from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 import type { LiveActivityLayout } from 'expo-widgets';
 import { beforeAll, expect, test } from 'vitest';
-import { colors } from '@/services/alerts/phone/countdownColors';
 import type { TimerActivityProps } from '@/services/alerts/phone/timerActivityLayout';
+import { colors } from '@/theme/colors';
 import { runNode } from './runNode';
 
 interface View {

@@ -1,5 +1,5 @@
 import { alertTimes } from './alertTimes';
-import { closeNotification, listenToWorker, showNotification } from './browser/notification';
+import { closeNotification, listenToWorker, showNotification } from './browserNotification';
 import { onResponse } from './responses';
 import type { AlertPermission, TimerAlerts } from './types';
 

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { runInNewContext } from 'node:vm';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import {
   advanceTo,
@@ -9,7 +7,6 @@ import {
   scheduleEggs,
 } from './doubles/phone';
 
-const WORKER_SCRIPT = readFileSync('src/services/alerts/browser/notificationClick.js', 'utf8');
 const MUCH_LATER = ENDS_AT + 3_600_000;
 
 async function openTab({ needsWorker = false, permission = 'granted' } = {}) {
@@ -52,26 +49,13 @@ async function openTab({ needsWorker = false, permission = 'granted' } = {}) {
     }),
   });
 
-  async function clickInWorker(notification: Shown) {
-    const postMessage = (data: unknown) =>
-      serviceWorker.dispatchEvent(new MessageEvent('message', { data }));
-    const tab = { focus: focus.mockResolvedValue({ postMessage }) };
-    await new Promise((waitUntil) => {
-      const addEventListener = (_: string, onClick: (event: object) => void) =>
-        onClick({ notification, waitUntil });
-      const self = { addEventListener, clients: { matchAll: async () => [tab] } };
-      runInNewContext(WORKER_SCRIPT, { self });
-    });
-  }
-
   vi.stubGlobal('Notification', Notification);
   vi.stubGlobal('document', document);
   vi.stubGlobal('window', { focus });
   vi.stubGlobal('navigator', needsWorker ? { serviceWorker } : {});
   vi.resetModules();
   const { timerAlerts: alerts } = await import('@/services/alerts/timerAlerts.web');
-  const click = async (shown: Shown) => (needsWorker ? clickInWorker(shown) : shown.onclick?.());
-  return { alerts, tray, shownAt, document, focus, click };
+  return { alerts, tray, shownAt, document, focus, serviceWorker };
 }
 
 runOnFakeClock();
@@ -100,17 +84,25 @@ describe.each([
     expect([tray.size, shownAt.length]).toEqual([0, 1]);
     expect((await alerts.list()).alerts).toEqual([]);
   });
+});
 
-  test('a click focuses the tab and opens the timer', async () => {
-    const { alerts, tray, focus, click } = await openTab({ needsWorker });
-    const responses = collectResponses(alerts);
-    await scheduleEggs(alerts);
-    await advanceTo(ENDS_AT);
-    await click(tray.get('eggs')!);
-    expect(focus).toHaveBeenCalledOnce();
-    expect(responses).toEqual([{ timerId: 'eggs', action: 'open' }]);
-    expect(tray.size).toBe(0);
-  });
+test('a click focuses the tab and opens the timer', async () => {
+  const { alerts, tray, focus } = await openTab();
+  const responses = collectResponses(alerts);
+  await scheduleEggs(alerts);
+  await advanceTo(ENDS_AT);
+  tray.get('eggs')?.onclick?.();
+  expect(focus).toHaveBeenCalledOnce();
+  expect(responses).toEqual([{ timerId: 'eggs', action: 'open' }]);
+  expect(tray.size).toBe(0);
+});
+
+test('a click that the service worker passes on opens the timer', async () => {
+  const { alerts, serviceWorker } = await openTab({ needsWorker: true });
+  for (const data of [null, 'other', { clickedTag: 'eggs' }]) {
+    serviceWorker.dispatchEvent(new MessageEvent('message', { data }));
+  }
+  expect(collectResponses(alerts)).toEqual([{ timerId: 'eggs', action: 'open' }]);
 });
 
 test('a visible tab shows nothing', async () => {

@@ -261,4 +261,18 @@ describe('on Android only', () => {
     await advanceTo(ENDS_AT);
     expect(system.sounded).toEqual([ENDS_AT]);
   });
+
+  test('after zero, doubts an alert that never began and trusts one that did', async () => {
+    const { notifications, launch } = fakePhone('android');
+    const first = await launch();
+    await scheduleEggs(first, ENDS_AT, 'wiped');
+    notifications.forceStop();
+    await scheduleEggs(first, ENDS_AT, 'rang');
+    await advanceTo(ENDS_AT + 5000);
+
+    expect((await (await launch()).list()).alerts).toMatchObject([
+      { timerId: 'wiped', fireAt: NaN },
+      { timerId: 'rang', fireAt: ENDS_AT },
+    ]);
+  });
 });

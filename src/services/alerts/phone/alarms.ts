@@ -62,10 +62,12 @@ export async function cancelAlarm(timerId: string): Promise<void> {
   await dismissAlarm(timerId);
 }
 
-function willRingInFull(timerId: string, pending: AlarmPart[]): boolean {
+function isReliable({ timerId, fireAt }: AlarmPart, pending: AlarmPart[]): boolean {
+  const pendingCount = pending.filter((part) => part.timerId === timerId).length;
+  // Parts may be missing only once the alarm has begun.
+  if (pendingCount < ALERT_OFFSETS_SEC.length) return fireAt <= Date.now();
   // A force stop wipes Android's alarms, yet leaves them in the library's list.
-  if (Platform.OS === 'android' && !askedSinceLaunch.get(timerId)) return false;
-  return pending.filter((part) => part.timerId === timerId).length === ALERT_OFFSETS_SEC.length;
+  return Platform.OS !== 'android' || askedSinceLaunch.get(timerId) === fireAt;
 }
 
 export async function listAlarms(): Promise<StandingAlert[]> {
@@ -75,10 +77,10 @@ export async function listAlarms(): Promise<StandingAlert[]> {
   const parts = [...pending, ...presented.flatMap(({ request }) => readPart(request) ?? [])];
 
   const fireAts = new Map<string, number>();
-  for (const { timerId, fireAt } of parts) {
+  for (const part of parts) {
+    const { timerId, fireAt } = part;
     const agrees = (fireAts.get(timerId) ?? fireAt) === fireAt;
-    const whole = fireAt <= Date.now() || willRingInFull(timerId, pending);
-    fireAts.set(timerId, agrees && whole ? fireAt : NaN);
+    fireAts.set(timerId, agrees && isReliable(part, pending) ? fireAt : NaN);
   }
   return [...fireAts].map(([timerId, fireAt]) => ({ notificationId: timerId, timerId, fireAt }));
 }

@@ -9,9 +9,9 @@ import notifee, {
   type NotificationAndroid,
 } from 'react-native-notify-kit';
 import { t } from '@/i18n';
+import { colors } from '@/theme/colors';
 import { reportResponse } from '../responses';
 import type { Countdown } from '../types';
-import { colors } from './countdownColors';
 import { endsAtText } from './endsAtText';
 import type { Extras } from './extras';
 

@@ -1,7 +1,7 @@
 import { createLiveActivity } from 'expo-widgets';
 import { t } from '@/i18n';
+import { colors } from '@/theme/colors';
 import type { Countdown } from '../types';
-import { colors } from './countdownColors';
 import { endsAtText } from './endsAtText';
 import type { Extras } from './extras';
 import { type TimerActivityProps, timerActivityLayout } from './timerActivityLayout';
@@ -12,13 +12,13 @@ const findActivity = (id: string | null) =>
   activities.getInstances().find((activity) => activity.getId() === id);
 
 function activityProps(countdown: Countdown): TimerActivityProps {
-  const { card, text, secondaryText, primary, onPrimary, yolk } = colors;
+  const { card, text, secondary, primary, onPrimary, yolk } = colors;
   return {
     ...countdown,
     caption: countdown.pausedAt === null ? endsAtText(countdown.endsAt) : t('alerts.paused'),
     doneText: t('alerts.done'),
     doneCaption: t('alerts.timeIsUp'),
-    colors: { card, text, secondaryText, primary, onPrimary, yolk },
+    colors: { card, text, secondary, primary, onPrimary, yolk },
   };
 }
 

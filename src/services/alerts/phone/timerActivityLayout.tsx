@@ -19,7 +19,7 @@ export interface TimerActivityProps extends Countdown {
   caption: string;
   doneText: string;
   doneCaption: string;
-  colors: Record<'card' | 'text' | 'secondaryText' | 'primary' | 'onPrimary' | 'yolk', string>;
+  colors: Record<'card' | 'text' | 'secondary' | 'primary' | 'onPrimary' | 'yolk', string>;
 }
 
 /**
@@ -89,7 +89,7 @@ export const timerActivityLayout = (
       >
         <HStack spacing={12}>
           {icon(26, colors.primary)}
-          {heading(colors.text, done ? colors.text : colors.secondaryText)}
+          {heading(colors.text, done ? colors.text : colors.secondary)}
           <Spacer />
           {remaining(40, colors.text)}
         </HStack>

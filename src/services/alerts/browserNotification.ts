@@ -1,4 +1,4 @@
-import { reportResponse } from '../responses';
+import { reportResponse } from './responses';
 
 interface Message {
   timerId: string;
@@ -39,7 +39,7 @@ export async function closeNotification(timerId: string): Promise<void> {
   shownByWorker?.forEach((notification) => notification.close());
 }
 
-/** Hears the clicks on the service worker's notifications, which notificationClick.js passes on. */
+/** Only the service worker hears a click on its notifications. It posts `{ clickedTag }`. */
 export function listenToWorker(): void {
   navigator.serviceWorker?.addEventListener('message', ({ data }) => {
     if (typeof data?.clickedTag === 'string') open(data.clickedTag);
