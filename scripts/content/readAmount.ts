@@ -13,7 +13,7 @@ const GRAMS: Record<string, number> = { g: 1, kg: 1000, oz: 28.35, lb: 453.6 };
 /** In grams for an ingredient that is weighed, else in its own unit. Null for a pinch or drops. */
 export function readAmount(amount: string, unit: string, gramsPerCup = NaN): number | null {
   if (/pinch|drops/.test(amount)) return null;
-  return amount.split(' + ').reduce((sum, part) => {
+  return amount.split(/ \+ |(?<=lb) /).reduce((sum, part) => {
     const [, digits, fraction = '', name = ''] = /^([\d.]*)([⅛¼⅓½⅔¾])? ?(\w*?)s?$/.exec(part) ?? [];
     const value = Number(digits) + (FRACTIONS[fraction] ?? 0);
     if (unit === 'piece') return sum + value;

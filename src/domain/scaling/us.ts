@@ -36,8 +36,9 @@ export function formatUsVolume(teaspoons: number): string {
 /** Spoons are US measures already, so they turn into cups only where that is exact. */
 export function formatUsSpoons(teaspoons: number): string {
   const cups = Math.floor((teaspoons / TSP_PER_CUP) * 4) / 4;
-  if (cups === 0 || !isWhole(teaspoons / TSP_PER_TBSP)) return formatSpoons(teaspoons);
   const rest = teaspoons - cups * TSP_PER_CUP;
+  const fewEnough = teaspoons < TSP_PER_CUP / 2 && (cups === 0 || rest > 0);
+  if (fewEnough || !isWhole(teaspoons / TSP_PER_TBSP)) return formatSpoons(teaspoons);
   return countOf(cups, 'cup', 'cups') + (rest < 1 ? '' : ` + ${formatSpoons(rest)}`);
 }
 
@@ -48,5 +49,5 @@ export function formatOunces(ounces: number): string {
   const eighths = ounces < 1.25 ? 1 / 8 : 1 / 4;
   const rounded = roundCoarsely(ounces, OUNCE_STEPS) ?? roundToStep(ounces, eighths);
   if (rounded < OUNCES_PER_POUND) return `${formatFraction(rounded)} oz`;
-  return `${Math.floor(rounded / OUNCES_PER_POUND)} lb + ${rounded % OUNCES_PER_POUND} oz`;
+  return `${Math.floor(rounded / OUNCES_PER_POUND)} lb ${rounded % OUNCES_PER_POUND} oz`;
 }

@@ -1,0 +1,4 @@
+import type { Badge } from '@/domain/progress/badges';
+import rows from './badges.json';
+
+export const badges = rows as Badge[];

@@ -1,0 +1,22 @@
+import { MAX_ALTITUDE_METRES } from '../boil/boilTime';
+import { accept, refuse, type Result } from '../result';
+import { parseNumber, type NumberFault } from './number';
+
+export const METRES_IN = { m: 1, ft: 0.3048 };
+export type AltitudeUnit = keyof typeof METRES_IN;
+
+const METRES = /m(et(re|er)s?)?$/i;
+const FEET = /(ft|feet)$/i;
+
+/** In metres. A typed unit wins over the field's own. */
+export function parseAltitude(
+  typed: string,
+  fieldUnit: AltitudeUnit,
+): Result<number, NumberFault | 'tooHigh'> {
+  const text = typed.trim();
+  const inFeet = FEET.test(text) || (fieldUnit === 'ft' && !METRES.test(text));
+  const parsed = parseNumber(text, { unit: inFeet ? FEET : METRES, thousands: true });
+  if (!parsed.ok) return parsed;
+  const metres = parsed.value * METRES_IN[inFeet ? 'ft' : 'm'];
+  return metres > MAX_ALTITUDE_METRES ? refuse('tooHigh') : accept(metres);
+}

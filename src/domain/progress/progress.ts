@@ -1,0 +1,62 @@
+export interface RecipeProgress {
+  recipeId: string;
+  read: boolean;
+  firstReadAt: string | null;
+  openCount: number;
+  lastOpenedAt: string;
+}
+
+export interface Progress {
+  eggs: number;
+  /** Every dish ever logged, deleted entries included. */
+  cookCount: number;
+  boiledLevels: number[];
+  recipes: Record<string, RecipeProgress>;
+  /** When each unlocked badge was unlocked, by its id. */
+  badges: Record<string, string>;
+}
+
+export const NO_PROGRESS: Progress = {
+  eggs: 0,
+  cookCount: 0,
+  boiledLevels: [],
+  recipes: {},
+  badges: {},
+};
+
+export const EGGS_PER_LEVEL = 100;
+
+export const levelOf = (eggs: number) => Math.floor(eggs / EGGS_PER_LEVEL) + 1;
+
+export const readCount = ({ recipes }: Progress) =>
+  Object.values(recipes).filter(({ read }) => read).length;
+
+export const recentlyOpened = ({ recipes }: Progress) =>
+  Object.values(recipes)
+    .sort((a, b) => Date.parse(b.lastOpenedAt) - Date.parse(a.lastOpenedAt))
+    .map(({ recipeId }) => recipeId);
+
+export function changeRecipe(
+  progress: Progress,
+  recipeId: string,
+  at: string,
+  change: (before: RecipeProgress) => Partial<RecipeProgress>,
+): Progress {
+  const before = progress.recipes[recipeId] ?? {
+    recipeId,
+    read: false,
+    firstReadAt: null,
+    openCount: 0,
+    lastOpenedAt: at,
+  };
+  return {
+    ...progress,
+    recipes: { ...progress.recipes, [recipeId]: { ...before, ...change(before) } },
+  };
+}
+
+export const countOpening = (progress: Progress, recipeId: string, at: string) =>
+  changeRecipe(progress, recipeId, at, ({ openCount }) => ({
+    openCount: openCount + 1,
+    lastOpenedAt: at,
+  }));

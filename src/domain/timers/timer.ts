@@ -1,0 +1,75 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import type { BoilConditions } from '../boil/boilTime';
+
+export const MAX_ACTIVE_TIMERS = 10;
+export const MAX_DURATION_SEC = 24 * 60 * 60;
+
+export const TIMER_STATES = ['running', 'paused', 'ringing', 'done', 'closed'] as const;
+export type TimerState = (typeof TIMER_STATES)[number];
+
+export interface Egg extends BoilConditions {
+  level: number;
+}
+
+/** What a timer is for. It stays the same through restarts. */
+export interface TimerPlan {
+  label: string;
+  durationSec: number;
+  recipeId: string | null;
+  step: { order: number; servings: number } | null;
+  egg: Egg | null;
+}
+
+export interface Timer extends TimerPlan {
+  id: string;
+  state: TimerState;
+  endsAt: string | null;
+  /** Counts only while paused. */
+  remainingSec: number;
+  /** The length of this run, with every added minute. */
+  runSec: number;
+  /** This run has reached zero, even if a minute was added since. */
+  rang: boolean;
+  notificationId: string | null;
+  liveActivityId: string | null;
+}
+
+export const endsAtIn = (seconds: number, now: number) => addSeconds(now, seconds).toISOString();
+
+export const freshRun = (durationSec: number, now: number) =>
+  ({
+    state: 'running',
+    endsAt: endsAtIn(durationSec, now),
+    remainingSec: durationSec,
+    runSec: durationSec,
+    rang: false,
+  }) as const;
+
+export const startTimer = (plan: TimerPlan, id: string, now: number): Timer => ({
+  ...plan,
+  ...freshRun(plan.durationSec, now),
+  id,
+  notificationId: null,
+  liveActivityId: null,
+});
+
+export const isActive = ({ state }: Timer) => state !== 'done' && state !== 'closed';
+export const isRinging = ({ state }: Timer) => state === 'ringing';
+
+/** Negative once the timer has passed zero. */
+export const remainingMs = ({ endsAt, remainingSec }: Timer, now: number) =>
+  endsAt === null ? remainingSec * 1000 : differenceInMilliseconds(endsAt, now);
+
+/** A countdown rounds up, so that 0:00 shows only at zero. Overtime is negative. */
+export const shownSeconds = (timer: Timer, now: number) =>
+  Math.ceil(remainingMs(timer, now) / 1000) || 0;
+
+/** Ringing timers first, then running ones as they will end, then paused ones. */
+export const soonestFirst = (timers: Timer[]) => {
+  const end = ({ endsAt }: Timer) => (endsAt ? Date.parse(endsAt) : Number.MAX_SAFE_INTEGER);
+  return [...timers].sort((a, b) => end(a) - end(b));
+};
+
+export const isForStep = ({ recipeId, step }: TimerPlan, id: string | null, order?: number) =>
+  step !== null && recipeId === id && step.order === order;
