@@ -1,3 +1,26 @@
 import { alerts } from './alerts';
+import { boil } from './boil';
+import { common, errors, home, input, storage, tabs } from './common';
+import { log, photo, progress } from './progress';
+import { recipe, recipes } from './recipes';
+import { privacy, settings } from './settings';
+import { timers } from './timers';
 
-export const en = { alerts } as const;
+export const en = {
+  alerts,
+  boil,
+  common,
+  errors,
+  home,
+  input,
+  log,
+  photo,
+  privacy,
+  progress,
+  recipe,
+  recipes,
+  settings,
+  storage,
+  tabs,
+  timers,
+} as const;

@@ -1,0 +1,96 @@
+import type { BoilConditions } from '@/domain/boil/boilTime';
+import { t } from '@/i18n';
+import type { KitchenServices } from '@/services/types';
+import type { Context } from './context';
+import { createDishes } from './dishes';
+import { createLog } from './log/createLog';
+import { createPhotoDraft } from './log/photoDraft';
+import { createRewards } from './rewards';
+import { createSaved, STATE_KEY } from './saved/createSaved';
+import { withSettings, type Settings } from './saved/state';
+import { createSession } from './session';
+import { createStatistics } from './statistics';
+import { createAlertSync } from './timers/alertSync';
+import { createTimers } from './timers/createTimers';
+import { createRinger } from './timers/ringer';
+import { createTicker } from './timers/ticker';
+import { createToasts } from './toasts';
+
+/** Builds the app's state and actions on the given services, and keeps the two in step. */
+export function createKitchen(services: KitchenServices) {
+  const { alerts, clock, device, presence, storage } = services;
+  const session = createSession(presence.isInFront());
+  const saved = createSaved(services, session);
+  const toasts = createToasts(clock);
+  const context: Context = { services, saved, session, toasts };
+
+  const statistics = createStatistics(context);
+  const rewards = createRewards(context, statistics);
+  const dishes = createDishes(context);
+  const ticker = createTicker(context);
+  const alertSync = createAlertSync(context);
+  const timers = createTimers(context, rewards, alertSync.askOnce);
+  const log = createLog(context, timers, rewards);
+  const matchSound = createRinger(context);
+
+  function catchUp() {
+    ticker.tick();
+    dishes.forgetAbandoned();
+    void alertSync.request();
+  }
+
+  async function open() {
+    await saved.sync();
+    ticker.store.subscribe(matchSound);
+    session.subscribe(matchSound);
+    saved.store.subscribe((state, before) => {
+      if (state.timers === before.timers) return;
+      ticker.followTimers();
+      void alertSync.request();
+    });
+    presence.onChange(() => {
+      catchUp();
+      session.setState({ inFront: presence.isInFront() });
+      void saved.sync();
+    });
+    storage.onOutsideChange((key) => {
+      if (key === STATE_KEY) void log.view.reload();
+      else if (key.startsWith('log/')) void log.view.reload(key);
+    });
+    catchUp();
+    ticker.followTimers();
+  }
+
+  return {
+    open,
+    saved: saved.store,
+    session,
+    ticks: ticker.store,
+    toasts,
+    timers,
+    alerts: alertSync,
+    dishes,
+    rewards,
+    statistics,
+    log,
+    photoDraft: createPhotoDraft(context),
+
+    setSettings: (settings: Partial<Settings>) => saved.update(withSettings(settings)),
+
+    setBoilConditions: (conditions: Partial<BoilConditions>) =>
+      saved.update((state) => ({ ...state, boil: { ...state.boil, ...conditions } })),
+
+    /** Acts on a tap on an alert, then shows the timer if it is still there. */
+    onAlertTap: (showTimer: (timerId: string) => void) =>
+      alerts.onResponse(({ timerId, action }) => {
+        if (action !== 'open') timers.move(timerId, action);
+        if (saved.store.getState().timers.some(({ id }) => id === timerId)) showTimer(timerId);
+      }),
+
+    share: (text: string) =>
+      device.share(text).then(
+        (how) => how === 'copied' && toasts.show(t('recipe.copied')),
+        () => toasts.show(t('recipe.shareFailed'), 'error'),
+      ),
+  };
+}

@@ -1,0 +1,17 @@
+import { useStore } from 'zustand';
+import { services } from '@/services';
+import { createKitchen } from './createKitchen';
+import type { SavedState } from './saved/state';
+import type { SessionState } from './session';
+
+export const kitchen = createKitchen(services);
+
+export const useSaved = <Part>(select: (state: SavedState) => Part) =>
+  useStore(kitchen.saved, select);
+
+export const useSession = <Part>(select: (state: SessionState) => Part) =>
+  useStore(kitchen.session, select);
+
+/** Redraws only when the value that is read from the time changes. */
+export const useTicking = <Part>(select: (now: number) => Part) =>
+  useStore(kitchen.ticks, ({ now }) => select(now));

@@ -1,0 +1,30 @@
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { services } from '@/services';
+import { loadFonts } from '@/theme/fonts';
+import { kitchen } from './kitchen';
+import { startPictures } from './pictures';
+
+/** Lets the first screen and its own pictures have the device to themselves. */
+const BACKGROUND_WORK_DELAY_MS = 600;
+
+void preventAutoHideAsync();
+const launch = Promise.allSettled([kitchen.open(), loadFonts()]);
+
+function startBackgroundWork() {
+  startPictures();
+  services.keepAppOffline();
+  void kitchen.log.sweep();
+}
+
+/** True once the stored state has been read and a screen can be drawn. */
+export function useLaunch() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void launch.then(() => setReady(true)), []);
+  useEffect(() => {
+    if (!ready) return;
+    void hideAsync();
+    return services.clock.after(BACKGROUND_WORK_DELAY_MS, startBackgroundWork);
+  }, [ready]);
+  return ready;
+}

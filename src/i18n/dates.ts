@@ -1,0 +1,3 @@
+import { format } from 'date-fns/format';
+
+export const dayText = (moment: string) => format(moment, 'd MMM yyyy');

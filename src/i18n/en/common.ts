@@ -1,0 +1,55 @@
+export const common = {
+  appName: 'Egg Recipe Cooking',
+  back: 'Back',
+  cancel: 'Cancel',
+  done: 'Done',
+  gotIt: 'Got it',
+  undo: 'Undo',
+  retry: 'Retry',
+  goHome: 'Go home',
+  openSettings: 'Open settings',
+} as const;
+
+export const tabs = {
+  Home: 'Home',
+  Recipes: 'Recipes',
+  Timers: 'Timers',
+  Progress: 'Progress',
+  quickActions: 'Quick actions',
+} as const;
+
+export const home = {
+  boilHint: 'Seven yolks, from runny to set',
+  lastTime: 'Last time: {{eggs}}',
+  again: 'Again',
+  againWith: 'Again: {{eggs}}',
+  activeTimers: 'Active timers',
+  categories: 'Categories',
+  recent: 'Recently opened',
+} as const;
+
+export const input = {
+  notANumber: '{{field}} must be a number, such as {{example}}.',
+  negative: '{{field}} cannot be negative.',
+  ambiguous: '{{field}} could be read two ways. Leave out the separator, or use fewer decimals.',
+  tooMany: '{{field}} can be {{most}} characters at most. This is {{over}} too many.',
+} as const;
+
+export const storage = {
+  full: 'Storage is full, so your latest changes are not saved yet. Free some space. What was saved before is safe.',
+  newer:
+    'Your data was saved by a newer version of the app. It is kept as it is, and changes here are not saved. Update the app to use it.',
+  unreadable:
+    'Your saved data could not be read. It is kept as it is, and changes are not saved. Free some space and open the app again.',
+  setAside:
+    'Some saved data was damaged and could not be read. It has been set aside on this device, not deleted.',
+} as const;
+
+export const errors = {
+  notFound: 'Not found',
+  notFoundTitle: 'Nothing is cooking here',
+  notFoundMessage: 'This page does not exist, or its timer has already ended.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your timers are still running, and your saved data is safe.',
+  tryAgain: 'Try again',
+} as const;

@@ -1,0 +1,54 @@
+export const settings = {
+  title: 'Settings',
+  device: 'On this device',
+  notifications: 'Notifications',
+  permission: {
+    granted: 'Allowed. Timers alert you in the background.',
+    inexact: 'Allowed, but exact alarms are off, so alerts may come late.',
+    denied: 'Off. No alert will fire in the background.',
+    unasked: 'Not asked yet. The app asks when you start your first timer.',
+  },
+  pictures: 'Pictures',
+  picturesReady: 'All {{total}} are on this device.',
+  picturesSoFar: '{{ready}} of {{total}} downloaded.',
+  picturesFailed: '{{failed}} failed.',
+  picturesOffline: 'Waiting for a connection.',
+  data: 'Your data',
+  statistics: 'Help improve the lessons',
+  statisticsAbout: 'Sends a random ID, what you read, log or boil, and your progress.',
+  noEndpoint: 'This build has no statistics address, so nothing is sent.',
+  lastSent: 'Last sent on {{date}}.',
+  reset: 'Reset progress',
+  resetTitle: 'Reset your progress?',
+  resetMessage:
+    'This deletes your eggs, badges, read marks and kitchen log with its photos. Timers and settings stay. It cannot be undone.',
+  resetConfirm: 'Reset',
+  resetDone: 'Your progress was reset.',
+  resetFailed: 'Your progress could not be reset. Nothing was changed.',
+} as const;
+
+export const privacy = {
+  title: 'Privacy policy',
+  sections: {
+    device: {
+      title: 'What stays on your device',
+      text: 'There is no account. Timers, progress, the kitchen log and settings are stored on this device only. The app takes no part in Android’s cloud backup. An iPhone backup, or a transfer to a new phone, may include the log’s photos and other app files.',
+    },
+    photos: {
+      title: 'Photos',
+      text: 'The camera is used only on the photo screen. Photos are framed on the device and never uploaded. The app can add a photo to your library but cannot read it, and it never uses the microphone.',
+    },
+    pictures: {
+      title: 'Recipe pictures',
+      text: 'Most recipe pictures are downloaded once from a file host. Like any web server, it sees your network address and which files are asked for. No ID is sent with them.',
+    },
+    statistics: {
+      title: 'Statistics',
+      text: 'Nothing is sent unless you turn on “Help improve the lessons”. While it is on, reading a recipe, logging a dish or boiling an egg sends a random ID, that activity with its recipe or yolk level, and your eggs, level and counts of recipes read and badges. The receiver also sees your network address. Notes, timer labels and photos are never sent.',
+    },
+    turningOff: {
+      title: 'Turning statistics off',
+      text: 'Sending stops at once, and the app works just the same. Records already sent are not deleted. The random ID stays on the device and is used again if you turn statistics back on.',
+    },
+  },
+} as const;

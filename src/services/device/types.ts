@@ -1,0 +1,7 @@
+export interface Device {
+  uuid(): string;
+  /** Such as "GB". */
+  region(): string | null;
+  /** Resolves to how the text left: through the share sheet, or onto the clipboard. */
+  share(text: string): Promise<'shared' | 'copied'>;
+}

@@ -1,0 +1,30 @@
+import { timerAlerts } from './alerts/timerAlerts';
+import { clock } from './clock/clock';
+import { device } from './device/device';
+import { imageSource } from './images/imageSource';
+import { network } from './network/network';
+import { keepAppOffline } from './offline/keepAppOffline';
+import { photoLibrary } from './photos/photoLibrary';
+import { photoStore } from './photos/photoStore';
+import { presence } from './presence/presence';
+import { alarmSound } from './sound/alarmSound';
+import { httpStatsSink } from './stats/httpStatsSink';
+import { storage } from './storage/storage';
+
+const statsUrl = process.env.EXPO_PUBLIC_STATS_URL?.trim();
+
+/** Metro takes a module's `.web` twin in the browser, and the plain file on a phone. */
+export const services = {
+  alerts: timerAlerts,
+  clock,
+  device,
+  imageSource,
+  keepAppOffline,
+  network,
+  photoLibrary,
+  photoStore,
+  presence,
+  sound: alarmSound,
+  stats: statsUrl ? httpStatsSink(statsUrl) : null,
+  storage,
+};

@@ -1,0 +1,22 @@
+import type { TimerAlerts } from './alerts/types';
+import type { Clock } from './clock/types';
+import type { Device } from './device/types';
+import type { PhotoLibrary, PhotoStore } from './photos/types';
+import type { Presence } from './presence/types';
+import type { AlarmSound } from './sound/types';
+import type { StatsSink } from './stats/types';
+import type { KeyValueStorage } from './storage/types';
+
+/** What the kitchen needs from the device. Tests pass in-memory versions. */
+export interface KitchenServices {
+  alerts: TimerAlerts;
+  clock: Clock;
+  device: Device;
+  photoLibrary: PhotoLibrary;
+  photoStore: PhotoStore;
+  presence: Presence;
+  sound: AlarmSound;
+  /** Null in a build that names no endpoint. */
+  stats: StatsSink | null;
+  storage: KeyValueStorage;
+}
