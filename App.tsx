@@ -1,0 +1,21 @@
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useLaunch } from '@/application/useLaunch';
+import { Column } from '@/components/layout/Column';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { CrashScreen } from '@/screens/errors/CrashScreen';
+
+export default function App() {
+  if (!useLaunch()) return null;
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="dark" />
+      <Column>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <RootNavigator />
+        </ErrorBoundary>
+      </Column>
+    </SafeAreaProvider>
+  );
+}

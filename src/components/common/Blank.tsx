@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, spacing } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export const Blank = ({ icon, title, message, children }: Props) => (
+  <View style={styles.blank}>
+    <Icon name={icon} size={spacing.xl} />
+    <Text variant="title" style={styles.text}>
+      {title}
+    </Text>
+    <Text color="secondary" style={styles.text}>
+      {message}
+    </Text>
+    {children && <View style={[layout.stack, styles.actions]}>{children}</View>}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  blank: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  text: { textAlign: 'center', maxWidth: '100%' },
+  actions: { alignSelf: 'stretch', paddingTop: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePicture } from '@/application/pictures';
+import { colors, layout, radius, size } from '@/theme';
+import { Icon } from './Icon';
+
+interface Props {
+  imageKey: string;
+  /** Gives the size, so that nothing moves when the picture arrives. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Pictures repeat what the text beside them says, so a screen reader skips them. */
+export const Picture = memo(function Picture({ imageKey, style }: Props) {
+  const { source, reportBroken } = usePicture(imageKey);
+  return (
+    <View aria-hidden testID={`picture-${imageKey}`} style={[styles.frame, style]}>
+      {source ? (
+        <Image source={source} onError={reportBroken} fadeDuration={0} style={styles.image} />
+      ) : (
+        <View
+          testID="picture-placeholder"
+          style={[layout.fill, layout.centred, styles.placeholder]}
+        >
+          <Icon name="egg-outline" color="outline" size={size.largeIcon} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+export const pictureStyles = StyleSheet.create({
+  thumbnail: { width: size.thumbnail, height: size.thumbnail, borderRadius: radius.small },
+  small: { width: size.smallThumbnail, height: size.smallThumbnail, borderRadius: radius.small },
+  wide: { width: '100%', aspectRatio: 16 / 9 },
+});
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  image: { width: '100%', height: '100%' },
+  placeholder: { backgroundColor: colors.hairline },
+});

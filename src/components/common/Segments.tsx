@@ -1,0 +1,77 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, layout, radius, spacing } from '@/theme';
+import { SlidingThumb } from './SlidingThumb';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface Props<Value> {
+  label: string;
+  values: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+  title: (value: Value) => string;
+  /** Small print under the title. */
+  detail?: (value: Value) => string;
+  /** Shown in place of a title that would not fit. */
+  short?: (value: Value) => string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segments<Value extends string>(props: Props<Value>) {
+  const { label, values, value, onChange, title, detail, short = title, style } = props;
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      <SlidingThumb
+        index={values.indexOf(value)}
+        style={[styles.lane, { width: `${100 / values.length}%` }]}
+      />
+      {values.map((option) => {
+        const color = option === value ? 'onPrimary' : 'secondary';
+        return (
+          <Tap
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            aria-label={detail ? `${title(option)}, ${detail(option)}` : title(option)}
+            onPress={() => onChange(option)}
+            style={styles.option}
+          >
+            <Text variant="label" color={color} style={styles.text}>
+              {short(option)}
+            </Text>
+            {detail && (
+              <Text variant="caption" color={color} style={[styles.text, layout.centredText]}>
+                {detail(option)}
+              </Text>
+            )}
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', backgroundColor: colors.hairline, borderRadius: radius.control },
+  lane: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: colors.primary,
+    borderColor: colors.hairline,
+    borderWidth: 3,
+    borderRadius: radius.control,
+  },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radius, shadows, spacing } from '@/theme';
+
+/** With large text the details scroll, so that the page itself keeps room. */
+const DETAILS_SHARE_OF_HEIGHT = 0.25;
+
+interface Props {
+  details?: ReactNode;
+  /** The main actions. */
+  children: ReactNode;
+}
+
+/** Keeps a screen's main actions under the thumb. */
+export function Dock({ details, children }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * DETAILS_SHARE_OF_HEIGHT;
+  return (
+    <View style={[styles.dock, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+      {details && (
+        <ScrollView style={{ maxHeight }} contentContainerStyle={[styles.inset, layout.stack]}>
+          {details}
+        </ScrollView>
+      )}
+      <View style={[layout.wrap, styles.inset]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    // The page shows behind the rounded corners.
+    marginTop: -radius.bar,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    backgroundColor: colors.onPrimary,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    boxShadow: shadows.bar,
+  },
+  inset: { paddingHorizontal: spacing.lg },
+});

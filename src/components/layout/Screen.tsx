@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { layout, spacing } from '@/theme';
+import { RingingBar } from '../timers/RingingBar';
+import { Header, type Props as HeaderProps } from './Header';
+import { CoveredBy, useCoveredHeight } from './Page';
+import { StayAwake } from './StayAwake';
+import { StorageNotice } from './StorageNotice';
+import { TabTitle } from './TabTitle';
+import { ToastStack } from './ToastStack';
+
+interface Props extends HeaderProps {
+  dock?: ReactNode;
+  staysAwake?: boolean;
+  /** A timer that the screen lets the cook stop by itself, or `true` for all of them. */
+  showsTimer?: string | true;
+  children: ReactNode;
+}
+
+/** Screens stay mounted under others, but only the one in view should ring or speak. */
+const WhileInView = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
+
+const Toasts = () => <ToastStack bottom={useCoveredHeight() + spacing.sm} />;
+
+export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Props) {
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
+      <Header {...header} />
+      <WhileInView>
+        <TabTitle title={header.title} />
+        {staysAwake && <StayAwake />}
+        {showsTimer !== true && <RingingBar exceptId={showsTimer} />}
+        <StorageNotice />
+      </WhileInView>
+      <CoveredBy value={header.tabIcon ? 'tabBar' : dock ? 'dock' : 'nothing'}>
+        <View style={layout.fill}>
+          {children}
+          <WhileInView>
+            <Toasts />
+          </WhileInView>
+        </View>
+      </CoveredBy>
+      {dock}
+    </KeyboardAvoidingView>
+  );
+}

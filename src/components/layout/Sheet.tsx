@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
+import { colors, layout, radius, size, spacing } from '@/theme';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { useReducedMotion } from '../common/useReducedMotion';
+import { RingingBar } from '../timers/RingingBar';
+import { SwipeDown } from './SwipeDown';
+
+interface Props {
+  title: string;
+  dismissTitle?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, dismissTitle = t('common.cancel'), onDismiss, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <View style={[styles.scrim, { paddingTop: top + spacing.lg }]}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.sheet}>
+          <RingingBar onLeave={onDismiss} />
+          <SwipeDown onSwipe={onDismiss}>
+            <View collapsable={false} style={styles.top}>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+            </View>
+          </SwipeDown>
+          <ScrollView
+            contentContainerStyle={[
+              layout.stack,
+              styles.body,
+              { paddingBottom: bottom + spacing.md },
+            ]}
+          >
+            {children}
+            <Button look="outlined" title={dismissTitle} onPress={onDismiss} />
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    overflow: 'hidden',
+    backgroundColor: colors.onPrimary,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+  },
+  top: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,6 @@
+export interface Props {
+  title: string;
+}
+
+/** Only a browser has a tab to name. */
+export const TabTitle = (_: Props) => null;

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { kitchen } from '@/application/kitchen';
+import { t } from '@/i18n';
+import { colors, layout, radius, shadows, size, spacing } from '@/theme';
+import { Announced } from '../common/Announced';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+
+const ICONS = { info: 'information-circle-outline', reward: 'egg', error: 'alert-circle' } as const;
+
+/** Taps pass through a toast to what is under it, except on its Undo. */
+export function ToastStack({ bottom }: { bottom: number }) {
+  const toasts = useStore(kitchen.toasts.store);
+  if (toasts.length === 0) return null;
+  return (
+    <View style={[layout.stack, styles.stack, { bottom }]}>
+      {toasts.map(({ id, message, tone, undo }) => (
+        <View key={id} style={[layout.tightRow, styles.toast, tone === 'error' && styles.error]}>
+          <View style={[layout.tightRow, styles.message]}>
+            <Icon name={ICONS[tone]} color={tone === 'reward' ? 'yolk' : 'onPrimary'} />
+            <Announced variant="label" color="onPrimary" style={layout.fill}>
+              {message}
+            </Announced>
+          </View>
+          {undo && (
+            <Button look="yolk" title={t('common.undo')} onPress={undo} style={styles.undo} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
+  toast: {
+    padding: spacing.xs,
+    backgroundColor: colors.primaryPressed,
+    borderRadius: radius.card,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  error: { backgroundColor: colors.danger },
+  message: { flex: 1, padding: spacing.sm, pointerEvents: 'none' },
+  undo: { minHeight: size.target },
+});

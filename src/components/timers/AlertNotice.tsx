@@ -1,0 +1,40 @@
+import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { t } from '@/i18n';
+import { Notice } from '../common/Notice';
+
+/** The way to mend a permission, where the app has one. */
+export function mendAction(permission: 'unasked' | 'denied' | 'inexact') {
+  const onPress = () => void kitchen.alerts.mendPermission();
+  if (permission === 'unasked') return { title: t('timers.allowAlerts'), onPress };
+  return kitchen.alerts.canOpenSettings ? { title: t('common.openSettings'), onPress } : undefined;
+}
+
+/** Says what will not happen while timers run, and leads to the setting. */
+export function AlertNotice() {
+  const hasTimers = useSaved(({ timers }) => timers.length > 0);
+  const explained = useSaved(({ settings }) => settings.silentSwitchExplained);
+  const permission = useSession((session) => session.permission);
+  const failing = useSession((session) => session.alertsFailing);
+  if (!hasTimers || permission === null) return null;
+
+  if (permission !== 'granted') {
+    const action = mendAction(permission);
+    const cause = permission === 'inexact' ? 'inexact' : action ? 'off' : 'blockedInBrowser';
+    return (
+      <Notice
+        icon="notifications-off-outline"
+        message={t(`timers.notice.${cause}`)}
+        action={action}
+      />
+    );
+  }
+  if (failing) return <Notice urgent message={t('timers.notice.failing')} />;
+  if (!kitchen.alerts.obeysSilentSwitch || explained) return null;
+  const onPress = () => kitchen.setSettings({ silentSwitchExplained: true });
+  return (
+    <Notice
+      message={t('timers.notice.silentSwitch')}
+      action={{ title: t('common.gotIt'), onPress }}
+    />
+  );
+}

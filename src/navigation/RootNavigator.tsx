@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { kitchen } from '@/application/kitchen';
+import { useReducedMotion } from '@/components/common/useReducedMotion';
+import { BoilScreen } from '@/screens/boil/BoilScreen';
+import { NotFoundScreen } from '@/screens/errors/NotFoundScreen';
+import { LogEntryScreen } from '@/screens/logEntry/LogEntryScreen';
+import { PhotoFrameScreen } from '@/screens/photoFrame/PhotoFrameScreen';
+import { RecipeScreen } from '@/screens/recipe/RecipeScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TimerScreen } from '@/screens/timer/TimerScreen';
+import { AddTimerScreen } from '@/screens/timers/AddTimerScreen';
+import { colors } from '@/theme';
+import { navigation, openTimer } from './actions';
+import { linking } from './linking';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+
+/** `getComponent` puts off evaluating a screen's code until it is first shown. */
+export function RootNavigator() {
+  const [isReady, setReady] = useState(false);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  useEffect(() => (isReady ? kitchen.onAlertTap(openTimer) : undefined), [isReady]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true, animation }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Boil" getComponent={() => BoilScreen} />
+        <Stack.Screen name="AddTimer" getComponent={() => AddTimerScreen} />
+        <Stack.Screen name="Timer" getComponent={() => TimerScreen} />
+        <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+        <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
+        <Stack.Screen name="PhotoFrame" getComponent={() => PhotoFrameScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Recipes: { category?: string } | undefined;
+  Timers: undefined;
+  Progress: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Boil: undefined;
+  AddTimer: undefined;
+  Timer: { id: string };
+  Recipe: { id: string; step?: number };
+  LogEntry: { id: string };
+  PhotoFrame: { id: string };
+  Settings: undefined;
+  Privacy: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

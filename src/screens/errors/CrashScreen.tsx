@@ -1,0 +1,20 @@
+import type { FallbackProps } from 'react-error-boundary';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Blank } from '@/components/common/Blank';
+import { Button } from '@/components/common/Button';
+import { Page } from '@/components/layout/Page';
+import { RingingBar } from '@/components/timers/RingingBar';
+import { t } from '@/i18n';
+import { layout } from '@/theme';
+
+/** The timers live outside React, so they still ring here and can be stopped. */
+export const CrashScreen = ({ resetErrorBoundary }: FallbackProps) => (
+  <SafeAreaView role="main" style={layout.fill}>
+    <RingingBar onLeave={resetErrorBoundary} />
+    <Page>
+      <Blank icon="alert-circle" title={t('errors.crashTitle')} message={t('errors.crashMessage')}>
+        <Button title={t('errors.tryAgain')} onPress={resetErrorBoundary} />
+      </Blank>
+    </Page>
+  </SafeAreaView>
+);

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { kitchen, useSaved } from '@/application/kitchen';
+import type { Pot } from '@/application/saved/state';
+import { potEggs } from '@/application/timers/plans';
+import { Button } from '@/components/common/Button';
+import { HeroCard } from '@/components/common/HeroCard';
+import { Icon } from '@/components/common/Icon';
+import { Picture, pictureStyles } from '@/components/common/Picture';
+import { Tap } from '@/components/common/Tap';
+import { Text } from '@/components/common/Text';
+import { useOncePerVisit } from '@/components/common/useOncePerVisit';
+import { clockText } from '@/domain/timers/clockText';
+import { t } from '@/i18n';
+import { openBoil, showStarted } from '@/navigation/actions';
+import { layout, spacing, withText } from '@/theme';
+
+const JAMMY_YOLK = 'yolk-3';
+
+const potText = (pot: Pot) =>
+  potEggs(pot)
+    .map(({ name, seconds }) => `${name} ${clockText(seconds)}`)
+    .join(', ');
+
+export function BoilCard() {
+  const last = useSaved(({ lastBoil }) => lastBoil);
+  const once = useOncePerVisit();
+  return (
+    <HeroCard>
+      <View onStartShouldSetResponder={() => true} onResponderRelease={openBoil}>
+        <Picture imageKey="hero" style={styles.picture} />
+      </View>
+      <View style={[layout.wrap, styles.foot]}>
+        <Tap onPress={openBoil} style={[layout.tightRow, styles.open]}>
+          <Picture
+            imageKey={(last && potEggs(last)[0]?.imageKey) ?? JAMMY_YOLK}
+            style={pictureStyles.small}
+          />
+          <View style={layout.fill}>
+            <Text variant="title" color="onPrimary">
+              {t('boil.title')}
+            </Text>
+            <Text variant="caption" color="onPrimary">
+              {last ? t('home.lastTime', { eggs: potText(last) }) : t('home.boilHint')}
+            </Text>
+          </View>
+          {!last && <Icon name="chevron-forward" color="onPrimary" />}
+        </Tap>
+        {last && (
+          <Button
+            look="yolk"
+            grow={1}
+            title={t('home.again')}
+            aria-label={t('home.againWith', { eggs: potText(last) })}
+            onPress={() => once(() => showStarted(kitchen.timers.startPot(last)))}
+          />
+        )}
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 2.2 },
+  foot: { alignItems: 'center', padding: spacing.md },
+  open: { flexGrow: 99, flexShrink: 1, flexBasis: withText(190) },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { Picture, pictureStyles } from '@/components/common/Picture';
+import { Section } from '@/components/common/Section';
+import { Tap } from '@/components/common/Tap';
+import { Text } from '@/components/common/Text';
+import { recipes } from '@/content/cookbook';
+import { CATEGORIES } from '@/domain/recipe';
+import { t } from '@/i18n';
+import { openTab } from '@/navigation/actions';
+import { layout, withText } from '@/theme';
+
+export const Categories = () => (
+  <Section title={t('home.categories')}>
+    <View style={layout.wrap}>
+      {CATEGORIES.map((category) => (
+        <Tap
+          key={category}
+          onPress={() => openTab('Recipes', { category })}
+          style={[layout.card, layout.tightRow, layout.snug, styles.tile]}
+        >
+          <Picture imageKey={`category-${category}`} style={pictureStyles.small} />
+          <View style={layout.fill}>
+            <Text variant="label">{t(`recipes.category.${category}`)}</Text>
+            <Text variant="caption">
+              {t('recipes.count', {
+                count: recipes.filter((each) => each.category === category).length,
+              })}
+            </Text>
+          </View>
+        </Tap>
+      ))}
+    </View>
+  </Section>
+);
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: withText(152) },
+});

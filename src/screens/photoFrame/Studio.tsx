@@ -1,0 +1,93 @@
+import { CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { kitchen } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
+import { Dock } from '@/components/layout/Dock';
+import { Page } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { frames } from '@/content/frames';
+import { t } from '@/i18n';
+import { radius } from '@/theme';
+import { Compositor } from './Compositor';
+import { Framed, framedStyles } from './Framed';
+import { FramePicker } from './FramePicker';
+
+const reportCameraFault = () => kitchen.toasts.show(t('photo.cameraFailed'), 'error');
+
+export function Studio({ onAttached }: { onAttached: () => void }) {
+  const camera = useRef<CameraView>(null);
+  const [frame, setFrame] = useState(frames[0]);
+  const [canShoot, setCanShoot] = useState(false);
+  const [shot, setShot] = useState<string | null>(null);
+  const [isSaving, setSaving] = useState(false);
+
+  useEffect(() => (shot ? () => kitchen.photoDraft.discardShot(shot) : undefined), [shot]);
+
+  async function shoot() {
+    setCanShoot(false);
+    const picture = await camera.current?.takePictureAsync({ quality: 0.9 }).catch(() => null);
+    if (picture) return setShot(picture.uri);
+    reportCameraFault();
+    setCanShoot(true);
+  }
+
+  async function attach(uri: string | null) {
+    if (uri) {
+      await kitchen.photoDraft.saveAndAttach(uri, frame.id);
+      return onAttached();
+    }
+    setSaving(false);
+    kitchen.toasts.show(t('photo.frameFailed'), 'error');
+  }
+
+  const actions = shot ? (
+    <>
+      <Button
+        look="outlined"
+        grow={1}
+        title={t('photo.retake')}
+        disabled={isSaving}
+        onPress={() => setShot(null)}
+      />
+      <Button
+        grow={9}
+        title={t('photo.saveToPhotos')}
+        disabled={isSaving}
+        onPress={() => setSaving(true)}
+      />
+    </>
+  ) : (
+    <Button
+      grow={1}
+      icon="camera-outline"
+      title={t('photo.take')}
+      disabled={!canShoot}
+      onPress={shoot}
+    />
+  );
+
+  return (
+    <Screen title={t('photo.title')} dock={<Dock>{actions}</Dock>}>
+      {shot && isSaving && <Compositor shot={shot} frame={frame} onDone={attach} />}
+      <Page>
+        <Framed frame={frame} style={styles.preview}>
+          {shot ? (
+            <Image source={{ uri: shot }} style={framedStyles.layer} />
+          ) : (
+            <CameraView
+              ref={camera}
+              facing="back"
+              onCameraReady={() => setCanShoot(true)}
+              onMountError={reportCameraFault}
+              style={framedStyles.layer}
+            />
+          )}
+        </Framed>
+        <FramePicker chosen={frame} onChoose={isSaving ? () => {} : setFrame} />
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { borderRadius: radius.card } });

@@ -1,0 +1,50 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { kitchen } from '@/application/kitchen';
+import { IconButton } from '@/components/common/IconButton';
+import { Picture, pictureStyles } from '@/components/common/Picture';
+import { Text } from '@/components/common/Text';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { findRecipe } from '@/content/cookbook';
+import type { CookLog } from '@/domain/cookLog';
+import { t } from '@/i18n';
+import { dayText } from '@/i18n/dates';
+import { layout } from '@/theme';
+import { StoredPhoto } from './StoredPhoto';
+
+export const LogCard = memo(function LogCard({ entry }: { entry: CookLog }) {
+  const [isAsking, setAsking] = useState(false);
+  const { title = entry.recipeId, imageKey = entry.recipeId } = findRecipe(entry.recipeId) ?? {};
+
+  async function remove() {
+    if (!(await kitchen.log.remove(entry))) kitchen.toasts.show(t('log.deleteFailed'), 'error');
+  }
+
+  return (
+    <View testID="log-entry" style={[layout.card, layout.padded]}>
+      <View style={layout.row}>
+        <Picture imageKey={`${imageKey}-thumb`} style={pictureStyles.small} />
+        <View style={layout.fill}>
+          <Text variant="label">{title}</Text>
+          <Text variant="caption">{`${dayText(entry.createdAt)} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
+        </View>
+        <IconButton
+          icon="trash-outline"
+          label={t('log.delete', { title })}
+          onPress={() => setAsking(true)}
+        />
+      </View>
+      {entry.note !== '' && <Text>{entry.note}</Text>}
+      {entry.photoPath && <StoredPhoto name={entry.photoPath} />}
+      {isAsking && (
+        <ConfirmSheet
+          title={t('log.deleteTitle')}
+          message={t('log.deleteMessage')}
+          confirmTitle={t('log.deleteConfirm')}
+          onConfirm={remove}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { FlatList, View, type ListRenderItem } from 'react-native';
+import { useStore } from 'zustand';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Blank } from '@/components/common/Blank';
+import { Notice } from '@/components/common/Notice';
+import { Section } from '@/components/common/Section';
+import { usePageProps } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import type { CookLog } from '@/domain/cookLog';
+import { t } from '@/i18n';
+import { TAB_ICONS } from '@/navigation/tabs';
+import { layout } from '@/theme';
+import { BadgeGrid } from './BadgeGrid';
+import { LogCard } from './LogCard';
+import { Tally } from './Tally';
+
+const { view } = kitchen.log;
+
+const renderEntry: ListRenderItem<CookLog> = ({ item }) => <LogCard entry={item} />;
+
+const summary = (
+  <View style={layout.stack}>
+    <Tally />
+    <BadgeGrid />
+    <Section title={t('log.title')} />
+  </View>
+);
+
+function LogFoot() {
+  const { entries, status } = useStore(view.store);
+  if (status === 'failed') {
+    const action = { title: t('common.retry'), onPress: view.loadOlder };
+    return <Notice urgent message={t('log.readFailed')} action={action} />;
+  }
+  if (status === 'unread' || entries.length > 0) return null;
+  return <Blank icon="restaurant" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />;
+}
+
+function Log() {
+  const entries = useStore(view.store, (state) => state.entries);
+  const cookCount = useSaved(({ progress }) => progress.cookCount);
+  const { contentContainerStyle, ...page } = usePageProps();
+  useEffect(() => void view.loadNewest(), [cookCount]);
+  return (
+    <FlatList
+      {...page}
+      contentContainerStyle={[contentContainerStyle, layout.stack]}
+      data={entries}
+      renderItem={renderEntry}
+      initialNumToRender={1}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      onEndReached={view.loadOlder}
+      ListHeaderComponent={summary}
+      ListFooterComponent={LogFoot}
+    />
+  );
+}
+
+export const ProgressScreen = () => (
+  <Screen title={t('tabs.Progress')} tabIcon={TAB_ICONS.Progress.chosen}>
+    <Log />
+  </Screen>
+);

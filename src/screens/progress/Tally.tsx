@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useSaved } from '@/application/kitchen';
+import { HeroCard } from '@/components/common/HeroCard';
+import { Text } from '@/components/common/Text';
+import { recipes } from '@/content/cookbook';
+import { EGGS_PER_LEVEL, levelOf, readCount } from '@/domain/progress/progress';
+import { EGGS_FOR } from '@/domain/progress/rewards';
+import { t } from '@/i18n';
+import { colors, layout, radius, spacing } from '@/theme';
+
+export function Tally() {
+  const eggs = useSaved(({ progress }) => progress.eggs);
+  const read = useSaved(({ progress }) => readCount(progress));
+  const level = levelOf(eggs);
+  const inLevel = eggs % EGGS_PER_LEVEL;
+  return (
+    <>
+      <HeroCard style={layout.padded}>
+        <View style={[layout.wrap, styles.ends]}>
+          <Text variant="display" color="onPrimary" style={layout.shrink}>
+            {t('progress.eggs', { count: eggs })}
+          </Text>
+          <Text variant="title" color="onPrimary">
+            {t('progress.level', { level })}
+          </Text>
+        </View>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${(inLevel / EGGS_PER_LEVEL) * 100}%` }]} />
+        </View>
+        <View style={[layout.wrap, styles.ends]}>
+          <Text variant="caption" color="onPrimary" style={layout.shrink}>
+            {t('progress.recipesRead', { read, total: recipes.length })}
+          </Text>
+          <Text variant="caption" color="onPrimary" style={layout.shrink}>
+            {t('progress.toNextLevel', { eggs: EGGS_PER_LEVEL - inLevel, level: level + 1 })}
+          </Text>
+        </View>
+      </HeroCard>
+      <Text variant="caption" style={layout.centredText}>
+        {t('progress.howToEarn', EGGS_FOR)}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ends: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
+  track: {
+    height: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.trackOnPrimary,
+  },
+  bar: { height: '100%', borderRadius: radius.round, backgroundColor: colors.yolk },
+});

@@ -1,0 +1,43 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
+import { Segments } from '@/components/common/Segments';
+import type { Recipe } from '@/domain/recipe';
+import { MEASURES } from '@/domain/scaling/quantity';
+import { t } from '@/i18n';
+import { layout, size, withText } from '@/theme';
+import { EggsAtHand } from './EggsAtHand';
+
+export const IngredientOptions = memo(function IngredientOptions({ recipe }: { recipe: Recipe }) {
+  const measures = useSaved(({ settings }) => settings.measures);
+  const [countsEggs, setCountsEggs] = useState(false);
+  return (
+    <>
+      <View style={layout.wrap}>
+        <Button
+          look="outlined"
+          icon="egg-outline"
+          title={t('recipe.iHaveEggs')}
+          aria-expanded={countsEggs}
+          onPress={() => setCountsEggs(!countsEggs)}
+          style={styles.eggs}
+        />
+        <Segments
+          label={t('recipe.measures')}
+          values={MEASURES}
+          value={measures}
+          onChange={(chosen) => kitchen.setSettings({ measures: chosen })}
+          title={(system) => t(`recipe.systems.${system}`)}
+          style={styles.measures}
+        />
+      </View>
+      {countsEggs && <EggsAtHand recipe={recipe} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  eggs: { flexGrow: 1, minHeight: size.target },
+  measures: { flexGrow: 1, flexShrink: 1, flexBasis: withText(150) },
+});

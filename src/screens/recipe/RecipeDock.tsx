@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
+import { Rail } from '@/components/common/Rail';
+import { Dock } from '@/components/layout/Dock';
+import { AlertNotice } from '@/components/timers/AlertNotice';
+import { TimerChip } from '@/components/timers/TimerChip';
+import type { Recipe } from '@/domain/recipe';
+import { soonestFirst } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { navigation } from '@/navigation/actions';
+import { spacing } from '@/theme';
+
+export const RecipeDock = memo(function RecipeDock({ recipe: { id } }: { recipe: Recipe }) {
+  const timers = useSaved((state) => state.timers);
+  const isCooking = timers.some(({ recipeId }) => recipeId === id);
+  const details = timers.length > 0 && (
+    <>
+      <View style={styles.edgeToEdge}>
+        <Rail>
+          {soonestFirst(timers).map((timer) => (
+            <TimerChip key={timer.id} timer={timer} />
+          ))}
+        </Rail>
+      </View>
+      {isCooking && <AlertNotice />}
+    </>
+  );
+
+  return (
+    <Dock details={details}>
+      {isCooking && (
+        <Button
+          look="outlined"
+          grow={1}
+          title={t('recipe.stopCooking')}
+          onPress={() => kitchen.timers.stopCooking(id)}
+        />
+      )}
+      <Button
+        grow={9}
+        title={t('recipe.madeThis')}
+        onPress={() => navigation.navigate('LogEntry', { id })}
+      />
+    </Dock>
+  );
+});
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -spacing.lg } });

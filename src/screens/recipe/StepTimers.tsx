@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
+import { TimerChip } from '@/components/timers/TimerChip';
+import type { Recipe, Step } from '@/domain/recipe';
+import { clockText } from '@/domain/timers/clockText';
+import { isForStep } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { openBoil } from '@/navigation/actions';
+import { layout, spacing } from '@/theme';
+
+interface Props {
+  recipe: Recipe;
+  step: Step;
+}
+
+function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
+  const timers = useSaved(
+    useShallow((state) => state.timers.filter((timer) => isForStep(timer, recipe.id, step.order))),
+  );
+  if (timers.length === 0) {
+    return (
+      <Button
+        look="outlined"
+        icon="timer-outline"
+        title={t('recipe.startTimer', { time: clockText(seconds) })}
+        onPress={() => kitchen.timers.startStep(recipe, step)}
+      />
+    );
+  }
+  return (
+    <>
+      {timers.map((timer) => (
+        <TimerChip key={timer.id} timer={timer} />
+      ))}
+      <Button
+        look="plain"
+        icon="add"
+        title={t('recipe.anotherBatch')}
+        onPress={() => kitchen.timers.startStep(recipe, step, true)}
+      />
+    </>
+  );
+}
+
+export const StepTimers = memo(function StepTimers({ recipe, step }: Props) {
+  if (!step.choosesDoneness && step.timerSeconds === null) return null;
+  return (
+    <View style={[layout.stack, styles.timers]}>
+      {step.timerSeconds === null ? (
+        <Button look="outlined" icon="egg" title={t('recipe.chooseDoneness')} onPress={openBoil} />
+      ) : (
+        <Timing recipe={recipe} step={step} seconds={step.timerSeconds} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  timers: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

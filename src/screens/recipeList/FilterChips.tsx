@@ -1,0 +1,89 @@
+import { memo, useState, type Dispatch, type SetStateAction } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/components/common/Chip';
+import { Rail } from '@/components/common/Rail';
+import { Section } from '@/components/common/Section';
+import { Sheet } from '@/components/layout/Sheet';
+import { CATEGORIES, DIFFICULTIES } from '@/domain/recipe';
+import { NO_FILTERS, type RecipeFilters } from '@/domain/search';
+import { t } from '@/i18n';
+import { layout } from '@/theme';
+
+type Chosen = Omit<RecipeFilters, 'query'>;
+
+interface Props extends Chosen {
+  onChange: Dispatch<SetStateAction<RecipeFilters>>;
+}
+
+interface Option {
+  name: keyof Chosen;
+  value: Chosen[keyof Chosen];
+  title: string;
+}
+
+const TIME_LIMITS = [15, 30, 60];
+
+const OPTIONS: Option[] = [
+  { name: 'unreadOnly', value: true, title: t('recipes.unread') },
+  ...CATEGORIES.map((value) => ({
+    name: 'category' as const,
+    value,
+    title: t(`recipes.category.${value}`),
+  })),
+  ...TIME_LIMITS.map((value) => ({
+    name: 'maxMinutes' as const,
+    value,
+    title: t('recipes.within', { minutes: value }),
+  })),
+  ...DIFFICULTIES.map((value) => ({
+    name: 'difficulty' as const,
+    value,
+    title: t(`recipes.difficulty.level${value}`),
+  })),
+];
+
+const GROUPS = ['category', 'maxMinutes', 'difficulty', 'unreadOnly'] as const;
+/** Offered beside the search field even when they are off. */
+const SHORTCUTS: Option['value'][] = [true, 15];
+
+export const FilterChips = memo(function FilterChips({ onChange, ...chosen }: Props) {
+  const [isOpen, setOpen] = useState(false);
+  const isOn = ({ name, value }: Option) => chosen[name] === value;
+
+  function chip(option: Option) {
+    const { name, value, title } = option;
+    const next = isOn(option) ? NO_FILTERS[name] : value;
+    const toggle = () => onChange((filters) => ({ ...filters, [name]: next }));
+    return <Chip key={title} title={title} checked={isOn(option)} onPress={toggle} />;
+  }
+
+  const isShortcut = ({ value }: Option) => SHORTCUTS.includes(value);
+  return (
+    <>
+      <Rail>
+        <Chip
+          title={t('recipes.filters')}
+          trailingIcon="options-outline"
+          onPress={() => setOpen(true)}
+        />
+        {OPTIONS.filter((option) => isOn(option) && !isShortcut(option)).map(chip)}
+        {OPTIONS.filter(isShortcut).map(chip)}
+      </Rail>
+      {isOpen && (
+        <Sheet
+          title={t('recipes.filters')}
+          dismissTitle={t('common.done')}
+          onDismiss={() => setOpen(false)}
+        >
+          {GROUPS.map((group) => (
+            <Section key={group} title={t(`recipes.groups.${group}`)}>
+              <View style={layout.wrap}>
+                {OPTIONS.filter(({ name }) => name === group).map(chip)}
+              </View>
+            </Section>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { kitchen } from '@/application/kitchen';
+import { Icon } from '@/components/common/Icon';
+import { Section } from '@/components/common/Section';
+import { Tap } from '@/components/common/Tap';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Page } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { t } from '@/i18n';
+import { navigation } from '@/navigation/actions';
+import { Row } from './Row';
+import { StatisticsSwitch } from './StatisticsSwitch';
+import { NotificationStatus, PictureStatus } from './StatusRows';
+
+async function reset() {
+  if (await kitchen.log.resetProgress()) kitchen.toasts.show(t('settings.resetDone'));
+  else kitchen.toasts.show(t('settings.resetFailed'), 'error');
+}
+
+export function SettingsScreen() {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <Screen title={t('settings.title')}>
+      <Page>
+        <Section title={t('settings.device')}>
+          <NotificationStatus />
+          <PictureStatus />
+        </Section>
+        <Section title={t('settings.data')}>
+          <StatisticsSwitch />
+          <Tap onPress={() => navigation.navigate('Privacy')}>
+            <Row icon="shield-checkmark-outline" title={t('privacy.title')}>
+              <Icon name="chevron-forward" />
+            </Row>
+          </Tap>
+          <Tap onPress={() => setAsking(true)}>
+            <Row icon="trash-outline" title={t('settings.reset')} />
+          </Tap>
+        </Section>
+      </Page>
+      {isAsking && (
+        <ConfirmSheet
+          title={t('settings.resetTitle')}
+          message={t('settings.resetMessage')}
+          confirmTitle={t('settings.resetConfirm')}
+          onConfirm={reset}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useSession } from '@/application/kitchen';
+import { retryPictures, usePictureStatus } from '@/application/pictures';
+import { Button } from '@/components/common/Button';
+import { mendAction } from '@/components/timers/AlertNotice';
+import { t } from '@/i18n';
+import { Row } from './Row';
+
+export function NotificationStatus() {
+  const permission = useSession((session) => session.permission) ?? 'unasked';
+  const action = permission !== 'granted' && mendAction(permission);
+  return (
+    <Row
+      icon="notifications-outline"
+      title={t('settings.notifications')}
+      detail={t(`settings.permission.${permission}`)}
+    >
+      {action && <Button look="outlined" {...action} />}
+    </Row>
+  );
+}
+
+export function PictureStatus() {
+  const { ready, total, failed, online } = usePictureStatus();
+  const isComplete = ready === total;
+  const detail = isComplete
+    ? [t('settings.picturesReady', { total })]
+    : [
+        t('settings.picturesSoFar', { ready, total }),
+        failed > 0 && t('settings.picturesFailed', { failed }),
+        !online && t('settings.picturesOffline'),
+      ];
+  return (
+    <Row
+      icon="cloud-download-outline"
+      title={t('settings.pictures')}
+      detail={detail.filter(Boolean).join(' ')}
+    >
+      {!isComplete && <Button look="outlined" title={t('common.retry')} onPress={retryPictures} />}
+    </Row>
+  );
+}

@@ -1,0 +1,90 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTicking } from '@/application/kitchen';
+import { alarmText } from '@/application/timers/wording';
+import { Announced } from '@/components/common/Announced';
+import { HeroCard } from '@/components/common/HeroCard';
+import { Text } from '@/components/common/Text';
+import { Countdown, countdownText } from '@/components/timers/Countdown';
+import { TimeRing } from '@/components/timers/TimeRing';
+import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { timeOfDayText } from '@/i18n/timeOfDay';
+import { colors, layout, radius, size as sizes, spacing } from '@/theme';
+import { SettingYolk } from './SettingYolk';
+
+const RING_THICKNESS = 10;
+/** Leaves the main button in view on a short phone. */
+const DIAL_SHARE_OF_HEIGHT = 0.4;
+
+function Face({ timer }: { timer: Timer }) {
+  const { width, height } = useWindowDimensions();
+  const room = Math.min(width, sizes.column) - 2 * (spacing.lg + spacing.md);
+  const size = Math.min(room, height * DIAL_SHARE_OF_HEIGHT);
+  const length = useTicking((now) => countdownText(timer, shownSeconds(timer, now)).length);
+  // As large as fits inside the ring, which is larger than any text setting would make it.
+  const fontSize = Math.round(size * Math.min(timer.egg ? 0.27 : 0.32, 1.3 / length));
+  const ringing = isRinging(timer);
+
+  return (
+    <View style={[layout.centred, { width: size, height: size }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <TimeRing
+          timer={timer}
+          size={size}
+          thickness={RING_THICKNESS}
+          track={ringing ? 'primaryPressed' : 'trackOnPrimary'}
+        />
+      </View>
+      {timer.egg && <SettingYolk timer={timer} egg={timer.egg} size={size * 0.34} />}
+      <Countdown
+        timer={timer}
+        variant="display"
+        color={ringing ? 'text' : 'onPrimary'}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.15, marginBottom: timer.egg ? size * 0.06 : 0 }}
+      />
+    </View>
+  );
+}
+
+function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
+  const isToday = useTicking((now) => endsAt === null || isSameDay(endsAt, now));
+  const when = endsAt
+    ? t(isToday ? 'timers.readyAt' : 'timers.readyTomorrow', {
+        time: timeOfDayText(Date.parse(endsAt)),
+      })
+    : t('timers.paused');
+  const what = egg && t(`boil.conditions.${egg.start}`, { size: t(`boil.sizes.${egg.size}`) });
+  return (
+    <Text variant="caption" color="onPrimary" style={styles.words}>
+      {what ? `${when} · ${what}` : when}
+    </Text>
+  );
+}
+
+export function Dial({ timer }: { timer: Timer }) {
+  if (!isRinging(timer)) {
+    return (
+      <HeroCard style={styles.card}>
+        <Face timer={timer} />
+        <Status timer={timer} />
+      </HeroCard>
+    );
+  }
+  const { title, body } = alarmText(timer);
+  return (
+    <View style={[styles.card, styles.ringing]}>
+      <Face timer={timer} />
+      <Announced variant="label" style={styles.words}>
+        {timer.egg ? `${title}. ${body}` : body}
+      </Announced>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.ms, padding: spacing.md },
+  ringing: { backgroundColor: colors.yolk, borderRadius: radius.hero },
+  words: { textAlign: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/common/Picture';
+import { Text } from '@/components/common/Text';
+import { useShownSeconds } from '@/components/timers/Countdown';
+import { donenessLevels, findDoneness } from '@/content/doneness';
+import { yolkStage } from '@/domain/boil/yolkStage';
+import type { Egg, Timer } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { layout } from '@/theme';
+
+const RAW_YOLK = 'yolk-0';
+
+interface Props {
+  timer: Timer;
+  egg: Egg;
+  size: number;
+}
+
+/** The yolk as it is now. Past zero it goes on setting, as it does in the pot. */
+export function SettingYolk({ timer, egg, size }: Props) {
+  const { level, towardsNext } = yolkStage(
+    donenessLevels,
+    egg,
+    timer.runSec - useShownSeconds(timer),
+  );
+  const [reached, next] = [findDoneness(level), findDoneness(level + 1)];
+  return (
+    <View style={layout.centred}>
+      <View style={{ width: size, height: size }}>
+        <Picture imageKey={reached?.imageKey ?? RAW_YOLK} style={StyleSheet.absoluteFill} />
+        {next && (
+          <View style={[StyleSheet.absoluteFill, { opacity: towardsNext }]}>
+            <Picture imageKey={next.imageKey} style={StyleSheet.absoluteFill} />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="tab"
+        allowFontScaling={false}
+        color={timer.state === 'ringing' ? 'text' : 'onPrimary'}
+      >
+        {t('timers.yolkNow', { name: reached?.name ?? t('timers.raw') })}
+      </Text>
+    </View>
+  );
+}

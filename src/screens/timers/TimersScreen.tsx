@@ -1,0 +1,53 @@
+import { useEffect, useRef } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useSaved } from '@/application/kitchen';
+import { Blank } from '@/components/common/Blank';
+import { Button } from '@/components/common/Button';
+import { Page } from '@/components/layout/Page';
+import { Screen } from '@/components/layout/Screen';
+import { AlertNotice } from '@/components/timers/AlertNotice';
+import { isRinging } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { openAddTimer, openBoil } from '@/navigation/actions';
+import { TAB_ICONS } from '@/navigation/tabs';
+import { layout } from '@/theme';
+import { TimerCard } from './TimerCard';
+
+export function TimersScreen() {
+  const timers = useSaved((state) => state.timers);
+  const ringing = timers.filter(isRinging);
+  const page = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (ringing.length > 0) page.current?.scrollTo({ y: 0, animated: false });
+  }, [ringing.length]);
+
+  // The others keep the order of their starting, so that no card moves under a thumb.
+  const ordered = [...ringing, ...timers.filter((timer) => !isRinging(timer))];
+  const add = <Button look="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />;
+
+  return (
+    <Screen showsTimer title={t('tabs.Timers')} tabIcon={TAB_ICONS.Timers.chosen}>
+      <Page ref={page}>
+        {timers.length === 0 ? (
+          <Blank
+            icon="timer-outline"
+            title={t('timers.emptyTitle')}
+            message={t('timers.emptyMessage')}
+          >
+            <Button icon="egg" title={t('boil.title')} onPress={openBoil} />
+            {add}
+          </Blank>
+        ) : (
+          <View style={layout.stack}>
+            {ringing.length === 0 && <AlertNotice />}
+            {ordered.map((timer) => (
+              <TimerCard key={timer.id} timer={timer} />
+            ))}
+            {add}
+          </View>
+        )}
+      </Page>
+    </Screen>
+  );
+}
