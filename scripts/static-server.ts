@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
@@ -8,10 +8,8 @@ export interface StaticServer {
   close(): Promise<void>;
 }
 
-/** Serves a folder on loopback as a static host would, with index.html for unknown paths. */
-export async function serveFolder(folder: string, port = 0): Promise<StaticServer> {
-  // `dev` looks files up at each request, so the folder may be rebuilt while it is served.
-  const server = createServer(sirv(folder, { single: true, dev: true, etag: true }));
+export async function serveOnLoopback(answer: RequestListener, port = 0): Promise<StaticServer> {
+  const server = createServer(answer);
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
@@ -21,3 +19,13 @@ export async function serveFolder(folder: string, port = 0): Promise<StaticServe
     },
   };
 }
+
+/**
+ * Answers as a static host would, with index.html for unknown paths. `dev` looks files up at each
+ * request, so the folder may be rebuilt while it is served.
+ */
+export const answerFromFolder = (folder: string): RequestListener =>
+  sirv(folder, { single: true, dev: true, etag: true });
+
+export const serveFolder = (folder: string, port = 0) =>
+  serveOnLoopback(answerFromFolder(folder), port);

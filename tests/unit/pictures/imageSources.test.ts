@@ -29,7 +29,7 @@ let browserCaches: ReturnType<typeof memoryCaches>;
 
 beforeEach(async () => {
   server = await pictureServer('quiche');
-  expoConfig.hostUri = server.host;
+  expoConfig.hostUri = new URL(server.url).host;
   Object.assign(phoneDisk, { documents: mkdtempSync(join(tmpdir(), 'documents-')), isFull: false });
   browserCaches = memoryCaches(server.url);
   vi.stubGlobal('caches', browserCaches);
@@ -37,8 +37,8 @@ beforeEach(async () => {
   vi.stubEnv('EXPO_PUBLIC_ASSET_URL', undefined);
 });
 
-afterEach(() => {
-  server.close();
+afterEach(async () => {
+  await server.close();
   rmSync(phoneDisk.documents, { recursive: true });
 });
 

@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { pictureFileName } from '@/domain/pictures/catalogue';
+import { serveOnLoopback } from '../../../scripts/static-server';
 import { faultyReplies, type Fault } from '../../doubles/faultyReplies';
 
 /** A real HTTP server on loopback that holds one picture. */
@@ -12,7 +10,7 @@ export async function pictureServer(key: string) {
   const fileName = pictureFileName(picture);
   const state = { fault: null as Fault | null, requests: [] as string[], unfinished: 0 };
 
-  const server = createServer(({ url = '' }, reply) => {
+  const server = await serveOnLoopback(({ url = '' }, reply) => {
     state.requests.push(url);
     state.unfinished += 1;
     reply.on('close', () => (state.unfinished -= 1));
@@ -20,15 +18,6 @@ export async function pictureServer(key: string) {
     if (fault) faultyReplies[fault](reply, bytes);
     else reply.end(bytes);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  return Object.assign(state, {
-    host,
-    url: `http://${host}`,
-    picture,
-    fileName,
-    bytes,
-    close: () => server.close().closeAllConnections(),
-  });
+  return Object.assign(state, server, { picture, fileName, bytes });
 }
