@@ -1,0 +1,95 @@
+import { describe, expect, it } from 'vitest';
+import { recipes } from '@/content/cookbook';
+import { SERVING_COUNTS, type Unit } from '@/domain/recipe';
+import { scaleQuantity } from '@/domain/scaling/quantity';
+
+const ML_PER_EGG = 50;
+const GRAMS_OR_ML: Partial<Record<Unit, number>> = { tsp: 5, tbsp: 15 };
+
+type Range = [least: number, most: number];
+
+/** A ratio that is usually given as one figure may be a tenth off it. */
+const about = (figure: number): Range => [figure * 0.9, figure * 1.1];
+
+/** Grams, millilitres or pieces of the ingredients, together, for one egg, yolk or white. */
+type Ratio = [id: string, keys: string[], eggKey: string, usual: Range];
+
+const RATIOS: Ratio[] = [
+  // Custards
+  ['french-toast', ['milk'], 'eggs', about(60)],
+  ['french-toast', ['bread'], 'eggs', about(2)],
+  ['frittata', ['milk'], 'eggs', about(120 / 8)],
+  ['egg-muffins', ['milk'], 'eggs', [5, 15]],
+  ['quiche-lorraine', ['cream', 'milk'], 'eggs', [60, 120]],
+  ['chinese-steamed-egg', ['warmWater'], 'eggs', [ML_PER_EGG, ML_PER_EGG * 1.5]],
+  ['chawanmushi', ['dashi'], 'eggs', about(ML_PER_EGG * 3)],
+  ['tamagoyaki', ['dashi'], 'eggs', [15 / 4, 80 / 3]],
+  ['tamagoyaki', ['sugar'], 'eggs', [15 / 4, 15 / 3]],
+  ['tamagoyaki', ['soy'], 'eggs', [5 / 4, 5 / 3]],
+  ['creme-caramel', ['milk'], 'eggs', about(500 / 3)],
+  ['creme-caramel', ['sugar'], 'eggs', about(80 / 3)],
+  ['lemon-curd', ['juice'], 'eggs', [30, 60]],
+  ['lemon-curd', ['sugar'], 'eggs', [40, 65]],
+  // Batters
+  ['dutch-baby', ['milk'], 'eggs', [120 / 3, 120 / 2]],
+  ['dutch-baby', ['flour'], 'eggs', [65 / 3, 65 / 2]],
+  ['pancakes', ['milk'], 'eggs', [55, 120]],
+  ['pancakes', ['flour'], 'eggs', [55, 125]],
+  ['crepes', ['milk'], 'eggs', [100, 150]],
+  ['crepes', ['flour'], 'eggs', [40, 65]],
+  // Meringue
+  ['meringues', ['sugar'], 'whites', about(60)],
+  // Other dishes with a usual ratio
+  ['soy-marinated-eggs', ['soy'], 'eggs', about(180 / 6)],
+  ['soy-marinated-eggs', ['water'], 'eggs', about(90 / 6)],
+  ['shakshuka', ['tomatoes'], 'eggs', about(380 / 4)],
+  ['spanish-tortilla', ['potatoes'], 'eggs', about(275 / 5)],
+  ['carbonara', ['spaghetti'], 'yolks', [320 / 5, 320 / 4]],
+  ['carbonara', ['guanciale'], 'yolks', [120 / 5, 150 / 4]],
+  ['carbonara', ['pecorino'], 'yolks', [50 / 5, 100 / 4]],
+];
+
+const EMULSIONS: [id: string, fatKey: string, mostPerYolk: number][] = [
+  ['mayonnaise', 'oil', 180],
+  ['hollandaise', 'butter', 170 / 3],
+  ['eggs-benedict', 'butter', 170 / 3],
+];
+
+/** The rounded amount, as the cook is told it, with spoons as millilitres. */
+function amount(id: string, key: string, servings: number): number {
+  const recipe = recipes.find((each) => each.id === id);
+  const ingredient = recipe?.ingredients.find((each) => each.key === key);
+  const quantity = recipe && ingredient && scaleQuantity(ingredient, recipe.baseServings, servings);
+  if (!quantity) throw new Error(`${id} gives no amount of "${key}"`);
+  return quantity.rounded * (GRAMS_OR_ML[ingredient.unit] ?? 1);
+}
+
+const perEggAtEachCount = (id: string, keys: string[], eggKey: string) =>
+  SERVING_COUNTS.map((servings) => ({
+    servings,
+    ratio:
+      keys.reduce((sum, key) => sum + amount(id, key, servings), 0) / amount(id, eggKey, servings),
+  }));
+
+describe.each(RATIOS)('%s: %j to %s', (id, keys, eggKey, [least, most]) => {
+  it('is within the usual ratio at every count', () => {
+    const outside = perEggAtEachCount(id, keys, eggKey).filter(
+      ({ ratio }) => ratio < least || ratio > most,
+    );
+    expect(outside).toEqual([]);
+  });
+
+  it('is the same at every count, so rounding skews nothing', () => {
+    const ratios = perEggAtEachCount(id, keys, eggKey).map(({ ratio }) => ratio);
+    expect(Math.max(...ratios)).toBeCloseTo(Math.min(...ratios));
+  });
+});
+
+describe('emulsions', () => {
+  it.each(EMULSIONS)('%s holds no more %s than its yolks can bind', (id, fatKey, mostPerYolk) => {
+    const overloaded = perEggAtEachCount(id, [fatKey], 'yolks').filter(
+      ({ ratio }) => ratio > mostPerYolk,
+    );
+    expect(overloaded).toEqual([]);
+  });
+});
