@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { t } from '@/i18n';
-import { layout, radius } from '@/theme';
+import { layout, radius, spacing } from '@/theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
@@ -19,7 +19,7 @@ export const ServingsStepper = ({ servings, onChange, style }: Props) => (
       disabled={servings <= MIN_SERVINGS}
       onPress={() => onChange(servings - 1)}
     />
-    <Text variant="label" aria-live="polite" style={[layout.fill, layout.centredText]}>
+    <Text variant="label" aria-live="polite" style={styles.count}>
       {t('recipe.servings', { count: servings })}
     </Text>
     <IconButton
@@ -38,4 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 0,
   },
+  // The words may reach over the buttons' empty margins.
+  count: { flex: 1, textAlign: 'center', marginHorizontal: -spacing.sm, pointerEvents: 'none' },
 });

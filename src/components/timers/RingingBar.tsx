@@ -7,10 +7,10 @@ import { t } from '@/i18n';
 import { openTab, openTimer } from '@/navigation/actions';
 import { colors, layout, spacing, withText } from '@/theme';
 import { Announced } from '../common/Announced';
-import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import { Countdown } from './Countdown';
 import { MoveButton } from './MoveButton';
+import { TimerLink } from './TimerLink';
 
 interface Props {
   /** A timer that the screen shows itself. */
@@ -35,7 +35,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
 
   return (
     <View style={[layout.wrap, styles.bar]}>
-      <Tap onPress={() => open(timer.id)} style={styles.summary}>
+      <TimerLink timer={timer} onPress={() => open(timer.id)} style={styles.summary}>
         <Announced variant="label">{alarmText(timer).title}</Announced>
         <View style={[layout.wrap, styles.facts]}>
           <Countdown timer={timer} variant="smallFigure" />
@@ -45,7 +45,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
               : alarmText(timer).body}
           </Text>
         </View>
-      </Tap>
+      </TimerLink>
       <MoveButton timer={timer} move="stop" look="dark" style={styles.stop} />
     </View>
   );

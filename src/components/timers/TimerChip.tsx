@@ -1,14 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { isRinging, type Timer } from '@/domain/timers/timer';
-import { t } from '@/i18n';
-import { openTimer } from '@/navigation/actions';
 import { colors, layout, size, spacing } from '@/theme';
 import { chipStyles } from '../common/Chip';
 import { Icon } from '../common/Icon';
-import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import { Countdown } from './Countdown';
+import { TimerLink } from './TimerLink';
 import { TimeRing } from './TimeRing';
 
 function StateMark({ timer }: { timer: Timer }) {
@@ -18,9 +16,8 @@ function StateMark({ timer }: { timer: Timer }) {
 
 export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
   return (
-    <Tap
-      aria-label={t('timers.open', { label: timer.label })}
-      onPress={() => openTimer(timer.id)}
+    <TimerLink
+      timer={timer}
       style={[
         layout.card,
         layout.tightRow,
@@ -34,7 +31,7 @@ export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
         {timer.label}
       </Text>
       <Countdown timer={timer} variant="smallFigure" style={styles.time} />
-    </Tap>
+    </TimerLink>
   );
 });
 

@@ -16,7 +16,7 @@ export const boil = {
     L: '{{time}} large',
     fridge: '{{time}} fridge',
     altitude: '{{time}} altitude',
-    whole: '{{sum}}, lowered into boiling water',
+    whole: '{{sum}}, into boiling water',
   },
   clamped: 'Held at the limit of {{time}}, so the yolk may be softer than shown.',
   softYolk: 'Pregnant, very young, old or ill? Avoid soft yolks, or use pasteurised eggs.',

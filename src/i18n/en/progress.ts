@@ -62,6 +62,7 @@ export const photo = {
   frameFailed: 'The photo could not be framed. Try again.',
   library: {
     saved: 'Saved to Photos.',
+    downloaded: 'Saved to your downloads.',
     denied:
       'The photo could not be saved to Photos, because access was refused. It is still attached to this entry.',
     failed: 'The photo could not be saved to Photos. It is still attached to this entry.',

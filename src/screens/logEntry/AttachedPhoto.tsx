@@ -26,7 +26,10 @@ export function AttachedPhoto({ recipeId, photo }: Props) {
   if (!photo) return takePhoto;
   return (
     <View style={layout.stack}>
-      <Notice urgent={photo.library !== 'saved'} message={t(`photo.library.${photo.library}`)} />
+      <Notice
+        urgent={photo.library === 'denied' || photo.library === 'failed'}
+        message={t(`photo.library.${photo.library}`)}
+      />
       <Photo uri={photo.uri} />
       <View style={layout.wrap}>
         {takePhoto}

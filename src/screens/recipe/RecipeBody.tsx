@@ -48,7 +48,7 @@ export const RecipeBody = memo(function RecipeBody({ recipe, place }: Props) {
         onLayout={markReadIfReached}
         onContentSizeChange={markReadIfReached}
       >
-        <View ref={place.mark('content')} style={[contentContainerStyle, layout.flush]}>
+        <View ref={place.mark('content')} style={contentContainerStyle}>
           <View ref={place.mark('intro')}>
             <Intro recipe={recipe} />
           </View>

@@ -7,7 +7,7 @@ import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import type { Recipe } from '@/domain/recipe';
 import { VIEW_MODES } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
-import { layout, spacing, withText } from '@/theme';
+import { colors, layout, spacing, withText } from '@/theme';
 
 interface Props {
   recipe: Recipe;
@@ -50,7 +50,11 @@ export const Toolbar = memo(function Toolbar(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  stepper: { flexGrow: 1, flexShrink: 1, flexBasis: withText(168) },
-  modes: { flexGrow: 1, flexShrink: 1, flexBasis: withText(150) },
+  toolbar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.bar,
+  },
+  stepper: { flexGrow: 1, flexShrink: 1, flexBasis: withText(162) },
+  modes: { flexGrow: 1, flexShrink: 1, flexBasis: withText(170) },
 });

@@ -7,10 +7,11 @@ import { Tap } from '@/components/common/Tap';
 import { Text } from '@/components/common/Text';
 import { Countdown } from '@/components/timers/Countdown';
 import { mainMove, MoveButton } from '@/components/timers/MoveButton';
+import { TimerLink } from '@/components/timers/TimerLink';
 import { TimeRing } from '@/components/timers/TimeRing';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { openOrigin, openTimer } from '@/navigation/actions';
+import { openOrigin } from '@/navigation/actions';
 import { colors, layout, spacing, withText } from '@/theme';
 
 const RING_SIZE = 36;
@@ -19,7 +20,7 @@ function Summary({ timer }: { timer: Timer }) {
   const ringing = isRinging(timer);
   const alarm = ringing ? alarmText(timer) : null;
   return (
-    <Tap onPress={() => openTimer(timer.id)} style={layout.row}>
+    <TimerLink timer={timer} style={layout.row}>
       {ringing ? (
         <Icon name="alarm" color="text" size={RING_SIZE} />
       ) : (
@@ -41,7 +42,7 @@ function Summary({ timer }: { timer: Timer }) {
         </View>
         <Countdown timer={timer} variant="display" />
       </View>
-    </Tap>
+    </TimerLink>
   );
 }
 
@@ -49,6 +50,7 @@ function OriginLink({ timer }: { timer: Timer }) {
   const origin = originText(timer);
   if (!origin) return null;
   const color = isRinging(timer) ? 'text' : 'secondary';
+
   return (
     <Tap
       aria-label={t('timers.openOrigin', { origin })}
@@ -88,10 +90,11 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: withText(90) },
   origin: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignSelf: 'flex-start',
     gap: spacing.xxs,
-    paddingLeft: RING_SIZE + spacing.ms,
+    maxWidth: '80%',
+    marginLeft: RING_SIZE + spacing.ms,
   },
   stop: { marginTop: spacing.xs },
-  moves: { gap: 0, marginHorizontal: -spacing.sm, paddingBottom: spacing.xs },
+  moves: { gap: 0, marginHorizontal: -spacing.sm, paddingBottom: spacing.xxs },
 });

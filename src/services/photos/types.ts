@@ -14,7 +14,7 @@ export interface PhotoStore {
   discard(uri: string): void;
 }
 
-export type LibraryOutcome = 'saved' | 'denied' | 'failed';
+export type LibraryOutcome = 'saved' | 'downloaded' | 'denied' | 'failed';
 
 export interface PhotoLibrary {
   /** Asks for permission at first need. Never rejects. */
