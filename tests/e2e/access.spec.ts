@@ -1,0 +1,87 @@
+import { expect, test } from './support/cook';
+import { crowdedKitchen, EVERY_SCREEN } from './support/everyScreen';
+import { layoutFaults } from './support/layoutFaults';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+const SIZES = [
+  ['390 wide', 390, 844, '100%'],
+  ['320 wide', 320, 568, '100%'],
+  ['200% text', 390, 844, '200%'],
+  ['320 wide at 200% text', 320, 640, '200%'],
+];
+
+async function axeViolations(page) {
+  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  const { violations } = await page.evaluate(() => window.axe.run());
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+}
+
+for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
+  for (const ringing of [false, true]) {
+    test(`${name}${ringing ? ', while a timer rings,' : ''} passes axe and fits every size`, async ({
+      page,
+      cook,
+    }) => {
+      await cook.store(crowdedKitchen(ringing));
+      await page.goto(path);
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+      for (const words of taps) await cook.tap(words);
+      expect(await axeViolations(page)).toEqual([]);
+
+      for (const [size, width, height, fontSize] of SIZES) {
+        await page.setViewportSize({ width, height });
+        await page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
+        await expect
+          .poll(() => page.evaluate(layoutFaults), { message: size, timeout: 3000 })
+          .toEqual([]);
+      }
+    });
+  }
+}
+
+test('with the keyboard up, the field and its button are both in reach', async ({ page, cook }) => {
+  await page.setViewportSize({ width: 320, height: 300 });
+  for (const [path, field, button] of [
+    ['/add-timer', 'Seconds', 'Start'],
+    ['/recipes/crepes/log', 'Note', 'Save'],
+  ]) {
+    await page.goto(path);
+    await cook.field(field).click();
+    await expect(cook.field(field)).toBeInViewport({ ratio: 0.9 });
+    await expect(cook.button(button)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('an egg can be boiled by keyboard alone, with the focus always visible', async ({
+  page,
+  cook,
+}) => {
+  async function press(target, key) {
+    await target.waitFor();
+    for (
+      let tabs = 0;
+      tabs < 40 && !(await target.evaluate((each) => each === document.activeElement));
+      tabs++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+    await expect(target).toHaveCSS('outline-style', 'solid');
+    await page.keyboard.press(key);
+  }
+  await cook.holdClock();
+  await page.goto('/');
+  await press(cook.button('Quick actions'), 'Enter');
+  await press(page.getByRole('dialog').getByRole('button', { name: 'Boil an egg' }), 'Space');
+  await press(cook.radio('Small'), 'Space');
+  await press(cook.radio('Soft'), 'Enter');
+  await press(page.getByRole('checkbox', { name: 'Water boiling' }), 'Space');
+  await expect(page.getByRole('checkbox', { name: 'Water boiling' })).toBeChecked();
+  await press(cook.button('Start'), 'Enter');
+  await press(cook.button('Pause'), 'Space');
+  await expect(cook.button('Resume')).toBeFocused();
+  await expect(cook.countdowns()).toHaveAccessibleName('5 minutes 45 seconds left');
+});

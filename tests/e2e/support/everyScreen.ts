@@ -1,0 +1,43 @@
+import { storedEgg, storedKitchen, storedTimer } from '../../fixtures/kitchens';
+
+const LONG_LABEL = 'Wholemeal sourdough, second proof, warm';
+const UNBROKEN_LABEL = 'W'.repeat(40);
+
+export const crowdedKitchen = (ringing) =>
+  storedKitchen({
+    logs: 3,
+    timers: [
+      storedEgg('egg', ringing ? -30 : 300),
+      storedTimer('long', LONG_LABEL, 80_000),
+      storedTimer('unbroken', UNBROKEN_LABEL, 600, { state: 'paused', endsAt: null }),
+      storedTimer('step', 'Soak the bread', 100, {
+        recipeId: 'french-toast',
+        step: { order: 2, servings: 2 },
+      }),
+    ],
+  });
+
+/** Each screen and dialog: its path, and the taps that lead on from there. */
+export const EVERY_SCREEN = {
+  home: ['/'],
+  'quick actions': ['/', 'Quick actions'],
+  boil: ['/boil', 'Altitude', 'Add to pot'],
+  recipes: ['/recipes'],
+  filters: ['/recipes', 'Filters'],
+  recipe: ['/recipes/french-toast', 'I have'],
+  timers: ['/timers'],
+  'timers with a toast': ['/timers', 'Restart Wholemeal'],
+  'add timer': ['/add-timer', 'Start'],
+  'egg timer': ['/timers/egg'],
+  'long timer': ['/timers/long'],
+  'paused timer': ['/timers/unbroken'],
+  progress: ['/progress'],
+  badge: ['/progress', 'Well read'],
+  'delete entry': ['/progress', 'Delete entry'],
+  'log entry': ['/recipes/french-toast/log'],
+  'photo frame': ['/recipes/french-toast/photo', 'Take photo'],
+  settings: ['/settings'],
+  reset: ['/settings', 'Reset progress'],
+  privacy: ['/privacy'],
+  'not found': ['/nowhere'],
+};

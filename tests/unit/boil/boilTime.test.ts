@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { donenessLevels } from '@/content/doneness';
+import { boilTime } from '@/domain/boil/boilTime';
+import { yolkStage } from '@/domain/boil/yolkStage';
+import { sumText } from '@/screens/boil/sumText';
+
+const egg = (size, start, altitudeMetres = 0) => ({ size, start, altitudeMetres });
+
+test.each([
+  [390, egg('L', 'fridge'), 480, '6:30 + 0:30 large + 1:00 fridge'],
+  [390, egg('M', 'room'), 390, '6:30'],
+  [240, egg('S', 'room'), 210, '4:00 − 0:30 small'],
+  [450, egg('M', 'room', 1000), 495, '7:30 + 0:45 altitude'],
+  [450, egg('M', 'room', 1600), 530, '7:30 + 1:20 altitude'],
+])('%i s with %j takes %i s', (base, conditions, seconds, sum) => {
+  expect(boilTime(base, conditions)).toMatchObject({ seconds, clamped: false });
+  expect(sumText(base, conditions)).toBe(sum);
+});
+
+test('the time is clamped at both ends, and says so', () => {
+  expect(boilTime(660, egg('L', 'fridge', 3000))).toMatchObject({ seconds: 900, clamped: true });
+  expect(boilTime(190, egg('S', 'room'))).toMatchObject({ seconds: 180, clamped: true });
+});
+
+test('a firmer yolk or a higher kitchen never takes less time', () => {
+  const metres = fc.integer({ min: 0, max: 5400 });
+  fc.assert(
+    fc.property(
+      fc.constantFrom('S', 'M', 'L'),
+      fc.constantFrom('fridge', 'room'),
+      metres,
+      (size, start, altitude) => {
+        const timesAt = (height) =>
+          donenessLevels.map(
+            ({ baseSeconds }) => boilTime(baseSeconds, egg(size, start, height)).seconds,
+          );
+        const [low, high] = [timesAt(altitude), timesAt(altitude + 100)];
+        expect(low).toEqual([...low].sort((a, b) => a - b));
+        expect(
+          low.every((time, index) => time % 5 === 0 && time <= high[index] && time <= 900),
+        ).toBe(true);
+      },
+    ),
+    { seed: 7 },
+  );
+});
+
+test.each([
+  [0, 0, 0],
+  [150, 0, 0.5],
+  [450, 3, 0],
+  [480, 3, 0.5],
+  [5000, 7, 0],
+])('after %i s a fridge-cold egg has reached level %i', (elapsed, level, towardsNext) => {
+  expect(yolkStage(donenessLevels, egg('M', 'fridge'), elapsed)).toEqual({ level, towardsNext });
+});

@@ -1,0 +1,146 @@
+import { expect, test } from 'vitest';
+import { findRecipe } from '@/content/cookbook';
+import { launchedPhone } from '../../doubles/testPhone';
+
+const photo = { uri: 'file:///cache/composite.jpg', frameId: 'nest', library: 'saved' };
+const draft = (fields = {}) => ({
+  recipeId: 'french-toast',
+  servings: 3,
+  note: 'Good',
+  photo: null,
+  ...fields,
+});
+
+async function shownEntries({ app }) {
+  await app.log.view.loadNewest();
+  return app.log.view.store.getState().entries;
+}
+
+test('acceptance 10: Framed photo, with saving to Photos refused', async () => {
+  const phone = await launchedPhone();
+  phone.photoLibrary.save = async () => 'denied';
+  await phone.app.photoDraft.saveAndAttach(photo.uri, 'nest');
+  const attached = phone.app.photoDraft.store.getState().photo;
+  expect(attached.library).toBe('denied');
+
+  await phone.app.log.add(draft({ photo: attached }));
+  await phone.relaunch();
+  const [entry] = await shownEntries(phone);
+  expect(entry).toMatchObject({
+    frameId: 'nest',
+    photoPath: expect.stringMatching(/^[\w-]+\.jpg$/),
+  });
+  expect(await phone.app.log.openPhoto(entry.photoPath)).toMatchObject({ uri: photo.uri });
+});
+
+test('a retaken or abandoned photo is deleted', async () => {
+  const phone = await launchedPhone();
+  for (const uri of ['first', 'second']) await phone.app.photoDraft.saveAndAttach(uri, 'nest');
+  phone.app.photoDraft.clear();
+  expect([phone.photoStore.discarded, phone.photoStore.files.size]).toEqual([
+    ['first', 'second'],
+    0,
+  ]);
+});
+
+test('deleting an entry removes its photo and keeps the eggs', async () => {
+  const phone = await launchedPhone();
+  await phone.app.log.add(draft({ photo }));
+  await phone.app.log.add(draft({ note: 'Kept' }));
+  await phone.app.log.remove((await shownEntries(phone))[1]);
+  await phone.relaunch();
+  expect(await shownEntries(phone)).toMatchObject([{ note: 'Kept' }]);
+  expect([phone.photoStore.files.size, phone.state().progress.eggs]).toEqual([0, 20]);
+});
+
+test.each(['log/', 'kitchen'])(
+  'a save that fails at %s changes nothing, and can be repeated',
+  async (prefix) => {
+    const phone = await launchedPhone();
+    const recipe = findRecipe('french-toast');
+    phone.app.timers.startStep(recipe, recipe.steps[1]);
+    await phone.relaunch();
+
+    phone.storage.refuses = (key) => key.startsWith(prefix);
+    expect(await phone.app.log.add(draft({ photo }))).toBe(false);
+    expect([
+      await shownEntries(phone),
+      phone.state().progress.eggs,
+      phone.timers().length,
+      phone.photoStore.files.size,
+    ]).toEqual([[], 0, 1, 0]);
+
+    phone.storage.refuses = () => false;
+    expect(await phone.app.log.add(draft({ photo }))).toBe(true);
+    expect([
+      (await shownEntries(phone)).length,
+      phone.state().progress.eggs,
+      phone.timers().length,
+    ]).toEqual([1, 10, 0]);
+  },
+);
+
+test.each([0, 1, 2])(
+  'a kill after %i writes leaves the entry, photo and eggs together, or none',
+  async (writes) => {
+    const phone = await launchedPhone();
+    await phone.app.log.add(draft());
+    const { set } = phone.storage;
+    let left = writes;
+    phone.storage.set = (...entry) => (left-- > 0 ? set(...entry) : new Promise(() => {}));
+    void phone.app.log.add(draft({ photo }));
+    await phone.kill();
+    phone.storage.set = set;
+    await phone.launch();
+
+    const saved = writes === 2 ? 1 : 0;
+    expect([
+      (await shownEntries(phone)).length,
+      phone.state().progress.eggs,
+      phone.photoStore.files.size,
+    ]).toEqual([1 + saved, 10 + 10 * saved, saved]);
+  },
+);
+
+test('2,000 logs with the heaviest notes stay far under 2 MB an entry, and open by the page', async () => {
+  const phone = await launchedPhone();
+  const note = '👩🏽‍❤️‍💋‍👨🏿'.repeat(200);
+  for (let count = 0; count < 2000; count++) await phone.app.log.add(draft({ note }));
+  await phone.relaunch();
+  const largest = Math.max(
+    ...[...phone.storage.entries.values()].map((text) => Buffer.byteLength(text)),
+  );
+  expect(largest).toBeLessThan(250_000);
+
+  expect(await shownEntries(phone)).toHaveLength(25);
+  await phone.app.log.view.loadOlder();
+  expect((await shownEntries(phone)).map(({ number }) => number)).toEqual(
+    Array.from({ length: 50 }, (_, index) => 2000 - index),
+  );
+});
+
+test('a reset clears progress, log and photos, and leaves timers and settings', async () => {
+  const phone = await launchedPhone();
+  phone.app.setSettings({ viewMode: 'compact' });
+  phone.app.timers.startCustom('Rice', 600);
+  phone.app.rewards.markRead('crepes');
+  await phone.app.log.add(draft({ photo, note: 'Private' }));
+  await phone.app.log.resetProgress();
+
+  expect(await shownEntries(phone)).toEqual([]);
+  expect(phone.state()).toMatchObject({
+    timers: [{ label: 'Rice' }],
+    settings: { viewMode: 'compact' },
+  });
+  expect(phone.state().progress).toEqual({
+    eggs: 0,
+    cookCount: 0,
+    boiledLevels: [],
+    recipes: {},
+    badges: {},
+  });
+  expect([[...phone.storage.entries.keys()], phone.photoStore.files.size]).toEqual([
+    ['kitchen'],
+    0,
+  ]);
+});

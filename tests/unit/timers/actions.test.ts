@@ -1,0 +1,203 @@
+import { describe, expect, test } from 'vitest';
+import { findRecipe } from '@/content/cookbook';
+import { settle } from '../../doubles/manualClock';
+import { launchedPhone, testPhone } from '../../doubles/testPhone';
+
+const toast = findRecipe('french-toast');
+const soak = toast.steps[1];
+const pot = (...levels) => ({ size: 'M', start: 'room', altitudeMetres: 0, levels });
+const fill = (phone, count) =>
+  Array.from({ length: count }, (_, index) => phone.app.timers.startCustom('', 100 + index));
+
+describe('starting', () => {
+  test('a pot starts one timer per level from one instant, each naming its eggs', async () => {
+    const phone = await launchedPhone();
+    const first = phone.app.timers.startPot(pot(6, 2));
+    await settle();
+    expect(first.label).toBe('Soft egg');
+    expect(phone.system.scheduled()).toMatchObject([
+      {
+        fireAt: phone.clock.now() + 315_000,
+        label: 'Take out the Soft eggs',
+        body: 'Straight into the ice bath.',
+      },
+      { fireAt: phone.clock.now() + 570_000, label: 'Take out the Firm eggs' },
+    ]);
+  });
+
+  test('a pot that would pass the limit starts nothing', async () => {
+    const phone = await launchedPhone();
+    fill(phone, 9);
+    expect(phone.app.timers.startPot(pot(1, 2))).toBeUndefined();
+    expect([phone.timers().length, phone.state().lastBoil]).toEqual([9, null]);
+    expect(phone.toasts()).toMatchObject([{ message: 'Close a timer to add another.' }]);
+  });
+
+  test('a step started twice has one timer, unless it is another batch', async () => {
+    const phone = await launchedPhone();
+    for (const anotherBatch of [false, false, true])
+      phone.app.timers.startStep(toast, soak, anotherBatch);
+    expect(phone.timers().map(({ label }) => label)).toEqual([
+      soak.timerLabel,
+      `${soak.timerLabel} 2`,
+    ]);
+  });
+
+  test('permission is asked at the first start, with the timer running, and only once', async () => {
+    const phone = testPhone();
+    Object.assign(phone.system, { permission: 'unasked', answer: 'unasked' });
+    await phone.launch();
+    expect(phone.system.calls).not.toContain('requestPermission');
+    fill(phone, 2);
+    await settle();
+    expect(phone.system.calls.filter((call) => call === 'requestPermission')).toHaveLength(1);
+    expect(phone.timers()).toMatchObject([{ state: 'running' }, { state: 'running' }]);
+  });
+
+  test('the timers that end soonest hold the countdowns that the system allows', async () => {
+    const phone = await launchedPhone();
+    phone.system.countdownLimit = 2;
+    const holders = async () => (
+      await settle(),
+      [...phone.system.countdowns.values()].map(({ label }) => label).sort()
+    );
+    for (const [label, seconds] of [
+      ['c', 300],
+      ['b', 200],
+    ])
+      phone.app.timers.startCustom(label, seconds);
+    expect(await holders()).toEqual(['b', 'c']);
+    const { id } = phone.app.timers.startCustom('a', 100);
+    expect(await holders()).toEqual(['a', 'b']);
+    phone.app.timers.move(id, 'close');
+    expect(await holders()).toEqual(['b', 'c']);
+  });
+
+  test('alerts that keep failing are reported, and tried until they stand', async () => {
+    let broken = true;
+    const carry = async (call, name) =>
+      broken && name === 'schedule' ? Promise.reject(new Error()) : call();
+    const phone = await launchedPhone({ carry });
+    fill(phone, 1);
+    await phone.clock.advance(5000);
+    expect(phone.app.session.getState().alertsFailing).toBe(true);
+    broken = false;
+    await phone.clock.advance(16_000);
+    expect([phone.app.session.getState().alertsFailing, phone.system.alerts.size]).toEqual([
+      false,
+      1,
+    ]);
+  });
+});
+
+describe('Undo', () => {
+  test('a double tap on Restart still undoes to the time before the first', async () => {
+    const phone = await launchedPhone();
+    const [{ id, endsAt }] = fill(phone, 1);
+    for (const wait of [30_000, 200]) {
+      await phone.clock.advance(wait);
+      phone.app.timers.move(id, 'restart');
+    }
+    phone.undoToast().undo();
+    expect(phone.timers()).toMatchObject([{ id, endsAt }]);
+  });
+
+  test('obeys the limit, and stays on offer until there is room', async () => {
+    const phone = await launchedPhone();
+    const [{ id }] = fill(phone, 10);
+    phone.app.timers.move(id, 'close');
+    const { undo } = phone.undoToast();
+    const [extra] = fill(phone, 1);
+    undo();
+    expect(phone.timers().map((timer) => timer.id)).not.toContain(id);
+    phone.app.timers.move(extra.id, 'close');
+    undo();
+    expect(phone.timers()[0].id).toBe(id);
+  });
+
+  test('is not offered for a timer that had rung', async () => {
+    const phone = await launchedPhone();
+    const [{ id }] = fill(phone, 1);
+    await phone.clock.advance(100_000);
+    phone.app.timers.move(id, 'close');
+    expect(phone.undoToast()).toBeUndefined();
+  });
+
+  test.each([
+    ['the step is started anew', (app) => app.timers.startStep(toast, soak)],
+    ['cooking is stopped', (app) => app.timers.stopCooking(toast.id)],
+    [
+      'the dish is logged',
+      (app) => app.log.add({ recipeId: toast.id, servings: 2, note: '', photo: null }),
+    ],
+  ])('is withdrawn when %s', async (_, act) => {
+    const phone = await launchedPhone();
+    const { id } = phone.app.timers.startStep(toast, soak);
+    phone.app.timers.move(id, 'close');
+    const { undo } = phone.undoToast();
+    await act(phone.app);
+    undo();
+    expect(phone.undoToast()).toBeUndefined();
+    expect(phone.timers().map((timer) => timer.id)).not.toContain(id);
+  });
+});
+
+test.each([
+  [['ring', 'stop'], 2],
+  [['ring', 'close'], 2],
+  [['close'], 0],
+  [['ring', 'extend', 'ring', 'stop'], 2],
+  [['ring', 'extend', 'close'], 2],
+  [['ring', 'restart', 'close'], 2],
+  [['ring', 'restart', 'ring', 'stop', 'stop'], 4],
+])('a boiled egg after %j has earned %i eggs', async (moves, eggs) => {
+  const phone = await launchedPhone();
+  const { id } = phone.app.timers.startPot(pot(1));
+  for (const move of moves) {
+    if (move === 'ring') await phone.relaunch(240_000);
+    else phone.app.timers.move(id, move);
+  }
+  expect(phone.state().progress).toMatchObject({ eggs, boiledLevels: eggs ? [1] : [] });
+});
+
+test('taps on an alert act on its timer, and open it while it is there', async () => {
+  const phone = await launchedPhone();
+  const [{ id }] = fill(phone, 1);
+  await phone.relaunch(100_000);
+  const opened = [];
+  phone.app.onAlertTap((timerId) => opened.push([timerId, phone.timers()[0].state]));
+  phone.system.tap('long-gone', 'open');
+  phone.system.tap(id, 'open');
+  phone.system.tap(id, 'extend');
+  await phone.clock.advance(60_000);
+  phone.system.tap(id, 'stop');
+  expect(opened).toEqual([
+    [id, 'ringing'],
+    [id, 'running'],
+  ]);
+  expect(phone.timers()).toEqual([]);
+});
+
+describe('a dish under way', () => {
+  const HOUR = 3_600_000;
+
+  test('keeps its servings and ticks for 12 idle hours', async () => {
+    const phone = await launchedPhone();
+    phone.app.dishes.setServings(toast.id, 5);
+    phone.app.dishes.setTicked(toast.id, 'milk', true);
+    await phone.relaunch(11 * HOUR);
+    expect(phone.state().dishes[toast.id]).toMatchObject({ servings: 5, ticked: ['milk'] });
+    await phone.relaunch(HOUR);
+    expect(phone.state().dishes).toEqual({});
+  });
+
+  test('is not idle while its timer is active, nor right after', async () => {
+    const phone = await launchedPhone();
+    phone.app.dishes.setServings(toast.id, 5);
+    const { id } = phone.app.timers.startStep(toast, soak);
+    await phone.relaunch(13 * HOUR);
+    phone.app.timers.move(id, 'stop');
+    await phone.relaunch();
+    expect(phone.state().dishes[toast.id].servings).toBe(5);
+  });
+});
