@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLaunch } from '@/application/useLaunch';
 import { Column } from '@/components/layout/Column';
+import { AlarmAnnouncer } from '@/components/timers/AlarmAnnouncer';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/errors/CrashScreen';
 
@@ -12,6 +13,7 @@ export default function App() {
     <SafeAreaProvider>
       <StatusBar style="dark" />
       <Column>
+        <AlarmAnnouncer />
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <RootNavigator />
         </ErrorBoundary>

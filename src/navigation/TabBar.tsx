@@ -27,7 +27,7 @@ const Tab = memo(function Tab({ name, chosen }: { name: keyof TabRoutes; chosen:
         color={color}
         size={size.largeIcon}
       />
-      <Text variant="tab" color={color} allowFontScaling={false}>
+      <Text variant="tab" color={color}>
         {t(`tabs.${name}`)}
       </Text>
     </Tap>

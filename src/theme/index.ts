@@ -1,5 +1,5 @@
 export { colors, shadows, type Color } from './colors';
 export { layout } from './layout';
 export { motion, radius, size, spacing } from './metrics';
-export { withText } from './textScale';
-export { fonts, typography } from './typography';
+export { textScale, withText } from './textScale';
+export { FIXED_SIZE, fonts, typography } from './typography';

@@ -5,10 +5,10 @@ import { layoutFaults } from './support/layoutFaults';
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 const SIZES = [
-  ['390 wide', 390, 844, '100%'],
-  ['320 wide', 320, 568, '100%'],
-  ['200% text', 390, 844, '200%'],
-  ['320 wide at 200% text', 320, 640, '200%'],
+  ['320 wide at 200% text', 320, 640, 32],
+  ['200% text', 390, 844, 32],
+  ['320 wide', 320, 568, 16],
+  ['390 wide', 390, 844, 16],
 ];
 
 async function axeViolations(page) {
@@ -23,21 +23,21 @@ for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
   for (const ringing of [false, true]) {
     test(`${name}${ringing ? ', while a timer rings,' : ''} passes axe and fits every size`, async ({
       page,
+      context,
       cook,
     }) => {
       await cook.store(crowdedKitchen(ringing));
-      await page.goto(path);
-      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-      for (const words of taps) await cook.tap(words);
-      expect(await axeViolations(page)).toEqual([]);
-
-      for (const [size, width, height, fontSize] of SIZES) {
+      const browser = await context.newCDPSession(page);
+      for (const [size, width, height, standard] of SIZES) {
+        await browser.send('Page.setFontSizes', { fontSizes: { standard } });
         await page.setViewportSize({ width, height });
-        await page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
-        await expect
-          .poll(() => page.evaluate(layoutFaults), { message: size, timeout: 3000 })
-          .toEqual([]);
+        await page.goto(path);
+        await expect(page.locator('html')).toHaveCSS('font-size', `${standard}px`);
+        await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+        for (const words of taps) await cook.tap(words);
+        await expect.poll(() => page.evaluate(layoutFaults), { message: size }).toEqual([]);
       }
+      expect(await axeViolations(page)).toEqual([]);
     });
   }
 }

@@ -1,7 +1,12 @@
 import { findRecipe } from '@/content/cookbook';
 import { findDoneness } from '@/content/doneness';
+import { clockText } from '@/domain/timers/clockText';
 import type { TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
+
+/** "Jammy 7:30" */
+export const eggText = ({ name, seconds }: { name: string; seconds: number }) =>
+  `${name} ${clockText(seconds)}`;
 
 /** "Shakshuka, step 3". Null for a custom timer. */
 export function originText({ recipeId, step }: TimerPlan): string | null {

@@ -15,10 +15,10 @@ interface Props {
 export const Blank = ({ icon, title, message, children }: Props) => (
   <View style={styles.blank}>
     <Icon name={icon} size={spacing.xl} />
-    <Text variant="title" style={styles.text}>
+    <Text variant="title" style={layout.centredText}>
       {title}
     </Text>
-    <Text color="secondary" style={styles.text}>
+    <Text color="secondary" style={layout.centredText}>
       {message}
     </Text>
     {children && <View style={[layout.stack, styles.actions]}>{children}</View>}
@@ -27,6 +27,6 @@ export const Blank = ({ icon, title, message, children }: Props) => (
 
 const styles = StyleSheet.create({
   blank: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
-  text: { textAlign: 'center', maxWidth: '100%' },
+
   actions: { alignSelf: 'stretch', paddingTop: spacing.sm },
 });

@@ -36,11 +36,11 @@ export function Segments<Value extends string>(props: Props<Value>) {
             onPress={() => onChange(option)}
             style={styles.option}
           >
-            <Text variant="label" color={color} style={styles.text}>
+            <Text variant="label" color={color}>
               {short(option)}
             </Text>
             {detail && (
-              <Text variant="caption" color={color} style={[styles.text, layout.centredText]}>
+              <Text variant="caption" color={color} style={layout.centredText}>
                 {detail(option)}
               </Text>
             )}
@@ -73,5 +73,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-  text: { maxWidth: '100%' },
 });

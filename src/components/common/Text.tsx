@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { colors, typography, type Color } from '@/theme';
+import { colors, FIXED_SIZE, typography, type Color } from '@/theme';
 
 export interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -8,7 +8,13 @@ export interface Props extends TextProps {
 
 export function Text({ variant = 'body', color, style, ...props }: Props) {
   const usual = variant === 'caption' || variant === 'section' ? 'secondary' : 'text';
-  return <NativeText {...props} style={[variants[variant], inks[color ?? usual], style]} />;
+  return (
+    <NativeText
+      allowFontScaling={!FIXED_SIZE.includes(variant)}
+      {...props}
+      style={[variants[variant], inks[color ?? usual], style]}
+    />
+  );
 }
 
 const variants = StyleSheet.create(typography);

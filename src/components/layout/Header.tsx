@@ -31,7 +31,7 @@ export function Header({ title, tabIcon, action }: Props) {
           style={styles.back}
         />
       )}
-      <Text variant="title" role="heading" aria-level={1} style={styles.title}>
+      <Text variant="bar" role="heading" aria-level={1} style={styles.title}>
         {title}
       </Text>
       {action}

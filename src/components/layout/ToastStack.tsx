@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen } from '@/application/kitchen';
 import { t } from '@/i18n';
-import { colors, layout, radius, shadows, size, spacing } from '@/theme';
+import { colors, layout, radius, shadows, size, spacing, withText } from '@/theme';
 import { Announced } from '../common/Announced';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -16,7 +16,7 @@ export function ToastStack({ bottom }: { bottom: number }) {
   return (
     <View style={[layout.stack, styles.stack, { bottom }]}>
       {toasts.map(({ id, message, tone, undo }) => (
-        <View key={id} style={[layout.tightRow, styles.toast, tone === 'error' && styles.error]}>
+        <View key={id} style={[layout.wrap, styles.toast, tone === 'error' && styles.error]}>
           <View style={[layout.tightRow, styles.message]}>
             <Icon name={ICONS[tone]} color={tone === 'reward' ? 'yolk' : 'onPrimary'} />
             <Announced variant="label" color="onPrimary" style={layout.fill}>
@@ -35,6 +35,9 @@ export function ToastStack({ bottom }: { bottom: number }) {
 const styles = StyleSheet.create({
   stack: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
   toast: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     padding: spacing.xs,
     backgroundColor: colors.primaryPressed,
     borderRadius: radius.card,
@@ -42,6 +45,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   error: { backgroundColor: colors.danger },
-  message: { flex: 1, padding: spacing.sm, pointerEvents: 'none' },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: withText(150),
+    padding: spacing.sm,
+    pointerEvents: 'none',
+  },
   undo: { minHeight: size.target },
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useTicking } from '@/application/kitchen';
 import { clockText, splitSeconds } from '@/domain/timers/clockText';
 import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
@@ -18,11 +19,19 @@ function spokenTime(timer: Timer, shown: number) {
   return t(`timers.spoken.${isRinging(timer) ? 'over' : 'left'}`, { time });
 }
 
+interface Props extends TextProps {
+  timer: Timer;
+  /** Set where it is not inside a button. */
+  standsAlone?: boolean;
+}
+
 /** The timer role is read on request, not at each second. */
-export function Countdown({ timer, ...props }: TextProps & { timer: Timer }) {
+export function Countdown({ timer, standsAlone, ...props }: Props) {
   const seconds = useShownSeconds(timer);
+  // A browser would make the label part of its button's name, and speak each change of it.
+  const isLabelled = standsAlone || Platform.OS !== 'web';
   return (
-    <Text role="timer" aria-label={spokenTime(timer, seconds)} {...props}>
+    <Text role="timer" aria-label={isLabelled ? spokenTime(timer, seconds) : undefined} {...props}>
       {countdownText(timer, seconds)}
     </Text>
   );

@@ -5,12 +5,12 @@ import { alarmText } from '@/application/timers/wording';
 import { isRinging, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openTab, openTimer } from '@/navigation/actions';
-import { colors, layout, spacing, withText } from '@/theme';
-import { Announced } from '../common/Announced';
+import { colors, layout, size, spacing } from '@/theme';
+import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
+import { useIsCramped } from '../layout/useIsCramped';
 import { Countdown } from './Countdown';
 import { MoveButton } from './MoveButton';
-import { TimerLink } from './TimerLink';
 
 interface Props {
   /** A timer that the screen shows itself. */
@@ -25,7 +25,12 @@ export function RingingBar({ exceptId, onLeave }: Props) {
       soonestFirst(timers.filter((each) => isRinging(each) && each.id !== exceptId)),
     ),
   );
+  const isCramped = useIsCramped();
   if (!timer) return null;
+  const { title, body } = alarmText(timer);
+  const more = others.length
+    ? t('timers.moreRinging', { count: others.length })
+    : !isCramped && body;
 
   function open(id: string) {
     onLeave?.();
@@ -34,18 +39,18 @@ export function RingingBar({ exceptId, onLeave }: Props) {
   }
 
   return (
-    <View style={[layout.wrap, styles.bar]}>
-      <TimerLink timer={timer} onPress={() => open(timer.id)} style={styles.summary}>
-        <Announced variant="label">{alarmText(timer).title}</Announced>
+    <View style={[layout.tightRow, styles.bar]}>
+      <Tap onPress={() => open(timer.id)} style={styles.summary}>
+        <Text variant="label">{title}</Text>
         <View style={[layout.wrap, styles.facts]}>
           <Countdown timer={timer} variant="smallFigure" />
-          <Text variant="caption" color="text" style={layout.shrink}>
-            {others.length
-              ? t('timers.moreRinging', { count: others.length })
-              : alarmText(timer).body}
-          </Text>
+          {more && (
+            <Text variant="caption" color="text">
+              {more}
+            </Text>
+          )}
         </View>
-      </TimerLink>
+      </Tap>
       <MoveButton timer={timer} move="stop" look="dark" style={styles.stop} />
     </View>
   );
@@ -53,12 +58,11 @@ export function RingingBar({ exceptId, onLeave }: Props) {
 
 const styles = StyleSheet.create({
   bar: {
-    alignItems: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.yolk,
   },
-  summary: { flexGrow: 9, flexShrink: 1, flexBasis: withText(150), justifyContent: 'center' },
+  summary: { flex: 1, justifyContent: 'center' },
   facts: { alignItems: 'baseline', rowGap: 0 },
-  stop: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  stop: { minWidth: size.target * 2 },
 });

@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isRinging, type Timer } from '@/domain/timers/timer';
+import { openTimer } from '@/navigation/actions';
 import { colors, layout, size, spacing } from '@/theme';
 import { chipStyles } from '../common/Chip';
 import { Icon } from '../common/Icon';
+import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
 import { Countdown } from './Countdown';
-import { TimerLink } from './TimerLink';
 import { TimeRing } from './TimeRing';
 
 function StateMark({ timer }: { timer: Timer }) {
@@ -16,8 +17,8 @@ function StateMark({ timer }: { timer: Timer }) {
 
 export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
   return (
-    <TimerLink
-      timer={timer}
+    <Tap
+      onPress={() => openTimer(timer.id)}
       style={[
         layout.card,
         layout.tightRow,
@@ -27,17 +28,24 @@ export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
       ]}
     >
       <StateMark timer={timer} />
-      <Text variant="label" style={styles.label}>
-        {timer.label}
-      </Text>
-      <Countdown timer={timer} variant="smallFigure" style={styles.time} />
-    </TimerLink>
+      <View style={styles.words}>
+        <Text variant="label">{timer.label}</Text>
+        <Countdown timer={timer} variant="smallFigure" />
+      </View>
+    </Tap>
   );
 });
 
 const styles = StyleSheet.create({
   chip: { paddingVertical: spacing.xs },
-  label: { flexGrow: 1, flexShrink: 1 },
-  time: { flexShrink: 0 },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   ringing: { backgroundColor: colors.yolk, borderColor: colors.yolk },
 });

@@ -22,7 +22,7 @@ export const boil = {
   softYolk: 'Pregnant, very young, old or ill? Avoid soft yolks, or use pasteurised eggs.',
   addToPot: 'Add to pot',
   pickAnother: 'Now pick another yolk for the same pot.',
-  removeFromPot: 'Remove {{name}} from the pot',
+  removeFromPot: 'Remove {{egg}} from the pot',
   startOne: 'Start · {{time}}',
   startMany: 'Start {{timers}} timers',
   tips: 'Before you start',

@@ -4,7 +4,6 @@ export const timers = {
   limit: 'Close a timer to add another.',
   emptyTitle: 'No timers running',
   emptyMessage: 'Boil an egg, time a step of a recipe, or add a timer of your own.',
-  open: 'Open timer {{label}}',
   openRecipe: 'Open the recipe',
   openOrigin: 'Open recipe: {{origin}}',
   atStep: '{{title}}, step {{order}}',

@@ -52,7 +52,9 @@ export function Altitude() {
   return (
     <View style={!isOpen && styles.folded}>
       <View style={[layout.wrap, styles.line]}>
-        <Text variant="caption">{t('boil.usSizes')}</Text>
+        <Text variant="caption" style={styles.note}>
+          {t('boil.usSizes')}
+        </Text>
         <Tap aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.toggle}>
           <Text variant="caption" color="primary" style={layout.shrink}>
             {t('boil.altitudeIs', { height })}
@@ -68,5 +70,6 @@ export function Altitude() {
 const styles = StyleSheet.create({
   folded: { marginBottom: -spacing.md },
   line: { alignItems: 'center', justifyContent: 'space-between', gap: 0, marginTop: -spacing.sm },
+  note: { paddingVertical: spacing.sm },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, maxWidth: '100%' },
 });

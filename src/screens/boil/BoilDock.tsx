@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { potEggs } from '@/application/timers/plans';
+import { eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
@@ -50,13 +51,13 @@ export function BoilDock({ picked, onPick }: Props) {
     <View>
       {added.length > 0 && (
         <View style={layout.wrap}>
-          {eggs.map(({ level, name, seconds }) => (
+          {eggs.map((egg) => (
             <Chip
-              key={level}
-              title={`${name} ${clockText(seconds)}`}
+              key={egg.level}
+              title={eggText(egg)}
               trailingIcon="close"
-              aria-label={t('boil.removeFromPot', { name })}
-              onPress={() => remove(level)}
+              aria-label={t('boil.removeFromPot', { egg: eggText(egg) })}
+              onPress={() => remove(egg.level)}
             />
           ))}
         </View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import type { Pot } from '@/application/saved/state';
 import { potEggs } from '@/application/timers/plans';
+import { eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Icon } from '@/components/common/Icon';
@@ -9,17 +10,13 @@ import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Tap } from '@/components/common/Tap';
 import { Text } from '@/components/common/Text';
 import { useOncePerVisit } from '@/components/common/useOncePerVisit';
-import { clockText } from '@/domain/timers/clockText';
 import { t } from '@/i18n';
 import { openBoil, showStarted } from '@/navigation/actions';
 import { layout, spacing, withText } from '@/theme';
 
 const JAMMY_YOLK = 'yolk-3';
 
-const potText = (pot: Pot) =>
-  potEggs(pot)
-    .map(({ name, seconds }) => `${name} ${clockText(seconds)}`)
-    .join(', ');
+const potText = (pot: Pot) => potEggs(pot).map(eggText).join(', ');
 
 export function BoilCard() {
   const last = useSaved(({ lastBoil }) => lastBoil);

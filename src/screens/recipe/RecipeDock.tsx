@@ -4,7 +4,7 @@ import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Rail } from '@/components/common/Rail';
 import { Dock } from '@/components/layout/Dock';
-import { AlertNotice } from '@/components/timers/AlertNotice';
+import { useIsCramped } from '@/components/layout/useIsCramped';
 import { TimerChip } from '@/components/timers/TimerChip';
 import type { Recipe } from '@/domain/recipe';
 import { soonestFirst } from '@/domain/timers/timer';
@@ -15,17 +15,14 @@ import { spacing } from '@/theme';
 export const RecipeDock = memo(function RecipeDock({ recipe: { id } }: { recipe: Recipe }) {
   const timers = useSaved((state) => state.timers);
   const isCooking = timers.some(({ recipeId }) => recipeId === id);
-  const details = timers.length > 0 && (
-    <>
-      <View style={styles.edgeToEdge}>
-        <Rail>
-          {soonestFirst(timers).map((timer) => (
-            <TimerChip key={timer.id} timer={timer} />
-          ))}
-        </Rail>
-      </View>
-      {isCooking && <AlertNotice />}
-    </>
+  const details = !useIsCramped() && timers.length > 0 && (
+    <View style={styles.edgeToEdge}>
+      <Rail>
+        {soonestFirst(timers).map((timer) => (
+          <TimerChip key={timer.id} timer={timer} />
+        ))}
+      </Rail>
+    </View>
   );
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
+import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChip } from '@/components/timers/TimerChip';
 import type { Recipe, Step } from '@/domain/recipe';
 import { clockText } from '@/domain/timers/clockText';
@@ -19,6 +20,9 @@ interface Props {
 function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
   const timers = useSaved(
     useShallow((state) => state.timers.filter((timer) => isForStep(timer, recipe.id, step.order))),
+  );
+  const oldestOfDish = useSaved(
+    (state) => state.timers.find((timer) => timer.step && timer.recipeId === recipe.id)?.id,
   );
   if (timers.length === 0) {
     return (
@@ -41,6 +45,7 @@ function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
         title={t('recipe.anotherBatch')}
         onPress={() => kitchen.timers.startStep(recipe, step, true)}
       />
+      {timers[0]?.id === oldestOfDish && <AlertNotice />}
     </>
   );
 }

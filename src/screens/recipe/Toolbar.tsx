@@ -2,12 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Segments } from '@/components/common/Segments';
+import { useIsCramped } from '@/components/layout/useIsCramped';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import type { Recipe } from '@/domain/recipe';
-import { VIEW_MODES } from '@/domain/scaling/scaleRecipe';
-import { t } from '@/i18n';
 import { colors, layout, spacing, withText } from '@/theme';
+import { ViewModeSwitch } from './ViewModeSwitch';
 
 interface Props {
   recipe: Recipe;
@@ -25,26 +24,12 @@ const Servings = ({ recipe, beforeChange }: Props) => (
   />
 );
 
-const ViewMode = ({ beforeChange }: Props) => (
-  <Segments
-    label={t('recipe.viewMode')}
-    values={VIEW_MODES}
-    value={useSaved(({ settings }) => settings.viewMode)}
-    onChange={(viewMode) => {
-      beforeChange();
-      kitchen.setSettings({ viewMode });
-    }}
-    title={(mode) => t(`recipe.viewModes.${mode}`)}
-    style={styles.modes}
-  />
-);
-
-/** Stays above the page while it scrolls. */
+/** Stays above the page while it scrolls. With little room, only the stepper does. */
 export const Toolbar = memo(function Toolbar(props: Props) {
   return (
     <View style={[layout.wrap, styles.toolbar]}>
       <Servings {...props} />
-      <ViewMode {...props} />
+      {!useIsCramped() && <ViewModeSwitch beforeChange={props.beforeChange} style={styles.modes} />}
     </View>
   );
 });
@@ -55,6 +40,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     backgroundColor: colors.bar,
   },
-  stepper: { flexGrow: 1, flexShrink: 1, flexBasis: withText(162) },
-  modes: { flexGrow: 1, flexShrink: 1, flexBasis: withText(170) },
+  stepper: { flexGrow: 1, flexShrink: 1, flexBasis: withText(150) },
+  modes: { flexGrow: 1, flexShrink: 1, flexBasis: withText(154) },
 });

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useSession } from '@/application/kitchen';
-import { retryPictures, usePictureStatus } from '@/application/pictures';
+import { retryPictures, startPictures, usePictureStatus } from '@/application/pictures';
 import { Button } from '@/components/common/Button';
 import { mendAction } from '@/components/timers/AlertNotice';
 import { t } from '@/i18n';
@@ -21,6 +22,8 @@ export function NotificationStatus() {
 
 export function PictureStatus() {
   const { ready, total, failed, online } = usePictureStatus();
+  // The count is known only once the queue has looked at the files.
+  useEffect(startPictures, []);
   const isComplete = ready === total;
   const detail = isComplete
     ? [t('settings.picturesReady', { total })]

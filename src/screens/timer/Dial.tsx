@@ -2,7 +2,6 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTicking } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
-import { Announced } from '@/components/common/Announced';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
 import { Countdown, countdownText } from '@/components/timers/Countdown';
@@ -38,10 +37,11 @@ function Face({ timer }: { timer: Timer }) {
       </View>
       {timer.egg && <SettingYolk timer={timer} egg={timer.egg} size={size * 0.34} />}
       <Countdown
+        standsAlone
         timer={timer}
         variant="display"
         color={ringing ? 'text' : 'onPrimary'}
-        allowFontScaling={false}
+
         style={{ fontSize, lineHeight: fontSize * 1.15, marginBottom: timer.egg ? size * 0.06 : 0 }}
       />
     </View>
@@ -57,7 +57,7 @@ function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
     : t('timers.paused');
   const what = egg && t(`boil.conditions.${egg.start}`, { size: t(`boil.sizes.${egg.size}`) });
   return (
-    <Text variant="caption" color="onPrimary" style={styles.words}>
+    <Text variant="caption" color="onPrimary" style={layout.centredText}>
       {what ? `${when} · ${what}` : when}
     </Text>
   );
@@ -76,9 +76,9 @@ export function Dial({ timer }: { timer: Timer }) {
   return (
     <View style={[styles.card, styles.ringing]}>
       <Face timer={timer} />
-      <Announced variant="label" style={styles.words}>
-        {timer.egg ? `${title}. ${body}` : body}
-      </Announced>
+      <Text variant="label" style={layout.centredText}>
+        {timer.egg ? `${title}\n${body}` : body}
+      </Text>
     </View>
   );
 }
@@ -86,5 +86,4 @@ export function Dial({ timer }: { timer: Timer }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.ms, padding: spacing.md },
   ringing: { backgroundColor: colors.yolk, borderRadius: radius.hero },
-  words: { textAlign: 'center', maxWidth: '100%' },
 });

@@ -36,7 +36,7 @@ export function SettingYolk({ timer, egg, size }: Props) {
       </View>
       <Text
         variant="tab"
-        allowFontScaling={false}
+
         color={timer.state === 'ringing' ? 'text' : 'onPrimary'}
       >
         {t('timers.yolkNow', { name: reached?.name ?? t('timers.raw') })}

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { alarmText, originText } from '@/application/timers/wording';
-import { Announced } from '@/components/common/Announced';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { Text } from '@/components/common/Text';
 import { Countdown } from '@/components/timers/Countdown';
 import { mainMove, MoveButton } from '@/components/timers/MoveButton';
-import { TimerLink } from '@/components/timers/TimerLink';
 import { TimeRing } from '@/components/timers/TimeRing';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { openOrigin } from '@/navigation/actions';
+import { openOrigin, openTimer } from '@/navigation/actions';
 import { colors, layout, spacing, withText } from '@/theme';
 
 const RING_SIZE = 36;
@@ -20,7 +18,7 @@ function Summary({ timer }: { timer: Timer }) {
   const ringing = isRinging(timer);
   const alarm = ringing ? alarmText(timer) : null;
   return (
-    <TimerLink timer={timer} style={layout.row}>
+    <Tap onPress={() => openTimer(timer.id)} style={layout.row}>
       {ringing ? (
         <Icon name="alarm" color="text" size={RING_SIZE} />
       ) : (
@@ -28,11 +26,7 @@ function Summary({ timer }: { timer: Timer }) {
       )}
       <View style={[layout.fill, layout.wrap, styles.facts]}>
         <View style={styles.words}>
-          {alarm ? (
-            <Announced variant="label">{alarm.title}</Announced>
-          ) : (
-            <Text variant="label">{timer.label}</Text>
-          )}
+          <Text variant="label">{alarm?.title ?? timer.label}</Text>
           {alarm && timer.egg && (
             <Text variant="caption" color="text">
               {alarm.body}
@@ -42,7 +36,7 @@ function Summary({ timer }: { timer: Timer }) {
         </View>
         <Countdown timer={timer} variant="display" />
       </View>
-    </TimerLink>
+    </Tap>
   );
 }
 

@@ -3,7 +3,7 @@ export function layoutFaults() {
   const faults = [];
   const top = document.querySelector('[aria-modal="true"]') ?? document.body;
   const isShown = (element) =>
-    element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+    element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden="true"]');
   const ancestors = (element) => (element ? [element, ...ancestors(element.parentElement)] : []);
   const scrolls = (element, axis) =>
     /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
@@ -50,5 +50,11 @@ export function layoutFaults() {
     if (isShown(target) && Math.min(width, height) < 43.5)
       faults.push(`small: ${target.ariaLabel ?? target.textContent}`);
   }
+  const pages = [...top.querySelectorAll('div')].filter(
+    (each) => isShown(each) && scrolls(each, 'Y'),
+  );
+  const room = Math.max(...pages.map((each) => each.clientHeight));
+  if (top === document.body && room < innerHeight / 5)
+    faults.push(`only ${room} px left to scroll in`);
   return [...new Set(faults)];
 }
