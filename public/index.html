@@ -19,6 +19,15 @@
         height: 100%;
         flex: 1;
       }
+      [data-tap] {
+        cursor: pointer;
+        touch-action: manipulation;
+        user-select: none;
+      }
+      [data-tap]:active:not([aria-disabled]) {
+        opacity: 0.8;
+        transform: scale(0.98);
+      }
       /* A dark ring between two light ones shows on cream and on chocolate. */
       :focus-visible {
         outline: 2px solid #2b1709 !important;

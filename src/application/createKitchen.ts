@@ -75,6 +75,8 @@ export function createKitchen(services: KitchenServices) {
     log,
     photoDraft: createPhotoDraft(context),
 
+    uses24HourClock: device.uses24HourClock,
+
     setSettings: (settings: Partial<Settings>) => saved.update(withSettings(settings)),
 
     setBoilConditions: (conditions: Partial<BoilConditions>) =>

@@ -11,7 +11,3 @@ export const useSaved = <Part>(select: (state: SavedState) => Part) =>
 
 export const useSession = <Part>(select: (state: SessionState) => Part) =>
   useStore(kitchen.session, select);
-
-/** Redraws only when the value that is read from the time changes. */
-export const useTicking = <Part>(select: (now: number) => Part) =>
-  useStore(kitchen.ticks, ({ now }) => select(now));

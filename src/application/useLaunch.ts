@@ -15,6 +15,8 @@ function startBackgroundWork() {
   startPictures();
   services.keepAppOffline();
   void kitchen.log.sweep();
+  // A browser is slow to answer this the first time, which should not be at the tap on Start.
+  kitchen.uses24HourClock();
 }
 
 /** True once the stored state has been read and a screen can be drawn. */

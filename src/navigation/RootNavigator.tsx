@@ -36,7 +36,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true, animation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Boil" getComponent={() => BoilScreen} />
         <Stack.Screen name="AddTimer" getComponent={() => AddTimerScreen} />

@@ -20,7 +20,7 @@ export const layout = StyleSheet.create({
     borderRadius: radius.card,
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
-  flush: { paddingTop: spacing.xs },
+
   padded: { padding: spacing.md, gap: spacing.sm },
   snug: { padding: spacing.sm },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { colors, layout, radius, size, spacing, type Color } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap, type Props as TapProps } from './Tap';
+import { Tap } from './Tap';
+import type { TapProps } from './tapProps';
 import { Text } from './Text';
 
 const INKS = {

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { layout, radius, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap, type Props as TapProps } from './Tap';
+import { Tap } from './Tap';
+import type { TapProps } from './tapProps';
 import { Text } from './Text';
 
 interface Props extends TapProps {

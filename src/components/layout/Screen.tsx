@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { layout, spacing } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
 import { Header, type Props as HeaderProps } from './Header';
+import { InView } from './inView';
 import { CoveredBy, useCoveredHeight } from './Page';
 import { StayAwake } from './StayAwake';
 import { StorageNotice } from './StorageNotice';
@@ -18,14 +19,24 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
-/** Screens stay mounted under others, but only the one in view should ring or speak. */
-const WhileInView = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
+const Frame = Platform.OS === 'web' ? View : KeyboardAvoidingView;
+
+function Stage({ children }: { children: ReactNode }) {
+  const inView = useIsFocused();
+  return (
+    <Frame role="main" behavior="padding" style={[layout.fill, !inView && styles.unseen]}>
+      <InView value={inView}>{children}</InView>
+    </Frame>
+  );
+}
+
+const WhileInView = ({ children }: { children: ReactNode }) => (use(InView) ? children : null);
 
 const Toasts = () => <ToastStack bottom={useCoveredHeight() + spacing.sm} />;
 
 export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Props) {
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
+    <Stage>
       <Header {...header} />
       <WhileInView>
         <TabTitle title={header.title} />
@@ -42,6 +53,11 @@ export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Pr
         </View>
       </CoveredBy>
       {dock}
-    </KeyboardAvoidingView>
+    </Stage>
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser only stacks the tabs, so the keyboard would reach those underneath.
+  unseen: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
+});

@@ -1,7 +1,7 @@
-import Svg, { Circle } from 'react-native-svg';
 import type { Timer } from '@/domain/timers/timer';
 import { colors, type Color } from '@/theme';
 import { useShownSeconds } from './Countdown';
+import { Circle, Svg } from './svg';
 
 interface Props {
   timer: Timer;
@@ -17,13 +17,14 @@ export function TimeRing({ timer, size, thickness, track = 'hairline' }: Props) 
   const length = 2 * Math.PI * r;
   const circle = { cx: size / 2, cy: size / 2, r, strokeWidth: thickness, fill: 'none' };
   return (
-    <Svg aria-hidden width={size} height={size} style={QUARTER_TURN_BACK}>
+    <Svg aria-hidden width={size} height={size} style={UNSHRINKING}>
       <Circle {...circle} stroke={colors[track]} />
       {left > 0 && (
         <Circle
           {...circle}
           stroke={timer.state === 'paused' ? colors.outline : colors.yolk}
           strokeLinecap="round"
+          transform={`rotate(-90 ${size / 2} ${size / 2})`}
           strokeDasharray={`${length * left} ${length}`}
         />
       )}
@@ -31,4 +32,4 @@ export function TimeRing({ timer, size, thickness, track = 'hairline' }: Props) 
   );
 }
 
-const QUARTER_TURN_BACK = { flexShrink: 0, transform: [{ rotate: '-90deg' }] };
+const UNSHRINKING = { flexShrink: 0 };

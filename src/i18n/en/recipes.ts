@@ -13,8 +13,7 @@ export const recipes = {
   within: 'Up to {{minutes}} min',
   hours: '{{hours}} h',
   minutes: '{{minutes}} min',
-  count_one: '{{count}} recipe',
-  count_other: '{{count}} recipes',
+  total: '{{total}} recipes',
   difficulty: { level1: 'Easy', level2: 'Medium', level3: 'Hard' },
   category: {
     basics: 'Basics',

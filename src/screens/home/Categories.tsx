@@ -22,8 +22,8 @@ export const Categories = () => (
           <View style={layout.fill}>
             <Text variant="label">{t(`recipes.category.${category}`)}</Text>
             <Text variant="caption">
-              {t('recipes.count', {
-                count: recipes.filter((each) => each.category === category).length,
+              {t('recipes.total', {
+                total: recipes.filter((each) => each.category === category).length,
               })}
             </Text>
           </View>

@@ -4,7 +4,7 @@ import { inputStyles } from '@/components/common/Field';
 import { Icon } from '@/components/common/Icon';
 import type { RecipeFilters } from '@/domain/search';
 import { t } from '@/i18n';
-import { colors, layout, size, spacing } from '@/theme';
+import { colors, size, spacing } from '@/theme';
 import { FilterChips } from './FilterChips';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export const Filters = ({ filters: { query, ...chosen }, onChange }: Props) => (
-  <View style={[layout.stack, styles.filters]}>
+  <View style={styles.filters}>
     <View style={styles.search}>
       <TextInput
         aria-label={t('recipes.search')}
@@ -36,7 +36,7 @@ export const Filters = ({ filters: { query, ...chosen }, onChange }: Props) => (
 );
 
 const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  filters: { paddingBottom: spacing.xs, gap: spacing.xs, backgroundColor: colors.bar },
   search: { marginHorizontal: spacing.lg, justifyContent: 'center' },
   input: { paddingLeft: size.target },
   icon: { position: 'absolute', left: spacing.ms, pointerEvents: 'none' },

@@ -1,14 +1,15 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTicking } from '@/application/kitchen';
+import { kitchen } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
 import { Countdown, countdownText } from '@/components/timers/Countdown';
 import { TimeRing } from '@/components/timers/TimeRing';
+import { useTicking } from '@/components/timers/useTicking';
 import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { timeOfDayText } from '@/i18n/timeOfDay';
+import { timeOfDayText } from '@/i18n/dates';
 import { colors, layout, radius, size as sizes, spacing } from '@/theme';
 import { SettingYolk } from './SettingYolk';
 
@@ -52,7 +53,7 @@ function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
   const isToday = useTicking((now) => endsAt === null || isSameDay(endsAt, now));
   const when = endsAt
     ? t(isToday ? 'timers.readyAt' : 'timers.readyTomorrow', {
-        time: timeOfDayText(Date.parse(endsAt)),
+        time: timeOfDayText(endsAt, kitchen.uses24HourClock()),
       })
     : t('timers.paused');
   const what = egg && t(`boil.conditions.${egg.start}`, { size: t(`boil.sizes.${egg.size}`) });

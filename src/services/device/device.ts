@@ -1,10 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
-import { share } from './share';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Share } from 'react-native';
 import type { Device } from './types';
 
 export const device: Device = {
   uuid: () => randomUUID(),
   region: () => getLocales()[0].regionCode,
-  share,
+  uses24HourClock: () => getCalendars()[0].uses24hourClock !== false,
+  async share(message) {
+    await Share.share({ message });
+    return 'shared';
+  },
 };

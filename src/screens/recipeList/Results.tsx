@@ -1,0 +1,57 @@
+import { memo, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSaved } from '@/application/kitchen';
+import { Blank } from '@/components/common/Blank';
+import { Button } from '@/components/common/Button';
+import { Page } from '@/components/layout/Page';
+import { RecipeRow } from '@/components/recipes/RecipeRow';
+import { recipes } from '@/content/cookbook';
+import type { Recipe } from '@/domain/recipe';
+import { findRecipes, type RecipeFilters } from '@/domain/search';
+import { t } from '@/i18n';
+import { layout } from '@/theme';
+
+const ROWS_AT_A_TIME = 7;
+const BETWEEN_BATCHES_MS = 50;
+
+const Slot = memo(function Slot({ recipe, shown }: { recipe: Recipe; shown: boolean }) {
+  return (
+    <View style={!shown && styles.hidden}>
+      <RecipeRow recipe={recipe} />
+    </View>
+  );
+});
+
+interface Props {
+  filters: RecipeFilters;
+  onClear: () => void;
+}
+
+/** The rows are drawn a screenful at a time and then stay, so that a keystroke only hides some. */
+export function Results({ filters, onClear }: Props) {
+  const known = useSaved(({ progress }) => (filters.unreadOnly ? progress.recipes : null));
+  const [drawn, setDrawn] = useState(ROWS_AT_A_TIME);
+  useEffect(() => {
+    if (drawn >= recipes.length) return;
+    const timeout = setTimeout(() => setDrawn(drawn + ROWS_AT_A_TIME), BETWEEN_BATCHES_MS);
+    return () => clearTimeout(timeout);
+  }, [drawn]);
+
+  const found = findRecipes(recipes, filters, (id) => !!known?.[id]?.read);
+  return (
+    <Page>
+      <View style={layout.stack}>
+        {[...new Set([...found, ...recipes])].slice(0, drawn).map((recipe, index) => (
+          <Slot key={recipe.id} recipe={recipe} shown={index < found.length} />
+        ))}
+      </View>
+      {found.length === 0 && (
+        <Blank icon="search" title={t('recipes.emptyTitle')} message={t('recipes.emptyMessage')}>
+          <Button look="outlined" title={t('recipes.clear')} onPress={onClear} />
+        </Blank>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
