@@ -14,6 +14,7 @@ import { TimerScreen } from '@/screens/timer/TimerScreen';
 import { AddTimerScreen } from '@/screens/timers/AddTimerScreen';
 import { colors } from '@/theme';
 import { navigation, openTimer } from './actions';
+import { gateScreen } from './gateScreen';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -36,7 +37,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenLayout={gateScreen} screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Boil" getComponent={() => BoilScreen} />
         <Stack.Screen name="AddTimer" getComponent={() => AddTimerScreen} />

@@ -7,19 +7,23 @@ import { Tap } from '@/components/common/Tap';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import { colors, layout, radius, shadows, size, spacing } from '@/theme';
-import { navigation } from './actions';
 import { QuickActions } from './QuickActions';
 import type { TabRoutes } from './routes';
 import { TAB_ICONS } from './tabs';
 
-const Tab = memo(function Tab({ name, chosen }: { name: keyof TabRoutes; chosen: boolean }) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  chosen: boolean;
+}
+
+const Tab = memo(function Tab({ name, chosen, navigation }: TabProps) {
   const color = chosen ? 'primary' : 'secondary';
   return (
     <Tap
       role="tab"
       aria-selected={chosen}
       aria-label={t(`tabs.${name}`)}
-      onPress={() => navigation.navigate('Tabs', { screen: name })}
+      onPress={() => navigation.navigate(name)}
       style={[layout.centred, styles.tab, name === 'Recipes' && styles.beforePlus]}
     >
       <Icon
@@ -34,15 +38,24 @@ const Tab = memo(function Tab({ name, chosen }: { name: keyof TabRoutes; chosen:
   );
 });
 
-export const TabBar = ({ state, insets }: BottomTabBarProps) => (
+// Made once, so that a change of tab does not redraw them.
+const frost = <BlurView intensity={20} tint="light" style={StyleSheet.absoluteFill} />;
+const quickActions = <QuickActions />;
+
+export const TabBar = ({ state, insets, navigation }: BottomTabBarProps) => (
   <View role="navigation" style={styles.bar}>
-    <BlurView intensity={20} tint="light" style={StyleSheet.absoluteFill} />
+    {frost}
     <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
       {state.routeNames.map((name, index) => (
-        <Tab key={name} name={name as keyof TabRoutes} chosen={index === state.index} />
+        <Tab
+          key={name}
+          name={name as keyof TabRoutes}
+          chosen={index === state.index}
+          navigation={navigation}
+        />
       ))}
     </View>
-    <QuickActions />
+    {quickActions}
   </View>
 );
 

@@ -4,6 +4,7 @@ import { HomeScreen } from '@/screens/home/HomeScreen';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { RecipeListScreen } from '@/screens/recipeList/RecipeListScreen';
 import { TimersScreen } from '@/screens/timers/TimersScreen';
+import { gateScreen } from './gateScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -22,14 +23,19 @@ export function TabNavigator() {
     const timeout = setTimeout(() => setWarmCount(warmCount + 1), WARM_UP_STEP_MS);
     return () => clearTimeout(timeout);
   }, [warmCount]);
- const turn = (index: number) => ({ lazy: index >= warmCount });
+  const turn = (index: number) => ({ lazy: index >= warmCount });
 
   return (
-    <Tabs.Navigator backBehavior="history" screenOptions={{ headerShown: false }} tabBar={tabBar}>
-<Tabs.Screen name="Home" getComponent={() => HomeScreen} options={turn(0)} />
-<Tabs.Screen name="Recipes" getComponent={() => RecipeListScreen} options={turn(1)} />
-<Tabs.Screen name="Timers" getComponent={() => TimersScreen} options={turn(2)} />
-<Tabs.Screen name="Progress" getComponent={() => ProgressScreen} options={turn(3)} />
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={gateScreen}
+      tabBar={tabBar}
+    >
+      <Tabs.Screen name="Home" getComponent={() => HomeScreen} options={turn(0)} />
+      <Tabs.Screen name="Recipes" getComponent={() => RecipeListScreen} options={turn(1)} />
+      <Tabs.Screen name="Timers" getComponent={() => TimersScreen} options={turn(2)} />
+      <Tabs.Screen name="Progress" getComponent={() => ProgressScreen} options={turn(3)} />
     </Tabs.Navigator>
   );
 }

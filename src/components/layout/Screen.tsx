@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { layout, spacing } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
 import { Header, type Props as HeaderProps } from './Header';
-import { InView } from './inView';
 import { CoveredBy, useCoveredHeight } from './Page';
+import { Stage } from './Stage';
 import { StayAwake } from './StayAwake';
 import { StorageNotice } from './StorageNotice';
 import { TabTitle } from './TabTitle';
@@ -19,18 +19,8 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
-const Frame = Platform.OS === 'web' ? View : KeyboardAvoidingView;
-
-function Stage({ children }: { children: ReactNode }) {
-  const inView = useIsFocused();
-  return (
-    <Frame role="main" behavior="padding" style={[layout.fill, !inView && styles.unseen]}>
-      <InView value={inView}>{children}</InView>
-    </Frame>
-  );
-}
-
-const WhileInView = ({ children }: { children: ReactNode }) => (use(InView) ? children : null);
+/** Screens stay mounted under others, but only the one in view should ring or speak. */
+const WhileInView = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
 
 const Toasts = () => <ToastStack bottom={useCoveredHeight() + spacing.sm} />;
 
@@ -56,8 +46,3 @@ export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Pr
     </Stage>
   );
 }
-
-const styles = StyleSheet.create({
-  // A browser only stacks the tabs, so the keyboard would reach those underneath.
-  unseen: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
-});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { kitchen } from '@/application/kitchen';
 import type { Move } from '@/domain/timers/moves';
 import type { Timer } from '@/domain/timers/timer';
@@ -7,7 +8,8 @@ import { Button, type Props as ButtonProps } from '../common/Button';
 const ICONS: Partial<Record<Move, ButtonProps['icon']>> = { pause: 'pause', resume: 'play' };
 
 interface Props extends Omit<ButtonProps, 'title' | 'onPress' | 'icon'> {
-  timer: Timer;
+  id: string;
+  label: string;
   move: Move;
   withIcon?: boolean;
   afterMove?: () => void;
@@ -17,18 +19,25 @@ interface Props extends Omit<ButtonProps, 'title' | 'onPress' | 'icon'> {
 export const mainMove = ({ state }: Timer): Move =>
   state === 'running' ? 'pause' : state === 'paused' ? 'resume' : 'stop';
 
-export function MoveButton({ timer, move, withIcon, afterMove, ...props }: Props) {
+export const MoveButton = memo(function MoveButton({
+  id,
+  label,
+  move,
+  withIcon,
+  afterMove,
+  ...props
+}: Props) {
   const title = t(`timers.moves.${move}`);
   return (
     <Button
       {...props}
       title={title}
-      aria-label={`${title} ${timer.label}`}
+      aria-label={`${title} ${label}`}
       icon={withIcon ? ICONS[move] : undefined}
       onPress={() => {
-        kitchen.timers.move(timer.id, move);
+        kitchen.timers.move(id, move);
         afterMove?.();
       }}
     />
   );
-}
+});

@@ -51,7 +51,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
           )}
         </View>
       </Tap>
-      <MoveButton timer={timer} move="stop" look="dark" style={styles.stop} />
+      <MoveButton id={timer.id} label={timer.label} move="stop" look="dark" style={styles.stop} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useSaved } from '@/application/kitchen';
 import { soonestFirst } from '@/domain/timers/timer';
 import { layout } from '@/theme';
@@ -11,7 +12,7 @@ interface Props {
 }
 
 export function TimerChips({ title, exceptId }: Props) {
-  const timers = useSaved((state) => state.timers).filter(({ id }) => id !== exceptId);
+  const timers = useSaved(useShallow((state) => state.timers.filter(({ id }) => id !== exceptId)));
   if (timers.length === 0) return null;
   return (
     <Section title={title}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,6 +17,8 @@ import { LogCard } from './LogCard';
 import { Tally } from './Tally';
 
 const { view } = kitchen.log;
+
+const AFTER_PAINT_MS = 50;
 
 const renderEntry: ListRenderItem<CookLog> = ({ item }) => <LogCard entry={item} />;
 
@@ -37,11 +40,21 @@ function LogFoot() {
   return <Blank icon="restaurant" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />;
 }
 
+/** Reads the log only once the tab is in view, and again when another browser tab adds to it. */
+function LogLoader() {
+  const cookCount = useSaved(({ progress }) => progress.cookCount);
+  const inView = useIsFocused();
+  useEffect(() => {
+    if (!inView) return;
+    const timeout = setTimeout(view.loadNewest, AFTER_PAINT_MS);
+    return () => clearTimeout(timeout);
+  }, [cookCount, inView]);
+  return null;
+}
+
 function Log() {
   const entries = useStore(view.store, (state) => state.entries);
-  const cookCount = useSaved(({ progress }) => progress.cookCount);
   const { contentContainerStyle, ...page } = usePageProps();
-  useEffect(() => void view.loadNewest(), [cookCount]);
   return (
     <FlatList
       {...page}
@@ -51,7 +64,7 @@ function Log() {
       initialNumToRender={1}
       maxToRenderPerBatch={4}
       windowSize={7}
-      onEndReached={view.loadOlder}
+      onEndReached={entries.length ? view.loadOlder : undefined}
       ListHeaderComponent={summary}
       ListFooterComponent={LogFoot}
     />
@@ -61,5 +74,6 @@ function Log() {
 export const ProgressScreen = () => (
   <Screen title={t('tabs.Progress')} tabIcon={TAB_ICONS.Progress.chosen}>
     <Log />
+    <LogLoader />
   </Screen>
 );

@@ -1,11 +1,19 @@
 import { StyleSheet, Text as Inline } from 'react-native';
 import { Text } from '@/components/common/Text';
+import type { Recipe } from '@/domain/recipe';
+import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import type { Span } from '@/domain/scaling/template';
 import { colors, fonts } from '@/theme';
+import { useScaled } from './useScaled';
 
-export const AmountText = ({ spans }: { spans: Span[] }) => (
+interface Props {
+  recipe: Recipe;
+  select: (scaled: ScaledRecipe) => Span[] | undefined;
+}
+
+export const AmountText = ({ recipe, select }: Props) => (
   <Text>
-    {spans.map(({ text, ingredientKey }, index) =>
+    {useScaled(recipe, select)?.map(({ text, ingredientKey }, index) =>
       ingredientKey ? (
         <Inline key={index} style={styles.amount}>
           {text}

@@ -1,48 +1,64 @@
 import { memo } from 'react';
 import { StyleSheet, Text as Inline, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import type { Recipe } from '@/domain/recipe';
-import { listLine, type IngredientLine } from '@/domain/scaling/ingredientLine';
+import { listLine } from '@/domain/scaling/ingredientLine';
+import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { fonts, layout, spacing } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
+import { useScaled } from './useScaled';
 
-function Row({ recipeId, line }: { recipeId: string; line: IngredientLine }) {
-  const ticked = useSaved(({ dishes }) => dishes[recipeId]?.ticked.includes(line.key) ?? false);
+interface RowProps {
+  recipe: Recipe;
+  itemKey: string;
+}
+
+function Words({ recipe, itemKey, ticked }: RowProps & { ticked: boolean }) {
+  const line = useScaled(
+    recipe,
+    useShallow(({ ingredients }: ScaledRecipe) => ingredients.find(({ key }) => key === itemKey)),
+  );
+  if (!line) return null;
+  return (
+    <>
+      <Text color={ticked ? 'secondary' : 'text'} style={ticked && styles.ticked}>
+        <Inline style={styles.amount}>{line.amount}</Inline>
+        {listLine(line).slice(line.amount.length)}
+      </Text>
+      {line.eggRounded && (
+        <Text variant="caption">{t(`recipe.eggRounded.${line.eggRounded}`)}</Text>
+      )}
+    </>
+  );
+}
+
+function Row({ recipe, itemKey }: RowProps) {
+  const ticked = useSaved(({ dishes }) => dishes[recipe.id]?.ticked.includes(itemKey) ?? false);
   return (
     <Checkbox
       round
       checked={ticked}
-      onChange={(checked) => kitchen.dishes.setTicked(recipeId, line.key, checked)}
+      onChange={(checked) => kitchen.dishes.setTicked(recipe.id, itemKey, checked)}
     >
       <View style={styles.words}>
-        <Text color={ticked ? 'secondary' : 'text'} style={ticked && styles.ticked}>
-          <Inline style={styles.amount}>{line.amount}</Inline>
-          {listLine(line).slice(line.amount.length)}
-        </Text>
-        {line.eggRounded && (
-          <Text variant="caption">{t(`recipe.eggRounded.${line.eggRounded}`)}</Text>
-        )}
+        <Words recipe={recipe} itemKey={itemKey} ticked={ticked} />
       </View>
     </Checkbox>
   );
 }
 
-interface Props {
-  recipe: Recipe;
-  lines: IngredientLine[];
-}
-
-export const Ingredients = memo(function Ingredients({ recipe, lines }: Props) {
+export const Ingredients = memo(function Ingredients({ recipe }: { recipe: Recipe }) {
   return (
     <Section title={t('recipe.ingredients')}>
       <IngredientOptions recipe={recipe} />
       <View style={[layout.card, styles.list]}>
-        {lines.map((line) => (
-          <Row key={line.key} recipeId={recipe.id} line={line} />
+        {recipe.ingredients.map(({ key }) => (
+          <Row key={key} recipe={recipe} itemKey={key} />
         ))}
       </View>
     </Section>

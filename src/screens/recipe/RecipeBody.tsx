@@ -1,38 +1,27 @@
-import { memo, useLayoutEffect, useMemo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { servingsOf } from '@/application/dishes';
-import { kitchen, useSaved } from '@/application/kitchen';
-import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
+import { kitchen } from '@/application/kitchen';
 import { usePageProps } from '@/components/layout/Page';
-import type { Recipe } from '@/domain/recipe';
-import { scaleRecipe } from '@/domain/scaling/scaleRecipe';
-import { t } from '@/i18n';
 import { layout } from '@/theme';
-import { AmountText } from './AmountText';
 import { Ingredients } from './Ingredients';
 import { Intro } from './Intro';
-import { StepCard } from './StepCard';
-import type { Place } from './usePlace';
+import { Method, type Props } from './Method';
 
 const SCROLL_CHECK_MS = 100;
 
-interface Props {
-  recipe: Recipe;
-  place: Place;
+/** The steps are below the fold, so they wait for the first paint unless one was asked for. */
+function LateMethod({ atOnce, ...props }: Props & { atOnce: boolean }) {
+  const [isDrawn, setDrawn] = useState(atOnce);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setDrawn(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isDrawn && <Method {...props} />;
 }
 
-export const RecipeBody = memo(function RecipeBody({ recipe, place }: Props) {
-  const servings = useSaved((state) => servingsOf(state, recipe));
-  const measures = useSaved(({ settings }) => settings.measures);
-  const viewMode = useSaved(({ settings }) => settings.viewMode);
-  const scaled = useMemo(
-    () => scaleRecipe(recipe, servings, measures),
-    [recipe, servings, measures],
-  );
+export const RecipeBody = memo(function RecipeBody(props: Props & { atOnce: boolean }) {
+  const { recipe, place } = props;
   const { contentContainerStyle, ...page } = usePageProps();
-
-  useLayoutEffect(place.restore, [place, servings, viewMode]);
 
   function markReadIfReached() {
     if (place.hasReached(`step-${recipe.steps.length}`)) kitchen.rewards.markRead(recipe.id);
@@ -53,32 +42,9 @@ export const RecipeBody = memo(function RecipeBody({ recipe, place }: Props) {
             <Intro recipe={recipe} />
           </View>
           <View ref={place.mark('ingredients')}>
-            <Ingredients recipe={recipe} lines={scaled.ingredients} />
+            <Ingredients recipe={recipe} />
           </View>
-          <View ref={place.mark('tools')}>
-            <Section title={t('recipe.tools')}>
-              <Text style={[layout.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
-            </Section>
-          </View>
-          <Section title={t('recipe.steps')}>
-            {scaled.steps.map(({ step, ...texts }) => (
-              <View key={step.order} ref={place.mark(`step-${step.order}`)}>
-                <StepCard
-                  recipe={recipe}
-                  step={step}
-                  spans={texts[viewMode]}
-                  compact={viewMode === 'compact'}
-                />
-              </View>
-            ))}
-          </Section>
-          <View ref={place.mark('tip')}>
-            <Section title={t('recipe.tip')}>
-              <View style={[layout.card, layout.padded]}>
-                <AmountText spans={scaled.finishTip} />
-              </View>
-            </Section>
-          </View>
+          <LateMethod {...props} />
         </View>
       </ScrollView>
     </View>

@@ -45,7 +45,7 @@ function RecipeDetail({ recipe, route, navigation }: ScreenProps<'Recipe'> & { r
       dock={<RecipeDock recipe={recipe} />}
     >
       <Toolbar recipe={recipe} beforeChange={place.remember} />
-      <RecipeBody recipe={recipe} place={place} />
+      <RecipeBody recipe={recipe} place={place} atOnce={!!step} />
     </Screen>
   );
 }

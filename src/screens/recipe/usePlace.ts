@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ScrollView, View } from 'react-native';
+import { Platform, type ScrollView, type View } from 'react-native';
 import { spacing } from '@/theme';
 
 /** How far down the screen a cook is taken to be reading. */
@@ -58,8 +58,12 @@ function createPlace() {
     },
 
     restore() {
-      if (anchor) bring(anchor.name, anchor.share, anchor.line);
+      if (!anchor) return;
+      const { name, share, line } = anchor;
       anchor = null;
+      bring(name, share, line);
+      // Android scrolls before it has mounted a taller page, and so stops short the first time.
+      if (Platform.OS === 'android') requestAnimationFrame(() => bring(name, share, line));
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { CATEGORIES } from '@/domain/recipe';
 import { NO_FILTERS } from '@/domain/search';
@@ -9,9 +9,9 @@ import { TAB_ICONS } from '@/navigation/tabs';
 import { Filters } from './Filters';
 import { Results } from './Results';
 
-export function RecipeListScreen({
-  route: { params },
-}: BottomTabScreenProps<TabRoutes, 'Recipes'>) {
+type Props = BottomTabScreenProps<TabRoutes, 'Recipes'>;
+
+function Search({ params }: { params: Props['route']['params'] }) {
   const linked = {
     ...NO_FILTERS,
     category: CATEGORIES.find((each) => each === params?.category) ?? null,
@@ -22,11 +22,19 @@ export function RecipeListScreen({
     setFollowed(params);
     setFilters(linked);
   }
+  // A typed letter shows at once, and the list follows it.
+  const query = useDeferredValue(filters.query);
 
   return (
-    <Screen title={t('tabs.Recipes')} tabIcon={TAB_ICONS.Recipes.chosen}>
+    <>
       <Filters filters={filters} onChange={setFilters} />
-      <Results filters={filters} onClear={() => setFilters(NO_FILTERS)} />
-    </Screen>
+      <Results {...filters} query={query} onChange={setFilters} />
+    </>
   );
 }
+
+export const RecipeListScreen = ({ route }: Props) => (
+  <Screen title={t('tabs.Recipes')} tabIcon={TAB_ICONS.Recipes.chosen}>
+    <Search params={route.params} />
+  </Screen>
+);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
@@ -7,12 +8,12 @@ import { Page } from '@/components/layout/Page';
 import { RecipeRow } from '@/components/recipes/RecipeRow';
 import { recipes } from '@/content/cookbook';
 import type { Recipe } from '@/domain/recipe';
-import { findRecipes, type RecipeFilters } from '@/domain/search';
+import { findRecipes, NO_FILTERS, type RecipeFilters } from '@/domain/search';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 
 const ROWS_AT_A_TIME = 7;
-const BETWEEN_BATCHES_MS = 50;
+const BETWEEN_BATCHES_MS = 80;
 
 const Slot = memo(function Slot({ recipe, shown }: { recipe: Recipe; shown: boolean }) {
   return (
@@ -22,21 +23,33 @@ const Slot = memo(function Slot({ recipe, shown }: { recipe: Recipe; shown: bool
   );
 });
 
-interface Props {
-  filters: RecipeFilters;
-  onClear: () => void;
+interface Props extends RecipeFilters {
+  onChange: (filters: RecipeFilters) => void;
 }
 
-/** The rows are drawn a screenful at a time and then stay, so that a keystroke only hides some. */
-export function Results({ filters, onClear }: Props) {
-  const known = useSaved(({ progress }) => (filters.unreadOnly ? progress.recipes : null));
+/** Rows beyond the first screenful are drawn in batches, once the tab has been opened. */
+function useDrawnCount() {
+  const navigation = useNavigation();
   const [drawn, setDrawn] = useState(ROWS_AT_A_TIME);
   useEffect(() => {
     if (drawn >= recipes.length) return;
-    const timeout = setTimeout(() => setDrawn(drawn + ROWS_AT_A_TIME), BETWEEN_BATCHES_MS);
-    return () => clearTimeout(timeout);
-  }, [drawn]);
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const drawMore = () =>
+      (timeout ??= setTimeout(() => setDrawn(drawn + ROWS_AT_A_TIME), BETWEEN_BATCHES_MS));
+    if (navigation.isFocused()) drawMore();
+    const unsubscribe = navigation.addListener('focus', drawMore);
+    return () => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
+  }, [drawn, navigation]);
+  return drawn;
+}
 
+/** Rows stay once drawn, so that a keystroke only hides some. */
+export const Results = memo(function Results({ onChange, ...filters }: Props) {
+  const known = useSaved(({ progress }) => (filters.unreadOnly ? progress.recipes : null));
+  const drawn = useDrawnCount();
   const found = findRecipes(recipes, filters, (id) => !!known?.[id]?.read);
   return (
     <Page>
@@ -47,11 +60,11 @@ export function Results({ filters, onClear }: Props) {
       </View>
       {found.length === 0 && (
         <Blank icon="search" title={t('recipes.emptyTitle')} message={t('recipes.emptyMessage')}>
-          <Button look="outlined" title={t('recipes.clear')} onPress={onClear} />
+          <Button look="outlined" title={t('recipes.clear')} onPress={() => onChange(NO_FILTERS)} />
         </Blank>
       )}
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,12 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { kitchen, useTicking } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
 import { Countdown, countdownText } from '@/components/timers/Countdown';
 import { TimeRing } from '@/components/timers/TimeRing';
-import { useTicking } from '@/components/timers/useTicking';
 import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { timeOfDayText } from '@/i18n/dates';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { kitchen, useSaved } from '@/application/kitchen';
 import { Blank } from '@/components/common/Blank';
 import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
@@ -20,11 +20,19 @@ import { OriginCard } from './OriginCard';
 const Controls = ({ timer }: { timer: Timer }) => (
   <View style={layout.stack}>
     <Dial timer={timer} />
-    <MoveButton large withIcon timer={timer} move={mainMove(timer)} />
+    <MoveButton large withIcon id={timer.id} label={timer.label} move={mainMove(timer)} />
     <View style={layout.wrap}>
-      <MoveButton timer={timer} move="extend" look="outlined" grow={1} />
-      <MoveButton timer={timer} move="restart" look="outlined" grow={1} />
-      <MoveButton timer={timer} move="close" look="outlined" grow={1} afterMove={goBack} />
+      {(['extend', 'restart', 'close'] as const).map((move) => (
+        <MoveButton
+          key={move}
+          id={timer.id}
+          label={timer.label}
+          move={move}
+          look="outlined"
+          grow={1}
+          afterMove={move === 'close' ? goBack : undefined}
+        />
+      ))}
     </View>
   </View>
 );
@@ -40,17 +48,21 @@ const Ended = ({ timer }: { timer: Timer }) => (
   </Blank>
 );
 
-function TimerDetail({ id }: { id: string }) {
-  const active = useSaved(({ timers }) => timers.find((timer) => timer.id === id));
-  const [lastSeen, setLastSeen] = useState(active);
-  if (active && active.rang !== lastSeen?.rang) setLastSeen(active);
-  const timer = active ?? lastSeen;
-  if (!timer) return <NotFoundScreen />;
+/** The only part that follows the timer's state. */
+function Face({ opened }: { opened: Timer }) {
+  const active = useSaved(({ timers }) => timers.find(({ id }) => id === opened.id));
+  const [lastSeen, setLastSeen] = useState(opened);
+  if (active && active.rang !== lastSeen.rang) setLastSeen(active);
+  return active ? <Controls timer={active} /> : <Ended timer={lastSeen} />;
+}
 
+function TimerDetail({ id }: { id: string }) {
+  const [timer] = useState(() => kitchen.saved.getState().timers.find((each) => each.id === id));
+  if (!timer) return <NotFoundScreen />;
   return (
     <Screen staysAwake showsTimer={id} title={timer.label}>
       <Page>
-        {active ? <Controls timer={active} /> : <Ended timer={timer} />}
+        <Face opened={timer} />
         <AlertNotice />
         <TimerChips title={t('timers.alsoRunning')} exceptId={id} />
         <OriginCard timer={timer} />

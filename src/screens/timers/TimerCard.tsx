@@ -61,17 +61,18 @@ function OriginLink({ timer }: { timer: Timer }) {
 
 export const TimerCard = memo(function TimerCard({ timer }: { timer: Timer }) {
   const ringing = isRinging(timer);
+  const target = { id: timer.id, label: timer.label };
   const look = ringing ? 'plainOnYolk' : 'plain';
   return (
     <View style={[layout.card, styles.card, ringing && styles.ringing]}>
       <Summary timer={timer} />
       <OriginLink timer={timer} />
-      {ringing && <MoveButton large timer={timer} move="stop" look="dark" style={styles.stop} />}
+      {ringing && <MoveButton large {...target} move="stop" look="dark" style={styles.stop} />}
       <View style={[layout.wrap, styles.moves]}>
-        {!ringing && <MoveButton timer={timer} move={mainMove(timer)} look={look} grow={1} />}
-        <MoveButton timer={timer} move="extend" look={look} grow={1} />
-        <MoveButton timer={timer} move="restart" look={look} grow={1} />
-        <MoveButton timer={timer} move="close" look={look} grow={1} />
+        {!ringing && <MoveButton {...target} move={mainMove(timer)} look={look} grow={1} />}
+        <MoveButton {...target} move="extend" look={look} grow={1} />
+        <MoveButton {...target} move="restart" look={look} grow={1} />
+        <MoveButton {...target} move="close" look={look} grow={1} />
       </View>
     </View>
   );

@@ -1,0 +1,57 @@
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
+import { servingsOf } from '@/application/dishes';
+import { useSaved } from '@/application/kitchen';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
+import type { Recipe } from '@/domain/recipe';
+import { t } from '@/i18n';
+import { layout } from '@/theme';
+import { AmountText } from './AmountText';
+import { StepCard } from './StepCard';
+import type { Place } from './usePlace';
+import { useScaled } from './useScaled';
+
+export interface Props {
+  recipe: Recipe;
+  place: Place;
+}
+
+const Tools = ({ recipe }: { recipe: Recipe }) => (
+  <Text style={[layout.card, layout.padded]}>
+    {useScaled(recipe, ({ tools }) => tools.join('\n'))}
+  </Text>
+);
+
+/** Redraws with the texts, and then puts the page back where the cook was reading. */
+function PlaceKeeper({ recipe, place }: Props) {
+  const choice = useSaved((state) => `${servingsOf(state, recipe)} ${state.settings.viewMode}`);
+  useLayoutEffect(() => place.restore(), [place, choice]);
+  return null;
+}
+
+/** Everything under the ingredients. */
+export const Method = ({ recipe, place }: Props) => (
+  <>
+    <View ref={place.mark('tools')}>
+      <Section title={t('recipe.tools')}>
+        <Tools recipe={recipe} />
+      </Section>
+    </View>
+    <Section title={t('recipe.steps')}>
+      {recipe.steps.map((step) => (
+        <View key={step.order} ref={place.mark(`step-${step.order}`)}>
+          <StepCard recipe={recipe} step={step} />
+        </View>
+      ))}
+    </Section>
+    <View ref={place.mark('tip')}>
+      <Section title={t('recipe.tip')}>
+        <View style={[layout.card, layout.padded]}>
+          <AmountText recipe={recipe} select={({ finishTip }) => finishTip} />
+        </View>
+      </Section>
+    </View>
+    <PlaceKeeper recipe={recipe} place={place} />
+  </>
+);
