@@ -15,7 +15,7 @@ const layer = (name, forbidden, packages = []) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.cache', '.expo', 'ios', 'android', 'test-results']),
+  globalIgnores(['dist', '**/.cache', '**/.expo', 'ios', 'android', 'test-results']),
   expo,
   { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
   layer(

@@ -31,9 +31,10 @@ export function createKitchen(services: KitchenServices) {
   const alertSync = createAlertSync(context);
   const timers = createTimers(context, rewards, alertSync.askOnce);
   const log = createLog(context, timers, rewards);
-  const matchSound = createRinger(context);
+  const ringer = createRinger(context);
 
   function catchUp() {
+    session.setState({ inFront: presence.isInFront() });
     ticker.tick();
     dishes.forgetAbandoned();
     void alertSync.request();
@@ -41,8 +42,8 @@ export function createKitchen(services: KitchenServices) {
 
   async function open() {
     await saved.sync();
-    ticker.store.subscribe(matchSound);
-    session.subscribe(matchSound);
+    ticker.store.subscribe(ringer.match);
+    session.subscribe(ringer.match);
     saved.store.subscribe((state, before) => {
       if (state.timers === before.timers) return;
       ticker.followTimers();
@@ -50,7 +51,6 @@ export function createKitchen(services: KitchenServices) {
     });
     presence.onChange(() => {
       catchUp();
-      session.setState({ inFront: presence.isInFront() });
       void saved.sync();
     });
     storage.onOutsideChange((key) => {
@@ -86,6 +86,7 @@ export function createKitchen(services: KitchenServices) {
     onAlertTap: (showTimer: (timerId: string) => void) =>
       alerts.onResponse(({ timerId, action }) => {
         if (action !== 'open') timers.move(timerId, action);
+        ringer.coverForTappedAlert();
         if (saved.store.getState().timers.some(({ id }) => id === timerId)) showTimer(timerId);
       }),
 

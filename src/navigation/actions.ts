@@ -5,24 +5,28 @@ import type { RootRoutes, TabRoutes } from './routes';
 
 export const navigation = createNavigationContainerRef<RootRoutes>();
 
-/** Goes back to a screen that is already open, so that hopping about never piles them up. */
-const RETURN = { pop: true };
+const entryInProgress = () =>
+  navigation.getRootState()?.routes.find(({ name }) => name === 'LogEntry');
+
+/** Goes back to a screen that is already open, but never past an entry that is being written. */
+const returning = () => ({ pop: !entryInProgress() });
 
 export const openTab = (screen: keyof TabRoutes, params?: TabRoutes['Recipes']) =>
-  navigation.navigate('Tabs', { screen, params } as RootRoutes['Tabs'], RETURN);
+  navigation.navigate('Tabs', { screen, params } as RootRoutes['Tabs'], { pop: true });
 
 export const goBack = () => (navigation.canGoBack() ? navigation.goBack() : openTab('Home'));
 
-export const openBoil = () => navigation.navigate('Boil', undefined, RETURN);
+export const openBoil = () => navigation.navigate('Boil', undefined, returning());
 
 export const openAddTimer = () => navigation.navigate('AddTimer');
 
-/** An entry that is being written must still be there after a look at a timer. */
-const isWritingEntry = () =>
-  navigation.getRootState()?.routes.some(({ name }) => name === 'LogEntry');
+export const openTimer = (id: string) => navigation.navigate('Timer', { id }, returning());
 
-export const openTimer = (id: string) =>
-  navigation.navigate('Timer', { id }, { pop: !isWritingEntry() });
+/** There is one entry at a time, so an unfinished one comes first. */
+export function openLogEntry(id: string) {
+  const unfinished = entryInProgress()?.params as RootRoutes['LogEntry'] | undefined;
+  navigation.navigate('LogEntry', unfinished ?? { id }, { pop: true });
+}
 
 /** Opens a timer that has just started, if it did. `replace` closes the screen that set it up. */
 export function showStarted(timer: Timer | undefined, { replace = false } = {}) {
@@ -32,7 +36,7 @@ export function showStarted(timer: Timer | undefined, { replace = false } = {}) 
 }
 
 export const openRecipe = (id: string, step?: number) =>
-  navigation.navigate('Recipe', { id, step }, { pop: !isWritingEntry() });
+  navigation.navigate('Recipe', { id, step }, returning());
 
 /** A step timer leads to its step, at the servings that it was started for. */
 export function openOrigin({ recipeId, step }: Timer) {

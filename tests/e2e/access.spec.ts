@@ -55,6 +55,21 @@ test('with the keyboard up, the field and its button are both in reach', async (
   }
 });
 
+test('the keyboard never reaches a tab that is out of view', async ({ page, cook }) => {
+  await page.goto('/');
+  for (const name of ['Recipes', 'Progress', 'Timers']) await cook.openTab(name);
+  await expect(cook.text('Badges')).toHaveCount(0);
+  const reached = new Set();
+  for (let presses = 0; presses < 20; presses++) {
+    await page.keyboard.press('Tab');
+    reached.add(
+      await page.evaluate(() => !!document.activeElement.closest('[aria-hidden="true"]')),
+    );
+  }
+  expect([...reached]).toEqual([false]);
+  expect(await axeViolations(page)).toEqual([]);
+});
+
 test('an egg can be boiled by keyboard alone, with the focus always visible', async ({
   page,
   cook,

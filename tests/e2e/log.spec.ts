@@ -1,4 +1,4 @@
-import { storedKitchen, storedTimer } from '../fixtures/kitchens';
+import { storedEgg, storedKitchen, storedTimer } from '../fixtures/kitchens';
 import { expect, test } from './support/cook';
 
 const fillStorage = (page) =>
@@ -46,6 +46,15 @@ test('a typed note is not lost without a question', async ({ page, cook }) => {
   await cook.tap('Back');
   await cook.tap('Discard');
   await expect(cook.button('I made this')).toBeVisible();
+});
+
+test('an entry outlasts a visit to a ringing timer and its recipe', async ({ page, cook }) => {
+  await cook.store(storedKitchen({ timers: [storedEgg('egg', -5)] }));
+  await page.goto('/recipes/crepes/log');
+  await cook.field('Note').fill('Thinner next time');
+  for (const words of ['Take out', 'Stop', 'Boiled eggs', 'I made this']) await cook.tap(words);
+  await expect(cook.field('Note')).toHaveValue('Thinner next time');
+  await expect(page).toHaveURL('/recipes/crepes/log');
 });
 
 test('a save into full storage says so and keeps what was typed', async ({ page, cook }) => {

@@ -100,12 +100,13 @@ test('a click on a notification closes it and focuses the app', async ({ page, c
   // A test cannot click the system's notification, and a browser lets only a real click move focus.
   const outcome = await worker!.evaluate(`(async () => {
     const done = [];
+    Client.prototype.postMessage = ({ clickedTag }) => done.push('told ' + clickedTag);
     WindowClient.prototype.focus = async function () { done.push('focused ' + this.url); };
     await new Promise((resolve) => {
-      const notification = { close: () => done.push('closed') };
+      const notification = { tag: 'rice', close: () => done.push('closed') };
       dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil: resolve }));
     });
     return done;
   })()`);
-  expect(outcome).toEqual(['closed', `focused ${host.url}/`]);
+  expect(outcome).toEqual(['closed', 'told rice', `focused ${host.url}/`]);
 });

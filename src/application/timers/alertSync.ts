@@ -1,5 +1,5 @@
 import { isRinging, type Timer } from '@/domain/timers/timer';
-import type { AlertPermission } from '@/services/alerts/types';
+import type { AlertPermission, StandingAlert } from '@/services/alerts/types';
 import type { Context } from '../context';
 import { mapTimers } from './changes';
 import { matchAlerts } from './matchAlerts';
@@ -13,6 +13,7 @@ const FAILURES_BEFORE_TELLING = 3;
 export function createAlertSync({ services: { alerts, clock }, saved, session }: Context) {
   /** Null at launch, since a force-stop clears Android's alarms but not the list of them. */
   let scheduledUnder: AlertPermission | null = null;
+  const seenIds = new Set<string>();
   let isWanted = false;
   let isRunning = false;
   let isAsking = false;
@@ -30,12 +31,18 @@ export function createAlertSync({ services: { alerts, clock }, saved, session }:
     record('liveActivityId', timerId, id),
   );
 
-  async function runAlerts(timers: Timer[], standing: Parameters<typeof matchAlerts>[2]) {
+  async function runAlerts(standing: StandingAlert[]) {
     const permission = await alerts.permissionStatus();
+    const { timers } = saved.store.getState();
     if (!isAsking) session.setState({ permission });
     const renew = permission !== scheduledUnder;
     if (renew) scheduledUnder = null;
-    const { notificationIds, complete } = await matchAlerts(alerts, timers, standing, renew);
+    const { notificationIds, complete } = await matchAlerts(
+      alerts,
+      timers,
+      ownAlerts(standing, timers),
+      renew,
+    );
     if (complete) scheduledUnder = permission;
 
     session.setState({
@@ -49,11 +56,20 @@ export function createAlertSync({ services: { alerts, clock }, saved, session }:
     return complete;
   }
 
+  /** While the stored timers cannot be read, an unknown alert may well belong to one of them. */
+  function ownAlerts(standing: StandingAlert[], timers: Timer[]) {
+    const { storageFault } = session.getState();
+    const isBlind = storageFault === 'unreadable' || storageFault === 'newer';
+    if (!isBlind) seenIds.clear();
+    for (const { id } of timers) seenIds.add(id);
+    return isBlind ? standing.filter(({ timerId }) => seenIds.has(timerId)) : standing;
+  }
+
   async function run() {
     let alertsStand = false;
     try {
       const standing = await alerts.list();
-      alertsStand = await runAlerts(saved.store.getState().timers, standing.alerts);
+      alertsStand = await runAlerts(standing.alerts);
       const { timers } = saved.store.getState();
       await matchCountdowns(timers, standing.liveActivityIds, session.getState().inFront);
       return { alertsStand, complete: alertsStand };

@@ -1,9 +1,10 @@
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import type { SessionState } from '@/application/session';
 import { t } from '@/i18n';
 import { Notice } from '../common/Notice';
 
 /** The way to mend a permission, where the app has one. */
-export function mendAction(permission: 'unasked' | 'denied' | 'inexact') {
+export function mendAction(permission: Exclude<SessionState['permission'], 'granted' | null>) {
   const onPress = () => void kitchen.alerts.mendPermission();
   if (permission === 'unasked') return { title: t('timers.allowAlerts'), onPress };
   return kitchen.alerts.canOpenSettings ? { title: t('common.openSettings'), onPress } : undefined;
@@ -19,7 +20,8 @@ export function AlertNotice() {
 
   if (permission !== 'granted') {
     const action = mendAction(permission);
-    const cause = permission === 'inexact' ? 'inexact' : action ? 'off' : 'blockedInBrowser';
+    const off = action ? 'off' : 'blockedInBrowser';
+    const cause = permission === 'inexact' || permission === 'muted' ? permission : off;
     return (
       <Notice
         icon="notifications-off-outline"

@@ -4,7 +4,7 @@ import { useSaved } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
 import { isRinging, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { openTab, openTimer } from '@/navigation/actions';
+import { navigation, openTimer } from '@/navigation/actions';
 import { colors, layout, size, spacing } from '@/theme';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
@@ -34,8 +34,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
 
   function open(id: string) {
     onLeave?.();
-    if (others.length) openTab('Timers');
-    else openTimer(id);
+    if (navigation.isReady()) openTimer(id);
   }
 
   return (

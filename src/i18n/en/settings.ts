@@ -5,6 +5,7 @@ export const settings = {
   permission: {
     granted: 'Allowed. Timers alert you in the background.',
     inexact: 'Allowed, but exact alarms are off, so alerts may come late.',
+    muted: 'Allowed, but without sound.',
     denied: 'Off. No alert will fire in the background.',
     unasked: 'Not asked yet. The app asks when you start your first timer.',
   },

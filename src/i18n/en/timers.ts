@@ -60,6 +60,7 @@ export const timers = {
     blockedInBrowser:
       'No alert will fire in the background. Keep this tab open for the sound, or allow notifications in the site settings.',
     inexact: 'Exact alarms are off, so an alert in the background may come minutes late.',
+    muted: 'Sounds are off for this app, so an alert in the background will be silent.',
     failing: 'The background alert could not be set. Keep the app open while it tries again.',
     silentSwitch:
       'A locked iPhone obeys the silent switch. Turn the ringer on to hear your timers.',

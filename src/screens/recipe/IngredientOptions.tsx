@@ -1,15 +1,15 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Segments } from '@/components/common/Segments';
-import type { Recipe } from '@/domain/recipe';
 import { MEASURES } from '@/domain/scaling/quantity';
 import { t } from '@/i18n';
 import { layout, size, withText } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';
+import type { Props } from './Method';
 
-export const IngredientOptions = memo(function IngredientOptions({ recipe }: { recipe: Recipe }) {
+export function IngredientOptions({ recipe, place }: Props) {
   const measures = useSaved(({ settings }) => settings.measures);
   const [countsEggs, setCountsEggs] = useState(false);
   return (
@@ -20,7 +20,11 @@ export const IngredientOptions = memo(function IngredientOptions({ recipe }: { r
           icon="egg-outline"
           title={t('recipe.iHaveEggs')}
           aria-expanded={countsEggs}
-          onPress={() => setCountsEggs(!countsEggs)}
+          onPress={() => {
+            // At the top of the page the field is clear of the keyboard.
+            if (!countsEggs) place.show('ingredients');
+            setCountsEggs(!countsEggs);
+          }}
           style={styles.eggs}
         />
         <Segments
@@ -35,7 +39,7 @@ export const IngredientOptions = memo(function IngredientOptions({ recipe }: { r
       {countsEggs && <EggsAtHand recipe={recipe} />}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   eggs: { flexGrow: 1, minHeight: size.target },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text as Inline, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { kitchen, useSaved } from '@/application/kitchen';
@@ -11,6 +10,7 @@ import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { fonts, layout, spacing } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
+import type { Props } from './Method';
 import { useScaled } from './useScaled';
 
 interface RowProps {
@@ -52,10 +52,10 @@ function Row({ recipe, itemKey }: RowProps) {
   );
 }
 
-export const Ingredients = memo(function Ingredients({ recipe }: { recipe: Recipe }) {
+export function Ingredients({ recipe, place }: Props) {
   return (
     <Section title={t('recipe.ingredients')}>
-      <IngredientOptions recipe={recipe} />
+      <IngredientOptions recipe={recipe} place={place} />
       <View style={[layout.card, styles.list]}>
         {recipe.ingredients.map(({ key }) => (
           <Row key={key} recipe={recipe} itemKey={key} />
@@ -63,7 +63,7 @@ export const Ingredients = memo(function Ingredients({ recipe }: { recipe: Recip
       </View>
     </Section>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },

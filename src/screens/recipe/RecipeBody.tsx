@@ -42,7 +42,7 @@ export const RecipeBody = memo(function RecipeBody(props: Props & { atOnce: bool
             <Intro recipe={recipe} />
           </View>
           <View ref={place.mark('ingredients')}>
-            <Ingredients recipe={recipe} />
+            <Ingredients recipe={recipe} place={place} />
           </View>
           <LateMethod {...props} />
         </View>

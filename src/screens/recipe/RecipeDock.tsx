@@ -9,7 +9,7 @@ import { TimerChip } from '@/components/timers/TimerChip';
 import type { Recipe } from '@/domain/recipe';
 import { soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { navigation } from '@/navigation/actions';
+import { openLogEntry } from '@/navigation/actions';
 import { spacing } from '@/theme';
 
 export const RecipeDock = memo(function RecipeDock({ recipe: { id } }: { recipe: Recipe }) {
@@ -35,11 +35,7 @@ export const RecipeDock = memo(function RecipeDock({ recipe: { id } }: { recipe:
           onPress={() => kitchen.timers.stopCooking(id)}
         />
       )}
-      <Button
-        grow={9}
-        title={t('recipe.madeThis')}
-        onPress={() => navigation.navigate('LogEntry', { id })}
-      />
+      <Button grow={9} title={t('recipe.madeThis')} onPress={() => openLogEntry(id)} />
     </Dock>
   );
 });

@@ -2,6 +2,8 @@ export type AlertPermission =
   | 'granted'
   /** Alerts show, but Android may deliver them minutes late. */
   | 'inexact'
+  /** Alerts show, but iOS has their sound turned off. */
+  | 'muted'
   | 'denied'
   | 'unasked';
 

@@ -3,7 +3,9 @@ import type { Device } from './types';
 let uses24Hours: boolean | undefined;
 
 const randomHex = (digits: number) =>
-  Array.from(crypto.getRandomValues(new Uint8Array(digits)), (byte) => (byte % 16).toString(16)).join('');
+  Array.from(crypto.getRandomValues(new Uint8Array(digits)), (byte) =>
+    (byte % 16).toString(16),
+  ).join('');
 
 export const device: Device = {
   // crypto.randomUUID is missing over plain HTTP, which is how a phone reaches the dev server.

@@ -15,7 +15,9 @@ interface WorkerEvents {
 declare const self: {
   registration: ServiceWorkerRegistration;
   clients: {
-    matchAll(options: { type: 'window' }): Promise<{ focus(): Promise<unknown> }[]>;
+    matchAll(options: {
+      type: 'window';
+    }): Promise<{ focus(): Promise<unknown>; postMessage(message: object): void }[]>;
     openWindow(url: string): Promise<unknown>;
   };
   addEventListener<Name extends keyof WorkerEvents>(
@@ -59,8 +61,9 @@ async function hashedFile(request: Request) {
   return kept ? requestedRange(request, kept) : fetch(request);
 }
 
-async function focusApp() {
+async function focusApp(clickedTag: string) {
   const [lastFocused] = await self.clients.matchAll({ type: 'window' });
+  lastFocused?.postMessage({ clickedTag });
   await (lastFocused ? lastFocused.focus() : self.clients.openWindow('/timers'));
 }
 
@@ -74,5 +77,5 @@ self.addEventListener('fetch', (event) => {
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
-  event.waitUntil(focusApp());
+  event.waitUntil(focusApp(event.notification.tag));
 });

@@ -29,11 +29,17 @@ async function stop(): Promise<void> {
   stopped?.release();
 }
 
+/** Each second, because a call or Siri pauses the player and expo-audio does not resume it. */
+const keepPlaying = createPulse(() => {
+  if (!player?.playing) start().catch(ignore);
+});
+
 export const alarmSound: AlarmSound = {
   prepare: () => void preload(loopFile).catch(ignore),
   setSounding(on) {
     wanted = on;
-    (on ? start() : stop()).catch(ignore);
+    keepPlaying(on);
+    if (!on) stop().catch(ignore);
   },
   setVibrating: createPulse(
     () => void notificationAsync(NotificationFeedbackType.Error).catch(ignore),

@@ -235,6 +235,15 @@ describe('on Android only', () => {
     expect(system.shown.size).toBe(1);
   });
 
+  test('leaves the sound to the app in front when exact alarms are off', async () => {
+    const { system, notifyKit, launch } = fakePhone('android');
+    notifyKit.system.exactAlarms = false;
+    system.inFront = true;
+    await scheduleEggs(await launch());
+    await advanceTo(MUCH_LATER);
+    expect(system.sounded).toEqual([]);
+  });
+
   test('drops a repeat that is on its way when Stop is pressed', async () => {
     const { system, notifications, launch } = fakePhone('android');
     const alerts = await launch();

@@ -23,6 +23,16 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
 });
 
 describe('on iOS', () => {
+  test('with sounds off it says so, and still schedules', async () => {
+    const { system, launch } = fakePhone('ios');
+    system.consent = 'noSound';
+    const alerts = await launch();
+    expect([await alerts.permissionStatus(), await scheduleEggs(alerts)]).toEqual([
+      'muted',
+      'eggs',
+    ]);
+  });
+
   test.each(['provisional', 'noBanners'] as const)(
     '%s permission is not enough',
     async (consent) => {

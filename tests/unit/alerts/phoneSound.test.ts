@@ -54,6 +54,15 @@ test('leaves no player for the library to resume once it is stopped', async () =
   expect([player?.playing, players.size]).toEqual([false, 0]);
 });
 
+test('plays on after a call has paused it', async () => {
+  const { alarmSound, players } = await launch();
+  alarmSound.setSounding(true);
+  await settle();
+  for (const player of players) player.playing = false;
+  await vi.advanceTimersByTimeAsync(1000);
+  expect([...players]).toMatchObject([{ playing: true }]);
+});
+
 test('stays silent when it is stopped before it has started', async () => {
   const { alarmSound, players } = await launch();
   alarmSound.setSounding(true);
@@ -62,16 +71,14 @@ test('stays silent when it is stopped before it has started', async () => {
   expect(players.size).toBe(0);
 });
 
-test('survives faults of the audio system, and sounds at the next call', async () => {
+test('survives faults of the audio system, and sounds a second later', async () => {
   const { alarmSound, audio, players } = await launch();
   audio.preload.mockRejectedValue(new Error('No file'));
   audio.setAudioModeAsync.mockRejectedValue(new Error('In a call'));
   audio.createAudioPlayer.mockThrowOnce(new Error('No decoder'));
   alarmSound.prepare();
   alarmSound.setSounding(true);
-  await settle();
-  alarmSound.setSounding(true);
-  await settle();
+  await vi.advanceTimersByTimeAsync(1000);
   expect([...players]).toMatchObject([{ playing: true }]);
 });
 

@@ -56,6 +56,28 @@ test('where the system sounds in front, the app takes over only when the repeats
   expect(phone.sound.sounding).toBe(true);
 });
 
+test('a tap silences the system’s alert, so the app sounds until the next repeat', async () => {
+  const { phone, id } = await running(60, { traits: { soundsInFront: true } });
+  phone.app.onAlertTap(() => {});
+  await phone.clock.advance(MINUTE + 10_000);
+  phone.system.tap(id, 'open');
+  await phone.clock.advance(19_000);
+  expect(phone.sound.sounding).toBe(true);
+  await phone.clock.advance(1000);
+  expect(phone.sound.sounding).toBe(false);
+});
+
+test('a launch that cannot read the timers leaves their alerts standing', async () => {
+  const { phone, id } = await running(600);
+  phone.storage.get = () => Promise.reject(new Error());
+  await phone.relaunch();
+  const added = phone.app.timers.startCustom('Tea', 60);
+  await settle();
+  phone.app.timers.move(added.id, 'close');
+  await settle();
+  expect(phone.system.scheduled()).toMatchObject([{ timerId: id }]);
+});
+
 test.each(['denied', 'inexact'])(
   'with permission %s the app itself sounds at zero',
   async (permission) => {

@@ -11,6 +11,7 @@ import {
   ALARM_VIBRATION,
   setUpAlarms,
 } from './alarmSetup';
+import { permissionStatus } from './permission';
 
 /** A date that has passed when the system reads it is refused by iOS and dropped by Android. */
 const LEAD_MS = 1000;
@@ -94,7 +95,9 @@ function isWithdrawn({ timerId, fireAt }: AlarmPart): boolean {
 export function presentInFront(): void {
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
-      const part = Platform.OS === 'android' ? readPart(request) : null;
+      // An inexact alarm comes late, when the app has long been sounding by itself.
+      const isOnTime = async () => (await permissionStatus().catch(() => null)) !== 'inexact';
+      const part = Platform.OS === 'android' && (await isOnTime()) ? readPart(request) : null;
       // A repeat takes the place of the parts before it, and rings even if they will not go.
       if (part && !isWithdrawn(part)) await dismissAlarm(part.timerId).catch(() => {});
       const shown = part !== null && !isWithdrawn(part);

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
+import { timeOfDayText } from '@/i18n/dates';
+import { device } from '../../device/device';
 
-export function endsAtText(endsAt: number): string {
-  const time = new Date(endsAt).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
-  return t('alerts.endsAt', { time });
-}
+export const endsAtText = (endsAt: number) =>
+  t('alerts.endsAt', { time: timeOfDayText(endsAt, device.uses24HourClock()) });

@@ -8,7 +8,8 @@ async function iosPermission(): Promise<AlertPermission> {
   const { ios } = await Notifications.getPermissionsAsync();
   const { NOT_DETERMINED, AUTHORIZED } = Notifications.IosAuthorizationStatus;
   if (ios?.status === NOT_DETERMINED) return 'unasked';
-  return ios?.status === AUTHORIZED && ios.allowsAlert ? 'granted' : 'denied';
+  if (ios?.status !== AUTHORIZED || !ios.allowsAlert) return 'denied';
+  return ios.allowsSound === false ? 'muted' : 'granted';
 }
 
 /** The status alone, since `granted` stays true when the user turns the app's notifications off. */

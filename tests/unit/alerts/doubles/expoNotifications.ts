@@ -4,7 +4,7 @@ import { IosAuthorizationStatus } from 'expo-notifications/build/NotificationPer
 import { vi } from 'vitest';
 
 export type Os = 'ios' | 'android';
-export type Consent = 'unasked' | 'allowed' | 'refused' | 'provisional' | 'noBanners';
+export type Consent = 'unasked' | 'allowed' | 'refused' | 'provisional' | 'noBanners' | 'noSound';
 
 type Input = Real.NotificationRequestInput;
 
@@ -23,10 +23,17 @@ function permissionResponse(os: Os, consent: Consent) {
     unasked: NOT_DETERMINED,
     allowed: AUTHORIZED,
     noBanners: AUTHORIZED,
+    noSound: AUTHORIZED,
     refused: DENIED,
     provisional: PROVISIONAL,
   }[consent];
-  return { ios: { status, allowsAlert: consent === 'allowed' } };
+  return {
+    ios: {
+      status,
+      allowsAlert: consent === 'allowed' || consent === 'noSound',
+      allowsSound: consent !== 'noSound',
+    },
+  };
 }
 
 /** The system's notification centre behind expo-notifications. It runs on Vitest's fake clock. */

@@ -55,6 +55,7 @@ export function fakePhone(os: Os, { hasExtras = true } = {}) {
       TurboModuleRegistry: { get: nativeModule('android', 'NotifeeApiModule') },
     }));
     vi.doMock('expo', () => ({ requireOptionalNativeModule: nativeModule('ios', 'ExpoWidgets') }));
+    vi.doMock('@/services/device/device', () => ({ device: { uses24HourClock: () => true } }));
     vi.doMock('expo-notifications', () => notifications.module);
     vi.doMock('expo-widgets', library('ios', widgets.module));
     vi.doMock('react-native-notify-kit', library('android', notifyKit.module));
