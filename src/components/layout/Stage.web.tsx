@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/theme';
 
@@ -7,21 +7,20 @@ import { layout } from '@/theme';
 export function Stage({ children }: { children: ReactNode }) {
   const stage = useRef<View>(null);
   const inView = useIsFocused();
+  // Hiding waits until the screen on top has painted.
+  const isHidden = !useDeferredValue(inView, true) && !inView;
 
   useLayoutEffect(() => {
-    const { style } = stage.current as unknown as HTMLElement;
-    // The navigator's own pointer-events would be inherited, restyling every element at each switch.
-    Object.assign(style, { contain: 'strict', pointerEvents: 'auto' });
-    if (inView) return;
-    // This way of hiding keeps the layout, and waiting a frame lets a new tab get one first.
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => (style.contentVisibility = 'hidden'));
+    const element = stage.current as unknown as HTMLElement;
+    // Hidden this way a tab keeps its layout, so one that has none yet is given it first.
+    if (isHidden) element.getBoundingClientRect();
+    Object.assign(element.style, {
+      contentVisibility: isHidden ? 'hidden' : '',
+      contain: 'strict',
+      // The navigator's own value would be inherited, restyling every element at each switch.
+      pointerEvents: 'auto',
     });
-    return () => {
-      cancelAnimationFrame(frame);
-      style.contentVisibility = '';
-    };
-  }, [inView]);
+  }, [isHidden]);
 
   return (
     <View ref={stage} role="main" style={layout.fill}>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen, useSaved } from '@/application/kitchen';
@@ -17,8 +17,6 @@ import { LogCard } from './LogCard';
 import { Tally } from './Tally';
 
 const { view } = kitchen.log;
-
-const AFTER_PAINT_MS = 50;
 
 const renderEntry: ListRenderItem<CookLog> = ({ item }) => <LogCard entry={item} />;
 
@@ -43,11 +41,9 @@ function LogFoot() {
 /** Reads the log only once the tab is in view, and again when another browser tab adds to it. */
 function LogLoader() {
   const cookCount = useSaved(({ progress }) => progress.cookCount);
-  const inView = useIsFocused();
+  const inView = useDeferredValue(useIsFocused());
   useEffect(() => {
-    if (!inView) return;
-    const timeout = setTimeout(view.loadNewest, AFTER_PAINT_MS);
-    return () => clearTimeout(timeout);
+    if (inView) void view.loadNewest();
   }, [cookCount, inView]);
   return null;
 }

@@ -7,9 +7,9 @@ import { MEASURES } from '@/domain/scaling/quantity';
 import { t } from '@/i18n';
 import { layout, size, withText } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';
-import type { Props } from './Method';
+import type { PageProps } from './place';
 
-export function IngredientOptions({ recipe, place }: Props) {
+export function IngredientOptions({ recipe, place }: PageProps) {
   const measures = useSaved(({ settings }) => settings.measures);
   const [countsEggs, setCountsEggs] = useState(false);
   return (

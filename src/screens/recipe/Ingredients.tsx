@@ -10,7 +10,7 @@ import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { fonts, layout, spacing } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
-import type { Props } from './Method';
+import type { PageProps } from './place';
 import { useScaled } from './useScaled';
 
 interface RowProps {
@@ -52,7 +52,7 @@ function Row({ recipe, itemKey }: RowProps) {
   );
 }
 
-export function Ingredients({ recipe, place }: Props) {
+export function Ingredients({ recipe, place }: PageProps) {
   return (
     <Section title={t('recipe.ingredients')}>
       <IngredientOptions recipe={recipe} place={place} />

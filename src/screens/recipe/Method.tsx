@@ -8,14 +8,10 @@ import type { Recipe } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 import { AmountText } from './AmountText';
+import { Block } from './Block';
+import type { PageProps } from './place';
 import { StepCard } from './StepCard';
-import type { Place } from './usePlace';
 import { useScaled } from './useScaled';
-
-export interface Props {
-  recipe: Recipe;
-  place: Place;
-}
 
 const Tools = ({ recipe }: { recipe: Recipe }) => (
   <Text style={[layout.card, layout.padded]}>
@@ -24,34 +20,34 @@ const Tools = ({ recipe }: { recipe: Recipe }) => (
 );
 
 /** Redraws with the texts, and then puts the page back where the cook was reading. */
-function PlaceKeeper({ recipe, place }: Props) {
+function PlaceKeeper({ recipe, place }: PageProps) {
   const choice = useSaved((state) => `${servingsOf(state, recipe)} ${state.settings.viewMode}`);
   useLayoutEffect(() => place.restore(), [place, choice]);
   return null;
 }
 
 /** Everything under the ingredients. */
-export const Method = ({ recipe, place }: Props) => (
+export const Method = ({ recipe, place }: PageProps) => (
   <>
-    <View ref={place.mark('tools')}>
+    <Block place={place} name="tools">
       <Section title={t('recipe.tools')}>
         <Tools recipe={recipe} />
       </Section>
-    </View>
+    </Block>
     <Section title={t('recipe.steps')}>
       {recipe.steps.map((step) => (
-        <View key={step.order} ref={place.mark(`step-${step.order}`)}>
+        <Block key={step.order} place={place} name={`step-${step.order}`}>
           <StepCard recipe={recipe} step={step} />
-        </View>
+        </Block>
       ))}
     </Section>
-    <View ref={place.mark('tip')}>
+    <Block place={place} name="tip">
       <Section title={t('recipe.tip')}>
         <View style={[layout.card, layout.padded]}>
           <AmountText recipe={recipe} select={({ finishTip }) => finishTip} />
         </View>
       </Section>
-    </View>
+    </Block>
     <PlaceKeeper recipe={recipe} place={place} />
   </>
 );

@@ -1,25 +1,23 @@
-import { memo, useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useDeferredValue } from 'react';
+import { ScrollView } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { usePageProps } from '@/components/layout/Page';
 import { layout } from '@/theme';
+import { Block } from './Block';
 import { Ingredients } from './Ingredients';
 import { Intro } from './Intro';
-import { Method, type Props } from './Method';
+import { Method } from './Method';
+import type { PageProps } from './place';
+
+type Props = PageProps & { atOnce: boolean };
 
 const SCROLL_CHECK_MS = 100;
 
 /** The steps are below the fold, so they wait for the first paint unless one was asked for. */
-function LateMethod({ atOnce, ...props }: Props & { atOnce: boolean }) {
-  const [isDrawn, setDrawn] = useState(atOnce);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setDrawn(true));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return isDrawn && <Method {...props} />;
-}
+const LateMethod = ({ atOnce, ...props }: Props) =>
+  useDeferredValue(true, atOnce) && <Method {...props} />;
 
-export const RecipeBody = memo(function RecipeBody(props: Props & { atOnce: boolean }) {
+export const RecipeBody = memo(function RecipeBody(props: Props) {
   const { recipe, place } = props;
   const { contentContainerStyle, ...page } = usePageProps();
 
@@ -28,25 +26,25 @@ export const RecipeBody = memo(function RecipeBody(props: Props & { atOnce: bool
   }
 
   return (
-    <View ref={place.mark('viewport')} collapsable={false} style={layout.fill}>
+    <Block place={place} name="viewport" style={layout.fill}>
       <ScrollView
         {...page}
-        ref={place.setScroller}
+        ref={(view) => place.setScroller(view)}
         scrollEventThrottle={SCROLL_CHECK_MS}
         onScroll={markReadIfReached}
         onLayout={markReadIfReached}
         onContentSizeChange={markReadIfReached}
       >
-        <View ref={place.mark('content')} style={contentContainerStyle}>
-          <View ref={place.mark('intro')}>
+        <Block place={place} name="content" style={contentContainerStyle}>
+          <Block place={place} name="intro">
             <Intro recipe={recipe} />
-          </View>
-          <View ref={place.mark('ingredients')}>
+          </Block>
+          <Block place={place} name="ingredients">
             <Ingredients recipe={recipe} place={place} />
-          </View>
+          </Block>
           <LateMethod {...props} />
-        </View>
+        </Block>
       </ScrollView>
-    </View>
+    </Block>
   );
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { kitchen } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/layout/Screen';
@@ -7,14 +7,14 @@ import type { Recipe } from '@/domain/recipe';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { withRecipe } from '../errors/withRecipe';
+import { createPlace } from './place';
 import { RecipeBody } from './RecipeBody';
 import { RecipeDock } from './RecipeDock';
 import { shoppingList } from './shoppingList';
 import { Toolbar } from './Toolbar';
-import { usePlace } from './usePlace';
 
 function RecipeDetail({ recipe, route, navigation }: ScreenProps<'Recipe'> & { recipe: Recipe }) {
-  const place = usePlace();
+  const [place] = useState(createPlace);
   const { step } = route.params;
 
   useEffect(() => kitchen.rewards.countOpening(recipe.id), [recipe.id]);
@@ -22,7 +22,8 @@ function RecipeDetail({ recipe, route, navigation }: ScreenProps<'Recipe'> & { r
 
   useEffect(() => {
     if (!step) return;
-    // A screen that has just come back into view has its layout only at the next frame.
+    place.show(`step-${step}`);
+    // A phone has mounted a new screen's layout only by the next frame.
     const frame = requestAnimationFrame(() => {
       place.show(`step-${step}`);
       navigation.setParams({ step: undefined });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useState } from 'react';
+import { memo, startTransition, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Blank } from '@/components/common/Blank';
@@ -12,8 +12,7 @@ import { findRecipes, NO_FILTERS, type RecipeFilters } from '@/domain/search';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 
-const ROWS_AT_A_TIME = 7;
-const BETWEEN_BATCHES_MS = 80;
+const FIRST_SCREENFUL = 7;
 
 const Slot = memo(function Slot({ recipe, shown }: { recipe: Recipe; shown: boolean }) {
   return (
@@ -27,23 +26,15 @@ interface Props extends RecipeFilters {
   onChange: (filters: RecipeFilters) => void;
 }
 
-/** Rows beyond the first screenful are drawn in batches, once the tab has been opened. */
+/** Rows beyond the first screenful wait until the tab has been opened and painted. */
 function useDrawnCount() {
   const navigation = useNavigation();
-  const [drawn, setDrawn] = useState(ROWS_AT_A_TIME);
-  useEffect(() => {
-    if (drawn >= recipes.length) return;
-    let timeout: ReturnType<typeof setTimeout> | undefined;
-    const drawMore = () =>
-      (timeout ??= setTimeout(() => setDrawn(drawn + ROWS_AT_A_TIME), BETWEEN_BATCHES_MS));
-    if (navigation.isFocused()) drawMore();
-    const unsubscribe = navigation.addListener('focus', drawMore);
-    return () => {
-      unsubscribe();
-      clearTimeout(timeout);
-    };
-  }, [drawn, navigation]);
-  return drawn;
+  const [wasOpened, setOpened] = useState(navigation.isFocused);
+  useEffect(
+    () => navigation.addListener('focus', () => startTransition(() => setOpened(true))),
+    [navigation],
+  );
+  return useDeferredValue(wasOpened, false) ? recipes.length : FIRST_SCREENFUL;
 }
 
 /** Rows stay once drawn, so that a keystroke only hides some. */

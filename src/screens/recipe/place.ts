@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { Platform, type ScrollView, type View } from 'react-native';
+import type { Recipe } from '@/domain/recipe';
 import { spacing } from '@/theme';
 
 /** How far down the screen a cook is taken to be reading. */
@@ -7,9 +7,15 @@ const READING_LINE = 0.35;
 /** A block is in view once this much of it shows above the dock. */
 const IN_VIEW_MARGIN = 64;
 
+export interface PageProps {
+  recipe: Recipe;
+  place: Place;
+}
+
 export type Place = ReturnType<typeof createPlace>;
 
-function createPlace() {
+/** Keeps track of where on the page the cook is. */
+export function createPlace() {
   const blocks = new Map<string, View>();
   let scroller: ScrollView | null = null;
   let anchor: { name: string; share: number; line: number } | null = null;
@@ -28,7 +34,7 @@ function createPlace() {
     setScroller: (view: ScrollView | null) => void (scroller = view),
 
     /** Besides the blocks of the page, `viewport` and `content` must be marked. */
-    mark: (name: string) => (view: View | null) => {
+    mark(name: string, view: View | null) {
       if (view) blocks.set(name, view);
       else blocks.delete(name);
     },
@@ -67,6 +73,3 @@ function createPlace() {
     },
   };
 }
-
-/** Keeps track of where on the page the cook is. */
-export const usePlace = () => useState(createPlace)[0];
