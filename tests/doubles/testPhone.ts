@@ -12,7 +12,7 @@ function memoryPhotoStore() {
     keep: async (uri, name) => void files.set(name, uri),
     open: async (name) => (files.has(name) ? { uri: files.get(name), release() {} } : null),
     remove: async (name) => void files.delete(name),
-    names: async () => [...files.keys()],
+    list: async () => [...files.keys()],
     discard: (uri) => void discarded.push(uri),
   };
 }

@@ -38,7 +38,7 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
   const sweep = () =>
     attempt(async (state) => {
       await pages.removeUncounted(state);
-      for (const name of await photoStore.names()) {
+      for (const name of await photoStore.list()) {
         const [book, number] = name.split('_');
         if (book === state.logBook && !isCounted(state, Number(number))) {
           await photoStore.remove(name);

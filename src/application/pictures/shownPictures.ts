@@ -1,5 +1,6 @@
 import { pictureFileName, type PictureCatalogue } from '@/domain/pictures/catalogue';
-import type { ImageSource, OpenPicture } from '@/services/images/types';
+import type { OpenPicture } from '@/services/files/types';
+import type { ImageSource } from '@/services/images/types';
 
 interface Shown {
   listeners: Set<() => void>;

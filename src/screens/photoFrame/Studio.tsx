@@ -27,8 +27,8 @@ export function Studio({ onAttached }: { onAttached: () => void }) {
   async function shoot() {
     setCanShoot(false);
     const picture = await camera.current?.takePictureAsync({ quality: 0.9 }).catch(() => null);
-    if (picture) return setShot(picture.uri);
-    reportCameraFault();
+    if (picture) setShot(picture.uri);
+    else reportCameraFault();
     setCanShoot(true);
   }
 
@@ -72,17 +72,15 @@ export function Studio({ onAttached }: { onAttached: () => void }) {
       {shot && isSaving && <Compositor shot={shot} frame={frame} onDone={attach} />}
       <Page>
         <Framed frame={frame} style={styles.preview}>
-          {shot ? (
-            <Image source={{ uri: shot }} style={framedStyles.layer} />
-          ) : (
-            <CameraView
-              ref={camera}
-              facing="back"
-              onCameraReady={() => setCanShoot(true)}
-              onMountError={reportCameraFault}
-              style={framedStyles.layer}
-            />
-          )}
+          {/* The camera runs on under a shot, so that a retake never starts on a dark first frame. */}
+          <CameraView
+            ref={camera}
+            facing="back"
+            onCameraReady={() => setCanShoot(true)}
+            onMountError={reportCameraFault}
+            style={framedStyles.layer}
+          />
+          {shot && <Image source={{ uri: shot }} style={framedStyles.layer} />}
         </Framed>
         <FramePicker chosen={frame} onChoose={isSaving ? () => {} : setFrame} />
       </Page>

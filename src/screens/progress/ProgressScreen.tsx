@@ -18,8 +18,6 @@ import { Tally } from './Tally';
 
 const { view } = kitchen.log;
 
-const renderEntry: ListRenderItem<CookLog> = ({ item }) => <LogCard entry={item} />;
-
 const summary = (
   <View style={layout.stack}>
     <Tally />
@@ -27,6 +25,12 @@ const summary = (
     <Section title={t('log.title')} />
   </View>
 );
+
+/** The summary is a row too, because a FlatList that starts out empty can stay stuck that way. */
+type Row = CookLog | { id: 'summary' };
+
+const renderRow: ListRenderItem<Row> = ({ item }) =>
+  'note' in item ? <LogCard entry={item} /> : summary;
 
 function LogFoot() {
   const { entries, status } = useStore(view.store);
@@ -52,16 +56,16 @@ function Log() {
   const entries = useStore(view.store, (state) => state.entries);
   const { contentContainerStyle, ...page } = usePageProps();
   return (
-    <FlatList
+    <FlatList<Row>
       {...page}
       contentContainerStyle={[contentContainerStyle, layout.stack]}
-      data={entries}
-      renderItem={renderEntry}
+      data={[{ id: 'summary' }, ...entries]}
+      renderItem={renderRow}
       initialNumToRender={1}
       maxToRenderPerBatch={4}
       windowSize={7}
       onEndReached={entries.length ? view.loadOlder : undefined}
-      ListHeaderComponent={summary}
+
       ListFooterComponent={LogFoot}
     />
   );

@@ -1,15 +1,9 @@
-export interface OpenPhoto {
-  uri: string;
-  release(): void;
-}
+import type { PictureFolder } from '../files/types';
 
 /** The log's own photos, as files on the device. */
-export interface PhotoStore {
+export interface PhotoStore extends PictureFolder {
   /** Copies a temporary picture into the store. */
   keep(uri: string, name: string): Promise<void>;
-  open(name: string): Promise<OpenPhoto | null>;
-  remove(name: string): Promise<void>;
-  names(): Promise<string[]>;
   /** Deletes a temporary picture. */
   discard(uri: string): void;
 }

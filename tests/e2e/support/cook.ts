@@ -75,8 +75,8 @@ export const test = base.extend({
     const complaints = [];
     page.on('pageerror', (error) => complaints.push(error.message));
     page.on('console', (message) => {
-      // The browser itself logs each request that fails, as when a test goes offline.
-      const isOurs = !message.text().startsWith('Failed to load resource');
+      // The browser itself logs each request that fails when a test goes offline.
+      const isOurs = !message.text().includes('ERR_INTERNET_DISCONNECTED');
       if (isOurs && ['error', 'warning'].includes(message.type())) complaints.push(message.text());
     });
     await context.addInitScript(listenForAlarms);

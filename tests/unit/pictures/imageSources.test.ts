@@ -181,6 +181,10 @@ it('names the missing setting in a phone release that has no asset address', asy
 it('frees the memory of a released picture in a browser', async () => {
   const opened = await browserSource.open(await browserSource.fetch(server.picture, neverAborted));
   expect(resolveObjectURL(opened!.uri)?.type).toBe('image/webp');
+  vi.useFakeTimers();
   opened!.release();
+  // An image may still be loading from it.
+  expect(resolveObjectURL(opened!.uri)).toBeDefined();
+  vi.runAllTimers().useRealTimers();
   expect(resolveObjectURL(opened!.uri)).toBeUndefined();
 });

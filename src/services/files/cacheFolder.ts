@@ -1,0 +1,31 @@
+import type { OpenPicture } from './types';
+
+/** An image that was taken off the screen while still loading would report a missing file. */
+const RELEASE_DELAY_MS = 5000;
+
+/** A browser's stand-in for a folder of pictures, in the Cache API. */
+export function cacheFolder(name: string) {
+  const prefix = `/${name}/`;
+  const openCache = () => caches.open(name);
+  return {
+    put: async (file: string, content: Blob) =>
+      (await openCache()).put(prefix + file, new Response(content)),
+
+    async open(file: string): Promise<OpenPicture | null> {
+      const kept = await (await openCache()).match(prefix + file);
+      if (!kept) return null;
+      const uri = URL.createObjectURL(await kept.blob());
+      return {
+        uri,
+        release: () => void setTimeout(() => URL.revokeObjectURL(uri), RELEASE_DELAY_MS),
+      };
+    },
+
+    async list() {
+      const requests = await (await openCache()).keys();
+      return requests.map(({ url }) => new URL(url).pathname.slice(prefix.length));
+    },
+
+    remove: async (file: string) => void (await (await openCache()).delete(prefix + file)),
+  };
+}
