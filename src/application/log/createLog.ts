@@ -21,6 +21,12 @@ export interface LogDraft {
 const photoName = ({ logBook }: SavedState, number: number, id: string) =>
   `${logBook}_${number}_${id}.jpg`;
 
+const succeeds = (work: Promise<unknown>) =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
 /** Each action resolves to whether it was stored. One that was not has changed nothing. */
 export function createLog(context: Context, timers: Timers, rewards: Rewards) {
   const { services, saved } = context;
@@ -28,23 +34,22 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
   const pages = createLogPages(context);
   const view = createLogView(context, pages);
 
-  const attempt = (task: (state: SavedState) => Promise<void>) =>
-    saved.inTurn(task).then(
-      () => true,
-      () => false,
-    );
-
-  /** Clears what a reset, or a save that failed or was killed, has left behind. */
-  const sweep = () =>
-    attempt(async (state) => {
-      await pages.removeUncounted(state);
-      for (const name of await photoStore.list()) {
-        const [book, number] = name.split('_');
-        if (book === state.logBook && !isCounted(state, Number(number))) {
-          await photoStore.remove(name);
-        }
-      }
+  /**
+   * Clears what a reset, or a save that failed or was killed, has left behind. Files are slow and a
+   * turn holds up every other write, so only the decision is made in one.
+   */
+  async function sweep() {
+    const names = await photoStore.list().catch(() => []);
+    const state = await saved.inTurn(async (current) => {
+      await pages.removeUncounted(current);
+      return current;
     });
+    for (const name of names) {
+      const [book, number] = name.split('_');
+      if (book === state.logBook && !isCounted(state, Number(number)))
+        await photoStore.remove(name);
+    }
+  }
 
   async function append(state: SavedState, { photo, ...draft }: LogDraft) {
     const now = clock.now();
@@ -69,31 +74,33 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
     rewards.announce([logged, ...finish(before).activities], before);
   }
 
+  async function remove({ id, number, photoPath }: CookLog) {
+    await saved.inTurn(async (state) => {
+      const page = pageOf(number);
+      const entries = (await pages.read(state, page)).filter((entry) => entry.id !== id);
+      await pages.write(state, page, entries);
+      view.setPage(page, entries);
+    });
+    if (photoPath) await photoStore.remove(photoPath);
+  }
+
   return {
     view,
-    sweep,
+    sweep: () => succeeds(sweep()),
     openPhoto: photoStore.open,
 
     async add(draft: LogDraft) {
-      const stored = await attempt((state) => append(state, draft));
-      if (!stored) await sweep();
+      const stored = await succeeds(saved.inTurn((state) => append(state, draft)));
+      if (!stored) await succeeds(sweep());
       return stored;
     },
 
-    remove: ({ id, number, photoPath }: CookLog) =>
-      attempt(async (state) => {
-        const page = pageOf(number);
-        const entries = (await pages.read(state, page)).filter((entry) => entry.id !== id);
-        await pages.write(state, page, entries);
-        view.setPage(page, entries);
-        if (photoPath) await photoStore.remove(photoPath);
-      }),
+    remove: (entry: CookLog) => succeeds(remove(entry)),
 
     async resetProgress() {
-      const stored = await attempt(() =>
-        saved.commit((state) => ({ ...state, progress: NO_PROGRESS })),
-      );
-      await Promise.all([sweep(), view.reload()]);
+      const reset = () => saved.commit((state) => ({ ...state, progress: NO_PROGRESS }));
+      const stored = await succeeds(saved.inTurn(reset));
+      await Promise.all([succeeds(sweep()), view.reload()]);
       return stored;
     },
   };

@@ -119,6 +119,23 @@ test('2,000 logs with the heaviest notes stay far under 2 MB an entry, and open 
   );
 });
 
+test.each(['list', 'remove'])(
+  'a photo folder that is slow to %s holds up no other write',
+  async (call) => {
+    const phone = await launchedPhone();
+    await phone.app.log.add(draft({ photo }));
+    const answer = phone.photoStore[call];
+    phone.photoStore[call] = () => new Promise(() => {});
+    void phone.app.log.remove((await shownEntries(phone))[0]);
+    void phone.app.log.sweep();
+    phone.app.timers.startCustom('Rice', 600);
+    await phone.kill();
+    phone.photoStore[call] = answer;
+    await phone.launch();
+    expect(phone.timers()).toMatchObject([{ label: 'Rice' }]);
+  },
+);
+
 test('a reset clears progress, log and photos, and leaves timers and settings', async () => {
   const phone = await launchedPhone();
   phone.app.setSettings({ viewMode: 'compact' });
