@@ -68,7 +68,7 @@ async function recipePictures(id: string, file: string): Promise<Picture[]> {
 }
 
 /** The recipe id or family that a key belongs to: `shakshuka-2` gives `shakshuka`. */
-export const familyOf = (key: string) => key.replace(/-(\d+|thumb)$/, '');
+const familyOf = (key: string) => key.replace(/-(\d+|thumb)$/, '');
 
 /** Whether any of the names, each a key or a family, asks for this key. No names ask for all. */
 export const isNamed = (key: string, names: string[]) =>

@@ -25,8 +25,6 @@ export function touchDish(state: SavedState, recipeId: string | null, now: numbe
   };
 }
 
-export type Dishes = ReturnType<typeof createDishes>;
-
 export function createDishes({ services: { clock }, saved, toasts }: Context) {
   function changeDish(recipeId: string, change: (dish: Dish) => Partial<Dish>) {
     const recipe = findRecipe(recipeId);

@@ -3,8 +3,6 @@ type Subscribe = (listener: () => void) => () => void;
 /** Long enough for the screen in view to have painted. */
 const CATCH_UP_MS = 150;
 
-export type ViewGate = ReturnType<typeof createViewGate>;
-
 /**
  * Stands between the stores and one screen. Out of view the screen takes in changes a moment late,
  * and ticks only when it comes back, so that it never slows the screen that the cook is using.

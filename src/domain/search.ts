@@ -29,15 +29,32 @@ const words = (text: string) =>
 /** "Tomatoes" should find "tomato". The other way round, the beginning of the word matches. */
 const stem = (word: string) => (word.length > 3 ? word.replace(/(?:ies|es|s)$/, '') : word);
 
+/** What else cooks call things that the book names the British way. */
+const ALSO_KNOWN_AS = Object.entries({
+  'boiled eggs': 'soft hard jammy',
+  chilli: 'chili',
+  coriander: 'cilantro',
+  courgette: 'zucchini',
+  devilled: 'deviled',
+  prawn: 'shrimp',
+  'spring onion': 'scallion green',
+  yoghurt: 'yogurt',
+});
+
+function searchable(text: string) {
+  const plain = words(text).join(' ');
+  const others = ALSO_KNOWN_AS.filter(([name]) => plain.includes(name)).map(([, other]) => other);
+  return [plain, ...others].join(' ');
+}
+
 const indexes = new WeakMap<Recipe, { title: string; all: string }>();
 
 function indexOf(recipe: Recipe) {
   const known = indexes.get(recipe);
   if (known) return known;
   const names = recipe.ingredients.map(({ name, plural = '' }) => `${name} ${plural}`);
-  // The id keeps other spellings findable: "deviled" beside "Devilled".
-  const title = words(`${recipe.title} ${recipe.id}`).join(' ');
-  const index = { title, all: `${title} ${words(names.join(' ')).join(' ')}` };
+  const title = searchable(recipe.title);
+  const index = { title, all: `${title} ${searchable(names.join(' '))}` };
   indexes.set(recipe, index);
   return index;
 }

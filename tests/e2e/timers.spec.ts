@@ -141,6 +141,29 @@ test('a step timer leads back to its step and servings, and Stop cooking closes 
   await expect(cook.text(/^2 servings$/)).toBeVisible();
 });
 
+test('a double tap acts once, whatever comes to lie under it', async ({ page, cook }) => {
+  const timers = [
+    storedTimer('a', 'Poach', -9),
+    storedTimer('b', 'Toast', -5),
+    storedTimer('c', 'Rice', 900),
+    storedTimer('d', 'Tea', 600),
+  ];
+  await cook.store(storedKitchen({ timers }));
+  await page.goto('/timers');
+  await cook.button('Stop Poach').dblclick();
+  await cook.tap('Stop Toast');
+  await cook.button('Pause Tea').dblclick();
+  await expect(cook.button('(Pause|Resume)')).toHaveText([/Resume/, /Pause/]);
+  await cook.button('Close Tea').dblclick();
+  await expect(cook.countdowns()).toHaveCount(1);
+
+  await page.goto('/recipes/shakshuka');
+  await cook.button('More servings').dblclick();
+  await cook.button('I made this').dblclick();
+  await expect(cook.button('Save')).toBeVisible();
+  await expect(cook.text('4 servings')).toBeVisible();
+});
+
 test('a second tab takes up the first one’s changes', async ({ page, context, cook }) => {
   const otherPage = await context.newPage();
   const other = cookOn(otherPage);

@@ -12,7 +12,7 @@ import {
   type Area,
   type Paint,
 } from '../core';
-import { chunks, dice, specks, strips } from './pieces';
+import { chunks, specks, strips } from './pieces';
 
 export const salt = (count = 30, area: Area = 100) =>
   scatter(count, area, box(4.5, 4, 0.5, '#ffffff'), box(3, 2.5, 0.5, '#ffffff')).shadow(1);
@@ -32,14 +32,6 @@ export const gratedCheese = (count = 70, area: Area = 100, colour = '#f9da7c') =
   strips(colour, count, area, 30, 5);
 
 export const crumbledCheese = (count = 18, area: Area = 150) => chunks('#fffaec', count, area, 9);
-
-export const dicedHam = (count = 20, area: Area = 140) => dice('#e8968a', count, area);
-
-export const hamSlice = () =>
-  blob(100, radial('#efa99c', ['#e8968a', 0.92], '#f9e0d2'), 0.06, 14)
-    .mottle('#f9d5c8', 26, 0.25)
-    .rough(70, 0.3)
-    .shadow(4);
 
 const RASHER = 'M-140 0Q-105-16-70 0T0 0T70 0T140 0';
 

@@ -68,7 +68,7 @@ export const halfPeeledEgg = (shell: Shell = 'brown') =>
   group(peeledEgg(), eggBody(SHELLS[shell]).size(1.03).within(belowTheBreak).shadow(1.5));
 
 /** An empty half, open towards the top. */
-export const shellHalf = (shell: Shell = 'brown') =>
+const shellHalf = (shell: Shell = 'brown') =>
   group(
     oval(59, 40, SHELLS[shell]).at(0, -6),
     oval(56, 37, '#fdf3e2').hollow(10, '#a8763a').at(0, -6),

@@ -81,9 +81,6 @@ export const chilli = () =>
     oval(9, 16, STALK).at(-63, 0),
   ).shadow(5);
 
-export const chilliRings = (count = 8, area: Area = 140) =>
-  scatter(count, area, group(hoop(9, '#d92a14', 4.5), specks('#f7dc8a', 2, 4, 2.6))).shadow(2);
-
 export const chilliFlakes = (count = 40, area: Area = 120) => specks('#b8280f', count, area, 2.8);
 
 const ZEST = '#f8d22c';

@@ -101,15 +101,6 @@ export const lid = () =>
     group(disc(40, STEEL), disc(31, '#33302f').gloss(7, 0.6)).shadow(12),
   );
 
-/** A bamboo steamer. */
-export const steamer = (...contents: Part[]) =>
-  group(
-    rim('#d9b273').shadow(20),
-    hoop(238, '#a87c40', 2),
-    ring(10, 238, box(22, 9, 3, '#9a6c34')),
-    well(226, '#7d5a2e', [row(11, 43, box(34, 470, 0, '#e2c085')), ...contents]),
-  );
-
 export function sieve(...contents: Part[]) {
   const wires = row(40, 12, box(2, 480, 0, '#7d8080'));
   return group(

@@ -7,8 +7,6 @@ import { mapTimers } from './changes';
 /** A smaller step back is a routine correction of the clock. */
 const CLOCK_JUMP_MS = 5000;
 
-export type Ticker = ReturnType<typeof createTicker>;
-
 /** Wakes just when some countdown's second changes, and sleeps while none is moving. */
 export function createTicker({ services: { clock }, saved }: Context) {
   const store = createStore(() => ({ now: clock.now() }));

@@ -1,5 +1,6 @@
-import type { KeyboardEvent } from 'react';
+import { useId, type KeyboardEvent, type MouseEvent } from 'react';
 import { View } from 'react-native';
+import { acceptsTap } from './doubleTap';
 import { tapStyles, type TapProps } from './tapProps';
 
 /** index.html shows the press, so that a touch redraws nothing until it has become a tap. */
@@ -12,10 +13,12 @@ function clickOnKey(event: KeyboardEvent<HTMLElement>) {
   if (!event.repeat) event.currentTarget.click();
 }
 
-export function Tap({ role = 'button', style, onPress, disabled, ...props }: TapProps) {
+export function Tap({ role = 'button', style, onPress, disabled, repeats, ...props }: TapProps) {
+  const id = useId();
   const forBrowser = {
     dataSet: MARK,
-    onClick: disabled ? undefined : () => onPress(),
+    onClick: ({ detail }: MouseEvent) =>
+      !disabled && acceptsTap(id, detail > 1, repeats) && onPress(),
     onKeyDown: role === 'button' ? undefined : clickOnKey,
   };
   return (

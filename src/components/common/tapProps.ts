@@ -5,6 +5,8 @@ import { motion, size } from '@/theme';
 export interface TapProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
+  /** Counts each of several quick taps, where others take them as one. */
+  repeats?: boolean;
   children?: ReactNode;
 }
 

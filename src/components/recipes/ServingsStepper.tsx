@@ -14,6 +14,7 @@ interface Props {
 export const ServingsStepper = ({ servings, onChange, style }: Props) => (
   <View style={[layout.card, styles.stepper, style]}>
     <IconButton
+      repeats
       icon="remove"
       label={t('recipe.fewer')}
       disabled={servings <= MIN_SERVINGS}
@@ -23,6 +24,7 @@ export const ServingsStepper = ({ servings, onChange, style }: Props) => (
       {t('recipe.servings', { count: servings })}
     </Text>
     <IconButton
+      repeats
       icon="add"
       label={t('recipe.more')}
       disabled={servings >= MAX_SERVINGS}

@@ -32,6 +32,7 @@ export const MoveButton = memo(function MoveButton({
     <Button
       {...props}
       title={title}
+      repeats={move === 'extend'}
       aria-label={`${title} ${label}`}
       icon={withIcon ? ICONS[move] : undefined}
       onPress={() => {

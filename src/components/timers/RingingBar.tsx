@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useSaved } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
-import { isRinging, soonestFirst } from '@/domain/timers/timer';
+import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
 import { colors, layout, size, spacing } from '@/theme';
@@ -18,34 +18,20 @@ interface Props {
   onLeave?: () => void;
 }
 
-/** Lets the timer that rang first be stopped from wherever the cook is. */
-export function RingingBar({ exceptId, onLeave }: Props) {
-  const [timer, ...others] = useSaved(
-    useShallow(({ timers }) =>
-      soonestFirst(timers.filter((each) => isRinging(each) && each.id !== exceptId)),
-    ),
-  );
-  const isCramped = useIsCramped();
-  if (!timer) return null;
-  const { title, body } = alarmText(timer);
-  const more = others.length
-    ? t('timers.moreRinging', { count: others.length })
-    : !isCramped && body;
-
-  function open(id: string) {
+function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | null }) {
+  function open() {
     onLeave?.();
-    if (navigation.isReady()) openTimer(id);
+    if (navigation.isReady()) openTimer(timer.id);
   }
-
   return (
-    <View style={[layout.tightRow, styles.bar]}>
-      <Tap onPress={() => open(timer.id)} style={styles.summary}>
-        <Text variant="label">{title}</Text>
+    <View style={layout.tightRow}>
+      <Tap onPress={open} style={styles.summary}>
+        <Text variant="label">{alarmText(timer).title}</Text>
         <View style={[layout.wrap, styles.facts]}>
           <Countdown timer={timer} variant="smallFigure" />
-          {more && (
+          {note && (
             <Text variant="caption" color="text">
-              {more}
+              {note}
             </Text>
           )}
         </View>
@@ -55,12 +41,37 @@ export function RingingBar({ exceptId, onLeave }: Props) {
   );
 }
 
+function Alarms({ timers, onLeave }: Props & { timers: Timer[] }) {
+  const isCramped = useIsCramped();
+  const shown = timers.slice(0, isCramped ? 1 : 2);
+  const unshown = timers.length - shown.length;
+
+  function noteFor(timer: Timer) {
+    if (unshown > 0 && timer === shown.at(-1)) return t('timers.moreRinging', { count: unshown });
+    return isCramped ? null : alarmText(timer).body;
+  }
+
+  return (
+    <View style={[layout.stack, styles.bar]}>
+      {shown.map((timer) => (
+        <Alarm key={timer.id} timer={timer} note={noteFor(timer)} onLeave={onLeave} />
+      ))}
+    </View>
+  );
+}
+
+/** Lets ringing timers be stopped from wherever the cook is, the first to ring on top. */
+export function RingingBar({ exceptId, onLeave }: Props) {
+  const timers = useSaved(
+    useShallow((state) =>
+      soonestFirst(state.timers.filter((each) => isRinging(each) && each.id !== exceptId)),
+    ),
+  );
+  return timers.length > 0 && <Alarms timers={timers} onLeave={onLeave} />;
+}
+
 const styles = StyleSheet.create({
-  bar: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.yolk,
-  },
+  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.yolk },
   summary: { flex: 1, justifyContent: 'center' },
   facts: { alignItems: 'baseline', rowGap: 0 },
   stop: { minWidth: size.target * 2 },

@@ -10,12 +10,21 @@ import { Text } from '../common/Text';
 import { Countdown } from './Countdown';
 import { TimeRing } from './TimeRing';
 
+/** Tight enough for two eggs to share a row. */
+const GAP = 6;
+
 function StateMark({ timer }: { timer: Timer }) {
   if (timer.state === 'running') return <TimeRing timer={timer} size={size.icon} thickness={4} />;
   return isRinging(timer) ? <Icon name="alarm" color="text" /> : <Icon name="pause" />;
 }
 
-export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
+interface Props {
+  timer: Timer;
+  /** For a row that scrolls, where the end of a chip may be off the screen. */
+  timeFirst?: boolean;
+}
+
+export const TimerChip = memo(function TimerChip({ timer, timeFirst }: Props) {
   return (
     <Tap
       onPress={() => openTimer(timer.id)}
@@ -28,7 +37,7 @@ export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
       ]}
     >
       <StateMark timer={timer} />
-      <View style={styles.words}>
+      <View style={[styles.words, timeFirst && styles.reversed]}>
         <Text variant="label">{timer.label}</Text>
         <Countdown timer={timer} variant="smallFigure" />
       </View>
@@ -37,7 +46,7 @@ export const TimerChip = memo(function TimerChip({ timer }: { timer: Timer }) {
 });
 
 const styles = StyleSheet.create({
-  chip: { paddingVertical: spacing.xs },
+  chip: { flexGrow: 1, gap: GAP, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
   words: {
     flexGrow: 1,
     flexShrink: 1,
@@ -45,7 +54,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: GAP,
   },
+  reversed: { flexDirection: 'row-reverse' },
   ringing: { backgroundColor: colors.yolk, borderColor: colors.yolk },
 });

@@ -5,6 +5,7 @@ import { potEggs } from '@/application/timers/plans';
 import { eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { Rail } from '@/components/common/Rail';
 import { Text } from '@/components/common/Text';
 import { useOncePerVisit } from '@/components/common/useOncePerVisit';
 import { Dock } from '@/components/layout/Dock';
@@ -50,7 +51,7 @@ export function BoilDock({ picked, onPick }: Props) {
   const details = (
     <View>
       {added.length > 0 && (
-        <View style={layout.wrap}>
+        <Rail inset>
           {eggs.map((egg) => (
             <Chip
               key={egg.level}
@@ -60,7 +61,7 @@ export function BoilDock({ picked, onPick }: Props) {
               onPress={() => remove(egg.level)}
             />
           ))}
-        </View>
+        </Rail>
       )}
       <Checklist />
       <Text variant="caption" color="text">

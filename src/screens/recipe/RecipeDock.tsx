@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Rail } from '@/components/common/Rail';
@@ -10,19 +9,16 @@ import type { Recipe } from '@/domain/recipe';
 import { soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
-import { spacing } from '@/theme';
 
 export const RecipeDock = memo(function RecipeDock({ recipe: { id } }: { recipe: Recipe }) {
   const timers = useSaved((state) => state.timers);
   const isCooking = timers.some(({ recipeId }) => recipeId === id);
   const details = !useIsCramped() && timers.length > 0 && (
-    <View style={styles.edgeToEdge}>
-      <Rail>
-        {soonestFirst(timers).map((timer) => (
-          <TimerChip key={timer.id} timer={timer} />
-        ))}
-      </Rail>
-    </View>
+    <Rail inset>
+      {soonestFirst(timers).map((timer) => (
+        <TimerChip key={timer.id} timer={timer} timeFirst />
+      ))}
+    </Rail>
   );
 
   return (
@@ -39,5 +35,3 @@ export const RecipeDock = memo(function RecipeDock({ recipe: { id } }: { recipe:
     </Dock>
   );
 });
-
-const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -spacing.lg } });

@@ -18,7 +18,8 @@ function Search({ params }: { params: Props['route']['params'] }) {
   };
   const [filters, setFilters] = useState(linked);
   const [followed, setFollowed] = useState(params);
-  if (params && params !== followed) {
+  // A category from Home starts a fresh search, and so does the tab's own button after one.
+  if (params !== followed) {
     setFollowed(params);
     setFilters(linked);
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, startTransition, useDeferredValue, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, startTransition, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Blank } from '@/components/common/Blank';
 import { Button } from '@/components/common/Button';
@@ -41,9 +41,12 @@ function useDrawnCount() {
 export const Results = memo(function Results({ onChange, ...filters }: Props) {
   const known = useSaved(({ progress }) => (filters.unreadOnly ? progress.recipes : null));
   const drawn = useDrawnCount();
+  const page = useRef<ScrollView>(null);
+  const search = JSON.stringify(filters);
+  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [search]);
   const found = findRecipes(recipes, filters, (id) => !!known?.[id]?.read);
   return (
-    <Page>
+    <Page ref={page}>
       <View style={layout.stack}>
         {[...new Set([...found, ...recipes])].slice(0, drawn).map((recipe, index) => (
           <Slot key={recipe.id} recipe={recipe} shown={index < found.length} />

@@ -18,7 +18,7 @@ function Summary({ timer }: { timer: Timer }) {
   const ringing = isRinging(timer);
   const alarm = ringing ? alarmText(timer) : null;
   return (
-    <Tap onPress={() => openTimer(timer.id)} style={layout.row}>
+    <Tap onPress={() => openTimer(timer.id)} style={[layout.row, !timer.recipeId && styles.alone]}>
       {ringing ? (
         <Icon name="alarm" color="text" size={RING_SIZE} />
       ) : (
@@ -68,7 +68,7 @@ export const TimerCard = memo(function TimerCard({ timer }: { timer: Timer }) {
       <Summary timer={timer} />
       <OriginLink timer={timer} />
       {ringing && <MoveButton large {...target} move="stop" look="dark" style={styles.stop} />}
-      <View style={[layout.wrap, styles.moves]}>
+      <View style={[layout.wrap, styles.moves, !ringing && styles.divided]}>
         {!ringing && <MoveButton {...target} move={mainMove(timer)} look={look} grow={1} />}
         <MoveButton {...target} move="extend" look={look} grow={1} />
         <MoveButton {...target} move="restart" look={look} grow={1} />
@@ -81,6 +81,7 @@ export const TimerCard = memo(function TimerCard({ timer }: { timer: Timer }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md, paddingTop: spacing.ms },
   ringing: { backgroundColor: colors.yolk, borderColor: colors.yolk },
+  alone: { marginBottom: spacing.sm },
   facts: { alignItems: 'center', rowGap: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: withText(90) },
   origin: {
@@ -91,5 +92,11 @@ const styles = StyleSheet.create({
     marginLeft: RING_SIZE + spacing.ms,
   },
   stop: { marginTop: spacing.xs },
-  moves: { gap: 0, marginHorizontal: -spacing.sm, paddingBottom: spacing.xxs },
+  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  moves: {
+    gap: 0,
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+  },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Blank } from '@/components/common/Blank';
@@ -6,12 +6,21 @@ import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
-import { isRinging } from '@/domain/timers/timer';
+import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openAddTimer, openBoil } from '@/navigation/actions';
 import { TAB_ICONS } from '@/navigation/tabs';
 import { layout } from '@/theme';
 import { TimerCard } from './TimerCard';
+
+/** Soonest first, but sorted only when a timer comes, goes or rings, so that no card moves at a Pause. */
+function useSteadyOrder(timers: Timer[]) {
+  const lineUp = timers.map((timer) => `${timer.id}${isRinging(timer)}`).join();
+  const sort = () => ({ lineUp, ids: soonestFirst(timers).map(({ id }) => id) });
+  const [order, setOrder] = useState(sort);
+  if (order.lineUp !== lineUp) setOrder(sort());
+  return order.ids.flatMap((id) => timers.filter((timer) => timer.id === id));
+}
 
 export function TimersScreen() {
   const timers = useSaved((state) => state.timers);
@@ -22,8 +31,7 @@ export function TimersScreen() {
     if (ringing.length > 0) page.current?.scrollTo({ y: 0, animated: false });
   }, [ringing.length]);
 
-  // The others keep the order of their starting, so that no card moves under a thumb.
-  const ordered = [...ringing, ...timers.filter((timer) => !isRinging(timer))];
+  const ordered = useSteadyOrder(timers);
   const add = <Button look="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />;
 
   return (

@@ -14,6 +14,9 @@ test.each([
   ['ÇILBIR', 'cilbir'],
   ['deviled', 'deviled-eggs'],
   ['toast french', 'french-toast'],
+  ['hard-boiled egg', 'boiled-eggs'],
+  ['zucchini', 'frittata'],
+  ['yogurt', 'cilbir'],
   ['guanciale', 'carbonara'],
   ['tomatoes', 'tomato-egg-stir-fry'],
 ])('%j finds %s first', (query, id) => expect(find({ query })[0]).toBe(id));
