@@ -1,6 +1,6 @@
-import type { Timer } from '@/domain/timers/timer';
+import { useTicking } from '@/application/kitchen';
+import { shownSeconds, type Timer } from '@/domain/timers/timer';
 import { colors, type Color } from '@/theme';
-import { useShownSeconds } from './Countdown';
 import { Circle, Svg } from './svg';
 
 interface Props {
@@ -12,9 +12,12 @@ interface Props {
 
 /** The share of the run that is left, clockwise from the top. */
 export function TimeRing({ timer, size, thickness, track = 'hairline' }: Props) {
-  const left = Math.max(0, useShownSeconds(timer)) / timer.runSec;
   const r = (size - thickness) / 2;
   const length = 2 * Math.PI * r;
+  // In whole points, so that a small ring on a long timer is seldom redrawn.
+  const left = useTicking((now) =>
+    Math.ceil((length * Math.max(0, shownSeconds(timer, now))) / timer.runSec),
+  );
   const circle = { cx: size / 2, cy: size / 2, r, strokeWidth: thickness, fill: 'none' };
   return (
     <Svg aria-hidden width={size} height={size} style={UNSHRINKING}>
@@ -25,7 +28,7 @@ export function TimeRing({ timer, size, thickness, track = 'hairline' }: Props) 
           stroke={timer.state === 'paused' ? colors.outline : colors.yolk}
           strokeLinecap="round"
           transform={`rotate(-90 ${size / 2} ${size / 2})`}
-          strokeDasharray={`${length * left} ${length}`}
+          strokeDasharray={`${left} ${length}`}
         />
       )}
     </Svg>
