@@ -61,7 +61,7 @@ function Log() {
       contentContainerStyle={[contentContainerStyle, layout.stack]}
       data={[{ id: 'summary' }, ...entries]}
       renderItem={renderRow}
-      initialNumToRender={1}
+      initialNumToRender={2}
       maxToRenderPerBatch={4}
       windowSize={7}
       onEndReached={entries.length ? view.loadOlder : undefined}
