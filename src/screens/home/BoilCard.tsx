@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import type { Pot } from '@/application/saved/state';
 import { potEggs } from '@/application/timers/plans';
 import { eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
@@ -16,11 +15,11 @@ import { layout, spacing, withText } from '@/theme';
 
 const JAMMY_YOLK = 'yolk-3';
 
-const potText = (pot: Pot) => potEggs(pot).map(eggText).join(', ');
-
 export function BoilCard() {
   const last = useSaved(({ lastBoil }) => lastBoil);
   const once = useOncePerVisit();
+  const lastEggs = last ? potEggs(last) : [];
+  const eggs = lastEggs.map(eggText).join(', ');
   return (
     <HeroCard>
       <View onStartShouldSetResponder={() => true} onResponderRelease={openBoil}>
@@ -28,16 +27,13 @@ export function BoilCard() {
       </View>
       <View style={[layout.wrap, styles.foot]}>
         <Tap onPress={openBoil} style={[layout.tightRow, styles.open]}>
-          <Picture
-            imageKey={(last && potEggs(last)[0]?.imageKey) ?? JAMMY_YOLK}
-            style={pictureStyles.small}
-          />
+          <Picture imageKey={lastEggs[0]?.imageKey ?? JAMMY_YOLK} style={pictureStyles.small} />
           <View style={layout.fill}>
             <Text variant="title" color="onPrimary">
               {t('boil.title')}
             </Text>
             <Text variant="caption" color="onPrimary">
-              {last ? t('home.lastTime', { eggs: potText(last) }) : t('home.boilHint')}
+              {last ? t('home.lastTime', { eggs }) : t('home.boilHint')}
             </Text>
           </View>
           {!last && <Icon name="chevron-forward" color="onPrimary" />}
@@ -47,7 +43,7 @@ export function BoilCard() {
             look="yolk"
             grow={1}
             title={t('home.again')}
-            aria-label={t('home.againWith', { eggs: potText(last) })}
+            aria-label={t('home.againWith', { eggs })}
             onPress={() => once(() => showStarted(kitchen.timers.startPot(last)))}
           />
         )}

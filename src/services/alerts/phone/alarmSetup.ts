@@ -15,7 +15,7 @@ export async function setUpAlarms(): Promise<void> {
     ALARM_CATEGORY,
     ALARM_BUTTONS.map((button) => ({
       identifier: button,
-      buttonTitle: t(`alerts.${button}`),
+      buttonTitle: t(`timers.moves.${button}`),
       // Otherwise a killed app never hears the press, and the repeats go on.
       options: { opensAppToForeground: true },
     })),

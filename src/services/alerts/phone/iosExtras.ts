@@ -15,7 +15,7 @@ function activityProps(countdown: Countdown): TimerActivityProps {
   const { card, text, secondary, primary, onPrimary, yolk } = colors;
   return {
     ...countdown,
-    caption: countdown.pausedAt === null ? endsAtText(countdown.endsAt) : t('alerts.paused'),
+    caption: countdown.pausedAt === null ? endsAtText(countdown.endsAt) : t('timers.paused'),
     doneText: t('alerts.done'),
     doneCaption: t('alerts.timeIsUp'),
     colors: { card, text, secondary, primary, onPrimary, yolk },
