@@ -1,9 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
+  CodeGenerator,
   type ConfigPlugin,
   withGradleProperties,
   withInfoPlist,
+  withMainActivity,
   withStringsXml,
 } from 'expo/config-plugins';
 import { description, version } from './package.json';
@@ -12,6 +14,7 @@ const APP_ID = 'app.eggrecipecooking';
 const HOME_SCREEN_NAME = 'Egg Recipes';
 const PRIMARY = '#6B3F22';
 const GROUND = '#E2D6C7';
+const DARK_GROUND = '#1C130E';
 
 const android = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
@@ -22,10 +25,13 @@ const config: ExpoConfig = {
   version,
   scheme: 'eggcooking',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/app/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // An iPad then turns freely, whatever `orientation` says.
+    supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
@@ -57,9 +63,16 @@ const config: ExpoConfig = {
     themeColor: GROUND,
   },
   plugins: [
+    // Built with the iOS 27 SDK, an app without scenes dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
-      { image: './assets/app/splash.png', imageWidth: 200, backgroundColor: GROUND },
+      {
+        image: './assets/app/splash.png',
+        imageWidth: 200,
+        backgroundColor: GROUND,
+        dark: { image: './assets/app/splash.png', backgroundColor: DARK_GROUND },
+      },
     ],
     [
       'expo-notifications',
@@ -87,7 +100,8 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         savePhotosPermission: 'The framed photo of your dish is saved to your library.',
-        photosPermission: false,
+        // Never asked for, but the App Store demands it of any app that links this library.
+        photosPermission: 'The app only adds photos of your dishes, and never reads your library.',
         granularPermissions: [],
       },
     ],
@@ -118,4 +132,22 @@ const withRoomyStorage: ConfigPlugin = (base) =>
     return mod;
   });
 
-export default withRoomyStorage(withHomeScreenName(config));
+/** Android's manifest has one orientation for every device, so a tablet lifts it at launch. */
+const withTabletRotation: ConfigPlugin = (base) =>
+  withMainActivity(base, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: [
+        '    if (resources.configuration.smallestScreenWidthDp >= 600) {',
+        '      requestedOrientation = android.content.pm.ActivityInfo.SCREEN_ORIENTATION_FULL_USER',
+        '    }',
+      ].join('\n'),
+      tag: 'tablet-rotation',
+      anchor: /super\.onCreate\(/,
+      offset: 1,
+      comment: '    //',
+    }).contents;
+    return mod;
+  });
+
+export default withTabletRotation(withRoomyStorage(withHomeScreenName(config)));

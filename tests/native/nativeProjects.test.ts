@@ -88,6 +88,14 @@ describe('Android', () => {
     expect(generated(`${ANDROID_APP}/res/values/strings.xml`)).toContain('>Egg Recipes<');
   });
 
+  test('keeps a phone upright, lets a tablet turn, and has a dark splash', () => {
+    expect(manifest()).toContain('android:screenOrientation="portrait"');
+    expect(generated(`${ANDROID_APP}/java/app/eggrecipecooking/MainActivity.kt`)).toMatch(
+      /super\.onCreate\(null\)[^}]*smallestScreenWidthDp >= 600[^}]*FULL_USER/,
+    );
+    expect(generated(`${ANDROID_APP}/res/values-night/colors.xml`)).toContain('#1C130E');
+  });
+
   test('links notify-kit and not the widgets', () => {
     const names = linked('android');
     expect(names).toEqual(
@@ -102,13 +110,29 @@ describe('iOS', () => {
   const infoPlist = () => generated(`${IOS_APP}/Info.plist`);
   const isOn = (key: string) => new RegExp(`<key>${key}</key>\\s*<true/>`);
 
-  test('asks for the camera and to add photos, and does no work in the background', () => {
+  test('explains each permission that it links, and does no work in the background', () => {
     expect(
       infoPlist()
         .match(/NS\w+UsageDescription/g)
         ?.sort(),
-    ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryAddUsageDescription']);
+    ).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
     expect(infoPlist()).not.toContain('UIBackgroundModes');
+  });
+
+  test('launches through a scene, as the iOS 27 SDK demands', () => {
+    expect(infoPlist()).toContain('<key>UIApplicationSceneManifest</key>');
+    expect(infoPlist()).toContain('<key>UISceneDelegateClassName</key>');
+  });
+
+  test('keeps an iPhone upright, lets an iPad turn, and follows light and dark', () => {
+    const arrayAt = (key: string) => infoPlist().split(`<key>${key}</key>`)[1].split('</array>')[0];
+    expect(arrayAt('UISupportedInterfaceOrientations')).not.toContain('Landscape');
+    expect(arrayAt('UISupportedInterfaceOrientations~ipad')).toContain('Landscape');
+    expect(infoPlist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
   });
 
   test('may send time-sensitive alerts, with its sound, under its short name', () => {
