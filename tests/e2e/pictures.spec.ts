@@ -87,6 +87,20 @@ test('Settings counts wrong replies as failed, and Retry mends them', async ({ p
   await expectAllDownloaded(page);
 });
 
+test('a reply of 100 MB is dropped at the limit, and the placeholder stays', async ({
+  page,
+  host,
+}) => {
+  host.faultFor = (path) => (path === DISH_FILE ? '100 MB of no stated length' : null);
+  const dropped = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith(DISH_FILE),
+  );
+  await page.goto(`${host.url}/recipes/${DISH}`);
+  expect((await dropped).failure()?.errorText).toBe('net::ERR_ABORTED');
+  await expect.poll(() => page.evaluate(() => localStorage.pictures)).toContain('over 1 MB');
+  await expectPlaceholder(page, DISH);
+});
+
 test('a damaged picture is fetched again, and an unused one is removed', async ({ page, host }) => {
   await page.goto(`${host.url}/settings`);
   await expectAllDownloaded(page);

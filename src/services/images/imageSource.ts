@@ -5,13 +5,31 @@ import { pictureFileName } from '@/domain/pictures/catalogue';
 import { deleteIfThere, documentFolder } from '../files/documentFolder';
 import { pictureUrl } from './pictureUrl';
 import type { ImageSource } from './types';
-import { verifyPicture } from './verifyPicture';
+import { MAX_PICTURE_BYTES, verifyPicture, verifySize } from './verifyPicture';
 
 const { fileAt, create, ...folder } = documentFolder('pictures');
 
 function devServer() {
   const host = Constants.expoConfig?.hostUri;
   return host && `http://${host}`;
+}
+
+/** Hangs up as soon as the reply is known to be too large. */
+async function download(url: string, target: File, signal: AbortSignal) {
+  const tooLarge = new AbortController();
+  let size = 0;
+  try {
+    return await File.downloadFileAsync(url, target, {
+      signal: AbortSignal.any([signal, tooLarge.signal]),
+      // Also called once at the end, with the file's size.
+      onProgress({ bytesWritten, totalBytes }) {
+        size = Math.max(bytesWritten, totalBytes);
+        if (size > MAX_PICTURE_BYTES) tooLarge.abort();
+      },
+    });
+  } finally {
+    verifySize(size);
+  }
 }
 
 export const imageSource: ImageSource = {
@@ -23,7 +41,7 @@ export const imageSource: ImageSource = {
     const partPath = `${randomUUID()}.part`;
     create();
     try {
-      const part = await File.downloadFileAsync(url, fileAt(partPath), { signal });
+      const part = await download(url, fileAt(partPath), signal);
       await verifyPicture(picture, await part.bytes());
       await part.move(fileAt(localPath), { overwrite: true });
       return localPath;

@@ -1,11 +1,12 @@
 import { resolveObjectURL } from 'node:buffer';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type * as Crypto from 'expo-crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { imageSource as phoneSource } from '@/services/images/imageSource';
 import { imageSource as browserSource } from '@/services/images/imageSource.web';
+import { MAX_PICTURE_BYTES } from '@/services/images/verifyPicture';
 import { faultyReplies, type Fault } from '../../doubles/faultyReplies';
 import { launch } from './launch';
 import { memoryCaches } from './memoryCaches';
@@ -100,6 +101,21 @@ describe.each([
     expect(server.requests).toHaveLength(2);
   });
 
+  it.each([
+    ['100 MB', 'over 1 MB'],
+    ['100 MB of no stated length', 'over 1 MB'],
+    ['a 404 of 100 MB', '404'],
+  ] as const)('hangs up on %s, and says why', async (fault, reason) => {
+    server.fault = fault;
+    await expect(source.fetch(server.picture, neverAborted)).rejects.toThrow(reason);
+    await until(() => expect(server.cutShort).toBe(1));
+  });
+
+  it('refuses by its size a large reply that came too fast to hang up on', async () => {
+    server.fault = '2 MB at once';
+    await expect(source.fetch(server.picture, neverAborted)).rejects.toThrow('over 1 MB');
+  });
+
   it('hangs up on a stall, and recovers', async () => {
     server.fault = 'a stall';
     const run = await start();
@@ -176,6 +192,13 @@ it('names the missing setting in a phone release that has no asset address', asy
   await expect(phoneSource.fetch(server.picture, neverAborted)).rejects.toThrow(
     'EXPO_PUBLIC_ASSET_URL',
   );
+});
+
+it('has no picture that its own limit would refuse', () => {
+  const sizes = readdirSync('public/pictures').map(
+    (name) => statSync(`public/pictures/${name}`).size,
+  );
+  expect(Math.max(...sizes)).toBeLessThan(MAX_PICTURE_BYTES);
 });
 
 it('frees the memory of a released picture in a browser', async () => {

@@ -5,6 +5,8 @@ import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type * as Expo from 'expo-file-system';
 
+const PROGRESS_INTERVAL_MS = 100;
+
 export const phoneDisk = { documents: '', isFull: false };
 
 class Entry {
@@ -30,13 +32,24 @@ export class File
 {
   static async downloadFileAsync(url: string, target: File, options?: Expo.DownloadOptions) {
     const reply = await fetch(url, { signal: options?.signal });
-    if (!reply.ok || !reply.body) throw new Error(`response has status: ${reply.status}`);
+    if (!reply.ok || !reply.body) {
+      await reply.body?.cancel();
+      throw new Error(`response has status: ${reply.status}`);
+    }
     if (target.exists && !options?.idempotent) throw new Error('Destination already exists');
     fs.writeFileSync(target.path, '');
+    const totalBytes = Number(reply.headers.get('Content-Length') ?? -1);
+    let bytesWritten = 0;
+    let reportedAt = 0;
     for await (const chunk of reply.body) {
       if (phoneDisk.isFull) throw new Error('write failed: ENOSPC (No space left on device)');
       fs.appendFileSync(target.path, chunk);
+      bytesWritten += chunk.length;
+      if (Date.now() - reportedAt < PROGRESS_INTERVAL_MS) continue;
+      reportedAt = Date.now();
+      options?.onProgress?.({ bytesWritten, totalBytes });
     }
+    options?.onProgress?.({ bytesWritten, totalBytes: bytesWritten });
     return new File(target);
   }
   async bytes() {
