@@ -4,6 +4,10 @@ import { expect } from '@playwright/test';
 import { writeServiceWorker } from '../../scripts/service-worker';
 import { test } from './support/appHost';
 import { expectDrawn, untilKeptOffline } from './support/pictureChecks';
+import { cachedPathsHolding, installRelease } from './support/releases';
+
+const NEXT_SCRIPT = '/_expo/static/js/web/next-0123.js';
+const NEXT_SOUND = '/assets/next.0123.wav';
 
 const filesIn = (site: string, folder: string) =>
   readdirSync(join(site, folder)).map((name) => `/${folder}/${name}`);
@@ -74,12 +78,7 @@ test('a new release replaces the cached one, and leaves an open page working', a
   rmSync(join(host.folder, oldChunk));
   await writeServiceWorker(host.folder);
 
-  await page.evaluate(async () => {
-    const { serviceWorker } = navigator;
-    const takenOver = new Promise((resolve) => (serviceWorker.oncontrollerchange = resolve));
-    await (await serviceWorker.ready).update();
-    await takenOver;
-  });
+  expect(await installRelease(page)).toBe('activated');
   await untilKeptOffline(page);
   await host.setOffline(true);
 
@@ -90,6 +89,66 @@ test('a new release replaces the cached one, and leaves an open page working', a
   await page.reload();
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
   await expect(countdown).toBeVisible();
+});
+
+/** Puts up a release whose page is marked by a new script, and which has a new sound. */
+async function deployNextRelease(site: string) {
+  const index = join(site, 'index.html');
+  const before = readFileSync(index);
+  writeFileSync(join(site, NEXT_SCRIPT), "document.body.dataset.release = 'next';");
+  writeFileSync(join(site, NEXT_SOUND), 'RIFF');
+  writeFileSync(
+    index,
+    String(before).replace('</body>', `<script src="${NEXT_SCRIPT}"></script></body>`),
+  );
+  await writeServiceWorker(site);
+  return before;
+}
+
+for (const [file, path] of Object.entries({
+  script: NEXT_SCRIPT,
+  sound: NEXT_SOUND,
+  page: '/index.html',
+})) {
+  test(`the old release goes on while a deploy answers for its ${file} with the old page`, async ({
+    page,
+    host,
+  }) => {
+    await page.goto(`${host.url}/recipes/shakshuka`);
+    await untilKeptOffline(page);
+    host.wrongFiles.set(path, await deployNextRelease(host.folder));
+
+    expect(await installRelease(page)).toBe('redundant');
+    await host.setOffline(true);
+    await page.reload();
+    await expectDrawn(page, 'shakshuka');
+    await expect(page.locator('body')).not.toHaveAttribute('data-release');
+
+    host.wrongFiles.clear();
+    await host.setOffline(false);
+    expect(await installRelease(page)).toBe('activated');
+    await host.setOffline(true);
+    await page.reload();
+    await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  });
+}
+
+test('a first visit during a deploy keeps no wrong file, and the next visit mends it', async ({
+  page,
+  host,
+}) => {
+  const html = readFileSync(join(host.folder, 'index.html'));
+  const [sound] = filesIn(host.folder, 'assets/assets/sounds');
+  host.wrongFiles.set(sound!, html);
+  await page.goto(host.url);
+
+  expect(await installRelease(page)).toBe('redundant');
+  expect(await cachedPathsHolding(page, String(html))).not.toContain(sound);
+
+  host.wrongFiles.clear();
+  await page.reload();
+  await untilKeptOffline(page);
+  expect(await cachedPathsHolding(page, String(html))).toEqual(['/index.html']);
 });
 
 test('a click on a notification closes it and focuses the app', async ({ page, context, host }) => {

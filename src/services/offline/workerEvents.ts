@@ -57,7 +57,8 @@ async function requestedRange(request: Request, whole: Response) {
 }
 
 async function hashedFile(request: Request) {
-  const kept = await caches.match(request.url, { ignoreVary: true });
+  // Workbox keeps a file's revision in the query.
+  const kept = await caches.match(request.url, { ignoreSearch: true, ignoreVary: true });
   return kept ? requestedRange(request, kept) : fetch(request);
 }
 

@@ -14,6 +14,8 @@ async function startHost(folder: string, context: BrowserContext) {
     pictureRequests: [] as string[],
     /** Replace to make chosen pictures go wrong. */
     faultFor: (_path: string): Fault | null => null,
+    /** Paths that answer 200 with these bytes instead, to be cached for a year. */
+    wrongFiles: new Map<string, Buffer>(),
     /** The host goes away too, since a service worker's requests escape the browser's switch. */
     async setOffline(offline: boolean) {
       isOffline = offline;
@@ -24,6 +26,8 @@ async function startHost(folder: string, context: BrowserContext) {
   const server = await serveOnLoopback((request, reply) => {
     const path = request.url ?? '';
     if (isOffline) return reply.destroy();
+    const wrong = host.wrongFiles.get(path);
+    if (wrong) return reply.writeHead(200, { 'Cache-Control': 'max-age=31536000' }).end(wrong);
     if (!path.startsWith('/pictures/')) return answer(request, reply);
     host.pictureRequests.push(path);
     const fault = host.faultFor(path);
