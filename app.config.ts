@@ -60,7 +60,6 @@ const config: ExpoConfig = {
     bundler: 'metro',
     output: 'single',
     favicon: './assets/app/favicon.png',
-    themeColor: GROUND,
   },
   plugins: [
     // Built with the iOS 27 SDK, an app without scenes dies at launch.

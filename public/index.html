@@ -4,6 +4,15 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
+    <meta
+      name="description"
+      content="An offline egg cookbook with boiled-egg timers, and recipes that scale from one plate to a full table."
+    />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#EFE6DA" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#2A1D15" />
+    <meta name="apple-mobile-web-app-title" content="Egg Recipes" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <style id="expo-reset">
       html,
       body {

@@ -4,11 +4,11 @@ import { fromRoot, replaceFile } from './folders';
 import { FORMATS, rasterise, renderWebp } from './render';
 
 export async function drawIcons(): Promise<void> {
-  for (const { name, part, size, view, opaque } of ICONS) {
+  for (const { file, part, size, view, opaque } of ICONS) {
     const image = await rasterise(part, 'icon', { width: size, height: size, view });
     // The App Store refuses an icon with an alpha channel, even a full one.
     const png = (opaque ? image.removeAlpha() : image).png({ palette: true, dither: 1 });
-    replaceFile(fromRoot('assets/app', `${name}.png`), await png.toBuffer());
+    replaceFile(fromRoot(file), await png.toBuffer());
   }
 }
 

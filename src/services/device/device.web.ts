@@ -17,6 +17,10 @@ export const device: Device = {
   uses24HourClock: () =>
     (uses24Hours ??= !new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12),
 
+  // Only WebKit has `standalone`, and on a Mac its tabs have notifications.
+  needsHomeScreen: () =>
+    'standalone' in navigator && !navigator.standalone && typeof Notification === 'undefined',
+
   async share(text) {
     // Most desktop browsers have no share sheet.
     if (!navigator.share) {
