@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { services } from '@/services';
 import { loadFonts } from '@/theme/fonts';
 import { kitchen } from './kitchen';
+import { persistOnceEarned } from './persistOnceEarned';
 import { startPictures } from './pictures';
 
 /** Lets the first screen and its own pictures have the device to themselves. */
@@ -14,6 +15,7 @@ const launch = Promise.allSettled([kitchen.open(), loadFonts()]);
 function startBackgroundWork() {
   startPictures();
   services.keepAppOffline();
+  persistOnceEarned(kitchen.saved, services.persistStorage);
   void kitchen.log.sweep();
   // A browser is slow to answer this the first time, which should not be at the tap on Start.
   kitchen.uses24HourClock();

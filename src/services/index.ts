@@ -2,8 +2,10 @@ import { timerAlerts } from './alerts/timerAlerts';
 import { clock } from './clock/clock';
 import { device } from './device/device';
 import { imageSource } from './images/imageSource';
+import { keepAwake } from './keepAwake/keepAwake';
 import { network } from './network/network';
 import { keepAppOffline } from './offline/keepAppOffline';
+import { persistStorage } from './offline/persistStorage';
 import { photoLibrary } from './photos/photoLibrary';
 import { photoStore } from './photos/photoStore';
 import { presence } from './presence/presence';
@@ -20,7 +22,9 @@ export const services = {
   device,
   imageSource,
   keepAppOffline,
+  keepAwake,
   network,
+  persistStorage,
   photoLibrary,
   photoStore,
   presence,

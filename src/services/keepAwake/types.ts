@@ -1,0 +1,2 @@
+/** Keeps the screen on until the returned function is called. Calls may overlap. */
+export type KeepAwake = () => () => void;
