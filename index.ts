@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
-// Loaded at once, because a tap on an alert can start the app before anything is drawn.
-import '@/services/alerts/timerAlerts';
+// Loaded at once, because Stop or +1 min on an alarm can start the app with no screen.
+import '@/application/kitchen';
 import App from './App';
 
 registerRootComponent(App);

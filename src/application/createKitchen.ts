@@ -10,6 +10,7 @@ import { createSaved, STATE_KEY } from './saved/createSaved';
 import { withSettings, type Settings } from './saved/state';
 import { createSession } from './session';
 import { createStatistics } from './statistics';
+import { createAlertResponses } from './timers/alertResponses';
 import { createAlertSync } from './timers/alertSync';
 import { createTimers } from './timers/createTimers';
 import { createRinger } from './timers/ringer';
@@ -31,7 +32,8 @@ export function createKitchen(services: KitchenServices) {
   const alertSync = createAlertSync(context);
   const timers = createTimers(context, rewards, alertSync.askOnce);
   const log = createLog(context, timers, rewards);
-  const ringer = createRinger(context);
+  const matchRinger = createRinger(context);
+  const alertResponses = createAlertResponses(context, timers, alertSync);
 
   function catchUp() {
     session.setState({ inFront: presence.isInFront() });
@@ -40,15 +42,14 @@ export function createKitchen(services: KitchenServices) {
     void alertSync.request();
   }
 
-  async function open() {
+  async function start() {
     await saved.sync();
-    ticker.store.subscribe(ringer.match);
-    session.subscribe(ringer.match);
+    ticker.store.subscribe(matchRinger);
+    session.subscribe(matchRinger);
     saved.store.subscribe((state, before) => {
-      if (state.timers === before.timers) return;
-      ticker.followTimers();
-      void alertSync.request();
+      if (state.timers !== before.timers) ticker.followTimers();
     });
+    alertSync.start();
     presence.onChange(() => {
       catchUp();
       void saved.sync();
@@ -60,6 +61,17 @@ export function createKitchen(services: KitchenServices) {
     catchUp();
     ticker.followTimers();
   }
+
+  let opening: Promise<void> | undefined;
+  /** Called by whichever comes first: the first screen, or a response to an alert. */
+  const open = () => (opening ??= start());
+
+  alerts.onResponse(async (response) => {
+    await open();
+    // In the background, time passes without a tick.
+    ticker.tick();
+    await alertResponses.handle(response);
+  });
 
   return {
     open,
@@ -82,13 +94,7 @@ export function createKitchen(services: KitchenServices) {
     setBoilConditions: (conditions: Partial<BoilConditions>) =>
       saved.update((state) => ({ ...state, boil: { ...state.boil, ...conditions } })),
 
-    /** Acts on a tap on an alert, then shows the timer if it is still there. */
-    onAlertTap: (showTimer: (timerId: string) => void) =>
-      alerts.onResponse(({ timerId, action }) => {
-        if (action !== 'open') timers.move(timerId, action);
-        ringer.coverForTappedAlert();
-        if (saved.store.getState().timers.some(({ id }) => id === timerId)) showTimer(timerId);
-      }),
+    onAlertTap: alertResponses.onTap,
 
     share: (text: string) =>
       device.share(text).then(

@@ -8,8 +8,6 @@ export interface SessionState {
   inFront: boolean;
   /** Null until it is known, and while the cook is being asked. */
   permission: AlertPermission | null;
-  /** The timers whose alert stands with the system. Null until that has been looked up. */
-  alerted: string[] | null;
   alertsFailing: boolean;
   storageFault: StorageFault | null;
   /** Damaged data was moved aside, and the cook has not yet dismissed the message. */
@@ -20,7 +18,6 @@ export const createSession = (inFront: boolean) =>
   createStore<SessionState>(() => ({
     inFront,
     permission: null,
-    alerted: null,
     alertsFailing: false,
     storageFault: null,
     setAside: false,

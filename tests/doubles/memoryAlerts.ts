@@ -1,19 +1,24 @@
+import type { AlertPermission, TimerAlerts } from '@/services/alerts/types';
+
 /** The system's side of TimerAlerts. It outlives a launch, and records every call. */
 export function memoryAlerts(clock) {
   let lastId = 0;
-  let listeners = [];
+  let handler;
   const system = {
-    permission: 'granted',
+    permission: 'granted' as AlertPermission,
     /** What the cook answers when asked. */
-    answer: 'granted',
+    answer: 'granted' as AlertPermission,
     countdownLimit: Infinity,
     alerts: new Map(),
     countdowns: new Map(),
     calls: [],
+    /** Replace to leave chosen alerts and countdowns out of the lists, though they stand. */
+    omits: (_id) => false,
 
     /** Alerts that have yet to fire. */
     scheduled: () => [...system.alerts.values()].filter(({ fireAt }) => fireAt > clock.now()),
-    tap: (timerId, action) => listeners.forEach((listener) => listener({ timerId, action })),
+    /** Resolves when the app has acted, which is when the system may let it go. */
+    tap: (timerId, action) => handler({ timerId, action }),
   };
 
   const calls = {
@@ -26,16 +31,15 @@ export function memoryAlerts(clock) {
     },
     cancel: (notificationId) => void system.alerts.delete(notificationId),
     startLive(timerId, countdown, liveActivityId) {
-      if (!liveActivityId && system.countdowns.size >= system.countdownLimit) return null;
-      const id = liveActivityId ?? `live-${++lastId}`;
+      const stands = system.countdowns.has(liveActivityId);
+      if (!stands && system.countdowns.size >= system.countdownLimit) return null;
+      const id = stands ? liveActivityId : `live-${++lastId}`;
       system.countdowns.set(id, { timerId, ...countdown });
       return id;
     },
     endLive: (liveActivityId) => void system.countdowns.delete(liveActivityId),
-    list: () => ({
-      alerts: [...system.alerts.values()],
-      liveActivityIds: [...system.countdowns.keys()],
-    }),
+    list: () => [...system.alerts.values()].filter((alert) => !system.omits(alert.notificationId)),
+    listLive: () => [...system.countdowns.keys()].filter((id) => !system.omits(id)),
     permissionStatus: () => system.permission,
     requestPermission() {
       if (system.permission === 'unasked') system.permission = system.answer;
@@ -44,24 +48,27 @@ export function memoryAlerts(clock) {
   };
 
   /** `carry` decides when, and whether, a call reaches the system and its answer comes back. */
-  system.connect = (carry = async (call, _name) => call(), traits = {}) => ({
-    soundsInFront: false,
-    obeysSilentSwitch: false,
-    openSettings: async () => {},
-    onResponse(listener) {
-      listeners = [listener];
-      return () => (listeners = []);
-    },
-    ...traits,
-    ...Object.fromEntries(
-      Object.entries(calls).map(([name, call]) => [
-        name,
-        (...values) => {
-          system.calls.push(name);
-          return carry(() => call(...values), name);
-        },
-      ]),
-    ),
-  });
-  return system;
+  function connect(carry = async (call, _name) => call(), traits = {}): TimerAlerts {
+    const carried =
+      (name: keyof typeof calls) =>
+      (...values) => {
+        system.calls.push(name);
+        return carry(() => Reflect.apply(calls[name], null, values), name);
+      };
+    return {
+      schedule: carried('schedule'),
+      cancel: carried('cancel'),
+      list: carried('list'),
+      startLive: carried('startLive'),
+      endLive: carried('endLive'),
+      listLive: carried('listLive'),
+      permissionStatus: carried('permissionStatus'),
+      requestPermission: carried('requestPermission'),
+      openSettings: async () => void system.calls.push('openSettings'),
+      onResponse: (next) => void (handler = next),
+      ...traits,
+    };
+  }
+
+  return Object.assign(system, { connect });
 }

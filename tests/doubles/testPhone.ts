@@ -1,7 +1,11 @@
 import { createKitchen } from '@/application/createKitchen';
+import type { LibraryOutcome } from '@/services/photos/types';
 import { manualClock, settle } from './manualClock';
 import { memoryAlerts } from './memoryAlerts';
 import { memoryStorage } from './memoryStorage';
+
+/** How long Android lets an app with no screen work on a response. */
+const HEADLESS_LIMIT_MS = 60_000;
 
 function memoryPhotoStore() {
   const files = new Map();
@@ -39,27 +43,60 @@ export function testPhone({
     system: memoryAlerts(clock),
     storage: memoryStorage(entries),
     photoStore: memoryPhotoStore(),
-    photoLibrary: { save: async (_uri) => 'saved' },
+    photoLibrary: { save: async (_uri): Promise<LibraryOutcome> => 'saved' },
     stats: memoryStatsSink(),
     sound: { sounding: false, vibrating: false },
     app: null,
 
-    async launch() {
+    /** Loads the app's code and no more, as the system does before it hands over a response. */
+    load() {
       phone.app = createKitchen({
         ...phone,
         alerts: phone.system.connect(carry, traits),
-        device: { uuid: () => `id-${++lastId}`, region: () => region, share: async () => 'shared' },
-        presence: { isInFront: () => inFront, onChange: (listener) => (onPresence = listener) },
+        device: {
+          uuid: () => `id-${++lastId}`,
+          region: () => region,
+          uses24HourClock: () => true,
+          share: async () => 'shared',
+        },
+        presence: {
+          isInFront: () => inFront,
+          onChange(listener) {
+            onPresence = listener;
+            return () => (onPresence = () => {});
+          },
+        },
         sound: {
           prepare() {},
           setSounding: (on) => (phone.sound.sounding = on),
           setVibrating: (on) => (phone.sound.vibrating = on),
         },
       });
+    },
+
+    async launch() {
+      phone.load();
       await phone.app.open();
       await phone.app.log.sweep();
       await settle();
       return phone.app;
+    },
+
+    /** Presses a button on an alert while the app is dead, and kills it again once it has answered. */
+    async pressWhileDead(timerId, action) {
+      const wasInFront = inFront;
+      inFront = false;
+      phone.load();
+      let answered = false;
+      void phone.system.tap(timerId, action).then(() => (answered = true));
+      await settle();
+      for (let waited = 0; !answered && waited < HEADLESS_LIMIT_MS; waited += 100) {
+        await clock.advance(100);
+        await settle();
+      }
+      await phone.kill();
+      inFront = wasInFront;
+      return answered;
     },
 
     async kill() {

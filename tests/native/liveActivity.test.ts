@@ -18,13 +18,13 @@ const RUNNING: TimerActivityProps = {
   label: 'Soft eggs',
   startedAt: 1_772_352_000_000,
   endsAt: 1_772_352_360_000,
-  pausedAt: null,
+  pausedTimeLeft: null,
   caption: 'Ends at 8:06',
   doneText: 'Done',
   doneCaption: 'Time is up',
   colors,
 };
-const PAUSED = { ...RUNNING, pausedAt: '4:10', caption: 'Paused' };
+const PAUSED = { ...RUNNING, pausedTimeLeft: '4:10', caption: 'Paused' };
 
 const widget = createContext({ console });
 

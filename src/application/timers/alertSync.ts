@@ -1,102 +1,83 @@
-import { isRinging, type Timer } from '@/domain/timers/timer';
+import type { Timer } from '@/domain/timers/timer';
 import type { AlertPermission, StandingAlert } from '@/services/alerts/types';
 import type { Context } from '../context';
 import { mapTimers } from './changes';
-import { matchAlerts } from './matchAlerts';
+import { createAlertMatcher } from './matchAlerts';
 import { createCountdownMatcher } from './matchCountdowns';
+import { createSyncLoop } from './syncLoop';
+import { withTimeLimit } from './timeLimit';
 
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 16_000;
 const FAILURES_BEFORE_TELLING = 3;
+/** With no timer at launch, looking for stray countdowns is not worth slowing the first screen. */
+const STRAY_CHECK_DELAY_MS = 2000;
 
-/** The only caller of the system's alerts: it makes them match the timers, one run at a time. */
-export function createAlertSync({ services: { alerts, clock }, saved, session }: Context) {
+/** Leaves out the ids that syncing itself writes, or each run would ask for another. */
+const fingerprint = (timers: Timer[]) =>
+  JSON.stringify(timers.map((timer) => ({ ...timer, notificationId: 0, liveActivityId: 0 })));
+
+export type AlertSync = ReturnType<typeof createAlertSync>;
+
+/** The only caller of the system's alerts: it makes them match the timers. */
+export function createAlertSync({ services, saved, session }: Context) {
+  const { clock } = services;
+  const timersNow = () => saved.store.getState().timers;
   /** Null at launch, since a force-stop clears Android's alarms but not the list of them. */
   let scheduledUnder: AlertPermission | null = null;
   const seenIds = new Set<string>();
-  let isWanted = false;
-  let isRunning = false;
+  let needsCountdowns = false;
   let isAsking = false;
   let hasAsked = false;
-  let failures = 0;
-  let cancelRetry = () => {};
 
-  const record = (field: 'notificationId' | 'liveActivityId', timerId: string, id: string | null) =>
-    saved.update(
-      mapTimers((timer) =>
-        timer.id === timerId && timer[field] !== id ? { ...timer, [field]: id } : timer,
-      ),
-    );
-  const matchCountdowns = createCountdownMatcher(alerts, (timerId, id) =>
-    record('liveActivityId', timerId, id),
-  );
-
-  async function runAlerts(standing: StandingAlert[]) {
-    const permission = await alerts.permissionStatus();
-    const { timers } = saved.store.getState();
-    if (!isAsking) session.setState({ permission });
-    const renew = permission !== scheduledUnder;
-    if (renew) scheduledUnder = null;
-    const { notificationIds, complete } = await matchAlerts(
-      alerts,
-      timers,
-      ownAlerts(standing, timers),
-      renew,
-    );
-    if (complete) scheduledUnder = permission;
-
-    session.setState({
-      alerted: timers.map(({ id }) => id).filter((id) => notificationIds.get(id)),
-    });
-    for (const timer of timers) {
-      const id = notificationIds.get(timer.id);
-      // A ringing timer's alert may belong to another browser tab, which would write it back.
-      if (id !== undefined && !isRinging(timer)) record('notificationId', timer.id, id);
-    }
-    return complete;
-  }
+  const alerts = withTimeLimit(services.alerts, clock, () => {
+    countdownMatcher.forgetContents();
+    void request();
+  });
+  const recordAs =
+    (field: 'notificationId' | 'liveActivityId') => (timerId: string, id: string | null) =>
+      saved.update(
+        mapTimers((timer) =>
+          timer.id === timerId && timer[field] !== id ? { ...timer, [field]: id } : timer,
+        ),
+      );
+  const alertMatcher = createAlertMatcher(alerts, recordAs('notificationId'));
+  const countdownMatcher = createCountdownMatcher(alerts, recordAs('liveActivityId'));
 
   /** While the stored timers cannot be read, an unknown alert may well belong to one of them. */
-  function ownAlerts(standing: StandingAlert[], timers: Timer[]) {
+  function ownAlerts(listed: StandingAlert[]) {
     const { storageFault } = session.getState();
     const isBlind = storageFault === 'unreadable' || storageFault === 'newer';
     if (!isBlind) seenIds.clear();
-    for (const { id } of timers) seenIds.add(id);
-    return isBlind ? standing.filter(({ timerId }) => seenIds.has(timerId)) : standing;
+    for (const { id } of timersNow()) seenIds.add(id);
+    return isBlind ? listed.filter(({ timerId }) => seenIds.has(timerId)) : listed;
   }
 
-  async function run() {
-    let alertsStand = false;
-    try {
-      const standing = await alerts.list();
-      alertsStand = await runAlerts(standing.alerts);
-      const { timers } = saved.store.getState();
-      await matchCountdowns(timers, standing.liveActivityIds, session.getState().inFront);
-      return { alertsStand, complete: alertsStand };
-    } catch {
-      return { alertsStand, complete: false };
-    }
+  async function runAlerts() {
+    const permission = await alerts.permissionStatus();
+    if (!isAsking) session.setState({ permission });
+    const listed = ownAlerts(await alerts.list());
+    const renew = permission !== scheduledUnder;
+    if (renew) scheduledUnder = null;
+    const complete = await alertMatcher.match(timersNow(), listed, renew);
+    if (complete) scheduledUnder = permission;
+    return complete;
   }
 
+  async function runCountdowns() {
+    const listedIds = await alerts.listLive();
+    return countdownMatcher.match(timersNow(), listedIds, session.getState().inFront);
+  }
+
+  // Two loops, so that a countdown never holds up an alarm.
+  const syncCountdowns = createSyncLoop(clock, runCountdowns);
+  const syncAlerts = createSyncLoop(clock, runAlerts, (failures) =>
+    session.setState({ alertsFailing: failures >= FAILURES_BEFORE_TELLING }),
+  );
+
+  /** Resolves to whether the alerts now match the timers. */
   async function request() {
-    isWanted = true;
-    if (isRunning) return;
-    isRunning = true;
-    while (isWanted) {
-      isWanted = false;
-      cancelRetry();
-      const { alertsStand, complete } = await run();
-      failures = complete ? 0 : failures + 1;
-      session.setState(({ alerted }) => ({
-        alerted: alerted ?? [],
-        alertsFailing: !alertsStand && failures >= FAILURES_BEFORE_TELLING,
-      }));
-      if (!complete) {
-        const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
-        cancelRetry = clock.after(wait, request);
-      }
-    }
-    isRunning = false;
+    needsCountdowns ||= timersNow().length > 0;
+    const [matched] = await Promise.all([syncAlerts(), needsCountdowns && syncCountdowns()]);
+    return matched;
   }
 
   async function ask() {
@@ -110,16 +91,30 @@ export function createAlertSync({ services: { alerts, clock }, saved, session }:
 
   return {
     request,
-    obeysSilentSwitch: alerts.obeysSilentSwitch,
     canOpenSettings: alerts.openSettings !== null,
+
+    /** Follows the timers from now on. They must have been read first. */
+    start() {
+      alertMatcher.adopt(timersNow());
+      countdownMatcher.adopt(timersNow());
+      saved.store.subscribe(({ timers }, before) => {
+        if (timers !== before.timers && fingerprint(timers) !== fingerprint(before.timers)) {
+          void request();
+        }
+      });
+      if (timersNow().length > 0) return;
+      clock.after(STRAY_CHECK_DELAY_MS, () => {
+        if (!needsCountdowns) void syncCountdowns();
+      });
+    },
 
     askOnce() {
       const { permission } = session.getState();
       if (!hasAsked && (permission === 'unasked' || permission === null)) void ask();
     },
 
-    /** Asks where that is still possible, and otherwise opens the system's page. */
-    async mendPermission() {
+    /** Asks for permission where that is still possible, and otherwise opens the system's page. */
+    async enable() {
       const { permission } = session.getState();
       if (permission === 'unasked') await ask();
       else if (permission) await alerts.openSettings?.(permission);

@@ -7,38 +7,56 @@ async function succeeded(calls: Promise<unknown>[]) {
   return (await Promise.allSettled(calls)).every(({ status }) => status === 'fulfilled');
 }
 
-/**
- * Leaves one alert for each running timer. A ringing timer keeps the repeats that it has, but
- * gets no new alert. With `renew`, running timers are scheduled again whatever stands.
- */
-export async function matchAlerts(
+/** Leaves one alert for each running timer. A ringing one keeps its repeats, but gets no new alert. */
+export function createAlertMatcher(
   alerts: TimerAlerts,
-  timers: Timer[],
-  standing: StandingAlert[],
-  renew: boolean,
+  record: (timerId: string, notificationId: string | null) => void,
 ) {
-  const notificationIds = new Map<string, string | null>();
+  /** Every alert not yet cancelled, since the system's list can leave out one that is sounding. */
+  const known = new Map<string, StandingAlert>();
 
-  async function matchTimer(timerId: string) {
-    const timer = timers.find(({ id }) => id === timerId);
-    const fireAt = Date.parse(timer?.endsAt ?? '');
-    const own = standing.filter((alert) => alert.timerId === timerId);
-    const mayKeep = timer && (isRinging(timer) || !renew);
-    const kept = mayKeep ? own.find((alert) => alert.fireAt === fireAt) : undefined;
-    for (const alert of own) if (alert !== kept) await alerts.cancel(alert.notificationId);
-
-    if (kept || timer?.state !== 'running') {
-      notificationIds.set(timerId, kept?.notificationId ?? null);
-    } else {
-      const { title, body } = alarmText(timer);
-      notificationIds.set(timerId, await alerts.schedule(timerId, fireAt, title, body));
-    }
+  async function cancel({ notificationId }: StandingAlert) {
+    await alerts.cancel(notificationId);
+    known.delete(notificationId);
   }
 
-  const timerIds = new Set([
-    ...standing.map(({ timerId }) => timerId),
-    ...timers.map(({ id }) => id),
-  ]);
-  const complete = await succeeded([...timerIds].map(matchTimer));
-  return { notificationIds, complete };
+  async function matchTimer(timer: Timer, own: StandingAlert[], trusted: StandingAlert[]) {
+    const fireAt = Date.parse(timer.endsAt ?? '');
+    // An alert of unknown time is most likely the one that is sounding now.
+    const kept = isRinging(timer)
+      ? (own.find((alert) => alert.fireAt === fireAt) ?? own.find((alert) => isNaN(alert.fireAt)))
+      : own.find((alert) => alert.fireAt === fireAt && trusted.includes(alert));
+    for (const alert of own) if (alert !== kept) await cancel(alert);
+    // A ringing timer's alert may belong to another browser tab, which would write its id back.
+    if (isRinging(timer)) return;
+
+    let notificationId = kept?.notificationId ?? null;
+    if (!kept && timer.state === 'running') {
+      const { title, body } = alarmText(timer);
+      notificationId = await alerts.schedule(timer.id, fireAt, title, body);
+      if (notificationId) known.set(notificationId, { notificationId, timerId: timer.id, fireAt });
+    }
+    record(timer.id, notificationId);
+  }
+
+  return {
+    /** Takes over the alerts of an earlier launch. */
+    adopt(timers: Timer[]) {
+      for (const { id: timerId, notificationId } of timers) {
+        if (notificationId) known.set(notificationId, { notificationId, timerId, fireAt: NaN });
+      }
+    },
+
+    /** With `renew`, running timers are scheduled again whatever stands. False if a call failed. */
+    match(timers: Timer[], listed: StandingAlert[], renew: boolean) {
+      for (const alert of listed) known.set(alert.notificationId, alert);
+      const standing = [...known.values()];
+      const alertsOf = ({ id }: Timer) => standing.filter(({ timerId }) => timerId === id);
+      const strays = standing.filter(({ timerId }) => !timers.some(({ id }) => id === timerId));
+      return succeeded([
+        ...strays.map(cancel),
+        ...timers.map((timer) => matchTimer(timer, alertsOf(timer), renew ? [] : listed)),
+      ]);
+    },
+  };
 }

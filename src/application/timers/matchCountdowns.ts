@@ -2,65 +2,109 @@ import { clockText } from '@/domain/timers/clockText';
 import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import type { Countdown, TimerAlerts } from '@/services/alerts/types';
 
+/** Android can show a countdown and never list it, so after these it is taken on trust. */
+const MOST_UNLISTED_TRIES = 4;
+
+interface Held {
+  id: string;
+  /** What it was last told to show, which the system cannot say. */
+  content?: string;
+  unlistedTries?: number;
+}
+
 function countdownOf({ label, endsAt, runSec, remainingSec }: Timer): Countdown {
   const end = endsAt ? Date.parse(endsAt) : runSec * 1000;
   return {
     label,
     startedAt: end - runSec * 1000,
     endsAt: end,
-    pausedAt: endsAt ? null : clockText(remainingSec),
+    pausedTimeLeft: endsAt ? null : clockText(remainingSec),
   };
 }
 
-/** Returns a function that gives lock-screen countdowns to the timers that end soonest. */
+/** Gives lock-screen countdowns to the timers that end soonest. */
 export function createCountdownMatcher(
   alerts: TimerAlerts,
   record: (timerId: string, liveActivityId: string | null) => void,
 ) {
-  /** The system cannot say what a countdown shows, so this remembers it. */
-  const shown = new Map<string, string>();
+  const held = new Map<string, Held>();
+  const unwantedIds = new Set<string>();
 
-  return async function matchCountdowns(timers: Timer[], standingIds: string[], inFront: boolean) {
-    const wanted = soonestFirst(timers.filter((timer) => !isRinging(timer)));
-    const held = new Map<string, string>();
-    for (const timer of timers) {
-      const id = timer.liveActivityId;
-      if (id && wanted.includes(timer) && standingIds.includes(id)) held.set(timer.id, id);
-      else record(timer.id, null);
+  function adopt(timers: Timer[]) {
+    for (const { id, liveActivityId } of timers) {
+      if (liveActivityId && !held.has(id)) held.set(id, { id: liveActivityId });
     }
-    const heldIds = [...held.values()];
-    for (const id of shown.keys()) if (!heldIds.includes(id)) shown.delete(id);
-    for (const id of standingIds) if (!heldIds.includes(id)) await alerts.endLive(id);
+  }
+
+  /** Gives a timer its countdown, or none. The one that it had before is no longer wanted. */
+  function assign(timerId: string, countdown: Held | null) {
+    const former = held.get(timerId);
+    if (former && former.id !== countdown?.id) unwantedIds.add(former.id);
+    if (countdown) held.set(timerId, countdown);
+    else held.delete(timerId);
+    record(timerId, countdown?.id ?? null);
+  }
+
+  async function endUnwanted() {
+    for (const id of unwantedIds) {
+      await alerts.endLive(id);
+      unwantedIds.delete(id);
+    }
+  }
+
+  /** False while a countdown that was started has yet to be seen in the system's list. */
+  async function match(timers: Timer[], listedIds: string[], inFront: boolean) {
+    const isListed = (timer: Timer) => listedIds.some((id) => id === held.get(timer.id)?.id);
+    let isConfirmed = true;
 
     async function show(timer: Timer) {
       const countdown = countdownOf(timer);
       const content = JSON.stringify(countdown);
-      const heldId = held.get(timer.id);
-      if (heldId && shown.get(heldId) === content) return true;
-      if (heldId) shown.delete(heldId);
-      const id = await alerts.startLive(timer.id, countdown, heldId ?? null);
-      if (id) shown.set(id, content);
-      record(timer.id, id);
+      const former = held.get(timer.id);
+      const tries = isListed(timer) ? 0 : (former?.unlistedTries ?? 0) + 1;
+      let id = former?.id ?? null;
+      if (former?.content !== content || (tries > 0 && tries <= MOST_UNLISTED_TRIES)) {
+        if (former) former.content = undefined;
+        id = await alerts.startLive(timer.id, countdown, id);
+      }
+      if (id && tries > 0 && tries < MOST_UNLISTED_TRIES) isConfirmed = false;
+      assign(timer.id, id ? { id, content, unlistedTries: tries } : null);
+      await endUnwanted();
       return id !== null;
     }
 
-    async function takeFromLast(later: Timer[]) {
-      const [timerId, id] =
-        later.map(({ id }) => [id, held.get(id)]).findLast(([, id]) => id) ?? [];
-      if (!timerId || !id) return false;
-      await alerts.endLive(id);
-      held.delete(timerId);
-      record(timerId, null);
-      return true;
+    /** An unlisted countdown may hold no room, so this goes on to the first that surely does. */
+    async function makeRoom(later: Timer[]) {
+      const holders = later.filter(({ id }) => held.has(id));
+      const losers = holders.slice(Math.max(0, holders.findLastIndex(isListed)));
+      for (const { id } of losers) assign(id, null);
+      await endUnwanted();
+      return losers.length > 0;
     }
 
-    // iOS starts a countdown only while the app is in front.
-    let mayStart = inFront;
+    const wanted = soonestFirst(timers.filter((timer) => !isRinging(timer)));
+    adopt(timers);
+    for (const timerId of held.keys()) {
+      if (!wanted.some(({ id }) => id === timerId)) assign(timerId, null);
+    }
+    const heldIds = [...held.values()].map(({ id }) => id);
+    for (const id of listedIds) if (!heldIds.includes(id)) unwantedIds.add(id);
+    await endUnwanted();
+
+    let hasRoom = true;
     for (const [index, timer] of wanted.entries()) {
-      if (held.has(timer.id)) await show(timer);
-      else if (mayStart && !(await show(timer))) {
-        mayStart = (await takeFromLast(wanted.slice(index + 1))) && (await show(timer));
+      if ((hasRoom || held.has(timer.id)) && !(await show(timer))) {
+        // In the background iOS refuses every start, however much room there is.
+        hasRoom = inFront && (await makeRoom(wanted.slice(index + 1))) && (await show(timer));
       }
     }
+    return isConfirmed;
+  }
+
+  return {
+    adopt,
+    match,
+    /** For when a late call may have changed any of them. */
+    forgetContents: () => held.forEach(({ id }, timerId) => held.set(timerId, { id })),
   };
 }

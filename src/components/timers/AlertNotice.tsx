@@ -3,9 +3,11 @@ import type { SessionState } from '@/application/session';
 import { t } from '@/i18n';
 import { Notice } from '../common/Notice';
 
-/** The way to mend a permission, where the app has one. */
-export function mendAction(permission: Exclude<SessionState['permission'], 'granted' | null>) {
-  const onPress = () => void kitchen.alerts.mendPermission();
+/** The way to turn alerts on, where the app has one. */
+export function permissionAction(
+  permission: Exclude<SessionState['permission'], 'granted' | null>,
+) {
+  const onPress = () => void kitchen.alerts.enable();
   if (permission === 'unasked') return { title: t('timers.allowAlerts'), onPress };
   return kitchen.alerts.canOpenSettings ? { title: t('common.openSettings'), onPress } : undefined;
 }
@@ -18,8 +20,8 @@ export function AlertNotice() {
   const failing = useSession((session) => session.alertsFailing);
   if (!hasTimers || permission === null) return null;
 
-  if (permission !== 'granted') {
-    const action = mendAction(permission);
+  if (permission !== 'granted' && permission !== 'ringerOnly') {
+    const action = permissionAction(permission);
     const off = action ? 'off' : 'blockedInBrowser';
     const cause = permission === 'inexact' || permission === 'muted' ? permission : off;
     return (
@@ -31,7 +33,7 @@ export function AlertNotice() {
     );
   }
   if (failing) return <Notice urgent message={t('timers.notice.failing')} />;
-  if (!kitchen.alerts.obeysSilentSwitch || explained) return null;
+  if (permission !== 'ringerOnly' || explained) return null;
   const onPress = () => kitchen.setSettings({ silentSwitchExplained: true });
   return (
     <Notice

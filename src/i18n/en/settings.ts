@@ -4,6 +4,7 @@ export const settings = {
   notifications: 'Notifications',
   permission: {
     granted: 'Allowed. Timers alert you in the background.',
+    ringerOnly: 'Allowed. A locked iPhone obeys the silent switch.',
     inexact: 'Allowed, but exact alarms are off, so alerts may come late.',
     muted: 'Allowed, but without sound.',
     denied: 'Off. No alert will fire in the background.',

@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { useSession } from '@/application/kitchen';
 import { retryPictures, startPictures, usePictureStatus } from '@/application/pictures';
 import { Button } from '@/components/common/Button';
-import { mendAction } from '@/components/timers/AlertNotice';
+import { permissionAction } from '@/components/timers/AlertNotice';
 import { t } from '@/i18n';
 import { Row } from './Row';
 
 export function NotificationStatus() {
   const permission = useSession((session) => session.permission) ?? 'unasked';
-  const action = permission !== 'granted' && mendAction(permission);
+  const action = permission !== 'granted' && permissionAction(permission);
   return (
     <Row
       icon="notifications-outline"

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { cancelAlarm, listAlarms, presentInFront, scheduleAlarm } from './phone/alarms';
 import { listenToAlarmTaps } from './phone/alarmTaps';
 import { loadExtras } from './phone/extras';
@@ -12,9 +11,6 @@ listenToAlarmTaps();
 void loadExtras().then((extras) => extras.listenToTaps?.());
 
 export const timerAlerts: TimerAlerts = {
-  soundsInFront: Platform.OS === 'android',
-  obeysSilentSwitch: Platform.OS === 'ios',
-
   async schedule(timerId, fireAt, label, body) {
     await cancelAlarm(timerId);
     const permission = await permissionStatus();
@@ -28,12 +24,8 @@ export const timerAlerts: TimerAlerts = {
     (await loadExtras()).showCountdown(timerId, countdown, liveActivityId),
   endLive: async (liveActivityId) => (await loadExtras()).endCountdown(liveActivityId),
 
-  async list() {
-    const extras = await loadExtras();
-    // A fault in the countdowns must not keep the alarms from being put right.
-    const liveActivityIds = await extras.listCountdowns().catch(() => []);
-    return { alerts: await listAlarms(), liveActivityIds };
-  },
+  list: listAlarms,
+  listLive: async () => (await loadExtras()).listCountdowns(),
 
   permissionStatus,
   requestPermission,

@@ -27,8 +27,6 @@ function notifyIfHidden(timerId: string, title: string, body: string): void {
 listenToWorker();
 
 export const timerAlerts: TimerAlerts = {
-  soundsInFront: false,
-  obeysSilentSwitch: false,
   openSettings: null,
 
   async schedule(timerId, fireAt, label, body) {
@@ -50,14 +48,10 @@ export const timerAlerts: TimerAlerts = {
   startLive: async () => null,
   endLive: async () => {},
 
-  list: async () => ({
-    alerts: [...standing].map(([timerId, { fireAt }]) => ({
-      notificationId: timerId,
-      timerId,
-      fireAt,
-    })),
-    liveActivityIds: [],
-  }),
+  listLive: async () => [],
+
+  list: async () =>
+    [...standing].map(([timerId, { fireAt }]) => ({ notificationId: timerId, timerId, fireAt })),
 
   permissionStatus: async () => permission(),
 

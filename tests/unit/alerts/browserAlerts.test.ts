@@ -82,7 +82,7 @@ describe.each([
     await alerts.cancel(id);
     await advanceTo(MUCH_LATER);
     expect([tray.size, shownAt.length]).toEqual([0, 1]);
-    expect((await alerts.list()).alerts).toEqual([]);
+    expect(await alerts.list()).toEqual([]);
   });
 });
 
@@ -117,9 +117,7 @@ test('scheduling again replaces the alert', async () => {
   const { alerts, shownAt } = await openTab();
   await scheduleEggs(alerts);
   const notificationId = await scheduleEggs(alerts, MUCH_LATER);
-  expect((await alerts.list()).alerts).toEqual([
-    { notificationId, timerId: 'eggs', fireAt: MUCH_LATER },
-  ]);
+  expect(await alerts.list()).toEqual([{ notificationId, timerId: 'eggs', fireAt: MUCH_LATER }]);
   await advanceTo(MUCH_LATER);
   expect(shownAt).toEqual([MUCH_LATER]);
 });

@@ -10,7 +10,7 @@ import {
   scheduleEggs,
 } from './doubles/phone';
 
-const PAUSED = { ...RUNNING, pausedAt: '4:10' };
+const PAUSED = { ...RUNNING, pausedTimeLeft: '4:10' };
 
 runOnFakeClock();
 
@@ -25,16 +25,16 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
 
     const alerts = await launch();
     expect(await alerts.startLive('eggs', PAUSED, eggs)).toBe(eggs);
-    expect((await alerts.list()).liveActivityIds).toEqual([eggs, toast]);
+    expect(await alerts.listLive()).toEqual([eggs, toast]);
     await alerts.endLive(String(eggs));
     await alerts.endLive(String(eggs));
-    expect((await alerts.list()).liveActivityIds).toEqual([toast]);
+    expect(await alerts.listLive()).toEqual([toast]);
   });
 
   test('a countdown that the cook swiped away is started anew', async () => {
     const alerts = await fakePhone(os).launch();
     const id = await alerts.startLive('eggs', RUNNING, 'gone');
-    expect((await alerts.list()).liveActivityIds).toEqual([id]);
+    expect(await alerts.listLive()).toEqual([id]);
   });
 });
 
@@ -51,7 +51,7 @@ describe('the Live Activity', () => {
 
     await alerts.startLive('eggs', PAUSED, id);
     expect(shown()).toMatchObject({
-      props: { pausedAt: '4:10', caption: 'Paused' },
+      props: { pausedTimeLeft: '4:10', caption: 'Paused' },
       staleDate: undefined,
     });
 

@@ -6,7 +6,7 @@ runOnFakeClock();
 
 describe.each(['ios', 'android'] as const)('on %s', (os) => {
   test.each([
-    ['allowed', 'granted', 'eggs', 5],
+    ['allowed', os === 'ios' ? 'ringerOnly' : 'granted', 'eggs', 5],
     ['refused', 'denied', null, 0],
   ] as const)('when the cook has %s alerts, they are %s', async (answer, result, id, parts) => {
     const { system, launch } = fakePhone(os);

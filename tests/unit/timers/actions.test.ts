@@ -160,21 +160,18 @@ test.each([
   expect(phone.state().progress).toMatchObject({ eggs, boiledLevels: eggs ? [1] : [] });
 });
 
-test('taps on an alert act on its timer, and open it while it is there', async () => {
+test('a tap on an alert opens its timer, and its buttons act without leaving the screen', async () => {
   const phone = await launchedPhone();
   const [{ id }] = fill(phone, 1);
   await phone.relaunch(100_000);
   const opened = [];
   phone.app.onAlertTap((timerId) => opened.push([timerId, phone.timers()[0].state]));
-  phone.system.tap('long-gone', 'open');
-  phone.system.tap(id, 'open');
-  phone.system.tap(id, 'extend');
+  await phone.system.tap('long-gone', 'open');
+  await phone.system.tap(id, 'open');
+  await phone.system.tap(id, 'extend');
   await phone.clock.advance(60_000);
-  phone.system.tap(id, 'stop');
-  expect(opened).toEqual([
-    [id, 'ringing'],
-    [id, 'running'],
-  ]);
+  await phone.system.tap(id, 'stop');
+  expect(opened).toEqual([[id, 'ringing']]);
   expect(phone.timers()).toEqual([]);
 });
 

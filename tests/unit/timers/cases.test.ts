@@ -40,31 +40,15 @@ test('opened 5 minutes after zero: ringing at +5:00, and no new notification', a
   expect(phone.system.calls).not.toContain('schedule');
 });
 
-test('at zero with the app in front, the app sounds where the system is muted', async () => {
-  const { phone } = await running(60);
+test('at zero with the app in front, the app rings beside the alert, and one Stop ends both', async () => {
+  const { phone, move, expectOneAlert } = await running(60);
   await phone.clock.advance(MINUTE - 1);
   expect(phone.sound).toEqual({ sounding: false, vibrating: false });
   await phone.clock.advance(1);
   expect(phone.sound).toEqual({ sounding: true, vibrating: true });
-});
-
-test('where the system sounds in front, the app takes over only when the repeats end', async () => {
-  const { phone } = await running(60, { traits: { soundsInFront: true } });
-  await phone.clock.advance(MINUTE + 148_000);
-  expect(phone.sound).toEqual({ sounding: false, vibrating: true });
-  await phone.clock.advance(1000);
-  expect(phone.sound.sounding).toBe(true);
-});
-
-test('a tap silences the system’s alert, so the app sounds until the next repeat', async () => {
-  const { phone, id } = await running(60, { traits: { soundsInFront: true } });
-  phone.app.onAlertTap(() => {});
-  await phone.clock.advance(MINUTE + 10_000);
-  phone.system.tap(id, 'open');
-  await phone.clock.advance(19_000);
-  expect(phone.sound.sounding).toBe(true);
-  await phone.clock.advance(1000);
-  expect(phone.sound.sounding).toBe(false);
+  expectOneAlert();
+  await move('stop');
+  expect([phone.sound.sounding, phone.system.alerts.size]).toEqual([false, 0]);
 });
 
 test('a launch that cannot read the timers leaves their alerts standing', async () => {
@@ -81,7 +65,7 @@ test('a launch that cannot read the timers leaves their alerts standing', async 
 test.each(['denied', 'inexact'])(
   'with permission %s the app itself sounds at zero',
   async (permission) => {
-    const { phone } = await running(60, { traits: { soundsInFront: true } });
+    const { phone } = await running(60);
     phone.system.permission = permission;
     await phone.setInFront(true);
     await phone.clock.advance(MINUTE);
@@ -139,12 +123,14 @@ test('the alert and the countdown follow pause, resume and +1 min', async () => 
   await phone.clock.advance(10_000);
   await move('pause');
   expect(phone.system.alerts.size).toBe(0);
-  expect(countdowns()).toMatchObject([{ pausedAt: '7:50' }]);
+  expect(countdowns()).toMatchObject([{ pausedTimeLeft: '7:50' }]);
   await phone.clock.advance(MINUTE);
   for (const each of ['resume', 'extend']) {
     await move(each);
     expectOneAlert();
-    expect(countdowns()).toMatchObject([{ pausedAt: null, endsAt: Date.parse(timer().endsAt) }]);
+    expect(countdowns()).toMatchObject([
+      { pausedTimeLeft: null, endsAt: Date.parse(timer().endsAt) },
+    ]);
   }
 });
 

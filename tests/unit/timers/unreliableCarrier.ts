@@ -1,22 +1,35 @@
-/** Carries calls to the system slowly and out of order, losing some before they land and some after. */
+const FATES = [
+  'lost on the way there',
+  'lost on the way back',
+  'never arrives',
+  'never answered',
+  'arrives after it was given up',
+];
+const ONE_IN = 20;
+const LATE_MS = 4000;
+
+/** Carries calls to the system slowly and out of order, and one in four meets one of the fates. */
 export function unreliableCarrier(dice, clockOf) {
   let rolls = 0;
   const roll = () => dice[rolls++ % dice.length];
-  const underWay = new Set();
+  const underWay = new Set<() => unknown>();
 
   const carrier = {
     failing: true,
 
     carry: (call) =>
       new Promise((resolve, reject) => {
-        const fate = carrier.failing ? roll() % 10 : 9;
+        const fate = carrier.failing ? FATES[roll() % ONE_IN] : undefined;
+        if (fate === 'never arrives') return;
         underWay.add(call);
-        clockOf().after(roll(), () => {
+        const delay = fate === 'arrives after it was given up' ? LATE_MS + roll() * 50 : roll();
+        clockOf().after(delay, () => {
           underWay.delete(call);
-          if (fate === 0) return reject(new Error('Lost on the way there'));
+          if (fate === 'lost on the way there') return reject(new Error(fate));
           const answer = call();
+          if (fate === 'never answered') return;
           clockOf().after(roll(), () =>
-            fate === 1 ? reject(new Error('Lost on the way back')) : resolve(answer),
+            fate === 'lost on the way back' ? reject(new Error(fate)) : resolve(answer),
           );
         });
       }),

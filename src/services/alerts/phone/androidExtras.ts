@@ -26,8 +26,8 @@ const escapeHtml = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<
 
 const isCountdown = (id?: string): id is string => id?.startsWith(ID_PREFIX) ?? false;
 
-function chronometer({ endsAt, pausedAt }: Countdown): NotificationAndroid {
-  if (pausedAt !== null) return { timeoutAfter: PAUSED_TIMEOUT_MS };
+function chronometer({ endsAt, pausedTimeLeft }: Countdown): NotificationAndroid {
+  if (pausedTimeLeft !== null) return { timeoutAfter: PAUSED_TIMEOUT_MS };
   return {
     showChronometer: true,
     chronometerDirection: 'down',
@@ -64,12 +64,14 @@ async function onEvent({ type, detail }: Event): Promise<void> {
 export const androidExtras: Extras = {
   async showCountdown(timerId, countdown) {
     if (!(await mayShowCountdown())) return null;
-    const { label, endsAt, pausedAt } = countdown;
+    const { label, endsAt, pausedTimeLeft } = countdown;
     return notifee.displayNotification({
       id: ID_PREFIX + timerId,
       title: escapeHtml(label),
       body:
-        pausedAt === null ? endsAtText(endsAt) : t('alerts.pausedWith', { remaining: pausedAt }),
+        pausedTimeLeft === null
+          ? endsAtText(endsAt)
+          : t('alerts.pausedWith', { remaining: pausedTimeLeft }),
       android: {
         channelId: CHANNEL,
         category: AndroidCategory.PROGRESS,

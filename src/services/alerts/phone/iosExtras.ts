@@ -15,7 +15,7 @@ function activityProps(countdown: Countdown): TimerActivityProps {
   const { card, text, secondary, primary, onPrimary, yolk } = colors;
   return {
     ...countdown,
-    caption: countdown.pausedAt === null ? endsAtText(countdown.endsAt) : t('timers.paused'),
+    caption: countdown.pausedTimeLeft === null ? endsAtText(countdown.endsAt) : t('timers.paused'),
     doneText: t('alerts.done'),
     doneCaption: t('alerts.timeIsUp'),
     colors: { card, text, secondary, primary, onPrimary, yolk },
@@ -26,7 +26,7 @@ export const iosExtras: Extras = {
   async showCountdown(timerId, countdown, liveActivityId) {
     const props = activityProps(countdown);
     // Going stale is the one way to turn to "Done" while the app sleeps.
-    const staleAt = countdown.pausedAt === null ? new Date(countdown.endsAt) : undefined;
+    const staleAt = countdown.pausedTimeLeft === null ? new Date(countdown.endsAt) : undefined;
     const standing = findActivity(liveActivityId);
     if (standing) {
       await standing.update(props, staleAt);

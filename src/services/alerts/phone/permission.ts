@@ -9,7 +9,7 @@ async function iosPermission(): Promise<AlertPermission> {
   const { NOT_DETERMINED, AUTHORIZED } = Notifications.IosAuthorizationStatus;
   if (ios?.status === NOT_DETERMINED) return 'unasked';
   if (ios?.status !== AUTHORIZED || !ios.allowsAlert) return 'denied';
-  return ios.allowsSound === false ? 'muted' : 'granted';
+  return ios.allowsSound === false ? 'muted' : 'ringerOnly';
 }
 
 /** The status alone, since `granted` stays true when the user turns the app's notifications off. */

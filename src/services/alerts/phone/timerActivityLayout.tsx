@@ -32,10 +32,10 @@ export const timerActivityLayout = (
 ): LiveActivityLayout => {
   'widget';
   const { colors } = props;
-  const done = !props.pausedAt && environment.isStale;
-  const stillText = done ? props.doneText : props.pausedAt;
+  const done = !props.pausedTimeLeft && environment.isStale;
+  const stillText = done ? props.doneText : props.pausedTimeLeft;
   const interval = { lower: new Date(props.startedAt), upper: new Date(props.endsAt) };
-  const symbol = done ? 'bell.fill' : props.pausedAt ? 'pause.fill' : 'timer';
+  const symbol = done ? 'bell.fill' : props.pausedTimeLeft ? 'pause.fill' : 'timer';
 
   const icon = (size: number, color: string) => (
     <Image systemName={symbol} size={size} color={color} />

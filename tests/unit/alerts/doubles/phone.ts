@@ -11,7 +11,7 @@ export const RUNNING: Countdown = {
   label: 'Soft eggs',
   startedAt: NOW,
   endsAt: ENDS_AT,
-  pausedAt: null,
+  pausedTimeLeft: null,
 };
 
 export function runOnFakeClock(): void {
@@ -26,7 +26,7 @@ export const scheduleEggs = (alerts: TimerAlerts, fireAt = ENDS_AT, timerId = 'e
 
 export function collectResponses(alerts: TimerAlerts): AlertResponse[] {
   const responses: AlertResponse[] = [];
-  alerts.onResponse((response) => responses.push(response));
+  alerts.onResponse(async (response) => void responses.push(response));
   return responses;
 }
 

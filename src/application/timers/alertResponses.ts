@@ -1,0 +1,52 @@
+import type { AlertResponse } from '@/services/alerts/types';
+import type { Context } from '../context';
+import type { AlertSync } from './alertSync';
+import type { Timers } from './createTimers';
+
+const MOST_TRIES = 4;
+const RETRY_MS = 1000;
+
+/** Acts on a tap on an alert or on one of its buttons, whether or not a screen is mounted. */
+export function createAlertResponses(
+  { services: { clock }, saved, session }: Context,
+  timers: Timers,
+  alertSync: AlertSync,
+) {
+  let showTimer: ((timerId: string) => void) | null = null;
+  let tappedId: string | null = null;
+
+  function showTapped() {
+    if (!showTimer || !tappedId) return;
+    if (saved.store.getState().timers.some(({ id }) => id === tappedId)) showTimer(tappedId);
+    tappedId = null;
+  }
+
+  /** The usual retries wait on timeouts, which stand still once the system has let the app go. */
+  async function flush() {
+    for (let tries = 1; ; tries++) {
+      const [alertsMatch] = await Promise.all([alertSync.request(), saved.sync()]);
+      if ((alertsMatch && !session.getState().storageFault) || tries === MOST_TRIES) break;
+      await new Promise<void>((resolve) => clock.after(RETRY_MS, resolve));
+    }
+    await saved.sync();
+  }
+
+  return {
+    /** Resolves when the move is stored and the system's alerts follow it. */
+    async handle({ timerId, action }: AlertResponse) {
+      if (action === 'open') {
+        tappedId = timerId;
+        return showTapped();
+      }
+      timers.move(timerId, action);
+      await flush();
+    },
+
+    /** A tap that came before there was a screen is shown at once. Returns the way to unsubscribe. */
+    onTap(listener: (timerId: string) => void) {
+      showTimer = listener;
+      showTapped();
+      return () => void (showTimer = null);
+    },
+  };
+}
