@@ -4,20 +4,23 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLaunch } from '@/application/useLaunch';
 import { Column } from '@/components/layout/Column';
 import { AlarmAnnouncer } from '@/components/timers/AlarmAnnouncer';
-import { RootNavigator } from '@/navigation/RootNavigator';
-import { CrashScreen } from '@/screens/errors/CrashScreen';
+import { RootNavigator } from '@/navigators/RootNavigator';
+import { CrashScreen, logCrash } from '@/screens/errors/CrashScreen';
+import { ThemeProvider } from '@/theme';
 
 export default function App() {
   if (!useLaunch()) return null;
   return (
     <SafeAreaProvider>
-      <StatusBar style="dark" />
-      <Column>
-        <AlarmAnnouncer />
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <RootNavigator />
-        </ErrorBoundary>
-      </Column>
+      <ThemeProvider>
+        <StatusBar style="auto" />
+        <Column>
+          <AlarmAnnouncer />
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={logCrash}>
+            <RootNavigator />
+          </ErrorBoundary>
+        </Column>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

@@ -17,6 +17,7 @@
       html,
       body {
         height: 100%;
+        color-scheme: light dark;
         background-color: #e2d6c7;
       }
       /* The app's own scroll views do the scrolling. */
@@ -28,14 +29,11 @@
         height: 100%;
         flex: 1;
       }
-      [data-tap] {
-        cursor: pointer;
-        touch-action: manipulation;
-        user-select: none;
-      }
-      [data-tap]:active:not([aria-disabled]) {
-        opacity: 0.8;
-        transform: scale(0.98);
+      @media (prefers-color-scheme: dark) {
+        html,
+        body {
+          background-color: #1c130e;
+        }
       }
       /* A dark ring between two light ones shows on cream and on chocolate. */
       :focus-visible {

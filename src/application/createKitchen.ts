@@ -35,7 +35,7 @@ export function createKitchen(services: KitchenServices) {
   const matchRinger = createRinger(context);
   const alertResponses = createAlertResponses(context, timers, alertSync);
 
-  function catchUp() {
+  function refresh() {
     session.setState({ inFront: presence.isInFront() });
     ticker.tick();
     dishes.forgetAbandoned();
@@ -51,14 +51,14 @@ export function createKitchen(services: KitchenServices) {
     });
     alertSync.start();
     presence.onChange(() => {
-      catchUp();
+      refresh();
       void saved.sync();
     });
     storage.onOutsideChange((key) => {
       if (key === STATE_KEY) void log.view.reload();
       else if (key.startsWith('log/')) void log.view.reload(key);
     });
-    catchUp();
+    refresh();
     ticker.followTimers();
   }
 

@@ -12,12 +12,4 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const fixedTexts = new Map<string, string>();
-const lookUp = i18n.t as (key: string, values?: object) => string;
-
-/** i18next's own `t`, which is slow enough to show in a tap, with the fixed texts remembered. */
-export const t = ((key: string, values?: object) => {
-  if (values) return lookUp(key, values);
-  if (!fixedTexts.has(key)) fixedTexts.set(key, lookUp(key));
-  return fixedTexts.get(key);
-}) as typeof i18n.t;
+export const { t } = i18n;

@@ -32,7 +32,6 @@ export function openLogEntry(id: string) {
 export function showStarted(timer: Timer | undefined, { replace = false } = {}) {
   if (timer && replace) navigation.dispatch(StackActions.replace('Timer', { id: timer.id }));
   else if (timer) openTimer(timer.id);
-  return timer;
 }
 
 export const openRecipe = (id: string, step?: number) =>

@@ -1,5 +1,6 @@
-export { colors, shadows, type Color } from './colors';
-export { layout } from './layout';
+export { shadows, type SurfaceColor, type TextColor } from './colors';
+export { layout, useSurfaces } from './layout';
 export { motion, radius, size, spacing } from './metrics';
-export { textScale, withText } from './textScale';
+export { fontScaled, useFontScale } from './textScale';
+export { makeStyles, ThemeProvider, useColors, useIsDark } from './ThemeProvider';
 export { FIXED_SIZE, fonts, typography } from './typography';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors } from './colors';
 import { radius, spacing } from './metrics';
+import { makeStyles } from './ThemeProvider';
 
 /** The arrangements that nearly every screen needs. */
 export const layout = StyleSheet.create({
@@ -13,14 +13,18 @@ export const layout = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   centredText: { textAlign: 'center' },
   page: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+  padded: { padding: spacing.md, gap: spacing.sm },
+  compact: { padding: spacing.sm },
+});
+
+export const useSurfaces = makeStyles((colors) => ({
+  bar: { backgroundColor: colors.bar },
   card: {
     backgroundColor: colors.card,
-    borderColor: colors.hairline,
+    borderColor: colors.border,
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
-
-  padded: { padding: spacing.md, gap: spacing.sm },
-  snug: { padding: spacing.sm },
-});
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  ringing: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

@@ -5,6 +5,6 @@ const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 
 export const fontUnits = (points: number) =>
   `${points / USUAL_ROOT_PIXELS}rem` as unknown as number;
 
-export const textScale = () => scale;
+export const useFontScale = () => scale;
 
-export const withText = fontUnits;
+export const fontScaled = fontUnits;

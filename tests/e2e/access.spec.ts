@@ -11,6 +11,8 @@ const SIZES = [
   ['390 wide', 390, 844, 16],
 ];
 
+const TEXT_COLORS = { light: 'rgb(30, 19, 14)', dark: 'rgb(244, 236, 227)' };
+
 async function axeViolations(page) {
   await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
   const { violations } = await page.evaluate(() => window.axe.run());
@@ -21,7 +23,7 @@ async function axeViolations(page) {
 
 for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
   for (const ringing of [false, true]) {
-    test(`${name}${ringing ? ', while a timer rings,' : ''} passes axe and fits every size`, async ({
+    test(`${name}${ringing ? ', while a timer rings,' : ''} passes axe in both themes and fits every size`, async ({
       page,
       context,
       cook,
@@ -37,7 +39,14 @@ for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
         for (const words of taps) await cook.tap(words);
         await expect.poll(() => page.evaluate(layoutFaults), { message: size }).toEqual([]);
       }
-      expect(await axeViolations(page)).toEqual([]);
+      for (const colorScheme of ['dark', 'light']) {
+        await page.emulateMedia({ colorScheme });
+        await expect(page.getByRole('heading', { level: 1, includeHidden: true }).last()).toHaveCSS(
+          'color',
+          TEXT_COLORS[colorScheme],
+        );
+        expect(await axeViolations(page), colorScheme).toEqual([]);
+      }
     });
   }
 }

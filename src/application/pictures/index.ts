@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import type { ImageSourcePropType } from 'react-native';
 import { useStore } from 'zustand';
 import { bundledPictures } from '@/content/pictures/bundled';
@@ -12,13 +12,15 @@ export const startPictures = (): void => void pictures.start();
 
 export const retryPictures = (): void => pictures.retry();
 
+export const prioritisePicture = pictures.prioritise;
+
 export const usePictureStatus = (): PictureStatus => useStore(pictures.status);
 
 /** A null source means that the placeholder shows. */
-export function usePicture(
-  key: string,
-  onScreen = true,
-): { source: ImageSourcePropType | null; reportBroken(): void } {
+export function usePicture(key: string): {
+  source: ImageSourcePropType | null;
+  reportBroken(): void;
+} {
   const bundled = bundledPictures[key];
 
   const subscribe = useCallback(
@@ -26,11 +28,6 @@ export function usePicture(
     [bundled, key],
   );
   const source = useSyncExternalStore(subscribe, () => bundled ?? pictures.sourceOf(key));
-
-  useEffect(
-    () => (onScreen && !bundled ? pictures.prioritise(key) : undefined),
-    [bundled, key, onScreen],
-  );
 
   return { source, reportBroken: () => pictures.reportBroken(key) };
 }

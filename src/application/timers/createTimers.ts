@@ -1,5 +1,5 @@
 import type { Recipe, Step } from '@/domain/recipe';
-import { catchUp, type Move } from '@/domain/timers/moves';
+import { advanceTimer, type Move } from '@/domain/timers/moves';
 import {
   isForStep,
   MAX_ACTIVE_TIMERS,
@@ -81,7 +81,7 @@ export function createTimers(context: Context, rewards: Rewards, afterStart: () 
     move(id: string, move: Move) {
       const { timers } = saved.store.getState();
       const position = timers.findIndex((timer) => timer.id === id);
-      const former = timers[position] && catchUp(timers[position], clock.now());
+      const former = timers[position] && advanceTimer(timers[position], clock.now());
       perform((state, now) => applyMove(state, (timer) => timer.id === id, move, now));
       if (former && (move === 'restart' || move === 'close')) {
         undoOffers.offer(move, former, position);

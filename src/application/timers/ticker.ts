@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { catchUp, shiftEnd } from '@/domain/timers/moves';
+import { advanceTimer, shiftEnd } from '@/domain/timers/moves';
 import { remainingMs, type Timer } from '@/domain/timers/timer';
 import type { Context } from '../context';
 import { mapTimers } from './changes';
@@ -40,7 +40,7 @@ export function createTicker({ services: { clock }, saved }: Context) {
       );
     }
     const now = clock.now();
-    saved.update(mapTimers((timer) => catchUp(timer, now)));
+    saved.update(mapTimers((timer) => advanceTimer(timer, now)));
     publish();
   }
 

@@ -1,4 +1,4 @@
-import { catchUp } from '@/domain/timers/moves';
+import { advanceTimer } from '@/domain/timers/moves';
 import { MAX_ACTIVE_TIMERS, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Context } from '../context';
@@ -38,7 +38,11 @@ export function createUndoOffers({ services: { clock }, saved, toasts }: Context
       const index = state.timers.findIndex(({ id }) => id === former.id);
       const liveActivityId = state.timers[index]?.liveActivityId ?? null;
       const timers = state.timers.filter(isOther);
-      timers.splice(index < 0 ? position : index, 0, catchUp({ ...former, liveActivityId }, now));
+      timers.splice(
+        index < 0 ? position : index,
+        0,
+        advanceTimer({ ...former, liveActivityId }, now),
+      );
       return { ...state, timers };
     });
   }

@@ -1,42 +1,52 @@
-import { StyleSheet } from 'react-native';
-import { colors, layout, radius, size, spacing, type Color } from '@/theme';
+import { layout, makeStyles, radius, size, spacing, type TextColor } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
-import type { TapProps } from './tapProps';
 import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
-const INKS = {
+const TEXT_COLORS = {
   filled: 'onPrimary',
-  dark: 'onPrimary',
+  filledOnAccent: 'onPrimary',
   danger: 'onPrimary',
-  yolk: 'text',
-  outlined: 'primary',
-  plainOnYolk: 'text',
-  plain: 'primary',
-} satisfies Record<string, Color>;
+  accent: 'onAccent',
+  outlined: 'textAction',
+  plain: 'textAction',
+  plainOnAccent: 'onAccent',
+} satisfies Record<string, TextColor>;
 
-export interface Props extends TapProps {
+export interface Props extends TouchableProps {
   title: string;
-  look?: keyof typeof INKS;
+  variant?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   large?: boolean;
   /** Shares a wrapping row with other buttons, taking this many shares of the spare width. */
   grow?: number;
 }
 
-export const Button = ({ title, look = 'filled', icon, large, grow, style, ...props }: Props) => (
-  <Tap
-    {...props}
-    style={[styles.button, looks[look], large && styles.large, !!grow && { flexGrow: grow }, style]}
-  >
-    {icon && <Icon name={icon} color={INKS[look]} />}
-    <Text variant="label" color={INKS[look]} style={[layout.shrink, layout.centredText]}>
-      {title}
-    </Text>
-  </Tap>
-);
+export function Button({ title, variant = 'filled', icon, large, grow, style, ...props }: Props) {
+  const styles = useStyles();
+  const color = TEXT_COLORS[variant];
+  return (
+    <Touchable
+      {...props}
+      style={[
+        styles.button,
+        styles[variant],
+        large && styles.large,
+        !!grow && { flexGrow: grow },
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant="label" color={color} style={[layout.shrink, layout.centredText]}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
 
-const styles = StyleSheet.create({
+const plain = { minHeight: size.target, paddingHorizontal: spacing.sm, gap: spacing.xs };
+
+const useStyles = makeStyles((colors) => ({
   button: {
     minHeight: size.button,
     maxWidth: '100%',
@@ -49,16 +59,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   large: { minHeight: size.largeButton },
-});
-
-const plain = { minHeight: size.target, paddingHorizontal: spacing.sm, gap: spacing.xs };
-
-const looks = StyleSheet.create({
   filled: { backgroundColor: colors.primary },
-  dark: { backgroundColor: colors.primaryPressed },
+  filledOnAccent: { backgroundColor: colors.buttonOnAccent },
   danger: { backgroundColor: colors.danger },
-  yolk: { backgroundColor: colors.yolk },
-  outlined: { borderWidth: 1, borderColor: colors.primary },
+  accent: { backgroundColor: colors.accent },
+  outlined: { borderWidth: 1, borderColor: colors.outline },
   plain,
-  plainOnYolk: plain,
-});
+  plainOnAccent: plain,
+}));

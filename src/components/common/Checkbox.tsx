@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { size, layout } from '@/theme';
+import { layout, size } from '@/theme';
 import { Icon } from './Icon';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 
 interface Props {
   checked: boolean;
@@ -16,7 +16,7 @@ const ICONS = {
 } as const;
 
 export const Checkbox = ({ checked, onChange, round, children }: Props) => (
-  <Tap
+  <Touchable
     role="checkbox"
     aria-checked={checked}
     onPress={() => onChange(!checked)}
@@ -24,5 +24,5 @@ export const Checkbox = ({ checked, onChange, round, children }: Props) => (
   >
     <Icon name={ICONS[round ? 'round' : 'square'][checked ? 1 : 0]} size={size.largeIcon} />
     {children}
-  </Tap>
+  </Touchable>
 );

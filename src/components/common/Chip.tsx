@@ -1,30 +1,32 @@
 import { StyleSheet } from 'react-native';
-import { layout, radius, spacing } from '@/theme';
+import { layout, radius, spacing, useSurfaces } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
-import type { TapProps } from './tapProps';
+import { Touchable, type TouchableProps } from './Touchable';
 import { Text } from './Text';
 
-interface Props extends TapProps {
+interface Props extends TouchableProps {
   title: string;
   /** Makes it a toggle. */
   checked?: boolean;
   trailingIcon?: IconName;
 }
 
-export const Chip = ({ title, checked, trailingIcon, ...props }: Props) => (
-  <Tap
-    role={checked === undefined ? 'button' : 'checkbox'}
-    aria-checked={checked}
-    {...props}
-    style={[layout.card, layout.tightRow, chipStyles.pill, checked && layout.chosen]}
-  >
-    <Text variant="label" color={checked ? 'onPrimary' : 'text'} style={layout.shrink}>
-      {title}
-    </Text>
-    {trailingIcon && <Icon name={trailingIcon} />}
-  </Tap>
-);
+export function Chip({ title, checked, trailingIcon, ...props }: Props) {
+  const surfaces = useSurfaces();
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      {...props}
+      style={[surfaces.card, layout.tightRow, chipStyles.pill, checked && surfaces.selected]}
+    >
+      <Text variant="label" color={checked ? 'onPrimary' : 'text'} style={layout.shrink}>
+        {title}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} />}
+    </Touchable>
+  );
+}
 
 export const chipStyles = StyleSheet.create({
   pill: { maxWidth: '100%', paddingHorizontal: spacing.ms, borderRadius: radius.hero },

@@ -1,16 +1,21 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radius } from '@/theme';
+import { makeStyles, radius, useColors } from '@/theme';
 
-const STOPS = [colors.primary, colors.primaryPressed] as const;
+export function HeroCard({ style, children, ...props }: ViewProps) {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.card, style]}>
+      <LinearGradient
+        colors={[colors.heroTop, colors.heroBottom]}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}
 
-export const HeroCard = ({ style, children, ...props }: ViewProps) => (
-  <View {...props} style={[styles.card, style]}>
-    <LinearGradient colors={STOPS} style={StyleSheet.absoluteFill} />
-    {children}
-  </View>
-);
-
-const styles = StyleSheet.create({
-  card: { overflow: 'hidden', backgroundColor: colors.primary, borderRadius: radius.hero },
-});
+const useStyles = makeStyles((colors) => ({
+  card: { overflow: 'hidden', backgroundColor: colors.heroTop, borderRadius: radius.hero },
+}));

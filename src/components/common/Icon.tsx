@@ -1,21 +1,23 @@
 import { StyleSheet, Text } from 'react-native';
-import { fonts, size as sizes, type Color } from '@/theme';
+import { fonts, size as sizes, useColors, type TextColor } from '@/theme';
 import glyphs from '@/theme/icons.json';
-import { inks } from './Text';
 
 export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
-  color?: Color;
+  color?: TextColor;
   size?: number;
 }
 
-export const Icon = ({ name, color = 'primary', size = sizes.icon }: Props) => (
+export const Icon = ({ name, color = 'textAction', size = sizes.icon }: Props) => (
   <Text
     aria-hidden
     allowFontScaling={false}
-    style={[styles.glyph, inks[color], { fontSize: size, lineHeight: size, width: size }]}
+    style={[
+      styles.glyph,
+      { color: useColors()[color], fontSize: size, lineHeight: size, width: size },
+    ]}
   >
     {String.fromCodePoint(glyphs[name])}
   </Text>

@@ -1,21 +1,22 @@
-import { StyleSheet } from 'react-native';
-import { colors, layout, radius, size } from '@/theme';
+import { layout, makeStyles, radius, size } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
-import type { TapProps } from './tapProps';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends TapProps {
+interface Props extends TouchableProps {
   icon: IconName;
   label: string;
   ringed?: boolean;
 }
 
-export const IconButton = ({ icon, label, ringed, style, ...props }: Props) => (
-  <Tap {...props} aria-label={label} style={[layout.centred, ringed && styles.ring, style]}>
-    <Icon name={icon} size={ringed ? size.icon : size.largeIcon} />
-  </Tap>
-);
+export function IconButton({ icon, label, ringed, style, ...props }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} aria-label={label} style={[layout.centred, ringed && styles.ring, style]}>
+      <Icon name={icon} size={ringed ? size.icon : size.largeIcon} />
+    </Touchable>
+  );
+}
 
-const styles = StyleSheet.create({
-  ring: { borderWidth: 1, borderColor: colors.hairline, borderRadius: radius.round },
-});
+const useStyles = makeStyles((colors) => ({
+  ring: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.round },
+}));

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, layout, radius, spacing, withText } from '@/theme';
-import { Announced } from './Announced';
+import { View } from 'react-native';
+import { fontScaled, layout, makeStyles, radius, spacing } from '@/theme';
+import { AlertText } from './AlertText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -14,29 +14,30 @@ interface Props {
 }
 
 export function Notice({ message, urgent, action, ...props }: Props) {
+  const styles = useStyles();
   const { icon = urgent ? 'alert-circle' : 'information-circle-outline' } = props;
-  const Message = urgent ? Announced : Text;
+  const Message = urgent ? AlertText : Text;
   return (
     <View style={[layout.wrap, styles.notice]}>
       <View style={[layout.tightRow, styles.message]}>
-        <Icon name={icon} color={urgent ? 'danger' : 'primary'} />
+        <Icon name={icon} color={urgent ? 'textDanger' : 'textAction'} />
         <Message variant="caption" color="text" style={layout.fill}>
           {message}
         </Message>
       </View>
-      {action && <Button look="plain" {...action} />}
+      {action && <Button variant="plain" {...action} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   notice: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     rowGap: 0,
     paddingHorizontal: spacing.ms,
-    backgroundColor: colors.yolkTint,
+    backgroundColor: colors.accentTint,
     borderRadius: radius.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: withText(180), paddingVertical: spacing.sm },
-});
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(180), paddingVertical: spacing.sm },
+}));

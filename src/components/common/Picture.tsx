@@ -1,18 +1,25 @@
-import { memo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { usePicture } from '@/application/pictures';
-import { colors, layout, radius, size } from '@/theme';
+import { prioritisePicture, usePicture } from '@/application/pictures';
+import { layout, makeStyles, radius, size } from '@/theme';
 import { Icon } from './Icon';
 
 interface Props {
   imageKey: string;
   /** Gives the size, so that nothing moves when the picture arrives. */
   style: StyleProp<ViewStyle>;
+  /** False while it is scrolled out of sight, so that its download can wait. */
+  inView?: boolean;
 }
 
 /** Pictures repeat what the text beside them says, so a screen reader skips them. */
-export const Picture = memo(function Picture({ imageKey, style }: Props) {
+export function Picture({ imageKey, style, inView = true }: Props) {
+  const styles = useStyles();
   const { source, reportBroken } = usePicture(imageKey);
+  useFocusEffect(
+    useCallback(() => (inView ? prioritisePicture(imageKey) : undefined), [imageKey, inView]),
+  );
   return (
     <View aria-hidden testID={`picture-${imageKey}`} style={[styles.frame, style]}>
       {source ? (
@@ -22,12 +29,12 @@ export const Picture = memo(function Picture({ imageKey, style }: Props) {
           testID="picture-placeholder"
           style={[layout.fill, layout.centred, styles.placeholder]}
         >
-          <Icon name="egg-outline" color="outline" size={size.largeIcon} />
+          <Icon name="egg-outline" color="textSecondary" size={size.largeIcon} />
         </View>
       )}
     </View>
   );
-});
+}
 
 export const pictureStyles = StyleSheet.create({
   thumbnail: { width: size.thumbnail, height: size.thumbnail, borderRadius: radius.small },
@@ -35,8 +42,8 @@ export const pictureStyles = StyleSheet.create({
   wide: { width: '100%', aspectRatio: 16 / 9 },
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   frame: { overflow: 'hidden' },
   image: { width: '100%', height: '100%' },
-  placeholder: { backgroundColor: colors.hairline },
-});
+  placeholder: { backgroundColor: colors.track },
+}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, radius, shadows, spacing } from '@/theme';
+import { layout, makeStyles, radius, shadows, spacing } from '@/theme';
 
 /** With large text the details scroll, so that the page itself keeps room. */
 const DETAILS_SHARE_OF_HEIGHT = 0.25;
@@ -14,6 +14,7 @@ interface Props {
 
 /** Keeps a screen's main actions under the thumb. */
 export function Dock({ details, children }: Props) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * DETAILS_SHARE_OF_HEIGHT;
   return (
@@ -28,16 +29,16 @@ export function Dock({ details, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   dock: {
     // The page shows behind the rounded corners.
     marginTop: -radius.bar,
     paddingTop: spacing.md,
     gap: spacing.sm,
-    backgroundColor: colors.onPrimary,
+    backgroundColor: colors.sheet,
     borderTopLeftRadius: radius.bar,
     borderTopRightRadius: radius.bar,
     boxShadow: shadows.bar,
   },
   inset: { paddingHorizontal: spacing.lg },
-});
+}));

@@ -3,26 +3,34 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { goBack, navigation } from '@/navigation/actions';
-import { colors, layout, size, spacing } from '@/theme';
-import { Icon, type IconName } from '../common/Icon';
+import type { TabRoutes } from '@/navigation/routes';
+import { layout, size, spacing, useSurfaces } from '@/theme';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { TAB_ICONS } from './tabIcons';
 
 export interface Props {
   title: string;
   /** Marks a tab, which has Settings where other screens have Back. */
-  tabIcon?: IconName;
+  tab?: keyof TabRoutes;
   action?: ReactNode;
 }
 
-export function Header({ title, tabIcon, action }: Props) {
+export function Header({ title, tab, action }: Props) {
+  const surfaces = useSurfaces();
   const { top } = useSafeAreaInsets();
   return (
     <View
-      style={[layout.tightRow, styles.header, { paddingTop: top, minHeight: size.header + top }]}
+      style={[
+        layout.tightRow,
+        surfaces.bar,
+        styles.header,
+        { paddingTop: top, minHeight: size.header + top },
+      ]}
     >
-      {tabIcon ? (
-        <Icon name={tabIcon} size={size.largeIcon} />
+      {tab ? (
+        <Icon name={TAB_ICONS[tab].active} size={size.largeIcon} />
       ) : (
         <IconButton
           icon="arrow-back"
@@ -35,7 +43,7 @@ export function Header({ title, tabIcon, action }: Props) {
         {title}
       </Text>
       {action}
-      {tabIcon && (
+      {tab && (
         <IconButton
           ringed
           icon="settings-outline"
@@ -48,7 +56,7 @@ export function Header({ title, tabIcon, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, backgroundColor: colors.bar },
+  header: { paddingHorizontal: spacing.lg },
   back: { marginLeft: -spacing.ms, marginRight: -spacing.sm },
   title: { flex: 1, paddingVertical: spacing.xs },
 });

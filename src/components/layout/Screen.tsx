@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { layout, spacing } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
 import { Header, type Props as HeaderProps } from './Header';
 import { CoveredBy, useCoveredHeight } from './Page';
-import { Stage } from './Stage';
 import { StayAwake } from './StayAwake';
 import { StorageNotice } from './StorageNotice';
-import { TabTitle } from './TabTitle';
+import { DocumentTitle } from './DocumentTitle';
 import { ToastStack } from './ToastStack';
 
 interface Props extends HeaderProps {
@@ -20,29 +19,29 @@ interface Props extends HeaderProps {
 }
 
 /** Screens stay mounted under others, but only the one in view should ring or speak. */
-const WhileInView = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
+const WhileFocused = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
 
 const Toasts = () => <ToastStack bottom={useCoveredHeight() + spacing.sm} />;
 
 export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Props) {
   return (
-    <Stage>
+    <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
       <Header {...header} />
-      <WhileInView>
-        <TabTitle title={header.title} />
+      <WhileFocused>
+        <DocumentTitle title={header.title} />
         {staysAwake && <StayAwake />}
         {showsTimer !== true && <RingingBar exceptId={showsTimer} />}
         <StorageNotice />
-      </WhileInView>
-      <CoveredBy value={header.tabIcon ? 'tabBar' : dock ? 'dock' : 'nothing'}>
+      </WhileFocused>
+      <CoveredBy value={header.tab ? 'tabBar' : dock ? 'dock' : 'nothing'}>
         <View style={layout.fill}>
           {children}
-          <WhileInView>
+          <WhileFocused>
             <Toasts />
-          </WhileInView>
+          </WhileFocused>
         </View>
       </CoveredBy>
       {dock}
-    </Stage>
+    </KeyboardAvoidingView>
   );
 }

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen } from '@/application/kitchen';
 import { t } from '@/i18n';
-import { colors, layout, radius, shadows, size, spacing, withText } from '@/theme';
-import { Announced } from '../common/Announced';
+import { fontScaled, layout, makeStyles, radius, shadows, size, spacing } from '@/theme';
+import { AlertText } from '../common/AlertText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 
@@ -11,6 +11,7 @@ const ICONS = { info: 'information-circle-outline', reward: 'egg', error: 'alert
 
 /** Taps pass through a toast to what is under it, except on its Undo. */
 export function ToastStack({ bottom }: { bottom: number }) {
+  const styles = useStyles();
   const toasts = useStore(kitchen.toasts.store);
   if (toasts.length === 0) return null;
   return (
@@ -18,13 +19,13 @@ export function ToastStack({ bottom }: { bottom: number }) {
       {toasts.map(({ id, message, tone, undo }) => (
         <View key={id} style={[layout.wrap, styles.toast, tone === 'error' && styles.error]}>
           <View style={[layout.tightRow, styles.message]}>
-            <Icon name={ICONS[tone]} color={tone === 'reward' ? 'yolk' : 'onPrimary'} />
-            <Announced variant="label" color="onPrimary" style={layout.fill}>
+            <Icon name={ICONS[tone]} color="onPrimary" />
+            <AlertText variant="label" color="onPrimary" style={layout.fill}>
               {message}
-            </Announced>
+            </AlertText>
           </View>
           {undo && (
-            <Button look="yolk" title={t('common.undo')} onPress={undo} style={styles.undo} />
+            <Button variant="accent" title={t('common.undo')} onPress={undo} style={styles.undo} />
           )}
         </View>
       ))}
@@ -32,14 +33,14 @@ export function ToastStack({ bottom }: { bottom: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   stack: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
   toast: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     rowGap: 0,
     padding: spacing.xs,
-    backgroundColor: colors.primaryPressed,
+    backgroundColor: colors.toast,
     borderRadius: radius.card,
     boxShadow: shadows.floating,
     pointerEvents: 'box-none',
@@ -48,9 +49,9 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: withText(150),
+    flexBasis: fontScaled(150),
     padding: spacing.sm,
     pointerEvents: 'none',
   },
   undo: { minHeight: size.target },
-});
+}));

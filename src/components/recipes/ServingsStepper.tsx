@@ -1,7 +1,14 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { t } from '@/i18n';
-import { layout, radius, spacing } from '@/theme';
+import { layout, radius, spacing, useSurfaces } from '@/theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
@@ -11,27 +18,40 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export const ServingsStepper = ({ servings, onChange, style }: Props) => (
-  <View style={[layout.card, styles.stepper, style]}>
-    <IconButton
-      repeats
-      icon="remove"
-      label={t('recipe.fewer')}
-      disabled={servings <= MIN_SERVINGS}
-      onPress={() => onChange(servings - 1)}
-    />
-    <Text variant="label" aria-live="polite" style={styles.count}>
-      {t('recipe.servings', { count: servings })}
-    </Text>
-    <IconButton
-      repeats
-      icon="add"
-      label={t('recipe.more')}
-      disabled={servings >= MAX_SERVINGS}
-      onPress={() => onChange(servings + 1)}
-    />
-  </View>
-);
+export function ServingsStepper({ servings, onChange, style }: Props) {
+  const surfaces = useSurfaces();
+  function change(count: number) {
+    onChange(count);
+    // iOS has no live regions.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(t('recipe.servings', { count }));
+  }
+
+  return (
+    <View style={[surfaces.card, styles.stepper, style]}>
+      <IconButton
+        repeatable
+        icon="remove"
+        label={t('recipe.fewer')}
+        disabled={servings <= MIN_SERVINGS}
+        onPress={() => change(servings - 1)}
+      />
+      {/* A phone's Text cannot be a live region, and a view that is flattened away is none either. */}
+      <View aria-live="polite" collapsable={false} style={styles.count}>
+        <Text variant="label" style={layout.centredText}>
+          {t('recipe.servings', { count: servings })}
+        </Text>
+      </View>
+      <IconButton
+        repeatable
+        icon="add"
+        label={t('recipe.more')}
+        disabled={servings >= MAX_SERVINGS}
+        onPress={() => change(servings + 1)}
+      />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   stepper: {
@@ -41,5 +61,5 @@ const styles = StyleSheet.create({
     borderWidth: 0,
   },
   // The words may reach over the buttons' empty margins.
-  count: { flex: 1, textAlign: 'center', marginHorizontal: -spacing.sm, pointerEvents: 'none' },
+  count: { flex: 1, marginHorizontal: -spacing.sm, pointerEvents: 'none' },
 });

@@ -3,14 +3,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { useSaved } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
 import { isRinging } from '@/domain/timers/timer';
-import { Announced } from '../common/Announced';
+import { AlertText } from '../common/AlertText';
 
 /** Tells a screen reader of each alarm once, whichever screen is open. */
 export function AlarmAnnouncer() {
   const ringing = useSaved(useShallow(({ timers }) => timers.filter(isRinging)));
   return ringing.map((timer) => {
     const { title, body } = alarmText(timer);
-    return <Announced key={timer.id} style={styles.unseen}>{`${title}. ${body}`}</Announced>;
+    return <AlertText key={timer.id} style={styles.unseen}>{`${title}. ${body}`}</AlertText>;
   });
 }
 

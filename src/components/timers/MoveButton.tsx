@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { kitchen } from '@/application/kitchen';
 import type { Move } from '@/domain/timers/moves';
 import type { Timer } from '@/domain/timers/timer';
@@ -19,20 +18,13 @@ interface Props extends Omit<ButtonProps, 'title' | 'onPress' | 'icon'> {
 export const mainMove = ({ state }: Timer): Move =>
   state === 'running' ? 'pause' : state === 'paused' ? 'resume' : 'stop';
 
-export const MoveButton = memo(function MoveButton({
-  id,
-  label,
-  move,
-  withIcon,
-  afterMove,
-  ...props
-}: Props) {
+export function MoveButton({ id, label, move, withIcon, afterMove, ...props }: Props) {
   const title = t(`timers.moves.${move}`);
   return (
     <Button
       {...props}
       title={title}
-      repeats={move === 'extend'}
+      repeatable={move === 'extend'}
       aria-label={`${title} ${label}`}
       icon={withIcon ? ICONS[move] : undefined}
       onPress={() => {
@@ -41,4 +33,4 @@ export const MoveButton = memo(function MoveButton({
       }}
     />
   );
-});
+}

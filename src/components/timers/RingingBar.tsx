@@ -5,8 +5,8 @@ import { alarmText } from '@/application/timers/wording';
 import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
-import { colors, layout, size, spacing } from '@/theme';
-import { Tap } from '../common/Tap';
+import { layout, size, spacing, useSurfaces } from '@/theme';
+import { Touchable } from '../common/Touchable';
 import { Text } from '../common/Text';
 import { useIsCramped } from '../layout/useIsCramped';
 import { Countdown } from './Countdown';
@@ -25,23 +25,32 @@ function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | 
   }
   return (
     <View style={layout.tightRow}>
-      <Tap onPress={open} style={styles.summary}>
-        <Text variant="label">{alarmText(timer).title}</Text>
+      <Touchable onPress={open} style={styles.summary}>
+        <Text variant="label" color="onAccent">
+          {alarmText(timer).title}
+        </Text>
         <View style={[layout.wrap, styles.facts]}>
-          <Countdown timer={timer} variant="smallFigure" />
+          <Countdown timer={timer} variant="smallFigure" color="onAccent" />
           {note && (
-            <Text variant="caption" color="text">
+            <Text variant="caption" color="onAccent">
               {note}
             </Text>
           )}
         </View>
-      </Tap>
-      <MoveButton id={timer.id} label={timer.label} move="stop" look="dark" style={styles.stop} />
+      </Touchable>
+      <MoveButton
+        id={timer.id}
+        label={timer.label}
+        move="stop"
+        variant="filledOnAccent"
+        style={styles.stop}
+      />
     </View>
   );
 }
 
 function Alarms({ timers, onLeave }: Props & { timers: Timer[] }) {
+  const surfaces = useSurfaces();
   const isCramped = useIsCramped();
   const shown = timers.slice(0, isCramped ? 1 : 2);
   const unshown = timers.length - shown.length;
@@ -52,7 +61,7 @@ function Alarms({ timers, onLeave }: Props & { timers: Timer[] }) {
   }
 
   return (
-    <View style={[layout.stack, styles.bar]}>
+    <View style={[layout.stack, styles.bar, surfaces.ringing]}>
       {shown.map((timer) => (
         <Alarm key={timer.id} timer={timer} note={noteFor(timer)} onLeave={onLeave} />
       ))}
@@ -71,7 +80,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.yolk },
+  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   summary: { flex: 1, justifyContent: 'center' },
   facts: { alignItems: 'baseline', rowGap: 0 },
   stop: { minWidth: size.target * 2 },

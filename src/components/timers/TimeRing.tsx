@@ -1,17 +1,18 @@
 import { useTicking } from '@/application/kitchen';
 import { shownSeconds, type Timer } from '@/domain/timers/timer';
-import { colors, type Color } from '@/theme';
+import { useColors, type SurfaceColor } from '@/theme';
 import { Circle, Svg } from './svg';
 
 interface Props {
   timer: Timer;
   size: number;
   thickness: number;
-  track?: Color;
+  track?: SurfaceColor;
 }
 
 /** The share of the run that is left, clockwise from the top. */
-export function TimeRing({ timer, size, thickness, track = 'hairline' }: Props) {
+export function TimeRing({ timer, size, thickness, track = 'track' }: Props) {
+  const colors = useColors();
   const r = (size - thickness) / 2;
   const length = 2 * Math.PI * r;
   // In whole points, so that a small ring on a long timer is seldom redrawn.
@@ -25,7 +26,7 @@ export function TimeRing({ timer, size, thickness, track = 'hairline' }: Props) 
       {left > 0 && (
         <Circle
           {...circle}
-          stroke={timer.state === 'paused' ? colors.outline : colors.yolk}
+          stroke={timer.state === 'paused' ? colors.outline : colors.accent}
           strokeLinecap="round"
           transform={`rotate(-90 ${size / 2} ${size / 2})`}
           strokeDasharray={`${left} ${length}`}

@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { openTimer } from '@/navigation/actions';
-import { colors, layout, size, spacing } from '@/theme';
+import { layout, size, spacing, useSurfaces } from '@/theme';
 import { chipStyles } from '../common/Chip';
 import { Icon } from '../common/Icon';
-import { Tap } from '../common/Tap';
+import { Touchable } from '../common/Touchable';
 import { Text } from '../common/Text';
 import { Countdown } from './Countdown';
 import { TimeRing } from './TimeRing';
@@ -15,7 +14,7 @@ const GAP = 6;
 
 function StateMark({ timer }: { timer: Timer }) {
   if (timer.state === 'running') return <TimeRing timer={timer} size={size.icon} thickness={4} />;
-  return isRinging(timer) ? <Icon name="alarm" color="text" /> : <Icon name="pause" />;
+  return isRinging(timer) ? <Icon name="alarm" color="onAccent" /> : <Icon name="pause" />;
 }
 
 interface Props {
@@ -24,30 +23,34 @@ interface Props {
   timeFirst?: boolean;
 }
 
-export const TimerChip = memo(function TimerChip({ timer, timeFirst }: Props) {
+export function TimerChip({ timer, timeFirst }: Props) {
+  const surfaces = useSurfaces();
+  const color = isRinging(timer) ? 'onAccent' : 'text';
   return (
-    <Tap
+    <Touchable
       onPress={() => openTimer(timer.id)}
       style={[
-        layout.card,
+        surfaces.card,
         layout.tightRow,
         chipStyles.pill,
         styles.chip,
-        isRinging(timer) && styles.ringing,
+        isRinging(timer) && surfaces.ringing,
       ]}
     >
       <StateMark timer={timer} />
-      <View style={[styles.words, timeFirst && styles.reversed]}>
-        <Text variant="label">{timer.label}</Text>
-        <Countdown timer={timer} variant="smallFigure" />
+      <View style={[styles.text, timeFirst && styles.reversed]}>
+        <Text variant="label" color={color}>
+          {timer.label}
+        </Text>
+        <Countdown timer={timer} variant="smallFigure" color={color} />
       </View>
-    </Tap>
+    </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, gap: GAP, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
-  words: {
+  text: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
@@ -57,5 +60,4 @@ const styles = StyleSheet.create({
     columnGap: GAP,
   },
   reversed: { flexDirection: 'row-reverse' },
-  ringing: { backgroundColor: colors.yolk, borderColor: colors.yolk },
 });

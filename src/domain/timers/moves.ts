@@ -3,7 +3,7 @@ import { endsAtIn, freshRun, isRinging, remainingMs, shownSeconds, type Timer } 
 const EXTRA_SEC = 60;
 
 /** Brings a timer up to date. It returns the same object where nothing has changed. */
-export function catchUp(timer: Timer, now: number): Timer {
+export function advanceTimer(timer: Timer, now: number): Timer {
   const left = remainingMs(timer, now);
   if (timer.state === 'running' && left <= 0) {
     return { ...timer, state: 'ringing', remainingSec: 0, rang: true };
@@ -54,7 +54,7 @@ export interface Moved {
 }
 
 export function moveTimer(before: Timer, move: Move, now: number): Moved {
-  const current = catchUp(before, now);
+  const current = advanceTimer(before, now);
   const timer: Timer = MOVES[move](current, now);
   const endsRun = move === 'restart' || timer.state === 'done' || timer.state === 'closed';
   return { timer, boiledLevel: endsRun && current.rang ? (current.egg?.level ?? null) : null };

@@ -51,6 +51,7 @@ export const photo = {
   title: 'Photo frame',
   take: 'Take photo',
   retake: 'Retake',
+  turn: 'Turn',
   remove: 'Remove photo',
   frames: 'Frame',
   saveToPhotos: 'Save to Photos',

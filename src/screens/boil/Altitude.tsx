@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Field } from '@/components/common/Field';
+import { TextField } from '@/components/common/TextField';
 import { Icon } from '@/components/common/Icon';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
 import { MAX_ALTITUDE_METRES } from '@/domain/boil/boilTime';
 import { METRES_IN, parseAltitude, type AltitudeUnit } from '@/domain/input/altitude';
@@ -32,7 +32,7 @@ function AltitudeField({ metres, unit }: { metres: number; unit: AltitudeUnit })
   }
 
   return (
-    <Field
+    <TextField
       label={t(`boil.altitudeField.${unit}`)}
       hint={t('boil.altitudeHint')}
       error={errorText()}
@@ -55,12 +55,12 @@ export function Altitude() {
         <Text variant="caption" style={styles.note}>
           {t('boil.usSizes')}
         </Text>
-        <Tap aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.toggle}>
-          <Text variant="caption" color="primary" style={layout.shrink}>
+        <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.toggle}>
+          <Text variant="caption" color="textAction" style={layout.shrink}>
             {t('boil.altitudeIs', { height })}
           </Text>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={spacing.md} />
-        </Tap>
+        </Touchable>
       </View>
       {isOpen && <AltitudeField metres={metres} unit={unit} />}
     </View>

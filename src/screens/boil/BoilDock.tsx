@@ -5,9 +5,8 @@ import { potEggs } from '@/application/timers/plans';
 import { eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
-import { Rail } from '@/components/common/Rail';
+import { ScrollRow } from '@/components/common/ScrollRow';
 import { Text } from '@/components/common/Text';
-import { useOncePerVisit } from '@/components/common/useOncePerVisit';
 import { Dock } from '@/components/layout/Dock';
 import { LAST_SOFT_LEVEL } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
@@ -25,7 +24,6 @@ interface Props {
 export function BoilDock({ picked, onPick }: Props) {
   const conditions = useSaved(({ boil }) => boil);
   const [added, setAdded] = useState<number[]>([]);
-  const once = useOncePerVisit();
 
   const levels = [...new Set(picked ? [...added, picked] : added)].sort((a, b) => a - b);
   const pot = { ...conditions, levels };
@@ -51,7 +49,7 @@ export function BoilDock({ picked, onPick }: Props) {
   const details = (
     <View>
       {added.length > 0 && (
-        <Rail inset>
+        <ScrollRow inset>
           {eggs.map((egg) => (
             <Chip
               key={egg.level}
@@ -61,7 +59,7 @@ export function BoilDock({ picked, onPick }: Props) {
               onPress={() => remove(egg.level)}
             />
           ))}
-        </Rail>
+        </ScrollRow>
       )}
       <Checklist />
       <Text variant="caption" color="text">
@@ -70,7 +68,7 @@ export function BoilDock({ picked, onPick }: Props) {
           : t('boil.sum.whole', { sum: sumText(shown.baseSeconds, conditions) })}
       </Text>
       {clamped && (
-        <Text variant="caption" color="danger">
+        <Text variant="caption" color="textDanger">
           {t('boil.clamped', { time: clockText(clamped.seconds) })}
         </Text>
       )}
@@ -83,7 +81,7 @@ export function BoilDock({ picked, onPick }: Props) {
   return (
     <Dock details={details}>
       <Button
-        look="outlined"
+        variant="outlined"
         grow={1}
         title={t('boil.addToPot')}
         disabled={added.includes(shown.level)}
@@ -96,7 +94,7 @@ export function BoilDock({ picked, onPick }: Props) {
             ? t('boil.startMany', { timers: eggs.length })
             : t('boil.startOne', { time: clockText(shown.seconds) })
         }
-        onPress={() => once(() => showStarted(kitchen.timers.startPot(pot), { replace: true }))}
+        onPress={() => showStarted(kitchen.timers.startPot(pot), { replace: true })}
       />
     </Dock>
   );

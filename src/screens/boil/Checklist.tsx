@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Text } from '@/components/common/Text';
@@ -17,13 +17,13 @@ function Item({ title }: { title: string }) {
 }
 
 /** A reminder only: Start never waits for it. */
-export const Checklist = memo(function Checklist() {
+export function Checklist() {
   return (
     <View style={[layout.wrap, styles.list]}>
       <Item title={t('boil.waterBoiling')} />
       <Item title={t('boil.iceBathReady')} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ list: { rowGap: 0, columnGap: spacing.lg } });

@@ -1,11 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture, pictureStyles } from '@/components/common/Picture';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
 import type { Doneness } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
-import { layout, spacing, withText } from '@/theme';
+import { fontScaled, layout, spacing, useSurfaces } from '@/theme';
 
 interface Props {
   doneness: Doneness;
@@ -14,25 +13,27 @@ interface Props {
   onPick: (level: number) => void;
 }
 
-export const DonenessCard = memo(function DonenessCard({
-  doneness,
-  seconds,
-  picked,
-  onPick,
-}: Props) {
+export function DonenessCard({ doneness, seconds, picked, onPick }: Props) {
+  const surfaces = useSurfaces();
   const { level, name, note, imageKey } = doneness;
   const color = picked ? 'onPrimary' : undefined;
   return (
-    <Tap
+    <Touchable
       role="radio"
       aria-checked={picked}
       aria-label={`${name}, ${clockText(seconds)}, ${note}`}
       onPress={() => onPick(level)}
-      style={[layout.card, layout.tightRow, layout.snug, styles.card, picked && layout.chosen]}
+      style={[
+        surfaces.card,
+        layout.tightRow,
+        layout.compact,
+        styles.card,
+        picked && surfaces.selected,
+      ]}
     >
       <Picture imageKey={imageKey} style={pictureStyles.small} />
       <View style={[layout.fill, layout.wrap, styles.facts]}>
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant="label" color={color}>
             {name}
           </Text>
@@ -44,12 +45,12 @@ export const DonenessCard = memo(function DonenessCard({
           {clockText(seconds)}
         </Text>
       </View>
-    </Tap>
+    </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { paddingRight: spacing.md },
   facts: { alignItems: 'center', rowGap: 0 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: withText(110) },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(110) },
 });

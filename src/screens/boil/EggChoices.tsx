@@ -1,17 +1,16 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Segments } from '@/components/common/Segments';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EGG_SIZES, START_STATES } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 import { Altitude } from './Altitude';
 
-export const EggChoices = memo(function EggChoices() {
+export function EggChoices() {
   const conditions = useSaved(({ boil }) => boil);
   return (
     <View style={layout.stack}>
-      <Segments
+      <SegmentedControl
         label={t('boil.size')}
         values={EGG_SIZES}
         value={conditions.size}
@@ -20,7 +19,7 @@ export const EggChoices = memo(function EggChoices() {
         short={(size) => size}
         detail={(size) => t(`boil.weights.${size}`)}
       />
-      <Segments
+      <SegmentedControl
         label={t('boil.start')}
         values={START_STATES}
         value={conditions.start}
@@ -30,4 +29,4 @@ export const EggChoices = memo(function EggChoices() {
       <Altitude />
     </View>
   );
-});
+}

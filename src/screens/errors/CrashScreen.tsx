@@ -1,20 +1,28 @@
+import type { ErrorInfo } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Blank } from '@/components/common/Blank';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { RingingBar } from '@/components/timers/RingingBar';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 
+export const logCrash = (error: unknown, { componentStack }: ErrorInfo) =>
+  console.error('A screen crashed:', error, componentStack);
+
 /** The timers live outside React, so they still ring here and can be stopped. */
 export const CrashScreen = ({ resetErrorBoundary }: FallbackProps) => (
   <SafeAreaView role="main" style={layout.fill}>
     <RingingBar onLeave={resetErrorBoundary} />
     <Page>
-      <Blank icon="alert-circle" title={t('errors.crashTitle')} message={t('errors.crashMessage')}>
+      <EmptyState
+        icon="alert-circle"
+        title={t('errors.crashTitle')}
+        message={t('errors.crashMessage')}
+      >
         <Button title={t('errors.tryAgain')} onPress={resetErrorBoundary} />
-      </Blank>
+      </EmptyState>
     </Page>
   </SafeAreaView>
 );

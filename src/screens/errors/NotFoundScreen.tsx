@@ -1,4 +1,4 @@
-import { Blank } from '@/components/common/Blank';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -8,13 +8,13 @@ import { openTab } from '@/navigation/actions';
 export const NotFoundScreen = () => (
   <Screen title={t('errors.notFound')}>
     <Page>
-      <Blank
+      <EmptyState
         icon="egg-outline"
         title={t('errors.notFoundTitle')}
         message={t('errors.notFoundMessage')}
       >
         <Button title={t('common.goHome')} onPress={() => openTab('Home')} />
-      </Blank>
+      </EmptyState>
     </Page>
   </Screen>
 );

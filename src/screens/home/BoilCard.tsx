@@ -6,18 +6,16 @@ import { Button } from '@/components/common/Button';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
-import { useOncePerVisit } from '@/components/common/useOncePerVisit';
 import { t } from '@/i18n';
 import { openBoil, showStarted } from '@/navigation/actions';
-import { layout, spacing, withText } from '@/theme';
+import { fontScaled, layout, spacing } from '@/theme';
 
 const JAMMY_YOLK = 'yolk-3';
 
 export function BoilCard() {
   const last = useSaved(({ lastBoil }) => lastBoil);
-  const once = useOncePerVisit();
   const lastEggs = last ? potEggs(last) : [];
   const eggs = lastEggs.map(eggText).join(', ');
   return (
@@ -26,7 +24,7 @@ export function BoilCard() {
         <Picture imageKey="hero" style={styles.picture} />
       </View>
       <View style={[layout.wrap, styles.foot]}>
-        <Tap onPress={openBoil} style={[layout.tightRow, styles.open]}>
+        <Touchable onPress={openBoil} style={[layout.tightRow, styles.open]}>
           <Picture imageKey={lastEggs[0]?.imageKey ?? JAMMY_YOLK} style={pictureStyles.small} />
           <View style={layout.fill}>
             <Text variant="title" color="onPrimary">
@@ -37,14 +35,14 @@ export function BoilCard() {
             </Text>
           </View>
           {!last && <Icon name="chevron-forward" color="onPrimary" />}
-        </Tap>
+        </Touchable>
         {last && (
           <Button
-            look="yolk"
+            variant="accent"
             grow={1}
             title={t('home.again')}
             aria-label={t('home.againWith', { eggs })}
-            onPress={() => once(() => showStarted(kitchen.timers.startPot(last)))}
+            onPress={() => showStarted(kitchen.timers.startPot(last))}
           />
         )}
       </View>
@@ -55,5 +53,5 @@ export function BoilCard() {
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 2.2 },
   foot: { alignItems: 'center', padding: spacing.md },
-  open: { flexGrow: 99, flexShrink: 1, flexBasis: withText(190) },
+  open: { flexGrow: 99, flexShrink: 1, flexBasis: fontScaled(190) },
 });

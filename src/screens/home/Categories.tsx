@@ -1,38 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Section } from '@/components/common/Section';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
 import { recipes } from '@/content/cookbook';
 import { CATEGORIES } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { openTab } from '@/navigation/actions';
-import { layout, withText } from '@/theme';
+import { fontScaled, layout, useSurfaces } from '@/theme';
 
-export const Categories = () => (
-  <Section title={t('home.categories')}>
-    <View style={layout.wrap}>
-      {CATEGORIES.map((category) => (
-        <Tap
-          key={category}
-          onPress={() => openTab('Recipes', { category })}
-          style={[layout.card, layout.tightRow, layout.snug, styles.tile]}
-        >
-          <Picture imageKey={`category-${category}`} style={pictureStyles.small} />
-          <View style={layout.fill}>
-            <Text variant="label">{t(`recipes.category.${category}`)}</Text>
-            <Text variant="caption">
-              {t('recipes.total', {
-                total: recipes.filter((each) => each.category === category).length,
-              })}
-            </Text>
-          </View>
-        </Tap>
-      ))}
-    </View>
-  </Section>
-);
+export function Categories() {
+  const surfaces = useSurfaces();
+  return (
+    <Section title={t('home.categories')}>
+      <View style={layout.wrap}>
+        {CATEGORIES.map((category) => (
+          <Touchable
+            key={category}
+            onPress={() => openTab('Recipes', { category })}
+            style={[surfaces.card, layout.tightRow, layout.compact, styles.tile]}
+          >
+            <Picture imageKey={`category-${category}`} style={pictureStyles.small} />
+            <View style={layout.fill}>
+              <Text variant="label">{t(`recipes.category.${category}`)}</Text>
+              <Text variant="caption">
+                {t('recipes.total', {
+                  total: recipes.filter((each) => each.category === category).length,
+                })}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Section>
+  );
+}
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, flexBasis: withText(152) },
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(152) },
 });

@@ -16,7 +16,7 @@ interface Props {
 export function AttachedPhoto({ recipeId, photo }: Props) {
   const takePhoto = (
     <Button
-      look="outlined"
+      variant="outlined"
       icon="camera-outline"
       grow={photo ? 1 : undefined}
       title={t(photo ? 'photo.retake' : 'photo.take')}
@@ -34,7 +34,7 @@ export function AttachedPhoto({ recipeId, photo }: Props) {
       <View style={layout.wrap}>
         {takePhoto}
         <Button
-          look="outlined"
+          variant="outlined"
           grow={1}
           title={t('photo.remove')}
           onPress={kitchen.photoDraft.clear}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { t } from '@/i18n';
 
 /** Asks before Back, a swipe or a link throws away an entry. */
@@ -10,7 +10,7 @@ export function LeaveGuard({ active }: { active: boolean }) {
   usePreventRemove(active, ({ data }) => setBlocked(data.action));
   if (!blocked) return null;
   return (
-    <ConfirmSheet
+    <ConfirmDialog
       title={t('log.leaveTitle')}
       message={t('log.leaveMessage')}
       confirmTitle={t('log.discard')}

@@ -1,14 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
-import { Field } from '@/components/common/Field';
+import { TextField } from '@/components/common/TextField';
 import { Notice } from '@/components/common/Notice';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
-import { useOncePerVisit } from '@/components/common/useOncePerVisit';
 import { Dock } from '@/components/layout/Dock';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -35,7 +34,7 @@ function LogEntry({ recipe }: { recipe: Recipe }) {
   const [typed, setTyped] = useState('');
   const [outcome, setOutcome] = useState<'saved' | 'failed' | null>(null);
   const photo = useStore(kitchen.photoDraft.store, (draft) => draft.photo);
-  const once = useOncePerVisit();
+  const isSaving = useRef(false);
 
   const note = typed.trim();
   const length = textLength(note);
@@ -47,17 +46,22 @@ function LogEntry({ recipe }: { recipe: Recipe }) {
     if (outcome === 'saved') openTab('Progress');
   }, [outcome]);
 
-  const save = () =>
-    once(async () => {
-      if (noteError) return false;
-      const stored = await kitchen.log.add({ recipeId: recipe.id, servings, note, photo });
-      setOutcome(stored ? 'saved' : 'failed');
-      return stored;
-    });
+  async function save() {
+    if (noteError || isSaving.current) return;
+    isSaving.current = true;
+    const stored = await kitchen.log.add({ recipeId: recipe.id, servings, note, photo });
+    isSaving.current = stored;
+    setOutcome(stored ? 'saved' : 'failed');
+  }
 
   const dock = (
     <Dock details={outcome === 'failed' && <Notice urgent message={t('log.saveFailed')} />}>
-      <Button grow={1} title={t('log.save')} onPress={save} />
+      <Button
+        grow={1}
+        title={t('log.save')}
+
+        onPress={save}
+      />
     </Dock>
   );
 
@@ -71,7 +75,7 @@ function LogEntry({ recipe }: { recipe: Recipe }) {
           </Text>
         </View>
         <ServingsStepper servings={servings} onChange={setServings} />
-        <Field
+        <TextField
           multiline
           label={t('log.note')}
           placeholder={t('log.noteExample')}

@@ -1,12 +1,12 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { AppState, Linking, Platform } from 'react-native';
-import { Blank } from '@/components/common/Blank';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { t } from '@/i18n';
-import { Studio } from './Studio';
+import { PhotoCapture } from './PhotoCapture';
 
 const IN_BROWSER = Platform.OS === 'web';
 
@@ -21,7 +21,7 @@ export default function CameraGate({ onAttached }: { onAttached: () => void }) {
     return () => subscription.remove();
   }, [refresh]);
 
-  if (permission?.granted) return <Studio onAttached={onAttached} />;
+  if (permission?.granted) return <PhotoCapture onAttached={onAttached} />;
   const message = IN_BROWSER
     ? `${t('photo.cameraOff')} ${t('photo.allowInBrowser')}`
     : t('photo.cameraOff');
@@ -29,13 +29,13 @@ export default function CameraGate({ onAttached }: { onAttached: () => void }) {
     <Screen title={t('photo.title')}>
       {permission && (
         <Page>
-          <Blank icon="camera-outline" title={t('photo.cameraOffTitle')} message={message}>
+          <EmptyState icon="camera-outline" title={t('photo.cameraOffTitle')} message={message}>
             {IN_BROWSER ? (
               <Button title={t('errors.tryAgain')} onPress={request} />
             ) : (
               <Button title={t('common.openSettings')} onPress={() => Linking.openSettings()} />
             )}
-          </Blank>
+          </EmptyState>
         </Page>
       )}
     </Screen>

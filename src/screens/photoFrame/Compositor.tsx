@@ -1,8 +1,8 @@
-import { useCallback, useRef } from 'react';
-import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Frame } from '@/domain/cookLog';
-import { Framed, framedStyles } from './Framed';
+import { Framed, ShotImage, type Shot } from './Framed';
 
 const SIDE_PIXELS = 1080;
 const LAYERS = ['photo', 'frame'];
@@ -15,7 +15,7 @@ async function capture(view: View | null) {
 }
 
 interface Props {
-  shot: string;
+  shot: Shot;
   frame: Frame;
   /** Gets null if the picture could not be made. */
   onDone: (uri: string | null) => void;
@@ -23,31 +23,22 @@ interface Props {
 
 /** Draws the photo in its frame at full size, out of sight, and captures it once. */
 export function Compositor({ shot, frame, onDone }: Props) {
-  const stage = useRef<View>(null);
+  const canvas = useRef<View>(null);
   const loaded = useRef(new Set<string>());
   const side = Math.ceil(SIDE_PIXELS / PixelRatio.get());
 
-  const onLayerLoad = useCallback(
-    (layer: string) => {
-      if (loaded.current.has(layer)) return;
-      if (loaded.current.add(layer).size < LAYERS.length) return;
-      // A loaded image is drawn in the frame after.
-      requestAnimationFrame(() => capture(stage.current).then(onDone, () => onDone(null)));
-    },
-    [onDone],
-  );
+  function onLayerLoad(layer: string) {
+    if (loaded.current.has(layer)) return;
+    if (loaded.current.add(layer).size < LAYERS.length) return;
+    // A loaded image is drawn in the frame after.
+    requestAnimationFrame(() => capture(canvas.current).then(onDone, () => onDone(null)));
+  }
 
   return (
     <View style={styles.hidden}>
-      <View ref={stage} collapsable={false} style={{ width: side, height: side }}>
+      <View ref={canvas} collapsable={false} style={{ width: side, height: side }}>
         <Framed frame={frame} onFrameLoad={() => onLayerLoad('frame')}>
-          <Image
-            source={{ uri: shot }}
-            fadeDuration={0}
-            onLoad={() => onLayerLoad('photo')}
-            onError={() => onDone(null)}
-            style={framedStyles.layer}
-          />
+          <ShotImage shot={shot} onLoad={() => onLayerLoad('photo')} onError={() => onDone(null)} />
         </Framed>
       </View>
     </View>

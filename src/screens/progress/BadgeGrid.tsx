@@ -1,39 +1,43 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
-import { Sheet } from '@/components/layout/Sheet';
+import { BottomSheet } from '@/components/layout/BottomSheet';
 import { badges } from '@/content/badges';
 import { countTowards, type Badge } from '@/domain/progress/badges';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
-import { colors, layout, radius, size, spacing, withText } from '@/theme';
+import { fontScaled, layout, makeStyles, radius, size, spacing, useSurfaces } from '@/theme';
 
 const ruleText = ({ rule }: Badge) => t(`progress.rule.${rule.type}`, { count: rule.threshold });
 
-const Medal = ({ badge, unlocked }: { badge: Badge; unlocked: boolean }) => (
-  <View style={[layout.centred, styles.medal, unlocked && styles.unlocked]}>
-    <Icon
-      name={badge.icon as IconName}
-      color={unlocked ? 'text' : 'lockedInk'}
-      size={size.largeIcon}
-    />
-  </View>
-);
+function Medal({ badge, unlocked }: { badge: Badge; unlocked: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[layout.centred, styles.medal, unlocked && styles.unlocked]}>
+      <Icon
+        name={badge.icon as IconName}
+        color={unlocked ? 'onAccent' : 'textLocked'}
+        size={size.largeIcon}
+      />
+    </View>
+  );
+}
 
 function BadgeDetail({ badge, onDismiss }: { badge: Badge; onDismiss: () => void }) {
+  const styles = useStyles();
   const progress = useSaved((state) => state.progress);
   const unlockedAt = progress.badges[badge.id];
   return (
-    <Sheet title={badge.title} dismissTitle={t('common.done')} onDismiss={onDismiss}>
+    <BottomSheet title={badge.title} dismissTitle={t('common.done')} onDismiss={onDismiss}>
       <View style={[layout.row, styles.detail]}>
         <Medal badge={badge} unlocked={!!unlockedAt} />
         <View style={layout.fill}>
           <Text variant="label">{ruleText(badge)}</Text>
-          <Text color="secondary">
+          <Text color="textSecondary">
             {unlockedAt
               ? t('progress.unlockedOn', { date: dayText(unlockedAt) })
               : t('progress.soFar', {
@@ -43,11 +47,13 @@ function BadgeDetail({ badge, onDismiss }: { badge: Badge; onDismiss: () => void
           </Text>
         </View>
       </View>
-    </Sheet>
+    </BottomSheet>
   );
 }
 
 export function BadgeGrid() {
+  const surfaces = useSurfaces();
+  const styles = useStyles();
   const unlockedAt = useSaved(({ progress }) => progress.badges);
   const [opened, open] = useState<Badge | null>(null);
   return (
@@ -57,16 +63,16 @@ export function BadgeGrid() {
           const unlocked = badge.id in unlockedAt;
           const rule = ruleText(badge);
           return (
-            <Tap
+            <Touchable
               key={badge.id}
               aria-label={`${badge.title}, ${rule}, ${t(unlocked ? 'progress.unlocked' : 'progress.locked')}`}
               onPress={() => open(badge)}
-              style={[layout.card, styles.tile]}
+              style={[surfaces.card, styles.tile]}
             >
               <Medal badge={badge} unlocked={unlocked} />
               <Text
                 variant="label"
-                color={unlocked ? 'text' : 'lockedInk'}
+                color={unlocked ? 'text' : 'textLocked'}
                 style={layout.centredText}
               >
                 {badge.title}
@@ -74,7 +80,7 @@ export function BadgeGrid() {
               <Text variant="caption" style={layout.centredText}>
                 {rule}
               </Text>
-            </Tap>
+            </Touchable>
           );
         })}
       </View>
@@ -83,10 +89,10 @@ export function BadgeGrid() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: withText(96),
+    flexBasis: fontScaled(96),
     alignItems: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,
@@ -98,6 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.locked,
   },
-  unlocked: { backgroundColor: colors.yolk },
+  unlocked: { backgroundColor: colors.accent },
   detail: { paddingBottom: spacing.sm },
-});
+}));

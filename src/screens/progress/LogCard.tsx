@@ -1,18 +1,19 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { findRecipe } from '@/content/cookbook';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
-import { layout } from '@/theme';
+import { layout, useSurfaces } from '@/theme';
 import { StoredPhoto } from './StoredPhoto';
 
-export const LogCard = memo(function LogCard({ entry }: { entry: CookLog }) {
+export function LogCard({ entry }: { entry: CookLog }) {
+  const surfaces = useSurfaces();
   const [isAsking, setAsking] = useState(false);
   const { title = entry.recipeId, imageKey = entry.recipeId } = findRecipe(entry.recipeId) ?? {};
 
@@ -21,7 +22,7 @@ export const LogCard = memo(function LogCard({ entry }: { entry: CookLog }) {
   }
 
   return (
-    <View testID="log-entry" style={[layout.card, layout.padded]}>
+    <View testID="log-entry" style={[surfaces.card, layout.padded]}>
       <View style={layout.row}>
         <Picture imageKey={`${imageKey}-thumb`} style={pictureStyles.small} />
         <View style={layout.fill}>
@@ -37,7 +38,7 @@ export const LogCard = memo(function LogCard({ entry }: { entry: CookLog }) {
       {entry.note !== '' && <Text>{entry.note}</Text>}
       {entry.photoPath && <StoredPhoto name={entry.photoPath} />}
       {isAsking && (
-        <ConfirmSheet
+        <ConfirmDialog
           title={t('log.deleteTitle')}
           message={t('log.deleteMessage')}
           confirmTitle={t('log.deleteConfirm')}
@@ -47,4 +48,4 @@ export const LogCard = memo(function LogCard({ entry }: { entry: CookLog }) {
       )}
     </View>
   );
-});
+}

@@ -3,24 +3,23 @@ import { useDeferredValue, useEffect } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Blank } from '@/components/common/Blank';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { usePageProps } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
-import { TAB_ICONS } from '@/navigation/tabs';
 import { layout } from '@/theme';
 import { BadgeGrid } from './BadgeGrid';
 import { LogCard } from './LogCard';
-import { Tally } from './Tally';
+import { ProgressSummary } from './ProgressSummary';
 
 const { view } = kitchen.log;
 
-const summary = (
+const Summary = () => (
   <View style={layout.stack}>
-    <Tally />
+    <ProgressSummary />
     <BadgeGrid />
     <Section title={t('log.title')} />
   </View>
@@ -30,7 +29,7 @@ const summary = (
 type Row = CookLog | { id: 'summary' };
 
 const renderRow: ListRenderItem<Row> = ({ item }) =>
-  'note' in item ? <LogCard entry={item} /> : summary;
+  'note' in item ? <LogCard entry={item} /> : <Summary />;
 
 function LogFoot() {
   const { entries, status } = useStore(view.store);
@@ -39,7 +38,9 @@ function LogFoot() {
     return <Notice urgent message={t('log.readFailed')} action={action} />;
   }
   if (status === 'unread' || entries.length > 0) return null;
-  return <Blank icon="restaurant" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />;
+  return (
+    <EmptyState icon="restaurant" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
+  );
 }
 
 /** Reads the log only once the tab is in view, and again when another browser tab adds to it. */
@@ -72,7 +73,7 @@ function Log() {
 }
 
 export const ProgressScreen = () => (
-  <Screen title={t('tabs.Progress')} tabIcon={TAB_ICONS.Progress.chosen}>
+  <Screen tab="Progress" title={t('tabs.Progress')}>
     <Log />
     <LogLoader />
   </Screen>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { servingsOf } from '@/application/dishes';
 import { kitchen } from '@/application/kitchen';
-import { Field } from '@/components/common/Field';
+import { TextField } from '@/components/common/TextField';
 import { parseNumber } from '@/domain/input/number';
 import type { Recipe } from '@/domain/recipe';
 import { eggsNeeded, servingsForEggs } from '@/domain/scaling/eggsNeeded';
@@ -23,7 +23,7 @@ export function EggsAtHand({ recipe }: { recipe: Recipe }) {
   const [typed, setTyped] = useState('');
   const { servings, error } = interpret(recipe, typed);
   return (
-    <Field
+    <TextField
       autoFocus
       label={t('recipe.eggsAtHand')}
       hint={servings ? t('recipe.eggsEnough', { count: servings }) : t('recipe.eggsHint')}

@@ -2,32 +2,33 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
-import { Segments } from '@/components/common/Segments';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import type { Recipe } from '@/domain/recipe';
 import { MEASURES } from '@/domain/scaling/quantity';
 import { t } from '@/i18n';
-import { layout, size, withText } from '@/theme';
+import { fontScaled, layout, size } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';
-import type { PageProps } from './place';
+import type { ScrollTracker } from './scrollTracker';
 
-export function IngredientOptions({ recipe, place }: PageProps) {
+export function IngredientOptions({ recipe, scroll }: { recipe: Recipe; scroll: ScrollTracker }) {
   const measures = useSaved(({ settings }) => settings.measures);
   const [countsEggs, setCountsEggs] = useState(false);
   return (
     <>
       <View style={layout.wrap}>
         <Button
-          look="outlined"
+          variant="outlined"
           icon="egg-outline"
           title={t('recipe.iHaveEggs')}
           aria-expanded={countsEggs}
           onPress={() => {
             // At the top of the page the field is clear of the keyboard.
-            if (!countsEggs) place.show('ingredients');
+            if (!countsEggs) scroll.scrollTo('ingredients');
             setCountsEggs(!countsEggs);
           }}
           style={styles.eggs}
         />
-        <Segments
+        <SegmentedControl
           label={t('recipe.measures')}
           values={MEASURES}
           value={measures}
@@ -43,5 +44,5 @@ export function IngredientOptions({ recipe, place }: PageProps) {
 
 const styles = StyleSheet.create({
   eggs: { flexGrow: 1, minHeight: size.target },
-  measures: { flexGrow: 1, flexShrink: 1, flexBasis: withText(150) },
+  measures: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(150) },
 });

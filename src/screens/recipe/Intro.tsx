@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { Picture, pictureStyles } from '@/components/common/Picture';
@@ -10,7 +9,7 @@ import { t } from '@/i18n';
 import { layout, radius } from '@/theme';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
-export const Intro = memo(function Intro({ recipe }: { recipe: Recipe }) {
+export function Intro({ recipe }: { recipe: Recipe }) {
   return (
     <View style={layout.stack}>
       {useIsCramped() && <ViewModeSwitch />}
@@ -20,6 +19,6 @@ export const Intro = memo(function Intro({ recipe }: { recipe: Recipe }) {
       {recipe.softEgg && <Notice message={t('recipe.softEgg')} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ picture: { borderRadius: radius.hero } });

@@ -1,50 +1,84 @@
-import { memo, useDeferredValue } from 'react';
-import { ScrollView } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { useLayoutEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
 import { usePageProps } from '@/components/layout/Page';
-import { layout } from '@/theme';
-import { Block } from './Block';
+import type { Recipe } from '@/domain/recipe';
+import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
+import { t } from '@/i18n';
+import { layout, useSurfaces } from '@/theme';
 import { Ingredients } from './Ingredients';
 import { Intro } from './Intro';
-import { Method } from './Method';
-import type { PageProps } from './place';
+import { RichText } from './RichText';
+import type { ScrollTracker } from './scrollTracker';
+import { StepCard } from './StepCard';
+import { TrackedView } from './TrackedView';
 
-type Props = PageProps & { atOnce: boolean };
+interface Props {
+  recipe: Recipe;
+  scaled: ScaledRecipe;
+  scroll: ScrollTracker;
+}
 
 const SCROLL_CHECK_MS = 100;
 
-/** The steps are below the fold, so they wait for the first paint unless one was asked for. */
-const LateMethod = ({ atOnce, ...props }: Props) =>
-  useDeferredValue(true, atOnce) && <Method {...props} />;
-
-export const RecipeBody = memo(function RecipeBody(props: Props) {
-  const { recipe, place } = props;
+export function RecipeBody({ recipe, scaled, scroll }: Props) {
+  const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
+  const viewMode = useSaved(({ settings }) => settings.viewMode);
+  useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode]);
 
   function markReadIfReached() {
-    if (place.hasReached(`step-${recipe.steps.length}`)) kitchen.rewards.markRead(recipe.id);
+    if (scroll.hasReached(`step-${recipe.steps.length}`)) kitchen.rewards.markRead(recipe.id);
   }
 
   return (
-    <Block place={place} name="viewport" style={layout.fill}>
+    <TrackedView scroll={scroll} name="viewport" style={layout.fill}>
       <ScrollView
         {...page}
-        ref={(view) => place.setScroller(view)}
+        ref={(view) => scroll.setScroller(view)}
         scrollEventThrottle={SCROLL_CHECK_MS}
         onScroll={markReadIfReached}
+        // A throttled onScroll can drop the last event.
+        onScrollEndDrag={markReadIfReached}
+        onMomentumScrollEnd={markReadIfReached}
         onLayout={markReadIfReached}
         onContentSizeChange={markReadIfReached}
       >
-        <Block place={place} name="content" style={contentContainerStyle}>
-          <Block place={place} name="intro">
+        <TrackedView scroll={scroll} name="content" style={contentContainerStyle}>
+          <TrackedView scroll={scroll} name="intro">
             <Intro recipe={recipe} />
-          </Block>
-          <Block place={place} name="ingredients">
-            <Ingredients recipe={recipe} place={place} />
-          </Block>
-          <LateMethod {...props} />
-        </Block>
+          </TrackedView>
+          <TrackedView scroll={scroll} name="ingredients">
+            <Ingredients recipe={recipe} lines={scaled.ingredients} scroll={scroll} />
+          </TrackedView>
+          <TrackedView scroll={scroll} name="tools">
+            <Section title={t('recipe.tools')}>
+              <Text style={[surfaces.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
+            </Section>
+          </TrackedView>
+          <Section title={t('recipe.steps')}>
+            {scaled.steps.map(({ step, ...texts }) => (
+              <TrackedView key={step.order} scroll={scroll} name={`step-${step.order}`}>
+                <StepCard
+                  recipe={recipe}
+                  step={step}
+                  spans={texts[viewMode]}
+                  compact={viewMode === 'compact'}
+                />
+              </TrackedView>
+            ))}
+          </Section>
+          <TrackedView scroll={scroll} name="tip">
+            <Section title={t('recipe.tip')}>
+              <View style={[surfaces.card, layout.padded]}>
+                <RichText spans={scaled.finishTip} />
+              </View>
+            </Section>
+          </TrackedView>
+        </TrackedView>
       </ScrollView>
-    </Block>
+    </TrackedView>
   );
-});
+}

@@ -1,35 +1,40 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { servingsOf } from '@/application/dishes';
+import { kitchen, useSaved } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import type { Recipe } from '@/domain/recipe';
+import { scaleRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { withRecipe } from '../errors/withRecipe';
-import { createPlace } from './place';
+import { createScrollTracker } from './scrollTracker';
 import { RecipeBody } from './RecipeBody';
 import { RecipeDock } from './RecipeDock';
 import { shoppingList } from './shoppingList';
 import { Toolbar } from './Toolbar';
 
 function RecipeDetail({ recipe, route, navigation }: ScreenProps<'Recipe'> & { recipe: Recipe }) {
-  const [place] = useState(createPlace);
+  const [scroll] = useState(createScrollTracker);
   const { step } = route.params;
+  const servings = useSaved((state) => servingsOf(state, recipe));
+  const measures = useSaved(({ settings }) => settings.measures);
+  const scaled = scaleRecipe(recipe, servings, measures);
 
   useEffect(() => kitchen.rewards.countOpening(recipe.id), [recipe.id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(recipe.id), [recipe.id]));
 
   useEffect(() => {
     if (!step) return;
-    place.show(`step-${step}`);
+    scroll.scrollTo(`step-${step}`);
     // A phone has mounted a new screen's layout only by the next frame.
     const frame = requestAnimationFrame(() => {
-      place.show(`step-${step}`);
+      scroll.scrollTo(`step-${step}`);
       navigation.setParams({ step: undefined });
     });
     return () => cancelAnimationFrame(frame);
-  }, [navigation, place, step]);
+  }, [navigation, scroll, step]);
 
   return (
     <Screen
@@ -40,13 +45,13 @@ function RecipeDetail({ recipe, route, navigation }: ScreenProps<'Recipe'> & { r
           ringed
           icon="share-outline"
           label={t('recipe.share')}
-          onPress={() => kitchen.share(shoppingList(kitchen.saved.getState(), recipe))}
+          onPress={() => kitchen.share(shoppingList(recipe.title, servings, scaled.ingredients))}
         />
       }
       dock={<RecipeDock recipe={recipe} />}
     >
-      <Toolbar recipe={recipe} beforeChange={place.remember} />
-      <RecipeBody recipe={recipe} place={place} atOnce={!!step} />
+      <Toolbar recipeId={recipe.id} servings={servings} beforeChange={scroll.remember} />
+      <RecipeBody recipe={recipe} scroll={scroll} scaled={scaled} />
     </Screen>
   );
 }

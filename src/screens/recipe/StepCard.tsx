@@ -1,23 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import type { Recipe, Step } from '@/domain/recipe';
+import type { Span } from '@/domain/scaling/template';
 import { t } from '@/i18n';
-import { layout, spacing } from '@/theme';
-import { AmountText } from './AmountText';
+import { layout, spacing, useSurfaces } from '@/theme';
+import { RichText } from './RichText';
 import { StepTimers } from './StepTimers';
 
 interface Props {
   recipe: Recipe;
   step: Step;
+  spans: Span[];
+  compact: boolean;
 }
 
-export function StepCard({ recipe, step }: Props) {
-  const viewMode = useSaved(({ settings }) => settings.viewMode);
-  const compact = viewMode === 'compact';
+export function StepCard({ recipe, step, spans, compact }: Props) {
+  const surfaces = useSurfaces();
   return (
-    <View testID={`step-${step.order}`} style={[layout.card, styles.card]}>
+    <View testID={`step-${step.order}`} style={[surfaces.card, styles.card]}>
       <View style={compact && styles.beside}>
         <Picture
           imageKey={step.imageKey}
@@ -27,7 +28,7 @@ export function StepCard({ recipe, step }: Props) {
           <Text variant="caption" role="heading" aria-level={3}>
             {t('recipe.stepOf', { order: step.order, total: recipe.steps.length })}
           </Text>
-          <AmountText recipe={recipe} select={({ steps }) => steps[step.order - 1]?.[viewMode]} />
+          <RichText spans={spans} />
         </View>
       </View>
       <StepTimers recipe={recipe} step={step} />

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { kitchen, useSaved } from '@/application/kitchen';
@@ -27,7 +26,7 @@ function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
   if (timers.length === 0) {
     return (
       <Button
-        look="outlined"
+        variant="outlined"
         icon="timer-outline"
         title={t('recipe.startTimer', { time: clockText(seconds) })}
         onPress={() => kitchen.timers.startStep(recipe, step)}
@@ -40,7 +39,7 @@ function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
         <TimerChip key={timer.id} timer={timer} />
       ))}
       <Button
-        look="plain"
+        variant="plain"
         icon="add"
         title={t('recipe.anotherBatch')}
         onPress={() => kitchen.timers.startStep(recipe, step, true)}
@@ -50,18 +49,23 @@ function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
   );
 }
 
-export const StepTimers = memo(function StepTimers({ recipe, step }: Props) {
+export function StepTimers({ recipe, step }: Props) {
   if (!step.choosesDoneness && step.timerSeconds === null) return null;
   return (
     <View style={[layout.stack, styles.timers]}>
       {step.timerSeconds === null ? (
-        <Button look="outlined" icon="egg" title={t('recipe.chooseDoneness')} onPress={openBoil} />
+        <Button
+          variant="outlined"
+          icon="egg"
+          title={t('recipe.chooseDoneness')}
+          onPress={openBoil}
+        />
       ) : (
         <Timing recipe={recipe} step={step} seconds={step.timerSeconds} />
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   timers: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },

@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Segments } from '@/components/common/Segments';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { VIEW_MODES } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export const ViewModeSwitch = ({ beforeChange, style }: Props) => (
-  <Segments
+  <SegmentedControl
     label={t('recipe.viewMode')}
     values={VIEW_MODES}
     value={useSaved(({ settings }) => settings.viewMode)}

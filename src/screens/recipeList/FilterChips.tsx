@@ -1,9 +1,9 @@
-import { memo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
-import { Rail } from '@/components/common/Rail';
+import { ScrollRow } from '@/components/common/ScrollRow';
 import { Section } from '@/components/common/Section';
-import { Sheet } from '@/components/layout/Sheet';
+import { BottomSheet } from '@/components/layout/BottomSheet';
 import { CATEGORIES, DIFFICULTIES } from '@/domain/recipe';
 import { NO_FILTERS, type RecipeFilters } from '@/domain/search';
 import { t } from '@/i18n';
@@ -23,7 +23,7 @@ interface Option {
 
 const TIME_LIMITS = [15, 30, 60];
 
-const OPTIONS: Option[] = [
+const filterOptions = (): Option[] => [
   { name: 'unreadOnly', value: true, title: t('recipes.unread') },
   ...CATEGORIES.map((value) => ({
     name: 'category' as const,
@@ -46,8 +46,9 @@ const GROUPS = ['category', 'maxMinutes', 'difficulty', 'unreadOnly'] as const;
 /** Offered beside the search field even when they are off. */
 const SHORTCUTS: Option['value'][] = [true, 15];
 
-export const FilterChips = memo(function FilterChips({ onChange, ...chosen }: Props) {
+export function FilterChips({ onChange, ...chosen }: Props) {
   const [isOpen, setOpen] = useState(false);
+  const options = filterOptions();
   const isOn = ({ name, value }: Option) => chosen[name] === value;
 
   function chip(option: Option) {
@@ -60,17 +61,17 @@ export const FilterChips = memo(function FilterChips({ onChange, ...chosen }: Pr
   const isShortcut = ({ value }: Option) => SHORTCUTS.includes(value);
   return (
     <>
-      <Rail>
+      <ScrollRow>
         <Chip
           title={t('recipes.filters')}
           trailingIcon="options-outline"
           onPress={() => setOpen(true)}
         />
-        {OPTIONS.filter((option) => isOn(option) && !isShortcut(option)).map(chip)}
-        {OPTIONS.filter(isShortcut).map(chip)}
-      </Rail>
+        {options.filter((option) => isOn(option) && !isShortcut(option)).map(chip)}
+        {options.filter(isShortcut).map(chip)}
+      </ScrollRow>
       {isOpen && (
-        <Sheet
+        <BottomSheet
           title={t('recipes.filters')}
           dismissTitle={t('common.done')}
           onDismiss={() => setOpen(false)}
@@ -78,12 +79,12 @@ export const FilterChips = memo(function FilterChips({ onChange, ...chosen }: Pr
           {GROUPS.map((group) => (
             <Section key={group} title={t(`recipes.groups.${group}`)}>
               <View style={layout.wrap}>
-                {OPTIONS.filter(({ name }) => name === group).map(chip)}
+                {options.filter(({ name }) => name === group).map(chip)}
               </View>
             </Section>
           ))}
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );
-});
+}

@@ -5,7 +5,6 @@ import { CATEGORIES } from '@/domain/recipe';
 import { NO_FILTERS } from '@/domain/search';
 import { t } from '@/i18n';
 import type { TabRoutes } from '@/navigation/routes';
-import { TAB_ICONS } from '@/navigation/tabs';
 import { Filters } from './Filters';
 import { Results } from './Results';
 
@@ -35,7 +34,7 @@ function Search({ params }: { params: Props['route']['params'] }) {
 }
 
 export const RecipeListScreen = ({ route }: Props) => (
-  <Screen title={t('tabs.Recipes')} tabIcon={TAB_ICONS.Recipes.chosen}>
+  <Screen tab="Recipes" title={t('tabs.Recipes')}>
     <Search params={route.params} />
   </Screen>
 );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { kitchen } from '@/application/kitchen';
 import { Icon } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
-import { Tap } from '@/components/common/Tap';
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Touchable } from '@/components/common/Touchable';
+import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { t } from '@/i18n';
@@ -28,18 +28,18 @@ export function SettingsScreen() {
         </Section>
         <Section title={t('settings.data')}>
           <StatisticsSwitch />
-          <Tap onPress={() => navigation.navigate('Privacy')}>
+          <Touchable onPress={() => navigation.navigate('Privacy')}>
             <Row icon="shield-checkmark-outline" title={t('privacy.title')}>
               <Icon name="chevron-forward" />
             </Row>
-          </Tap>
-          <Tap onPress={() => setAsking(true)}>
+          </Touchable>
+          <Touchable onPress={() => setAsking(true)}>
             <Row icon="trash-outline" title={t('settings.reset')} />
-          </Tap>
+          </Touchable>
         </Section>
       </Page>
       {isAsking && (
-        <ConfirmSheet
+        <ConfirmDialog
           title={t('settings.resetTitle')}
           message={t('settings.resetMessage')}
           confirmTitle={t('settings.resetConfirm')}

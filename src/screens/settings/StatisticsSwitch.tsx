@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
-import { colors, radius, size, spacing } from '@/theme';
+import { makeStyles, radius, size, spacing } from '@/theme';
 import { Row } from './Row';
 
 /** The whole row is the switch, which is easier for a thumb than the system's small one. */
 export function StatisticsSwitch() {
+  const styles = useStyles();
   const { statsEnabled, lastSyncAt } = useSaved(({ settings }) => settings);
   const detail = [
     t('settings.statisticsAbout'),
@@ -15,7 +16,7 @@ export function StatisticsSwitch() {
     lastSyncAt && t('settings.lastSent', { date: dayText(lastSyncAt) }),
   ];
   return (
-    <Tap
+    <Touchable
       role="switch"
       aria-checked={statsEnabled}
       onPress={() => kitchen.statistics.setEnabled(!statsEnabled)}
@@ -29,22 +30,22 @@ export function StatisticsSwitch() {
           <View style={styles.thumb} />
         </View>
       </Row>
-    </Tap>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   track: {
     width: size.button,
     padding: spacing.xxs,
     borderRadius: radius.round,
     backgroundColor: colors.outline,
   },
-  on: { alignItems: 'flex-end', backgroundColor: colors.primaryPressed },
+  on: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: {
     width: size.largeIcon,
     height: size.largeIcon,
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
-});
+}));

@@ -15,7 +15,7 @@ export function NotificationStatus() {
       title={t('settings.notifications')}
       detail={t(`settings.permission.${permission}`)}
     >
-      {action && <Button look="outlined" {...action} />}
+      {action && <Button variant="outlined" {...action} />}
     </Row>
   );
 }
@@ -38,7 +38,9 @@ export function PictureStatus() {
       title={t('settings.pictures')}
       detail={detail.filter(Boolean).join(' ')}
     >
-      {!isComplete && <Button look="outlined" title={t('common.retry')} onPress={retryPictures} />}
+      {!isComplete && (
+        <Button variant="outlined" title={t('common.retry')} onPress={retryPictures} />
+      )}
     </Row>
   );
 }

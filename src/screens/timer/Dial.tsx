@@ -9,8 +9,8 @@ import { TimeRing } from '@/components/timers/TimeRing';
 import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { timeOfDayText } from '@/i18n/dates';
-import { colors, layout, radius, size as sizes, spacing } from '@/theme';
-import { SettingYolk } from './SettingYolk';
+import { layout, makeStyles, radius, size as sizes, spacing } from '@/theme';
+import { YolkPreview } from './YolkPreview';
 
 const RING_THICKNESS = 10;
 /** Leaves the main button in view on a short phone. */
@@ -32,15 +32,15 @@ function Face({ timer }: { timer: Timer }) {
           timer={timer}
           size={size}
           thickness={RING_THICKNESS}
-          track={ringing ? 'primaryPressed' : 'trackOnPrimary'}
+          track={ringing ? 'buttonOnAccent' : 'trackOnHero'}
         />
       </View>
-      {timer.egg && <SettingYolk timer={timer} egg={timer.egg} size={size * 0.34} />}
+      {timer.egg && <YolkPreview timer={timer} egg={timer.egg} size={size * 0.34} />}
       <Countdown
         standsAlone
         timer={timer}
         variant="display"
-        color={ringing ? 'text' : 'onPrimary'}
+        color={ringing ? 'onAccent' : 'onPrimary'}
 
         style={{ fontSize, lineHeight: fontSize * 1.15, marginBottom: timer.egg ? size * 0.06 : 0 }}
       />
@@ -64,6 +64,7 @@ function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
 }
 
 export function Dial({ timer }: { timer: Timer }) {
+  const styles = useStyles();
   if (!isRinging(timer)) {
     return (
       <HeroCard style={styles.card}>
@@ -76,14 +77,14 @@ export function Dial({ timer }: { timer: Timer }) {
   return (
     <View style={[styles.card, styles.ringing]}>
       <Face timer={timer} />
-      <Text variant="label" style={layout.centredText}>
+      <Text variant="label" color="onAccent" style={layout.centredText}>
         {timer.egg ? `${title}\n${body}` : body}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   card: { alignItems: 'center', gap: spacing.ms, padding: spacing.md },
-  ringing: { backgroundColor: colors.yolk, borderRadius: radius.hero },
-});
+  ringing: { backgroundColor: colors.accent, borderRadius: radius.hero },
+}));

@@ -2,25 +2,29 @@ import { View } from 'react-native';
 import { originText } from '@/application/timers/wording';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
-import { Tap } from '@/components/common/Tap';
+import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
 import { findRecipe } from '@/content/cookbook';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openOrigin } from '@/navigation/actions';
-import { layout } from '@/theme';
+import { layout, useSurfaces } from '@/theme';
 
 export function OriginCard({ timer }: { timer: Timer }) {
+  const surfaces = useSurfaces();
   const recipe = findRecipe(timer.recipeId);
   if (!recipe) return null;
   return (
-    <Tap onPress={() => openOrigin(timer)} style={[layout.card, layout.row, layout.snug]}>
+    <Touchable
+      onPress={() => openOrigin(timer)}
+      style={[surfaces.card, layout.row, layout.compact]}
+    >
       <Picture imageKey={`${recipe.imageKey}-thumb`} style={pictureStyles.small} />
       <View style={layout.fill}>
         <Text variant="label">{originText(timer)}</Text>
         <Text variant="caption">{t('timers.openRecipe')}</Text>
       </View>
       <Icon name="chevron-forward" />
-    </Tap>
+    </Touchable>
   );
 }

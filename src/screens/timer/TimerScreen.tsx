@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Blank } from '@/components/common/Blank';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -28,7 +28,7 @@ const Controls = ({ timer }: { timer: Timer }) => (
           id={timer.id}
           label={timer.label}
           move={move}
-          look="outlined"
+          variant="outlined"
           grow={1}
           afterMove={move === 'close' ? goBack : undefined}
         />
@@ -39,13 +39,13 @@ const Controls = ({ timer }: { timer: Timer }) => (
 
 /** Stop stays on this screen, so a second tap hits nothing and the rest of a pot stays in view. */
 const Ended = ({ timer }: { timer: Timer }) => (
-  <Blank
+  <EmptyState
     icon="checkmark-circle"
     title={t('timers.ended')}
     message={t(timer.egg && timer.rang ? 'timers.endedEgg' : 'timers.endedOther')}
   >
     <Button title={t('common.done')} onPress={goBack} />
-  </Blank>
+  </EmptyState>
 );
 
 /** The only part that follows the timer's state. */

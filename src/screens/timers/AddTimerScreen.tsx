@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
-import { Field } from '@/components/common/Field';
+import { TextField } from '@/components/common/TextField';
 import { Section } from '@/components/common/Section';
-import { useOncePerVisit } from '@/components/common/useOncePerVisit';
 import { Dock } from '@/components/layout/Dock';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -14,7 +13,7 @@ import { MAX_LABEL_LENGTH, textLength, tidyLine } from '@/domain/input/text';
 import { t } from '@/i18n';
 import { lengthError } from '@/i18n/lengthError';
 import { openTab } from '@/navigation/actions';
-import { layout, withText } from '@/theme';
+import { fontScaled, layout } from '@/theme';
 
 const PRESET_MINUTES = [1, 3, 5, 10, 15, 30, 60];
 
@@ -27,7 +26,6 @@ export function AddTimerScreen() {
   const [label, setLabel] = useState('');
   const [time, setTime] = useState({ minutes: '', seconds: '' });
   const [hasTried, setTried] = useState(false);
-  const once = useOncePerVisit();
 
   const duration = parseDuration(time.minutes, time.seconds);
   const fault = hasTried && !duration.ok ? duration.fault : null;
@@ -37,14 +35,12 @@ export function AddTimerScreen() {
     MAX_LABEL_LENGTH,
   );
 
-  const start = () =>
-    once(() => {
-      setTried(true);
-      const started =
-        duration.ok && !labelError && kitchen.timers.startCustom(tidyLine(label), duration.value);
-      if (started) openTab('Timers');
-      return started;
-    });
+  function start() {
+    setTried(true);
+    const started =
+      duration.ok && !labelError && kitchen.timers.startCustom(tidyLine(label), duration.value);
+    if (started) openTab('Timers');
+  }
 
   return (
     <Screen
@@ -56,7 +52,7 @@ export function AddTimerScreen() {
       }
     >
       <Page>
-        <Field
+        <TextField
           label={t('timers.form.label')}
           placeholder={t('timers.form.labelExample')}
           error={labelError}
@@ -66,7 +62,7 @@ export function AddTimerScreen() {
         />
         <View style={layout.wrap}>
           {(['minutes', 'seconds'] as const).map((field) => (
-            <Field
+            <TextField
               key={field}
               label={t(`timers.form.${field}`)}
               placeholder="0"
@@ -96,5 +92,5 @@ export function AddTimerScreen() {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: withText(110) },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(110) },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSaved } from '@/application/kitchen';
-import { Blank } from '@/components/common/Blank';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -9,7 +9,6 @@ import { AlertNotice } from '@/components/timers/AlertNotice';
 import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openAddTimer, openBoil } from '@/navigation/actions';
-import { TAB_ICONS } from '@/navigation/tabs';
 import { layout } from '@/theme';
 import { TimerCard } from './TimerCard';
 
@@ -32,20 +31,22 @@ export function TimersScreen() {
   }, [ringing.length]);
 
   const ordered = useSteadyOrder(timers);
-  const add = <Button look="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />;
+  const add = (
+    <Button variant="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />
+  );
 
   return (
-    <Screen showsTimer title={t('tabs.Timers')} tabIcon={TAB_ICONS.Timers.chosen}>
+    <Screen showsTimer tab="Timers" title={t('tabs.Timers')}>
       <Page ref={page}>
         {timers.length === 0 ? (
-          <Blank
+          <EmptyState
             icon="timer-outline"
             title={t('timers.emptyTitle')}
             message={t('timers.emptyMessage')}
           >
             <Button icon="egg" title={t('boil.title')} onPress={openBoil} />
             {add}
-          </Blank>
+          </EmptyState>
         ) : (
           <View style={layout.stack}>
             {ringing.length === 0 && <AlertNotice />}

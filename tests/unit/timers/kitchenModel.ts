@@ -5,7 +5,7 @@ export function kitchenModel(now) {
 
   const run = (seconds) => ({ state: 'running', end: now() + seconds * 1000, left: null });
 
-  model.catchUp = () => {
+  model.advanceTimer = () => {
     for (const [id, timer] of timers) {
       if (timer.state === 'running' && timer.end <= now())
         timers.set(id, { ...timer, state: 'ringing', rang: true });

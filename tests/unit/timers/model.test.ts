@@ -162,7 +162,7 @@ const ACTIONS = {
 };
 
 function checkTimers({ phone, model, logged }) {
-  model.catchUp();
+  model.advanceTimer();
   const actual = phone
     .timers()
     .map(({ id, state, endsAt, remainingSec }) => [

@@ -9,7 +9,7 @@ import notifee, {
   type NotificationAndroid,
 } from 'react-native-notify-kit';
 import { t } from '@/i18n';
-import { colors } from '@/theme/colors';
+import { lightColors as colors } from '@/theme/colors';
 import { reportResponse } from '../responses';
 import type { Countdown } from '../types';
 import { endsAtText } from './endsAtText';

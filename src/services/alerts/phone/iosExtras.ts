@@ -1,6 +1,6 @@
 import { createLiveActivity } from 'expo-widgets';
 import { t } from '@/i18n';
-import { colors } from '@/theme/colors';
+import { lightColors as colors } from '@/theme/colors';
 import type { Countdown } from '../types';
 import { endsAtText } from './endsAtText';
 import type { Extras } from './extras';
@@ -12,7 +12,7 @@ const findActivity = (id: string | null) =>
   activities.getInstances().find((activity) => activity.getId() === id);
 
 function activityProps(countdown: Countdown): TimerActivityProps {
-  const { card, text, secondary, primary, onPrimary, yolk } = colors;
+  const { card, text, textSecondary: secondary, primary, onPrimary, accent: yolk } = colors;
   return {
     ...countdown,
     caption: countdown.pausedTimeLeft === null ? endsAtText(countdown.endsAt) : t('timers.paused'),

@@ -1,7 +1,7 @@
 import { useId } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
-import { colors, radius, size, spacing, typography } from '@/theme';
-import { Announced } from './Announced';
+import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
+import { makeStyles, radius, size, spacing, typography, useColors } from '@/theme';
+import { AlertText } from './AlertText';
 import { Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -11,7 +11,9 @@ interface Props extends Omit<TextInputProps, 'style'> {
   style?: ViewProps['style'];
 }
 
-export function Field({ label, hint, error, style, ...props }: Props) {
+export function TextField({ label, hint, error, style, ...props }: Props) {
+  const colors = useColors();
+  const styles = useInputStyles();
   const messageId = useId();
   return (
     <View style={[styles.field, style]}>
@@ -23,13 +25,13 @@ export function Field({ label, hint, error, style, ...props }: Props) {
         aria-label={label}
         aria-invalid={!!error}
         aria-describedby={error || hint ? messageId : undefined}
-        placeholderTextColor={colors.secondary}
-        style={[inputStyles.box, props.multiline && styles.tall, !!error && styles.invalid]}
+        placeholderTextColor={colors.textSecondary}
+        style={[styles.input, props.multiline && styles.tall, !!error && styles.invalid]}
       />
       {error ? (
-        <Announced id={messageId} variant="caption" color="danger">
+        <AlertText id={messageId} variant="caption" color="textDanger">
           {error}
-        </Announced>
+        </AlertText>
       ) : (
         !!hint && (
           <Text id={messageId} variant="caption">
@@ -41,8 +43,8 @@ export function Field({ label, hint, error, style, ...props }: Props) {
   );
 }
 
-export const inputStyles = StyleSheet.create({
-  box: {
+export const useInputStyles = makeStyles((colors) => ({
+  input: {
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     width: '100%',
@@ -55,10 +57,7 @@ export const inputStyles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-});
-
-const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   tall: { minHeight: size.button * 2.5, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.danger, borderWidth: 2 },
-});
+  invalid: { borderColor: colors.textDanger, borderWidth: 2 },
+}));

@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** A row that runs from edge to edge and scrolls sideways. */
-export const Rail = ({ inset, children }: Props) => (
+export const ScrollRow = ({ inset, children }: Props) => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}

@@ -3,4 +3,4 @@ export interface Props {
 }
 
 /** Only a browser has a tab to name. */
-export const TabTitle = (_: Props) => null;
+export const DocumentTitle = (_: Props) => null;

@@ -1,5 +1,4 @@
 import { Platform, type ScrollView, type View } from 'react-native';
-import type { Recipe } from '@/domain/recipe';
 import { spacing } from '@/theme';
 
 /** How far down the screen a cook is taken to be reading. */
@@ -7,15 +6,10 @@ const READING_LINE = 0.35;
 /** A block is in view once this much of it shows above the dock. */
 const IN_VIEW_MARGIN = 64;
 
-export interface PageProps {
-  recipe: Recipe;
-  place: Place;
-}
-
-export type Place = ReturnType<typeof createPlace>;
+export type ScrollTracker = ReturnType<typeof createScrollTracker>;
 
 /** Keeps track of where on the page the cook is. */
-export function createPlace() {
+export function createScrollTracker() {
   const blocks = new Map<string, View>();
   let scroller: ScrollView | null = null;
   let anchor: { name: string; share: number; line: number } | null = null;
@@ -39,7 +33,7 @@ export function createPlace() {
       else blocks.delete(name);
     },
 
-    show: (name: string) => bring(name, 0, spacing.sm),
+    scrollTo: (name: string) => bring(name, 0, spacing.sm),
 
     hasReached(name: string) {
       const [block, viewport] = [rect(name), rect('viewport')];

@@ -1,7 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, layout, radius, spacing } from '@/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { layout, makeStyles, radius, spacing } from '@/theme';
 import { SlidingThumb } from './SlidingThumb';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -17,7 +17,8 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Segments<Value extends string>(props: Props<Value>) {
+export function SegmentedControl<Value extends string>(props: Props<Value>) {
+  const styles = useStyles();
   const { label, values, value, onChange, title, detail, short = title, style } = props;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -26,9 +27,9 @@ export function Segments<Value extends string>(props: Props<Value>) {
         style={[styles.lane, { width: `${100 / values.length}%` }]}
       />
       {values.map((option) => {
-        const color = option === value ? 'onPrimary' : 'secondary';
+        const color = option === value ? 'onPrimary' : 'textSecondary';
         return (
-          <Tap
+          <Touchable
             key={option}
             role="radio"
             aria-checked={option === value}
@@ -44,21 +45,21 @@ export function Segments<Value extends string>(props: Props<Value>) {
                 {detail(option)}
               </Text>
             )}
-          </Tap>
+          </Touchable>
         );
       })}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { flexDirection: 'row', backgroundColor: colors.hairline, borderRadius: radius.control },
+const useStyles = makeStyles((colors) => ({
+  track: { flexDirection: 'row', backgroundColor: colors.track, borderRadius: radius.control },
   lane: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     backgroundColor: colors.primary,
-    borderColor: colors.hairline,
+    borderColor: colors.track,
     borderWidth: 3,
     borderRadius: radius.control,
   },
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-});
+}));

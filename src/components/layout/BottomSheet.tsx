@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
-import { colors, layout, radius, size, spacing } from '@/theme';
+import { layout, makeStyles, radius, size, spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useReducedMotion } from '../common/useReducedMotion';
@@ -16,7 +16,8 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ title, dismissTitle = t('common.cancel'), onDismiss, children }: Props) {
+export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props) {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -51,7 +52,11 @@ export function Sheet({ title, dismissTitle = t('common.cancel'), onDismiss, chi
             ]}
           >
             {children}
-            <Button look="outlined" title={dismissTitle} onPress={onDismiss} />
+            <Button
+              variant="outlined"
+              title={dismissTitle ?? t('common.cancel')}
+              onPress={onDismiss}
+            />
           </ScrollView>
         </View>
       </View>
@@ -59,7 +64,7 @@ export function Sheet({ title, dismissTitle = t('common.cancel'), onDismiss, chi
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   scrim: {
     flex: 1,
     justifyContent: 'flex-end',
@@ -71,10 +76,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.column,
     overflow: 'hidden',
-    backgroundColor: colors.onPrimary,
+    backgroundColor: colors.sheet,
     borderTopLeftRadius: radius.bar,
     borderTopRightRadius: radius.bar,
   },
   top: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+}));

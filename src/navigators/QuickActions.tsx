@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { Tap } from '@/components/common/Tap';
-import { Sheet } from '@/components/layout/Sheet';
+import { Touchable } from '@/components/common/Touchable';
+import { BottomSheet } from '@/components/layout/BottomSheet';
 import { t } from '@/i18n';
-import { colors, layout, radius, size } from '@/theme';
-import { openAddTimer, openBoil } from './actions';
+import { openAddTimer, openBoil } from '@/navigation/actions';
+import { layout, makeStyles, radius, size } from '@/theme';
 
 export function QuickActions() {
+  const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const choose = (open: () => void) => () => {
     setOpen(false);
@@ -16,24 +16,24 @@ export function QuickActions() {
   };
   return (
     <>
-      <Tap
+      <Touchable
         aria-label={t('tabs.quickActions')}
         onPress={() => setOpen(true)}
         style={[layout.centred, styles.plus]}
       >
         <Icon name="add" color="onPrimary" size={radius.bar} />
-      </Tap>
+      </Touchable>
       {isOpen && (
-        <Sheet title={t('tabs.quickActions')} onDismiss={() => setOpen(false)}>
+        <BottomSheet title={t('tabs.quickActions')} onDismiss={() => setOpen(false)}>
           <Button large icon="egg" title={t('boil.title')} onPress={choose(openBoil)} />
           <Button large icon="timer" title={t('timers.add')} onPress={choose(openAddTimer)} />
-        </Sheet>
+        </BottomSheet>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   plus: {
     position: 'absolute',
     top: (size.tabBar - size.largeButton) / 2,
@@ -43,4 +43,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.primary,
   },
-});
+}));

@@ -3,10 +3,10 @@ import { kitchen } from '@/application/kitchen';
 import { shownSeconds, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { countdownText } from '../timers/Countdown';
-import type { Props } from './TabTitle';
+import type { Props } from './DocumentTitle';
 
 /** The soonest countdown, or else the screen's name. */
-export function TabTitle({ title }: Props) {
+export function DocumentTitle({ title }: Props) {
   useEffect(() => {
     function name() {
       const [timer] = soonestFirst(kitchen.saved.getState().timers);

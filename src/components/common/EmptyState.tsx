@@ -12,13 +12,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export const Blank = ({ icon, title, message, children }: Props) => (
+export const EmptyState = ({ icon, title, message, children }: Props) => (
   <View style={styles.blank}>
     <Icon name={icon} size={spacing.xl} />
     <Text variant="title" style={layout.centredText}>
       {title}
     </Text>
-    <Text color="secondary" style={layout.centredText}>
+    <Text color="textSecondary" style={layout.centredText}>
       {message}
     </Text>
     {children && <View style={[layout.stack, styles.actions]}>{children}</View>}

@@ -1,8 +1,11 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { kitchen } from '@/application/kitchen';
 import { useReducedMotion } from '@/components/common/useReducedMotion';
+import { navigation, openTimer } from '@/navigation/actions';
+import { linking } from '@/navigation/linking';
+import type { RootRoutes } from '@/navigation/routes';
 import { BoilScreen } from '@/screens/boil/BoilScreen';
 import { NotFoundScreen } from '@/screens/errors/NotFoundScreen';
 import { LogEntryScreen } from '@/screens/logEntry/LogEntryScreen';
@@ -12,32 +15,28 @@ import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TimerScreen } from '@/screens/timer/TimerScreen';
 import { AddTimerScreen } from '@/screens/timers/AddTimerScreen';
-import { colors } from '@/theme';
-import { navigation, openTimer } from './actions';
-import { gateScreen } from './gateScreen';
-import { linking } from './linking';
-import type { RootRoutes } from './routes';
+import { useColors, useIsDark } from '@/theme';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
-
 /** `getComponent` puts off evaluating a screen's code until it is first shown. */
 export function RootNavigator() {
   const [isReady, setReady] = useState(false);
+  const { background } = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   const animation = useReducedMotion() ? 'none' : 'default';
   useEffect(() => (isReady ? kitchen.onAlertTap(openTimer) : undefined), [isReady]);
 
   return (
     <NavigationContainer
       ref={navigation}
-      theme={theme}
+      theme={{ ...base, colors: { ...base.colors, background } }}
       linking={linking}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenLayout={gateScreen} screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Boil" getComponent={() => BoilScreen} />
         <Stack.Screen name="AddTimer" getComponent={() => AddTimerScreen} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
@@ -6,9 +6,10 @@ import { recipes } from '@/content/cookbook';
 import { EGGS_PER_LEVEL, levelOf, readCount } from '@/domain/progress/progress';
 import { EGGS_FOR } from '@/domain/progress/rewards';
 import { t } from '@/i18n';
-import { colors, layout, radius, spacing } from '@/theme';
+import { layout, makeStyles, radius, spacing } from '@/theme';
 
-export function Tally() {
+export function ProgressSummary() {
+  const styles = useStyles();
   const eggs = useSaved(({ progress }) => progress.eggs);
   const read = useSaved(({ progress }) => readCount(progress));
   const level = levelOf(eggs);
@@ -43,13 +44,13 @@ export function Tally() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   ends: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
   track: {
     height: spacing.sm,
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.trackOnPrimary,
+    backgroundColor: colors.trackOnHero,
   },
-  bar: { height: '100%', borderRadius: radius.round, backgroundColor: colors.yolk },
-});
+  bar: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accent },
+}));

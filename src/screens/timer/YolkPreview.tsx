@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The yolk as it is now. Past zero it goes on setting, as it does in the pot. */
-export function SettingYolk({ timer, egg, size }: Props) {
+export function YolkPreview({ timer, egg, size }: Props) {
   const { level, towardsNext } = yolkStage(
     donenessLevels,
     egg,
@@ -37,7 +37,7 @@ export function SettingYolk({ timer, egg, size }: Props) {
       <Text
         variant="tab"
 
-        color={timer.state === 'ringing' ? 'text' : 'onPrimary'}
+        color={timer.state === 'ringing' ? 'onAccent' : 'onPrimary'}
       >
         {t('timers.yolkNow', { name: reached?.name ?? t('timers.raw') })}
       </Text>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 
 interface Props {
   title: string;
@@ -13,20 +13,20 @@ interface Props {
 }
 
 /** Asks before something that cannot be undone. */
-export const ConfirmSheet = ({ message, confirmTitle, onConfirm, ...sheet }: Props) => (
-  <Sheet {...sheet}>
-    <Text color="secondary" style={styles.message}>
+export const ConfirmDialog = ({ message, confirmTitle, onConfirm, ...sheet }: Props) => (
+  <BottomSheet {...sheet}>
+    <Text color="textSecondary" style={styles.message}>
       {message}
     </Text>
     <Button
-      look="danger"
+      variant="danger"
       title={confirmTitle}
       onPress={() => {
         sheet.onDismiss();
         onConfirm();
       }}
     />
-  </Sheet>
+  </BottomSheet>
 );
 
 const styles = StyleSheet.create({ message: { paddingBottom: spacing.sm } });

@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Dock } from '@/components/layout/Dock';
@@ -10,24 +10,25 @@ import { frames } from '@/content/frames';
 import { t } from '@/i18n';
 import { radius } from '@/theme';
 import { Compositor } from './Compositor';
-import { Framed, framedStyles } from './Framed';
+import { Framed, framedStyles, ShotImage, type Shot } from './Framed';
 import { FramePicker } from './FramePicker';
 
 const reportCameraFault = () => kitchen.toasts.show(t('photo.cameraFailed'), 'error');
 
-export function Studio({ onAttached }: { onAttached: () => void }) {
+export function PhotoCapture({ onAttached }: { onAttached: () => void }) {
   const camera = useRef<CameraView>(null);
   const [frame, setFrame] = useState(frames[0]);
   const [canShoot, setCanShoot] = useState(false);
-  const [shot, setShot] = useState<string | null>(null);
+  const [shot, setShot] = useState<Shot | null>(null);
   const [isSaving, setSaving] = useState(false);
 
-  useEffect(() => (shot ? () => kitchen.photoDraft.discardShot(shot) : undefined), [shot]);
+  const shotUri = shot?.uri;
+  useEffect(() => (shotUri ? () => kitchen.photoDraft.discardShot(shotUri) : undefined), [shotUri]);
 
   async function shoot() {
     setCanShoot(false);
     const picture = await camera.current?.takePictureAsync({ quality: 0.9 }).catch(() => null);
-    if (picture) setShot(picture.uri);
+    if (picture) setShot({ uri: picture.uri, quarterTurns: 0 });
     else reportCameraFault();
     setCanShoot(true);
   }
@@ -44,11 +45,19 @@ export function Studio({ onAttached }: { onAttached: () => void }) {
   const actions = shot ? (
     <>
       <Button
-        look="outlined"
+        variant="outlined"
         grow={1}
         title={t('photo.retake')}
         disabled={isSaving}
         onPress={() => setShot(null)}
+      />
+      <Button
+        variant="outlined"
+        grow={1}
+        repeatable
+        title={t('photo.turn')}
+        disabled={isSaving}
+        onPress={() => setShot({ ...shot, quarterTurns: (shot.quarterTurns + 1) % 4 })}
       />
       <Button
         grow={9}
@@ -80,7 +89,7 @@ export function Studio({ onAttached }: { onAttached: () => void }) {
             onMountError={reportCameraFault}
             style={framedStyles.layer}
           />
-          {shot && <Image source={{ uri: shot }} style={framedStyles.layer} />}
+          {shot && <ShotImage shot={shot} />}
         </Framed>
         <FramePicker chosen={frame} onChoose={isSaving ? () => {} : setFrame} />
       </Page>

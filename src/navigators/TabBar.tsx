@@ -1,0 +1,98 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { TAB_ICONS } from '@/components/layout/tabIcons';
+import { t } from '@/i18n';
+import type { TabRoutes } from '@/navigation/routes';
+import { layout, makeStyles, radius, shadows, size, spacing, useIsDark } from '@/theme';
+import { QuickActions } from './QuickActions';
+
+/** The tabs are drawn ahead one at a time, so that none holds up a tap for long. */
+const PRELOAD_STEP_MS = 150;
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  index: number;
+  active: boolean;
+}
+
+function Tab({ route, index, active, navigation }: TabProps) {
+  const styles = useStyles();
+  const name = route.name as keyof TabRoutes;
+  const color = active ? 'textAction' : 'textSecondary';
+
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => {
+        const { routes, index: current } = navigation.getState();
+        if (current !== index) navigation.preload(name, routes[index]?.params);
+      },
+      (index + 1) * PRELOAD_STEP_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [index, name, navigation]);
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      aria-label={t(`tabs.${name}`)}
+      onPress={() => navigation.navigate(name, route.params)}
+      style={[layout.centred, styles.tab, name === 'Recipes' && styles.beforePlus]}
+    >
+      <Icon
+        name={TAB_ICONS[name][active ? 'active' : 'inactive']}
+        color={color}
+        size={size.largeIcon}
+      />
+      <Text variant="tab" color={color}>
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, insets, navigation }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={styles.bar}>
+      <BlurView
+        intensity={20}
+        tint={useIsDark() ? 'dark' : 'light'}
+        style={StyleSheet.absoluteFill}
+      />
+      <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.name}
+            route={route}
+            index={index}
+            active={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+      <QuickActions />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    boxShadow: shadows.bar,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm, backgroundColor: colors.frostedBar },
+  tab: { flex: 1, height: size.tabBar, gap: spacing.xxs, borderRadius: radius.card },
+  beforePlus: { marginRight: size.largeButton + spacing.sm },
+}));

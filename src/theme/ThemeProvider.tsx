@@ -1,0 +1,27 @@
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+
+const ColorsContext = createContext(lightColors);
+
+/** Follows the system's light or dark setting. */
+export const ThemeProvider = ({ children }: { children: ReactNode }) => (
+  <ColorsContext value={useColorScheme() === 'dark' ? darkColors : lightColors}>
+    {children}
+  </ColorsContext>
+);
+
+export const useColors = () => use(ColorsContext);
+
+export const useIsDark = () => useColors() === darkColors;
+
+/** `StyleSheet.create` for styles that hold colours. Returns the hook that gives them. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+) {
+  const light = StyleSheet.create<Styles>(build(lightColors));
+  const dark = StyleSheet.create<Styles>(build(darkColors));
+  return function useStyles() {
+    return useIsDark() ? dark : light;
+  };
+}
