@@ -55,8 +55,8 @@ export function createKitchen(services: KitchenServices) {
       void saved.sync();
     });
     storage.onOutsideChange((key) => {
-      if (key === STATE_KEY) void log.view.reload();
-      else if (key.startsWith('log/')) void log.view.reload(key);
+      if (key === STATE_KEY) void saved.sync();
+      else if (key.startsWith('log/')) void log.view.refresh(key);
     });
     refresh();
     ticker.followTimers();
@@ -88,6 +88,11 @@ export function createKitchen(services: KitchenServices) {
     photoDraft: createPhotoDraft(context),
 
     uses24HourClock: device.uses24HourClock,
+
+    dismissStorageReport() {
+      session.setState({ hasNewerLog: false, hasRecovered: false });
+      saved.update((state) => (state.losses.length ? { ...state, losses: [] } : state));
+    },
 
     setSettings: (settings: Partial<Settings>) => saved.update(withSettings(settings)),
 

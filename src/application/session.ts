@@ -10,8 +10,10 @@ export interface SessionState {
   permission: AlertPermission | null;
   alertsFailing: boolean;
   storageFault: StorageFault | null;
-  /** Damaged data was moved aside, and the cook has not yet dismissed the message. */
-  setAside: boolean;
+  /** A page of the log is from a newer release. */
+  hasNewerLog: boolean;
+  /** Data that an earlier launch had set aside has been brought back. */
+  hasRecovered: boolean;
 }
 
 export const createSession = (inFront: boolean) =>
@@ -20,7 +22,8 @@ export const createSession = (inFront: boolean) =>
     permission: null,
     alertsFailing: false,
     storageFault: null,
-    setAside: false,
+    hasNewerLog: false,
+    hasRecovered: false,
   }));
 
 export type Session = ReturnType<typeof createSession>;

@@ -1,6 +1,6 @@
 export interface CookLog {
   id: string;
-  /** Its place among all the dishes ever logged, from 1. */
+  /** Its place among all the entries ever written in its log book, from 1. */
   number: number;
   recipeId: string;
   servings: number;

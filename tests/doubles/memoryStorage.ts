@@ -1,3 +1,6 @@
+/** The last task to ask for the lock, for each map of entries. Tabs share one map. */
+const locks = new WeakMap();
+
 export function memoryStorage(entries = new Map()) {
   const storage = {
     entries,
@@ -13,6 +16,16 @@ export function memoryStorage(entries = new Map()) {
     },
     remove: async (key) => void entries.delete(key),
     keys: async () => [...entries.keys()],
+    lock(task) {
+      const result = (locks.get(entries) ?? Promise.resolve()).then(task);
+      locks.set(
+        entries,
+        result.catch(() => {}),
+      );
+      return result;
+    },
+    /** As when the process that holds the lock dies. */
+    releaseLock: () => void locks.delete(entries),
     onOutsideChange: () => () => {},
   };
   return storage;

@@ -102,6 +102,7 @@ export function testPhone({
     async kill() {
       await settle();
       clock.clear();
+      phone.storage.releaseLock();
       Object.assign(phone.sound, { sounding: false, vibrating: false });
     },
 

@@ -3,12 +3,17 @@ import { NO_PROGRESS } from '@/domain/progress/progress';
 import type { Activity } from '@/domain/progress/rewards';
 import { isoTime, type Context } from '../context';
 import { withRewards, type Rewards } from '../rewards';
+import { createBackoff } from '../saved/backoff';
+import { NewerFormatError } from '../saved/format';
 import type { SavedState } from '../saved/state';
 import { finishDish } from '../timers/changes';
 import type { Timers } from '../timers/createTimers';
-import { createLogPages, isCounted, pageOf } from './logPages';
+import { checkCounts, checkPages } from './checkLog';
+import { createLogPages, pageKey, pageOf } from './logPages';
 import { createLogView } from './logView';
 import type { DraftPhoto } from './photoDraft';
+import { createRecovery } from './recovery';
+import { createTrash, intoTrash, outOfTrash, photoName } from './trash';
 
 export interface LogDraft {
   recipeId: string;
@@ -16,10 +21,6 @@ export interface LogDraft {
   note: string;
   photo: DraftPhoto | null;
 }
-
-/** The name says whose photo it is, so that one without an entry can be told without reading. */
-const photoName = ({ logBook }: SavedState, number: number, id: string) =>
-  `${logBook}_${number}_${id}.jpg`;
 
 const succeeds = (work: Promise<unknown>) =>
   work.then(
@@ -29,79 +30,104 @@ const succeeds = (work: Promise<unknown>) =>
 
 /** Each action resolves to whether it was stored. One that was not has changed nothing. */
 export function createLog(context: Context, timers: Timers, rewards: Rewards) {
-  const { services, saved } = context;
+  const { services, saved, session } = context;
   const { clock, device, photoStore } = services;
-  const pages = createLogPages(context);
+  const pages = createLogPages(context, (key, entries) => view.setPage(key, entries));
   const view = createLogView(context, pages);
+  const trash = createTrash(context, pages);
+  const recovery = createRecovery(context, pages);
+  const backoff = createBackoff(clock, sweep);
 
-  /**
-   * Clears what a reset, or a save that failed or was killed, has left behind. Files are slow and a
-   * turn holds up every other write, so only the decision is made in one.
-   */
+  async function check() {
+    await recovery.kitchens();
+    await checkCounts(context, pages);
+    await recovery.pages();
+    await checkPages(context, pages);
+  }
+
+  /** Erases what was deleted or half saved, brings back what can be read, and checks the counts. */
   async function sweep() {
-    const names = await photoStore.list().catch(() => []);
-    const state = await saved.inTurn(async (current) => {
-      await pages.removeUncounted(current);
-      return current;
-    });
-    for (const name of names) {
-      const [book, number] = name.split('_');
-      if (book === state.logBook && !isCounted(state, Number(number)))
-        await photoStore.remove(name);
+    try {
+      const erased = await saved.withLock(async (state) => {
+        await trash.eraseRecords(state);
+        return state;
+      });
+      await trash.erasePhotos(erased);
+      await saved.withLock(check);
+      await view.refresh();
+      backoff.succeeded();
+    } catch (error) {
+      if (!(error instanceof NewerFormatError)) backoff.failed();
     }
   }
 
-  async function append(state: SavedState, { photo, ...draft }: LogDraft) {
+  async function append({ photo, ...draft }: LogDraft) {
+    await check();
+    const { logBook, logLength } = saved.store.getState();
     const now = clock.now();
     const id = device.uuid();
-    const number = state.progress.cookCount + 1;
-    const photoPath = photo && photoName(state, number, id);
-    if (photo && photoPath) await photoStore.keep(photo.uri, photoPath);
-
+    const number = logLength + 1;
+    const photoPath = photo && photoName(logBook, number, id);
     const frameId = photo?.frameId ?? null;
     const entry: CookLog = { ...draft, id, number, photoPath, frameId, createdAt: isoTime(now) };
-    const entries = [...(await pages.read(state, pageOf(number))), entry];
-    await pages.write(state, pageOf(number), entries);
+    const item = { id, pageKey: pageKey(logBook, pageOf(number)), photoPath };
 
-    // This one write makes the entry count, gives its eggs and closes its timers.
+    // A page of a newer release refuses here, before anything is written.
+    await pages.edit(item.pageKey, (entries) => entries);
+    // The entry starts out in the trash, so that a save that is cut short leaves nothing behind.
+    await saved.commit(intoTrash(item));
+    if (photo && photoPath) await photoStore.keep(photo.uri, photoPath);
+    await pages.edit(item.pageKey, (entries) => [...entries, entry]);
+
+    // This one write shows the entry, gives its eggs and closes its timers.
     const logged: Activity = { type: 'dishLogged', recipeId: draft.recipeId };
     const finish = (before: SavedState) => finishDish(before, draft.recipeId, now);
     const before = saved.store.getState();
-    await saved.commit((current) => withRewards(finish(current).state, [logged], now));
+    await saved.commit((current) => ({
+      ...outOfTrash([item])(withRewards(finish(current).state, [logged], now)),
+      logLength: number,
+    }));
 
     timers.withdrawUndoFor(draft.recipeId);
-    view.setPage(pageOf(number), entries);
     rewards.announce([logged, ...finish(before).activities], before);
   }
 
-  async function remove({ id, number, photoPath }: CookLog) {
-    await saved.inTurn(async (state) => {
-      const page = pageOf(number);
-      const entries = (await pages.read(state, page)).filter((entry) => entry.id !== id);
-      await pages.write(state, page, entries);
-      view.setPage(page, entries);
+  async function discard({ id, photoPath }: CookLog) {
+    const key = view.pageKeyOf(id);
+    if (!key) return;
+    const item = { id, pageKey: key, photoPath };
+    await saved.commit(intoTrash(item)).catch(async () => {
+      // Deleting has to work in full storage too, where only a write that shrinks an entry holds.
+      await trash.eraseEntry(item);
+      saved.update(intoTrash(item));
     });
-    if (photoPath) await photoStore.remove(photoPath);
+  }
+
+  async function reset() {
+    const logBook = device.uuid();
+    const emptyLog = { logBook, logLength: 0, trash: [], resetTo: logBook, losses: [] };
+    await saved.commit((state) => ({ ...state, ...emptyLog, progress: NO_PROGRESS }));
+    session.setState({ hasNewerLog: false, hasRecovered: false });
+  }
+
+  async function thenSweep(task: () => Promise<void>) {
+    const stored = await succeeds(saved.withLock(task));
+    await sweep();
+    return stored;
   }
 
   return {
     view,
-    sweep: () => succeeds(sweep()),
+    sweep,
     openPhoto: photoStore.open,
 
     async add(draft: LogDraft) {
-      const stored = await succeeds(saved.inTurn((state) => append(state, draft)));
-      if (!stored) await succeeds(sweep());
+      const stored = await succeeds(saved.withLock(() => append(draft)));
+      await (stored ? view.refresh() : sweep());
       return stored;
     },
 
-    remove: (entry: CookLog) => succeeds(remove(entry)),
-
-    async resetProgress() {
-      const reset = () => saved.commit((state) => ({ ...state, progress: NO_PROGRESS }));
-      const stored = await succeeds(saved.inTurn(reset));
-      await Promise.all([succeeds(sweep()), view.reload()]);
-      return stored;
-    },
+    remove: (entry: CookLog) => thenSweep(() => discard(entry)),
+    resetProgress: () => thenSweep(reset),
   };
 }

@@ -1,25 +1,27 @@
-import { array, enum as oneOf, int, literal, nullable, object, string } from 'zod/mini';
+import * as v from 'valibot';
 import type { ImageAsset } from '@/domain/pictures/imageAsset';
 import type { SavedAsset } from '@/domain/pictures/restoreAssets';
 import type { Clock } from '@/services/clock/types';
 import type { KeyValueStorage } from '@/services/storage/types';
+import { decode, encode, type Format } from '../saved/format';
+import { listOf } from '../saved/salvage';
 
 const STORAGE_KEY = 'pictures';
-const FORMAT_VERSION = 1;
 const BATCH_MILLISECONDS = 2_000;
 
-const savedRecords = () =>
-  object({
-    version: literal(FORMAT_VERSION),
-    assets: array(
-      object({
-        key: string(),
-        state: oneOf(['bundled', 'pending', 'downloading', 'ready', 'failed']),
-        attempts: int(),
-        lastError: nullable(string()),
+const FORMAT: Format<{ assets: SavedAsset[] }> = {
+  migrations: [],
+  schema: v.object({
+    assets: listOf(
+      v.object({
+        key: v.string(),
+        state: v.picklist(['bundled', 'pending', 'downloading', 'ready', 'failed']),
+        attempts: v.pipe(v.number(), v.integer(), v.minValue(0)),
+        lastError: v.nullable(v.string()),
       }),
     ),
-  });
+  }),
+};
 
 /** The records can be rebuilt from the files, so neither a bad read nor a failed write is an error. */
 export function createAssetRecords(
@@ -32,7 +34,7 @@ export function createAssetRecords(
   function saveNow() {
     cancelBatch?.();
     cancelBatch = null;
-    const text = JSON.stringify({ version: FORMAT_VERSION, assets: currentAssets() });
+    const text = encode(FORMAT, { assets: currentAssets() });
     if (text === storedText) return;
     storedText = text;
     storage.set(STORAGE_KEY, text).catch(() => (storedText = null));
@@ -42,7 +44,7 @@ export function createAssetRecords(
     async read(): Promise<SavedAsset[]> {
       try {
         storedText = await storage.get(STORAGE_KEY);
-        return storedText ? savedRecords().parse(JSON.parse(storedText)).assets : [];
+        return decode(FORMAT, storedText ?? '')?.content.assets ?? [];
       } catch {
         return [];
       }

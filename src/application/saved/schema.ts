@@ -1,89 +1,132 @@
-import * as z from 'zod/mini';
-import { EGG_SIZES, START_STATES } from '@/domain/boil/boilTime';
+import * as v from 'valibot';
+import { badges } from '@/content/badges';
+import { findRecipe } from '@/content/cookbook';
+import { EGG_SIZES, MAX_ALTITUDE_METRES, START_STATES } from '@/domain/boil/boilTime';
 import type { CookLog } from '@/domain/cookLog';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { MEASURES } from '@/domain/scaling/quantity';
 import { VIEW_MODES } from '@/domain/scaling/scaleRecipe';
-import { TIMER_STATES } from '@/domain/timers/timer';
-import type { SavedState } from './state';
+import { t } from '@/i18n';
+import type { Format } from './format';
+import { LOSS_KINDS } from './losses';
+import { KITCHEN_MIGRATIONS } from './migrations';
+import { listOf, recordOf, withDefaults } from './salvage';
+import { BLANK_STATE, type SavedState } from './state';
 
-const between = (least: number, most = Infinity) => z.int().check(z.gte(least), z.lte(most));
+/** Far beyond any cook, and small enough to count up to. */
+const MAX_COUNT = 10_000_000;
+const LONG_AGO = '1970-01-01T00:00:00.000Z';
+
+const text = v.string();
+const flag = v.boolean();
+const textWhere = (holds: (value: string) => boolean) => v.pipe(text, v.check(holds));
+const between = (least: number, most = MAX_COUNT) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+/** For a detail that is not worth losing its owner over. */
+const orNull = <Value>(schema: v.GenericSchema<unknown, Value>) =>
+  v.fallback(v.nullable(schema), null);
+
+const id = textWhere((value) => /^[\w-]+$/.test(value));
 const count = between(0);
 const level = between(1, 7);
+const levels = v.pipe(
+  listOf(level),
+  v.transform((all) => [...new Set(all)]),
+);
 const servings = between(MIN_SERVINGS, MAX_SERVINGS);
-const moment = z.string().check(z.refine((text) => !Number.isNaN(Date.parse(text))));
-const optionalText = z.nullable(z.string());
+const moment = textWhere((value) => /^\d{4}-.+T/.test(value) && !Number.isNaN(Date.parse(value)));
+const recipeId = textWhere((value) => findRecipe(value) !== undefined);
+const badgeId = textWhere((value) => badges.some((badge) => badge.id === value));
 
 const conditions = {
-  size: z.enum(EGG_SIZES),
-  start: z.enum(START_STATES),
-  altitudeMetres: z.number(),
+  size: v.fallback(v.picklist(EGG_SIZES), BLANK_STATE.boil.size),
+  start: v.fallback(v.picklist(START_STATES), BLANK_STATE.boil.start),
+  altitudeMetres: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_ALTITUDE_METRES)), 0),
 };
 
-const timer = z
-  .object({
-    id: z.string(),
-    label: z.string(),
-    recipeId: optionalText,
+/** A timer keeps its alarm as long as its times can be read. */
+const timer = v.pipe(
+  v.object({
+    id,
+    label: v.fallback(text, () => t('storage.unnamedTimer')),
+    recipeId: orNull(recipeId),
     durationSec: between(1),
-    state: z.enum(TIMER_STATES),
-    endsAt: z.nullable(moment),
+    state: v.picklist(['running', 'paused', 'ringing']),
+    endsAt: orNull(moment),
     remainingSec: count,
     runSec: between(1),
-    rang: z.boolean(),
-    step: z.nullable(z.object({ order: between(1), servings })),
-    egg: z.nullable(z.object({ ...conditions, level })),
-    notificationId: optionalText,
-    liveActivityId: optionalText,
-  })
-  .check(z.refine(({ state, endsAt }) => (state === 'paused') === (endsAt === null)));
+    rang: v.fallback(flag, false),
+    step: orNull(v.object({ order: between(1), servings })),
+    egg: orNull(v.object({ ...conditions, level })),
+    notificationId: orNull(text),
+    liveActivityId: orNull(text),
+  }),
+  v.check(({ state, endsAt }) => (state === 'paused') === (endsAt === null)),
+);
 
-export const stateSchema: z.ZodMiniType<SavedState> = z.object({
-  timers: z.array(timer),
-  dishes: z.record(
-    z.string(),
-    z.object({ servings, ticked: z.array(z.string()), touchedAt: moment }),
-  ),
-  boil: z.object(conditions),
-  lastBoil: z.nullable(z.object({ ...conditions, levels: z.array(level) })),
-  settings: z.object({
-    statsEnabled: z.boolean(),
-    statsId: optionalText,
-    viewMode: z.enum(VIEW_MODES),
-    lastSyncAt: z.nullable(moment),
-    measures: z.enum(MEASURES),
-    silentSwitchExplained: z.boolean(),
-  }),
-  progress: z.object({
-    eggs: count,
-    cookCount: count,
-    boiledLevels: z.array(level),
-    recipes: z.record(
-      z.string(),
-      z.object({
-        recipeId: z.string(),
-        read: z.boolean(),
-        firstReadAt: z.nullable(moment),
-        openCount: count,
-        lastOpenedAt: moment,
-      }),
-    ),
-    badges: z.record(z.string(), moment),
-  }),
-  logBook: z.string(),
+const dish = v.object({
+  servings,
+  ticked: v.fallback(listOf(text), []),
+  touchedAt: moment,
 });
 
-export const logPageSchema: z.ZodMiniType<{ entries: CookLog[] }> = z.object({
-  entries: z.array(
-    z.object({
-      id: z.string(),
-      number: between(1),
-      recipeId: z.string(),
-      servings,
-      note: z.string(),
-      photoPath: optionalText,
-      frameId: optionalText,
-      createdAt: moment,
+const pot = v.object({ ...conditions, levels: v.pipe(levels, v.minLength(1)) });
+
+const recipeProgress = (key: string) =>
+  v.pipe(
+    v.object({
+      read: v.fallback(flag, false),
+      firstReadAt: orNull(moment),
+      openCount: v.fallback(count, 0),
+      lastOpenedAt: v.fallback(moment, LONG_AGO),
     }),
-  ),
+    v.transform((own) => ({ ...own, recipeId: key, read: own.read || own.firstReadAt !== null })),
+  );
+
+/** `first` is a new cook's state, which gives each field its default. */
+export const kitchenFormat = (first: SavedState): Format<SavedState> => ({
+  migrations: KITCHEN_MIGRATIONS,
+  schema: withDefaults(first, {
+    timers: listOf(timer),
+    dishes: recordOf(recipeId, () => dish),
+    boil: v.object(conditions),
+    lastBoil: v.nullable(pot),
+    settings: withDefaults(first.settings, {
+      statsEnabled: flag,
+      statsId: v.nullable(id),
+      viewMode: v.picklist(VIEW_MODES),
+      lastSyncAt: v.nullable(moment),
+      measures: v.picklist(MEASURES),
+      silentSwitchExplained: flag,
+    }),
+    progress: withDefaults(first.progress, {
+      eggs: count,
+      cookCount: count,
+      boiledLevels: levels,
+      recipes: recordOf(recipeId, recipeProgress),
+      badges: recordOf(badgeId, () => moment),
+    }),
+    logBook: id,
+    logLength: count,
+    trash: listOf(v.object({ id, pageKey: text, photoPath: orNull(text) })),
+    resetTo: v.nullable(id),
+    losses: listOf(v.object({ kind: v.picklist(LOSS_KINDS), key: text, count })),
+    recovered: listOf(text),
+  }),
 });
+
+const logEntry = v.object({
+  id,
+  number: between(1),
+  recipeId: text,
+  servings,
+  note: text,
+  photoPath: v.nullable(text),
+  frameId: v.nullable(text),
+  createdAt: moment,
+});
+
+export const LOG_PAGE_FORMAT: Format<{ entries: CookLog[] }> = {
+  migrations: [],
+  schema: v.object({ entries: listOf(logEntry) }),
+};

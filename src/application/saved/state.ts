@@ -5,6 +5,7 @@ import type { Measures } from '@/domain/scaling/quantity';
 import type { ViewMode } from '@/domain/scaling/scaleRecipe';
 import type { Timer } from '@/domain/timers/timer';
 import type { Device } from '@/services/device/types';
+import type { Loss } from './losses';
 
 export interface Settings {
   statsEnabled: boolean;
@@ -19,6 +20,12 @@ export interface Pot extends BoilConditions {
   levels: number[];
 }
 
+export interface Trashed {
+  id: string;
+  pageKey: string;
+  photoPath: string | null;
+}
+
 /** One stored entry, so that a timer's end and its eggs are written together or not at all. */
 export interface SavedState {
   /** Only the active ones, oldest first. */
@@ -28,8 +35,18 @@ export interface SavedState {
   lastBoil: Pot | null;
   settings: Settings;
   progress: Progress;
-  /** Names the log's pages and photos, so that a fresh start never touches an earlier log. */
+  /** Names the pages and photos of new log entries. A reset starts a new book. */
   logBook: string;
+  /** The number of the book's latest entry, deleted or not. */
+  logLength: number;
+  /** Log entries that are hidden and still have to be erased. */
+  trash: Trashed[];
+  /** The book that a reset started, until all that came before it has been erased. */
+  resetTo: string | null;
+  /** What damage has cost, until the cook dismisses the notice. */
+  losses: Loss[];
+  /** The keys of the set-aside copies that have been merged in. */
+  recovered: string[];
 }
 
 /** A pure function, because it is run again if another tab has written meanwhile. */
@@ -51,6 +68,11 @@ export const BLANK_STATE: SavedState = {
   },
   progress: NO_PROGRESS,
   logBook: '',
+  logLength: 0,
+  trash: [],
+  resetTo: null,
+  losses: [],
+  recovered: [],
 };
 
 export const firstState = (device: Device): SavedState => ({

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { kitchen, useSession } from '@/application/kitchen';
+import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { faultText, reportText } from '@/application/saved/notices';
 import { t } from '@/i18n';
 import { layout, spacing } from '@/theme';
 import { Notice } from '../common/Notice';
 
-const dismiss = () => kitchen.session.setState({ setAside: false });
-
 export function StorageNotice() {
-  const fault = useSession((session) => session.storageFault);
-  const setAside = useSession((session) => session.setAside);
-  if (!fault && !setAside) return null;
+  const losses = useSaved((state) => state.losses);
+  const fault = useSession(faultText);
+  const report = useSession((session) => reportText(session, losses));
+  if (!fault && !report) return null;
   return (
     <View style={[layout.stack, styles.inset]}>
-      {fault && <Notice urgent message={t(`storage.${fault}`)} />}
-      {setAside && (
+      {fault && <Notice urgent message={fault} />}
+      {report !== '' && (
         <Notice
           urgent
-          message={t('storage.setAside')}
-          action={{ title: t('common.gotIt'), onPress: dismiss }}
+          message={report}
+          action={{ title: t('common.gotIt'), onPress: kitchen.dismissStorageReport }}
         />
       )}
     </View>

@@ -35,16 +35,6 @@ export const input = {
   tooMany: '{{field}} can be {{most}} characters at most. This is {{over}} too many.',
 } as const;
 
-export const storage = {
-  full: 'Storage is full, so your latest changes are not saved yet. Free some space. What was saved before is safe.',
-  newer:
-    'Your data was saved by a newer version of the app. It is kept as it is, and changes here are not saved. Update the app to use it.',
-  unreadable:
-    'Your saved data could not be read. It is kept as it is, and changes are not saved. Free some space and open the app again.',
-  setAside:
-    'Some saved data was damaged and could not be read. It has been set aside on this device, not deleted.',
-} as const;
-
 export const errors = {
   notFound: 'Not found',
   notFoundTitle: 'Nothing is cooking here',

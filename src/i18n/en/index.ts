@@ -1,9 +1,10 @@
 import { alerts } from './alerts';
 import { boil } from './boil';
-import { common, errors, home, input, storage, tabs } from './common';
+import { common, errors, home, input, tabs } from './common';
 import { log, photo, progress } from './progress';
 import { recipe, recipes } from './recipes';
 import { privacy, settings } from './settings';
+import { storage } from './storage';
 import { timers } from './timers';
 
 export const en = {

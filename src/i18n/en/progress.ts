@@ -36,7 +36,6 @@ export const log = {
   noteLength: '{{length}} of {{most}}',
   willClose: 'Saving closes these timers: {{labels}}',
   save: 'Save',
-  saveFailed: 'The entry could not be saved. Storage may be full: free some space and save again.',
   leaveTitle: 'Discard this entry?',
   leaveMessage: 'Its note and photo have not been saved to your log.',
   discard: 'Discard',

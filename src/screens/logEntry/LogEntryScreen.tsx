@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { servingsOf } from '@/application/dishes';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { saveFailedText } from '@/application/saved/notices';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
 import { Notice } from '@/components/common/Notice';
@@ -54,14 +55,10 @@ function LogEntry({ recipe }: { recipe: Recipe }) {
     setOutcome(stored ? 'saved' : 'failed');
   }
 
+  const saveFailed = useSession(saveFailedText);
   const dock = (
-    <Dock details={outcome === 'failed' && <Notice urgent message={t('log.saveFailed')} />}>
-      <Button
-        grow={1}
-        title={t('log.save')}
-
-        onPress={save}
-      />
+    <Dock details={outcome === 'failed' && <Notice urgent message={saveFailed} />}>
+      <Button grow={1} title={t('log.save')} onPress={save} />
     </Dock>
   );
 

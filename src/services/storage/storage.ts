@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { lock } from './lock';
 import { onOutsideChange } from './outsideChanges';
 import type { KeyValueStorage } from './types';
 
@@ -7,5 +8,6 @@ export const storage: KeyValueStorage = {
   set: (key, value) => AsyncStorage.setItem(key, value),
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
+  lock,
   onOutsideChange,
 };

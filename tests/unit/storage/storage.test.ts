@@ -1,29 +1,18 @@
 import { expect, test } from 'vitest';
-import formatOne from '../../fixtures/format-1.json';
 import { settle } from '../../doubles/manualClock';
-import { launchedPhone, testPhone } from '../../doubles/testPhone';
+import { launchedPhone } from '../../doubles/testPhone';
+import {
+  draft,
+  fullKitchen,
+  LATEST,
+  openQuietly,
+  phoneWith,
+  storedText,
+  wholeLog,
+} from './samples';
 
-const sample = (changes = {}) =>
-  new Map([
-    ...Object.entries(formatOne).map(([key, value]) => [key, JSON.stringify(value)]),
-    ...Object.entries(changes),
-  ]);
-const { version: _, ...sampleState } = formatOne.kitchen;
-const pageKey = Object.keys(formatOne).find((key) => key.startsWith('log/'));
-const session = (phone) => phone.app.session.getState();
-
-test('a sample of format 1 opens whole', async () => {
-  const phone = testPhone({ entries: sample() });
-  phone.system.permission = 'denied';
-  phone.system.countdownLimit = 0;
-  await phone.launch();
-  await phone.app.log.view.loadNewest();
-  expect(phone.state()).toEqual(sampleState);
-  expect(phone.app.log.view.store.getState().entries).toEqual(
-    [...formatOne[pageKey].entries].reverse(),
-  );
-  expect(session(phone)).toMatchObject({ storageFault: null, setAside: false });
-});
+const fault = (phone) => phone.app.session.getState().storageFault;
+const standingAlerts = (phone) => [...phone.system.alerts.values()];
 
 test.each([
   ['US', 'us'],
@@ -39,98 +28,93 @@ test.each([
 });
 
 test.each([
-  ['cut off', JSON.stringify(formatOne.kitchen).slice(0, 200)],
-  ['empty', ''],
-  ['null', 'null'],
-  ['without a version', JSON.stringify(sampleState)],
-  [
-    'with a bad timer',
-    JSON.stringify({
-      ...formatOne.kitchen,
-      timers: [{ ...sampleState.timers[0], endsAt: 'soon' }],
-    }),
-  ],
-])(
-  'state that is %s is set aside whole, with its log, and the cook is told',
-  async (_name, text) => {
-    const phone = testPhone({ entries: sample({ kitchen: text }) });
-    const { photoPath } = formatOne[pageKey].entries[0];
-    phone.photoStore.files.set(photoPath, 'photo');
-    await phone.launch();
-    expect(session(phone).setAside).toBe(true);
-
-    await phone.app.log.add({ recipeId: 'crepes', servings: 2, note: '', photo: null });
-    await phone.app.log.resetProgress();
-    await phone.relaunch();
-    expect([...phone.storage.entries.values()]).toEqual(
-      expect.arrayContaining([text, sample().get(pageKey)]),
-    );
-    expect([phone.photoStore.files.has(photoPath), session(phone).setAside]).toEqual([true, false]);
-  },
-);
-
-test('a damaged log page is set aside, and the rest opens', async () => {
-  const phone = await launchedPhone({ entries: sample({ [pageKey]: '{"entr' }) });
-  await phone.app.log.view.loadNewest();
-  expect([session(phone).setAside, phone.state().progress.eggs]).toEqual([
-    true,
-    sampleState.progress.eggs,
-  ]);
-  expect([...phone.storage.entries.values()]).toContain('{"entr');
-});
-
-test.each([
-  ['newer', JSON.stringify({ ...formatOne.kitchen, version: 2 }), () => {}],
-  [
-    'unreadable',
-    '{"damaged',
-    (storage) => (storage.refuses = (key) => key.startsWith('set-aside')),
-  ],
-  [
-    'unreadable',
-    JSON.stringify(formatOne.kitchen),
-    (storage) => (storage.get = () => Promise.reject(new Error())),
-  ],
-])('%s state stays as it is while the app still works', async (fault, text, spoil) => {
-  const phone = testPhone({ entries: sample({ kitchen: text }) });
+  ['newer', { ...LATEST.kitchen, version: LATEST.kitchen.version + 1 }, () => {}],
+  ['full', '{"damaged', (storage) => (storage.refuses = (key) => key.startsWith('set-aside'))],
+  ['unreadable', LATEST.kitchen, (storage) => (storage.get = () => Promise.reject(new Error()))],
+])('with the fault “%s” nothing is overwritten and the app still works', async (...row) => {
+  const [expected, kitchen, spoil] = row;
+  const phone = phoneWith({ ...fullKitchen(), kitchen });
+  const before = new Map(phone.storage.entries);
   spoil(phone.storage);
   await phone.launch();
   phone.app.timers.startCustom('Rice', 1);
   await phone.clock.advance(1000);
   expect(await phone.app.log.resetProgress()).toBe(false);
-  expect([session(phone).storageFault, phone.sound.sounding]).toEqual([fault, true]);
-  expect(phone.storage.entries).toEqual(sample({ kitchen: text }));
+  expect([fault(phone), phone.sound.sounding]).toEqual([expected, true]);
+  expect([phone.storage.entries, phone.photoStore.files.size]).toEqual([before, 60]);
 });
 
-test('full storage is reported, keeps the old data, and catches up once there is room', async () => {
-  const phone = await launchedPhone({ entries: sample() });
+test('full storage is reported, keeps the old data, and catches up by itself', async () => {
+  const phone = await openQuietly(LATEST);
   const before = phone.storage.entries.get('kitchen');
   phone.storage.refuses = () => true;
   phone.app.rewards.markRead('crepes');
-  await settle();
-  expect([session(phone).storageFault, phone.storage.entries.get('kitchen')]).toEqual([
-    'full',
-    before,
-  ]);
+  await phone.clock.advance(120_000);
+  expect([fault(phone), phone.storage.entries.get('kitchen')]).toEqual(['full', before]);
 
   phone.storage.refuses = () => false;
-  await phone.setInFront(true);
-  expect(session(phone).storageFault).toBeNull();
+  await phone.clock.advance(30_000);
+  expect(fault(phone)).toBeNull();
   await phone.relaunch();
-  expect(phone.state().progress.eggs).toBe(sampleState.progress.eggs + 5);
+  expect(phone.state().progress.eggs).toBe(LATEST.kitchen.progress.eggs + 5);
 });
 
-test('a tab that missed another’s write adds to it instead of overwriting it', async () => {
-  const entries = new Map();
-  const [first, second] = [await launchedPhone({ entries }), await launchedPhone({ entries })];
-  first.app.rewards.markRead('crepes');
+test('a timer that was stopped while that one write failed stays gone', async () => {
+  const phone = await launchedPhone();
+  phone.app.timers.startCustom('Rice', 5);
+  await phone.clock.advance(6000);
+  let refusals = 1;
+  phone.storage.refuses = () => refusals-- > 0;
+  phone.app.timers.move(phone.timers()[0].id, 'stop');
   await settle();
+  expect(fault(phone)).toBe('full');
+
+  await phone.clock.advance(120_000);
+  await phone.relaunch();
+  expect([phone.timers(), standingAlerts(phone), phone.sound.sounding]).toEqual([[], [], false]);
+});
+
+test('once reads work again the notice goes, and no alert was cancelled meanwhile', async () => {
+  const phone = await launchedPhone();
+  phone.app.timers.startCustom('Rice', 600);
+  await phone.kill();
+  const standing = standingAlerts(phone);
+  const { get } = phone.storage;
+  phone.storage.get = () => Promise.reject(new Error());
+  await phone.launch();
+  expect([fault(phone), standingAlerts(phone)]).toEqual(['unreadable', standing]);
+
+  phone.storage.get = get;
+  await phone.clock.advance(1000);
+  expect([fault(phone), phone.timers()]).toMatchObject([null, [{ label: 'Rice' }]]);
+  expect(standingAlerts(phone)).toHaveLength(1);
+});
+
+test('an entry can be deleted from storage in which nothing can grow', async () => {
+  const phone = await openQuietly(fullKitchen());
+  const { set, entries } = phone.storage;
+  phone.storage.set = async (key, text) => {
+    if (text.length > (entries.get(key)?.length ?? 0)) throw new Error('The disk is full');
+    await set(key, text);
+  };
+  expect(await phone.app.log.remove((await wholeLog(phone))[0])).toBe(true);
+  await settle();
+  expect(storedText(phone)).not.toContain('Note 60.');
+  expect([phone.photoStore.files.size, fault(phone)]).toEqual([59, null]);
+});
+
+test('two tabs that write at the same moment keep each other’s changes', async () => {
+  const entries = new Map();
+  const tabs = [await launchedPhone({ entries }), await launchedPhone({ entries })];
+  const [first, second] = tabs;
+  first.app.rewards.markRead('crepes');
   second.app.rewards.markRead('pancakes');
   second.app.rewards.markRead('crepes');
-  await settle();
+  await Promise.all(tabs.map(({ app }, tab) => app.log.add(draft({ note: `Tab ${tab}` }))));
   await first.relaunch();
   expect(first.state().progress).toMatchObject({
-    eggs: 10,
+    eggs: 30,
     recipes: { crepes: { read: true }, pancakes: { read: true } },
   });
+  expect(await wholeLog(first)).toMatchObject([{ number: 2 }, { number: 1 }]);
 });

@@ -1,0 +1,52 @@
+import type { Decoded } from './format';
+import { sizeOf } from './json';
+import type { Change, SavedState } from './state';
+
+export const LOSS_KINDS = [
+  'kitchen',
+  'timers',
+  'timerDetails',
+  'dishes',
+  'settings',
+  'progress',
+  'logEntries',
+  'logPage',
+  'logMissing',
+] as const;
+export type LossKind = (typeof LOSS_KINDS)[number];
+
+export interface Loss {
+  kind: LossKind;
+  /** The stored entry that was damaged. */
+  key: string;
+  count: number;
+}
+
+/** Finding the same damage twice tells of it once. */
+export const withLosses =
+  (found: Loss[]): Change =>
+  (state) => {
+    const unknown = found.filter(
+      (loss) => !state.losses.some(({ kind, key }) => kind === loss.kind && key === loss.key),
+    );
+    return unknown.length ? { ...state, losses: [...state.losses, ...unknown] } : state;
+  };
+
+/** These only keep track of other data, and the log's own check puts them right. */
+const BOOKKEEPING = ['logBook', 'logLength', 'trash', 'resetTo', 'losses', 'recovered'];
+
+/** What the damage to the main entry has cost. Null stands for one that could not be read at all. */
+export function kitchenLosses(key: string, decoded: Decoded<SavedState> | null): Loss[] {
+  const loss = (kind: LossKind, count = 1) => ({ kind, key, count });
+  if (!decoded) return [loss('kitchen')];
+  const { content, stored, damaged } = decoded;
+
+  function lossOf(field: string) {
+    if (field === 'progress' || field === 'dishes') return loss(field);
+    if (field !== 'timers') return loss('settings');
+    if (!Array.isArray(stored.timers)) return loss('timers');
+    const leftOut = sizeOf(stored.timers) - content.timers.length;
+    return leftOut ? loss('timers', leftOut) : loss('timerDetails');
+  }
+  return damaged.filter((field) => !BOOKKEEPING.includes(field)).map(lossOf);
+}

@@ -1,0 +1,76 @@
+import { testPhone } from '../../doubles/testPhone';
+import formatOne from '../../fixtures/format-1.json';
+import formatTwo from '../../fixtures/format-2.json';
+
+export const SAMPLES = [formatOne, formatTwo];
+export const LATEST = SAMPLES.at(-1);
+export const BOOK = LATEST.kitchen.logBook;
+export const pageKey = (index) => `log/${BOOK}/${index}`;
+
+/** A sample whose log has been grown to 60 entries on three pages, each with a note and a photo. */
+export function fullKitchen(sample = LATEST) {
+  const stored = structuredClone(sample);
+  const { kitchen } = stored;
+  const page = stored[pageKey(0)];
+  const entries = Array.from({ length: 60 }, (_, index) => ({
+    ...page.entries[0],
+    id: `entry-${index + 1}`,
+    number: index + 1,
+    note: `Note ${index + 1}.`,
+    photoPath: `${BOOK}_${index + 1}_entry-${index + 1}.jpg`,
+    createdAt: new Date(Date.UTC(2026, 0, 1 + index)).toISOString(),
+  }));
+  for (const index of [0, 1, 2]) {
+    stored[pageKey(index)] = { ...page, entries: entries.slice(index * 25, index * 25 + 25) };
+  }
+  kitchen.progress.eggs += (60 - kitchen.progress.cookCount) * 10;
+  kitchen.progress.cookCount = 60;
+  if ('logLength' in kitchen) kitchen.logLength = 60;
+  for (const id of ['bakers-dozen', 'head-cook', 'full-basket', 'hen-house']) {
+    kitchen.progress.badges[id] = '2027-01-05T08:00:00.000Z';
+  }
+  return stored;
+}
+
+export const asEntries = (stored) =>
+  new Map(
+    Object.entries(stored).map(([key, value]) => [
+      key,
+      typeof value === 'string' ? value : JSON.stringify(value),
+    ]),
+  );
+
+/** Not yet launched. It has the 60 photos of `fullKitchen`, whatever has become of their entries. */
+export function phoneWith(stored) {
+  const phone = testPhone({ entries: asEntries(stored) });
+  for (let number = 1; number <= 60; number++) {
+    phone.photoStore.files.set(`${BOOK}_${number}_entry-${number}.jpg`, 'photo');
+  }
+  return phone;
+}
+
+/** With alerts refused, a launch leaves the timers as they were stored. */
+export async function openQuietly(stored) {
+  const phone = phoneWith(stored);
+  phone.system.permission = 'denied';
+  phone.system.countdownLimit = 0;
+  await phone.launch();
+  return phone;
+}
+
+export async function wholeLog({ app }) {
+  const shown = () => app.log.view.store.getState().entries;
+  for (let count = -1; shown().length > count; await app.log.view.loadOlder()) {
+    count = shown().length;
+  }
+  return shown();
+}
+
+export const storedText = (phone) => [...phone.storage.entries.values()].join('\n');
+export const draft = (fields = {}) => ({
+  recipeId: 'crepes',
+  servings: 2,
+  note: 'New note.',
+  photo: { uri: 'file:///cache/composite.jpg', frameId: 'nest', library: 'saved' },
+  ...fields,
+});
