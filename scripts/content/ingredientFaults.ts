@@ -1,52 +1,75 @@
-import { SERVING_COUNTS, type Ingredient, type Recipe } from '@/domain/recipe';
-import { splitFraction } from '@/domain/scaling/fractions';
-import { scaleIngredient } from '@/domain/scaling/ingredientLine';
-import { isWhole, MEASURES, scaleQuantity } from '@/domain/scaling/quantity';
-import { readAmount } from './readAmount';
+import { foods } from '@/content/foods';
+import type { Ingredient, Recipe } from '@/domain/recipe';
+import { GARNISH_TOLERANCE, isWhole, scaleQuantity, TOLERANCE } from '@/domain/scaling/quantity';
+import type { Page } from './pages';
+import { isForbiddenSum, readAmount, smallestSpoon } from './readAmount';
 
-const MOST_ERROR = 0.1 + 1e-9;
+const METRIC_TOLERANCE = 0.1;
+const CUT = /\b(chop|slic|dic|grat|crush|snip|cub|shred)(?:p|d)?ed\b/;
 
 function* fieldFaults(ingredient: Ingredient) {
-  const { unit, qtyPerBase, roundTo, scalable, plural, egg, note } = ingredient;
+  const { food, unit, qtyPerBase, roundTo, scalable, plural, egg, note } = ingredient;
+  const { kind, soldAs } = foods[food] ?? {};
   if ((unit === 'none') !== (qtyPerBase === null)) yield 'unit "none" goes with qtyPerBase null';
   if (scalable && (unit === 'none' || unit === 'pinch')) yield `unit "${unit}" cannot be scalable`;
+  if (!scalable && ['g', 'ml', 'piece'].includes(unit)) yield 'list what the count really uses';
+  if (food === 'salt' && unit === 'pinch') yield 'a pinch does not salt eight servings: use tsp';
   if ((unit === 'piece') !== (plural !== undefined)) yield 'plural goes with unit "piece"';
-  if (egg && (unit !== 'piece' || roundTo !== 1)) yield 'an egg has unit "piece" and roundTo 1';
+  if ((kind === 'egg') !== (egg !== undefined)) yield 'egg goes with a food that is egg';
+  if (unit === 'piece' && !isWhole(roundTo * (soldAs === 'whole' ? 1 : 2))) {
+    yield `roundTo should give ${soldAs === 'whole' ? 'whole ones' : 'halves or whole ones'}`;
+  }
   if (qtyPerBase !== null && !isWhole(qtyPerBase / roundTo)) {
     yield 'qtyPerBase is not a multiple of roundTo';
   }
   if (note && /[\d{]/.test(note)) yield 'a note holds no figure or reference';
 }
 
-function* amountFaults(ingredient: Ingredient, baseServings: number) {
-  const { unit, gramsPerCup } = ingredient;
-  for (const servings of SERVING_COUNTS) {
-    const quantity = scaleQuantity(ingredient, baseServings, servings);
-    if (!quantity) return;
-    if (unit === 'piece') {
-      if (splitFraction(quantity.rounded).rest)
-        yield `no kitchen fraction fits ${servings} servings`;
-      continue;
-    }
-    for (const measures of MEASURES) {
-      const { amount } = scaleIngredient(ingredient, baseServings, servings, measures);
-      const shown = readAmount(amount, unit, gramsPerCup);
-      if (shown !== null && !(Math.abs(shown / quantity.exact - 1) <= MOST_ERROR)) {
-        yield `"${amount}" for ${servings} is over a tenth off ${quantity.exact.toFixed(3)} ${unit}`;
-      }
-      if (amount.split('+').length > 2) yield `"${amount}" for ${servings} takes three measures`;
-    }
+/** The step that first calls for something sliced or chopped has to say so. */
+function* cutFaults({ note = '' }: Ingredient, index: number, { steps }: Recipe) {
+  const [cut, stem = ''] = CUT.exec(note.split(/\bor /)[0] ?? '') ?? [];
+  const first = steps.find(({ amountRefs }) => amountRefs.includes(index));
+  if (cut && first && !first.detailText.toLowerCase().includes(stem)) {
+    yield `step ${first.order} does not say that it is ${cut}`;
   }
 }
 
-export function* ingredientFaults({ id, ingredients, baseServings }: Recipe) {
+/** Whether a printed amount is as near to `exact` as its system of measure has to be. */
+export function isNearEnough(ingredient: Ingredient, printed: string, exact: number, page: Page) {
+  const { food, unit, garnish } = ingredient;
+  const { gramsPerCup } = foods[food] ?? {};
+  const shown = readAmount(printed, unit, gramsPerCup);
+  if (shown === null) return true;
+  const strict = page.measures === 'us' ? TOLERANCE : METRIC_TOLERANCE;
+  const allowed = Math.max(
+    exact * (garnish ? GARNISH_TOLERANCE : strict),
+    unit === 'piece' ? 0 : smallestSpoon(unit, gramsPerCup),
+  );
+  return Math.abs(shown - exact) <= allowed + 1e-9;
+}
+
+export function* ingredientFaults(recipe: Recipe) {
+  const { id, ingredients } = recipe;
   if (!ingredients.some(({ egg }) => egg)) yield 'no ingredient is marked as egg';
-  for (const ingredient of ingredients) {
-    const faults = [...fieldFaults(ingredient), ...amountFaults(ingredient, baseServings)];
+  for (const [index, ingredient] of ingredients.entries()) {
+    const faults = [...fieldFaults(ingredient), ...cutFaults(ingredient, index, recipe)];
     if (ingredient.recipeId !== id) faults.push(`recipeId is not "${id}"`);
-    if (ingredients.find(({ key }) => key === ingredient.key) !== ingredient) {
+    if (ingredients.findIndex(({ key }) => key === ingredient.key) !== index) {
       faults.push('the key is taken');
     }
     yield* faults.map((fault) => `ingredient "${ingredient.key}": ${fault}`);
+  }
+}
+
+export function* listFaults({ ingredients, baseServings }: Recipe, page: Page) {
+  for (const [index, ingredient] of ingredients.entries()) {
+    const { amount = '' } = page.ingredients[index] ?? {};
+    const exact = scaleQuantity(ingredient, baseServings, page.servings)?.exact;
+    const named = `ingredient "${ingredient.key}": "${amount}"`;
+    if (exact && ingredient.unit !== 'piece' && !isNearEnough(ingredient, amount, exact, page)) {
+      yield `${named} is too far off ${Number(exact.toFixed(2))} ${ingredient.unit}`;
+    }
+    if (isForbiddenSum(amount)) yield `${named} is a sum that no cook would write`;
+    if (/\d{4}/.test(amount)) yield `${named} needs a roundTo that gives a rounder figure`;
   }
 }

@@ -7,18 +7,40 @@ const FRACTIONS: Record<string, number> = {
   '⅔': 2 / 3,
   '¾': 3 / 4,
 };
-const MILLILITRES: Record<string, number> = { tsp: 5, tbsp: 15, cup: 240, ml: 1, litre: 1000 };
-const GRAMS: Record<string, number> = { g: 1, kg: 1000, oz: 28.35, lb: 453.6 };
+const CUP = 240;
+const MILLILITRES: Record<string, number> = {
+  tsp: 5,
+  tbsp: 15,
+  stick: CUP / 2,
+  cup: CUP,
+  ml: 1,
+  litre: 1000,
+};
+const GRAMS: Record<string, number> = { g: 1, kg: 1000, oz: 28.35, lb: 453.6, can: 14 * 28.35 };
+const MEASURE = /(?=[\d⅛¼⅓½⅔¾])([\d.]*)([⅛¼⅓½⅔¾])?\s([a-z]+?)s?\b/g;
 
-/** In grams for an ingredient that is weighed, else in its own unit. Null for a pinch or drops. */
+/** In the ingredient's own unit. Null for a pinch or drops. What stands in brackets is skipped. */
 export function readAmount(amount: string, unit: string, gramsPerCup = NaN): number | null {
   if (/pinch|drops/.test(amount)) return null;
-  return amount.split(/ \+ |(?<=lb) /).reduce((sum, part) => {
-    const [, digits, fraction = '', name = ''] = /^([\d.]*)([⅛¼⅓½⅔¾])? ?(\w*?)s?$/.exec(part) ?? [];
+  const millilitresIn = (name: string) =>
+    MILLILITRES[name] ?? ((GRAMS[name] ?? NaN) / gramsPerCup) * CUP;
+  const measures = `${amount.split(/ \(| of\b/)[0]}${unit === 'piece' ? ' x' : ''}`;
+  return [...measures.matchAll(MEASURE)].reduce((sum, [, digits, fraction = '', name = '']) => {
     const value = Number(digits) + (FRACTIONS[fraction] ?? 0);
     if (unit === 'piece') return sum + value;
-    const millilitres = MILLILITRES[name] ?? NaN;
-    if (unit === 'g') return sum + value * (GRAMS[name] ?? (millilitres / 240) * gramsPerCup);
-    return sum + (value * millilitres) / (MILLILITRES[unit] ?? NaN);
+    const grams = GRAMS[name];
+    if (unit === 'g' && grams) return sum + value * grams;
+    return sum + (value * millilitresIn(name)) / millilitresIn(unit);
   }, 0);
 }
+
+/** The only sums that a cook would write: "2 tbsp + 2 tsp" and "¾ cup + 2 tbsp". */
+export const isForbiddenSum = (amount: string) =>
+  amount.includes('+') &&
+  !/^(?:(?:[2-9]|\d\d+)\stbsp \+ [12]\stsp|(?:\d+[¼½¾]?|[½¾])\scups? \+ [12]\stbsp)[^+]*$/.test(
+    amount,
+  );
+
+/** An eighth of a teaspoon in the ingredient's own unit: no spoon can do better than that. */
+export const smallestSpoon = (unit: string, gramsPerCup?: number) =>
+  readAmount('⅛ tsp', unit, gramsPerCup) || 0;

@@ -11,10 +11,14 @@ export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 8;
 export const SERVING_COUNTS = Array.from({ length: MAX_SERVINGS }, (_, index) => index + 1);
 
+export type EggPart = 'whole' | 'yolk' | 'white';
+
 export interface Ingredient {
   recipeId: string;
   /** What the texts call it: `{butter}`. */
   key: string;
+  /** Its entry in the table of foods. */
+  food: string;
   name: string;
   plural?: string;
   /** Follows the name in the list: "finely chopped", "enough to cover". */
@@ -23,22 +27,31 @@ export interface Ingredient {
   unit: Unit;
   scalable: boolean;
   roundTo: number;
-  egg?: 'whole' | 'yolk' | 'white';
-  /** Marks a spooned ingredient that pours. */
-  liquid?: boolean;
-  /** Lets US measures give a weight in cups and spoons. */
-  gramsPerCup?: number;
+  egg?: EggPart;
+  /** Its US measure may be rounder than others. */
+  garnish?: boolean;
 }
 
 export interface Step {
   recipeId: string;
   order: number;
+  /** A short imperative, which an alarm shows as what comes next. */
+  action: string;
   detailText: string;
   compactText: string;
   amountRefs: number[];
   imageKey: string;
+  /** For the base servings, at sea level. */
   timerSeconds: number | null;
   timerLabel?: string;
+  /** For a time that the quantity changes. */
+  timerByCount?: { upTo: number; seconds: number }[];
+  /** The doneness to which the step boils eggs, so that the boil rule gives its time. */
+  boilLevel?: number;
+  /** The cook is free while the timer runs. */
+  waiting?: boolean;
+  /** The timer runs during the round before or after, so only one run of it takes time. */
+  overlaps?: boolean;
   /** The time depends on the doneness, so the step leads to the boiled-egg timer. */
   choosesDoneness?: boolean;
 }
@@ -49,21 +62,50 @@ export interface Variant {
   text: string;
 }
 
+/** The steps that are repeated when the pan will not hold everything. */
+export interface Rounds {
+  /** The most servings in one round: 0.25 where a serving is four crêpes. */
+  holds: number;
+  firstStep: number;
+  lastStep: number;
+  /** What one more round adds to the total. */
+  minutes: number;
+}
+
 export interface Recipe {
   id: string;
   title: string;
+  /** What else cooks call the dish, for search. */
+  otherNames: string[];
   summary: string;
   category: Category;
   baseServings: number;
   totalMinutes: number;
+  /** Untimed work that grows with the count, such as peeling. */
+  minutesPerServing?: number;
   difficulty: Difficulty;
   /** The egg is served raw or runny. */
   softEgg: boolean;
   imageKey: string;
   bundledImage: boolean;
+  makes?: string;
+  /** A recipe that uses the whites or yolks that this one leaves. */
+  leftoverRecipeId?: string;
+  rounds?: Rounds;
   variants?: Record<string, Variant[]>;
   tools: string[];
   ingredients: Ingredient[];
   steps: Step[];
   finishTip: string;
+}
+
+/** What lists, timers and the log know of a recipe without loading it. */
+export interface RecipeEntry extends Pick<
+  Recipe,
+  'id' | 'title' | 'category' | 'baseServings' | 'totalMinutes' | 'difficulty' | 'imageKey'
+> {
+  stepCount: number;
+  meatFree: boolean;
+  /** The order of the step that leads to the boiled-egg timer. */
+  boilingStep: number | null;
 }

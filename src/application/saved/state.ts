@@ -1,8 +1,7 @@
 import type { BoilConditions } from '@/domain/boil/boilTime';
 import type { Dish } from '@/domain/dish';
 import { NO_PROGRESS, type Progress } from '@/domain/progress/progress';
-import type { Measures } from '@/domain/scaling/quantity';
-import type { ViewMode } from '@/domain/scaling/scaleRecipe';
+import type { Measures, ViewMode } from '@/domain/scaling/options';
 import type { Timer } from '@/domain/timers/timer';
 import type { Device } from '@/services/device/types';
 import type { Loss } from './losses';

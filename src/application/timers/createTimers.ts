@@ -1,3 +1,4 @@
+import { scaleRecipe } from '@/content/scaleRecipe';
 import type { Recipe, Step } from '@/domain/recipe';
 import { advanceTimer, type Move } from '@/domain/timers/moves';
 import {
@@ -62,13 +63,21 @@ export function createTimers(context: Context, rewards: Rewards, afterStart: () 
     },
 
     /** A step that is being timed gets a second timer only as another batch. */
-    startStep(recipe: Recipe, step: Step, anotherBatch = false) {
+    startStep(recipe: Recipe, step: Pick<Step, 'order'>, anotherBatch = false) {
       const state = saved.store.getState();
       const isSibling = (timer: Timer) => isForStep(timer, recipe.id, step.order);
       const siblings = state.timers.filter(isSibling);
-      if (step.timerSeconds === null || (siblings.length > 0 && !anotherBatch)) return undefined;
+      const servings = servingsOf(state, recipe);
+      const choice = { servings, measures: state.settings.measures, boil: state.boil };
+      const timer = scaleRecipe(recipe, choice).steps[step.order - 1]?.timer;
+      if (!timer || (siblings.length > 0 && !anotherBatch)) return undefined;
 
-      const plan = stepPlan(recipe, step, step.timerSeconds, servingsOf(state, recipe));
+      const plan = stepPlan(
+        recipe,
+        { order: step.order, timerLabel: timer.label },
+        timer.seconds,
+        servings,
+      );
       let label = plan.label;
       for (let batch = 2; siblings.some((sibling) => sibling.label === label); batch++) {
         label = t('timers.batchLabel', { batch, label: plan.label });

@@ -23,7 +23,7 @@ export const potPlans = (pot: Pot): TimerPlan[] =>
 
 export const stepPlan = (
   recipe: Recipe,
-  { order, timerLabel }: Step,
+  { order, timerLabel }: Pick<Step, 'order' | 'timerLabel'>,
   durationSec: number,
   servings: number,
 ): TimerPlan => ({

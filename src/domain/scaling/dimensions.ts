@@ -1,12 +1,35 @@
 import { countOf, formatFraction } from './fractions';
 import { formatMillilitres } from './metric';
-import { roundToStep, type Measures } from './quantity';
+import type { Measures } from './options';
+import { nearest, roundToStep } from './quantity';
 
 const CM_PER_INCH = 2.54;
 const ML_PER_FLUID_OUNCE = 29.57;
-const FLUID_OUNCES_PER_QUART = 32;
+const ML_PER_QUART = 946;
 
-const fahrenheit = (celsius: number) => celsius * 1.8 + 32;
+// What US shops sell.
+const SKILLET_INCHES = [6, 8, 10, 12];
+const POT_QUARTS = [1, 1.5, 2, 3, 4, 5, 6, 8];
+const TIN_BY_AREA = new Map(
+  (
+    [
+      [5, 7],
+      [8, 8],
+      [7, 11],
+      [9, 13],
+      [10, 15],
+      [12, 16],
+      [13, 18],
+    ] as const
+  ).map(([width, length]) => [width * length, `${width} × ${length}`]),
+);
+
+const fahrenheit = (celsius: number, step: number) => `${roundToStep(celsius * 1.8 + 32, step)} °F`;
+
+const centimetres = (...sides: number[]) => `${sides.join(' × ')} cm`;
+
+const quarts = (millilitres: number) =>
+  `${formatFraction(nearest(POT_QUARTS, millilitres / ML_PER_QUART))}-quart`;
 
 function inches(cm: number): number {
   const exact = cm / CM_PER_INCH;
@@ -14,11 +37,10 @@ function inches(cm: number): number {
   return roundToStep(exact, exact < 1.5 ? 1 / 4 : 1);
 }
 
-function usCapacity(millilitres: number): string {
-  const ounces = millilitres / ML_PER_FLUID_OUNCE;
-  return ounces < FLUID_OUNCES_PER_QUART
-    ? `${Math.round(ounces)}-ounce`
-    : `${formatFraction(roundToStep(ounces / FLUID_OUNCES_PER_QUART, 1 / 2))}-quart`;
+function usSize(width: number, length?: number): string {
+  if (!length) return `${formatFraction(inches(width))}-inch`;
+  const area = nearest([...TIN_BY_AREA.keys()], (width * length) / CM_PER_INCH ** 2);
+  return `${TIN_BY_AREA.get(area)}-inch`;
 }
 
 type Format = Record<Measures, (...values: [number, ...number[]]) => string>;
@@ -26,23 +48,23 @@ type Format = Record<Measures, (...values: [number, ...number[]]) => string>;
 /** Figures that never scale but follow the system of measure: `{oven:190}`, `{size:20x30}`. */
 export const DIMENSIONS: Record<string, Format> = {
   oven: {
-    metric: (celsius) => `${celsius} °C`,
-    us: (celsius) => `${roundToStep(fahrenheit(celsius), 25)} °F`,
+    metric: (celsius) => `${celsius} °C (${celsius - (celsius < 140 ? 10 : 20)} °C fan)`,
+    us: (celsius) => fahrenheit(celsius, 25),
   },
-  temp: {
-    metric: (celsius) => `${celsius} °C`,
-    us: (celsius) => `${Math.round(fahrenheit(celsius))} °F`,
-  },
-  size: {
-    metric: (...sides) => `${sides.join(' × ')} cm`,
-    us: (...sides) => `${sides.map((side) => formatFraction(inches(side))).join(' × ')}-inch`,
-  },
+  temp: { metric: (celsius) => `${celsius} °C`, us: (celsius) => fahrenheit(celsius, 5) },
+  pan: { metric: centimetres, us: (cm) => `${nearest(SKILLET_INCHES, cm / CM_PER_INCH)}-inch` },
+  // A saucepan is a little under half as deep as it is wide.
+  pot: { metric: centimetres, us: (cm) => quarts(Math.PI * (cm / 2) ** 2 * cm * 0.45) },
+  size: { metric: centimetres, us: usSize },
   length: {
     metric: (cm) => (cm < 1 ? `${Math.round(cm * 10)} mm` : `${cm} cm`),
     us: (cm) => countOf(inches(cm), 'inch', 'inches'),
   },
   capacity: {
     metric: (millilitres) => formatMillilitres(millilitres).replace('litres', 'litre'),
-    us: usCapacity,
+    us: (millilitres) =>
+      millilitres < ML_PER_QUART
+        ? `${roundToStep(millilitres / ML_PER_FLUID_OUNCE, 2)}-ounce`
+        : quarts(millilitres),
   },
 };

@@ -1,6 +1,6 @@
-import { EPSILON } from './quantity';
+import { EPSILON, nearest } from './quantity';
 
-const FRACTIONS = [
+const GLYPHS = new Map([
   [0, ''],
   [1 / 8, '⅛'],
   [1 / 4, '¼'],
@@ -8,21 +8,21 @@ const FRACTIONS = [
   [1 / 2, '½'],
   [2 / 3, '⅔'],
   [3 / 4, '¾'],
-] as const;
+  [1, ''],
+]);
 
-/** The most of `value` that can be written with a kitchen fraction, and what is left over. */
-export function splitFraction(value: number): { text: string; rest: number } {
-  const whole = Math.floor(value + EPSILON);
-  const [part, glyph] =
-    FRACTIONS.findLast(([fraction]) => whole + fraction <= value + EPSILON) ?? FRACTIONS[0];
-  const rest = value - whole - part;
-  return { text: `${whole || ''}${glyph}`, rest: rest < EPSILON ? 0 : rest };
+/** With the nearest kitchen fraction. */
+export function formatFraction(value: number): string {
+  const whole = Math.floor(value);
+  const part = nearest([...GLYPHS.keys()], value - whole);
+  return `${Math.floor(whole + part) || ''}${GLYPHS.get(part)}`;
 }
 
-/** For values that were rounded to a kitchen fraction already. */
-export const formatFraction = (value: number) => splitFraction(value).text;
+export const isPlural = (value: number) => value > 1 + EPSILON;
 
 export const countOf = (value: number, one: string, many: string) =>
   `${formatFraction(value)} ${isPlural(value) ? many : one}`;
 
-export const isPlural = (value: number) => value > 1 + EPSILON;
+const WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+export const inWords = (count: number) => WORDS[count - 1] ?? formatFraction(count);

@@ -1,15 +1,19 @@
+import type { Food } from '../food';
 import type { Ingredient } from '../recipe';
-import { formatFraction, isPlural } from './fractions';
-import { formatGrams, formatMillilitres } from './metric';
-import { EPSILON, isWhole, scaleQuantity, type Measures, type Quantity } from './quantity';
-import { formatSpoons, ML_PER_TSP, SMALLEST_SPOON, TSP_PER_TBSP } from './spoons';
-import { formatOunces, formatUsSpoons, formatUsVolume, GRAMS_PER_OUNCE, TSP_PER_CUP } from './us';
+import { formatAmount } from './amount';
+import { isPlural } from './fractions';
+import { roundFigure } from './metric';
+import type { Measures } from './options';
+import { EPSILON, scaleQuantity, type Quantity } from './quantity';
+import { joinUnits, type Reword } from './wording';
 
 /** An ingredient as it reads for one serving count. The list and every text share it. */
 export interface IngredientLine {
   key: string;
   /** Empty where the cook judges the amount. */
   amount: string;
+  /** The rounded amount in the recipe's own unit, whatever the measures; 0 where there is none. */
+  quantity: number;
   name: string;
   note?: string;
   plural: boolean;
@@ -17,72 +21,50 @@ export interface IngredientLine {
   eggRounded: 'up' | 'down' | null;
 }
 
-/** From here on a jug is quicker than a spoon. */
-const JUG_TEASPOONS = 6 * TSP_PER_TBSP;
-
-function orPinch(teaspoons: number, liquid: boolean | undefined, format: typeof formatSpoons) {
-  if (teaspoons >= SMALLEST_SPOON - EPSILON) return format(teaspoons);
-  return liquid ? 'a few drops of' : 'a pinch of';
+export interface LineContext {
+  foods: Record<string, Food>;
+  baseServings: number;
+  servings: number;
+  measures: Measures;
+  reword: Reword;
 }
 
-function formatSpooned({ liquid }: Ingredient, teaspoons: number, measures: Measures): string {
-  if (measures === 'us') return orPinch(teaspoons, liquid, formatUsSpoons);
-  if (liquid && teaspoons >= JUG_TEASPOONS && isWhole(teaspoons)) {
-    return formatMillilitres(teaspoons * ML_PER_TSP);
-  }
-  return orPinch(teaspoons, liquid, formatSpoons);
-}
-
-function formatUsWeight({ gramsPerCup }: Ingredient, { exact, rounded }: Quantity): string {
-  if (gramsPerCup) return orPinch((exact / gramsPerCup) * TSP_PER_CUP, false, formatUsVolume);
-  return exact < GRAMS_PER_OUNCE ? formatGrams(rounded) : formatOunces(exact / GRAMS_PER_OUNCE);
-}
-
-function formatAmount(ingredient: Ingredient, quantity: Quantity, measures: Measures): string {
-  const { exact, rounded } = quantity;
-  switch (ingredient.unit) {
-    case 'g':
-      return measures === 'us' ? formatUsWeight(ingredient, quantity) : formatGrams(rounded);
-    case 'ml':
-      return measures === 'us'
-        ? orPinch(exact / ML_PER_TSP, true, formatUsVolume)
-        : formatMillilitres(rounded);
-    case 'tsp':
-      return formatSpooned(ingredient, rounded, measures);
-    case 'tbsp':
-      return formatSpooned(ingredient, rounded * TSP_PER_TBSP, measures);
-    case 'pinch':
-      return isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of';
-    case 'piece':
-    case 'none':
-      return formatFraction(rounded);
-  }
-}
+/** The same egg is one size up on a US carton. */
+const usEggSizes = (note: string) =>
+  note.replace(/\b(?:medium|large)\b/g, (size) => (size === 'medium' ? 'large' : 'extra-large'));
 
 function eggRounding({ exact, rounded }: Quantity): IngredientLine['eggRounded'] {
   if (Math.abs(rounded - exact) < EPSILON) return null;
   return rounded > exact ? 'up' : 'down';
 }
 
-export function scaleIngredient(
-  ingredient: Ingredient,
-  baseServings: number,
-  servings: number,
-  measures: Measures,
-): IngredientLine {
-  const quantity = scaleQuantity(ingredient, baseServings, servings);
-  const plural = ingredient.unit === 'piece' && isPlural(quantity?.rounded ?? 0);
-  return {
-    key: ingredient.key,
-    amount: quantity ? formatAmount(ingredient, quantity, measures) : '',
-    name: plural ? (ingredient.plural ?? ingredient.name) : ingredient.name,
-    note: ingredient.note,
-    plural,
-    eggRounded: quantity && ingredient.egg ? eggRounding(quantity) : null,
-  };
+/** A part comes from the unrounded amount, and may be finer than the list's `roundTo`. */
+function partOf({ unit }: Ingredient, whole: Quantity, share: number): Quantity {
+  const exact = whole.exact * share;
+  return { exact, rounded: unit === 'g' || unit === 'ml' ? roundFigure(exact) : exact };
 }
 
-export const amountAndName = ({ amount, name }: IngredientLine) => `${amount} ${name}`.trim();
-
-export const listLine = (line: IngredientLine) =>
-  line.note ? `${amountAndName(line)}, ${line.note}` : amountAndName(line);
+/** `share` is less than 1 for what one round or one dish takes. */
+export function scaleIngredient(
+  ingredient: Ingredient,
+  { foods, baseServings, servings, measures, reword }: LineContext,
+  share = 1,
+): IngredientLine {
+  const { key, unit, egg, note } = ingredient;
+  const food = foods[ingredient.food];
+  if (!food) throw new Error(`"${ingredient.food}" is not in the table of foods`);
+  const whole = scaleQuantity(ingredient, baseServings, servings);
+  const quantity = whole && share < 1 ? partOf(ingredient, whole, share) : whole;
+  const amount = quantity ? formatAmount(ingredient, food, quantity, measures) : '';
+  const plural = unit === 'piece' && isPlural(quantity?.rounded ?? 0);
+  const name = reword(plural ? (ingredient.plural ?? ingredient.name) : ingredient.name);
+  return {
+    key,
+    amount: joinUnits(amount),
+    quantity: quantity?.rounded ?? 0,
+    name: amount.includes('can') ? name.replace('canned ', '') : name,
+    note: note && reword(egg && measures === 'us' ? usEggSizes(note) : note),
+    plural,
+    eggRounded: quantity && egg ? eggRounding(quantity) : null,
+  };
+}

@@ -1,9 +1,31 @@
-import { isWhole } from './quantity';
+import type { Food } from '../food';
+import { isWhole, roundest, roundToStep } from './quantity';
+import {
+  formatSpoons,
+  formatTrace,
+  isOneMeasure,
+  ML_PER_TSP,
+  TSP_PER_CUP,
+  TSP_PER_TBSP,
+} from './spoons';
+
+/** Up to here a spoon is quicker than a jug. */
+const FEW_TEASPOONS = 3 * TSP_PER_TBSP;
+/** From here on a jug or the scales are quicker than a spoon. */
+const MANY_TEASPOONS = 6 * TSP_PER_TBSP;
 
 const decimal = (value: number) => String(Number(value.toFixed(2)));
 
-/** Kilograms and litres are used where two decimals say the amount exactly. */
-const fitsLargerUnit = (value: number) => value >= 1000 && isWhole(value / 10);
+const fitsLargerUnit = (value: number) => value >= 1000 && isWhole(value / 50);
+
+/** For grams and millilitres that have no `roundTo` of their own. */
+export const roundFigure = (exact: number) =>
+  isWhole(exact / 5)
+    ? roundToStep(exact, 5)
+    : roundest(
+        [10, 5, 1, 0.5].map((step) => Math.max(step, roundToStep(exact, step))),
+        exact,
+      );
 
 export const formatGrams = (grams: number) =>
   fitsLargerUnit(grams) ? `${decimal(grams / 1000)} kg` : `${decimal(grams)} g`;
@@ -11,4 +33,20 @@ export const formatGrams = (grams: number) =>
 export function formatMillilitres(millilitres: number): string {
   if (!fitsLargerUnit(millilitres)) return `${decimal(millilitres)} ml`;
   return millilitres === 1000 ? '1 litre' : `${decimal(millilitres / 1000)} litres`;
+}
+
+export function formatMetricVolume(millilitres: number): string {
+  const teaspoons = millilitres / ML_PER_TSP;
+  if (teaspoons > FEW_TEASPOONS || !isOneMeasure(teaspoons)) return formatMillilitres(millilitres);
+  return formatTrace(teaspoons, true) ?? formatSpoons(teaspoons);
+}
+
+export function formatMetricSpoons(teaspoons: number, { liquid, gramsPerCup }: Food): string {
+  const isMuch =
+    teaspoons >= MANY_TEASPOONS || (teaspoons > FEW_TEASPOONS && !isOneMeasure(teaspoons));
+  if (isMuch && liquid) return formatMillilitres(roundToStep(teaspoons * ML_PER_TSP, 5));
+  if (isMuch && gramsPerCup) {
+    return formatGrams(roundFigure((teaspoons / TSP_PER_CUP) * gramsPerCup));
+  }
+  return formatTrace(teaspoons, liquid) ?? formatSpoons(teaspoons);
 }

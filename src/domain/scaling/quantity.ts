@@ -1,8 +1,5 @@
 import type { Ingredient } from '../recipe';
 
-export const MEASURES = ['metric', 'us'] as const;
-export type Measures = (typeof MEASURES)[number];
-
 /** Absorbs floating-point error, as in thirds that do not add up to one. */
 export const EPSILON = 1e-6;
 
@@ -11,6 +8,21 @@ export const isWhole = (value: number) => Math.abs(value - Math.round(value)) < 
 /** Halves round up. */
 export const roundToStep = (value: number, step: number) =>
   Math.floor(value / step + 0.5 + EPSILON) * step;
+
+/** A tie goes to the later value, so halves round up in a rising list. */
+export const nearest = (values: number[], exact: number) =>
+  values.reduce((best, value) =>
+    Math.abs(value - exact) <= Math.abs(best - exact) + EPSILON ? value : best,
+  );
+
+/** A rounder measure wins while it is this close to the exact amount. */
+export const TOLERANCE = 0.07;
+export const GARNISH_TOLERANCE = 0.15;
+
+/** The first of `choices`, which go from round to fussy, that is close; failing that, the nearest. */
+export const roundest = (choices: number[], exact: number, tolerance = TOLERANCE) =>
+  choices.find((choice) => Math.abs(choice - exact) <= exact * tolerance) ??
+  nearest(choices, exact);
 
 export interface Quantity {
   exact: number;

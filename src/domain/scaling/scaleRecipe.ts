@@ -1,40 +1,113 @@
-import type { Recipe, Step } from '../recipe';
+import { boilTime, type BoilConditions, type Doneness } from '../boil/boilTime';
+import type { Food } from '../food';
+import type { EggPart, Recipe, Step } from '../recipe';
 import { scaleIngredient, type IngredientLine } from './ingredientLine';
-import type { Measures } from './quantity';
-import { plainText, renderTemplate, type Span } from './template';
+import type { Measures, ViewMode } from './options';
+import { scaleQuantity } from './quantity';
+import type { TextContext } from './references';
+import { stepRounds, type StepRounds } from './rounds';
+import { plainText, type Span } from './spans';
+import { renderStepText, renderText } from './template';
+import { forCount, totalTimes } from './times';
+import { capitalise, type Reword } from './wording';
 
-export const VIEW_MODES = ['detailed', 'compact'] as const;
-export type ViewMode = (typeof VIEW_MODES)[number];
+export interface ScaleChoice {
+  servings: number;
+  measures: Measures;
+  boil: BoilConditions;
+}
+
+/** The bundled tables that recipes point into. */
+export interface Tables {
+  foods: Record<string, Food>;
+  donenessLevels: Doneness[];
+  inUsWords: Reword;
+}
 
 export interface ScaledStep extends Record<ViewMode, Span[]> {
-  step: Step;
+  order: number;
+  imageKey: string;
+  action: string;
+  timer: { seconds: number; label: string } | null;
+  choosesDoneness: boolean;
+  rounds: StepRounds;
+}
+
+export interface Leftover {
+  count: number;
+  part: Exclude<EggPart, 'whole'>;
+  /** A recipe that uses them. */
+  recipeId: string;
 }
 
 export interface ScaledRecipe {
+  summary: string;
   ingredients: IngredientLine[];
   tools: string[];
   steps: ScaledStep[];
   finishTip: Span[];
+  totalMinutes: number;
+  /** Null unless most of the time is waiting. */
+  handsOnMinutes: number | null;
+  /** Follows "Makes": "8 crêpes". */
+  makes: string | null;
+  leftover: Leftover | null;
 }
 
-const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+/** The whites that outnumber the yolks used, or the other way round. */
+export function spareEggParts({ ingredients, baseServings }: Recipe, servings: number) {
+  const used = (part: EggPart) =>
+    ingredients
+      .filter(({ egg }) => egg === part)
+      .reduce((sum, each) => sum + (scaleQuantity(each, baseServings, servings)?.rounded ?? 0), 0);
+  const whites = used('yolk') - used('white');
+  if (whites === 0) return null;
+  return { count: Math.abs(whites), part: whites > 0 ? 'white' : 'yolk' } as const;
+}
+
+function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLevels }: Tables) {
+  const doneness = donenessLevels.find(({ level }) => level === step.boilLevel);
+  if (!doneness) return forCount(step.timerByCount, servings)?.seconds ?? step.timerSeconds;
+  return boilTime(doneness.baseSeconds, { ...boil, size: 'M', start: 'fridge' }).seconds;
+}
 
 /** Each ingredient is scaled once, from the base, and every text reads that one result. */
-export function scaleRecipe(recipe: Recipe, servings: number, measures: Measures): ScaledRecipe {
-  const lines = recipe.ingredients.map((ingredient) =>
-    scaleIngredient(ingredient, recipe.baseServings, servings, measures),
-  );
-  const render = (template: string) =>
-    renderTemplate(template, { lines, variants: recipe.variants ?? {}, servings, measures });
+export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): ScaledRecipe {
+  const { servings, measures } = choice;
+  const reword: Reword = measures === 'us' ? tables.inUsWords : (text) => text;
+  const { baseServings, leftoverRecipeId } = recipe;
+  const forLines = { foods: tables.foods, baseServings, servings, measures, reword };
+  const lines = recipe.ingredients.map((ingredient) => scaleIngredient(ingredient, forLines));
+  const context: TextContext = { ...forLines, recipe, lines, mode: 'detailed', seconds: null };
+  const plain = (template: string) => plainText(renderText(template, context));
+  const secondsOf = (step: Step) => stepSeconds(step, choice, tables);
+  const spare = spareEggParts(recipe, servings);
+
+  function scaleStep(step: Step): ScaledStep {
+    const seconds = secondsOf(step);
+    return {
+      order: step.order,
+      imageKey: step.imageKey,
+      action: plain(step.action),
+      detailed: renderStepText(step.detailText, { ...context, seconds }),
+      compact: renderStepText(step.compactText, { ...context, seconds, mode: 'compact' }),
+      timer: seconds === null ? null : { seconds, label: plain(step.timerLabel ?? step.action) },
+      choosesDoneness: step.choosesDoneness ?? false,
+      rounds: stepRounds(recipe, step.order, servings),
+    };
+  }
+
   return {
+    summary: plain(recipe.summary),
     ingredients: lines,
-    // A tool that only some counts need renders as nothing for the others.
-    tools: recipe.tools.map((tool) => capitalise(plainText(render(tool)))).filter(Boolean),
-    steps: recipe.steps.map((step) => ({
-      step,
-      detailed: render(step.detailText),
-      compact: render(step.compactText),
-    })),
-    finishTip: render(recipe.finishTip),
+    // Tools are listed without an article. One that this count does not need renders as nothing.
+    tools: recipe.tools
+      .map((tool) => capitalise(plain(tool).replace(/^(?:an?|one) /i, '')))
+      .filter(Boolean),
+    steps: recipe.steps.map(scaleStep),
+    finishTip: renderText(recipe.finishTip, context),
+    ...totalTimes(recipe, servings, secondsOf),
+    makes: plain(recipe.makes ?? '') || null,
+    leftover: spare && leftoverRecipeId ? { ...spare, recipeId: leftoverRecipeId } : null,
   };
 }

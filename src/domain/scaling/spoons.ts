@@ -1,27 +1,32 @@
-import { formatFraction, splitFraction } from './fractions';
-import { EPSILON, isWhole, roundToStep } from './quantity';
+import { formatFraction } from './fractions';
+import { EPSILON, isWhole, nearest, roundToStep } from './quantity';
 
 export const TSP_PER_TBSP = 3;
+export const TSP_PER_CUP = 48;
 export const ML_PER_TSP = 5;
 export const SMALLEST_SPOON = 1 / 8;
 
-/** No spoon holds ⅜, so such an amount takes two: "¼ tsp + ⅛ tsp". */
-function formatTeaspoons(teaspoons: number): string {
-  const { text, rest } = splitFraction(teaspoons);
-  if (rest === 0) return `${text} tsp`;
-  const eighths = roundToStep(teaspoons, SMALLEST_SPOON);
-  return splitFraction(eighths).rest === 0
-    ? `${formatFraction(eighths)} tsp`
-    : `${formatFraction(eighths - SMALLEST_SPOON)} tsp + ⅛ tsp`;
+const HALF_TBSP = TSP_PER_TBSP / 2;
+
+/** Under 2 tbsp an amount is one measure. From there, whole teaspoons may be added. */
+function measurable(teaspoons: number): number {
+  if (teaspoons < 1) return teaspoons;
+  if (teaspoons < 2 * TSP_PER_TBSP) return roundToStep(teaspoons, 1 / 4);
+  return nearest([roundToStep(teaspoons, 1), roundToStep(teaspoons, HALF_TBSP)], teaspoons);
 }
 
-export function formatSpoons(teaspoons: number): string {
+export function formatSpoons(exact: number): string {
+  const teaspoons = measurable(exact);
   const tablespoons = teaspoons / TSP_PER_TBSP;
-  if (tablespoons < 1 - EPSILON) return formatTeaspoons(teaspoons);
-  if (isWhole(tablespoons * 2)) return `${formatFraction(tablespoons)} tbsp`;
-  const whole = Math.floor(tablespoons);
-  const rest = teaspoons - whole * TSP_PER_TBSP;
-  return rest < SMALLEST_SPOON - EPSILON
-    ? `${whole} tbsp`
-    : `${whole} tbsp + ${formatTeaspoons(rest)}`;
+  if (tablespoons >= 1 && isWhole(tablespoons * 2)) return `${formatFraction(tablespoons)} tbsp`;
+  if (tablespoons < 2) return `${formatFraction(teaspoons)} tsp`;
+  return `${Math.floor(tablespoons)} tbsp + ${teaspoons % TSP_PER_TBSP} tsp`;
+}
+
+export const isOneMeasure = (teaspoons: number) => !formatSpoons(teaspoons).includes('+');
+
+/** The words for less than any spoon holds, or null for more. */
+export function formatTrace(teaspoons: number, liquid?: boolean): string | null {
+  if (teaspoons >= SMALLEST_SPOON - EPSILON) return null;
+  return liquid ? 'a few drops of' : 'a pinch of';
 }

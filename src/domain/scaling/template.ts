@@ -1,71 +1,64 @@
-import type { Variant } from '../recipe';
-import { DIMENSIONS } from './dimensions';
-import { countOf } from './fractions';
-import { amountAndName, type IngredientLine } from './ingredientLine';
-import type { Measures } from './quantity';
+import { resolve, takesSecondForm, unresolved, type TextContext } from './references';
+import { planRounds } from './rounds';
+import { proseSpans, type Span } from './spans';
+import { forCount } from './times';
 
-export interface Span {
-  text: string;
-  /** Set where the span is an ingredient's amount. */
-  ingredientKey?: string;
-}
-
-export interface TemplateContext {
-  lines: IngredientLine[];
-  variants: Record<string, Variant[]>;
-  servings: number;
-  measures: Measures;
-}
-
-export const REFERENCE = /\{([^{}]+)\}/g;
 const VARIANT = /\{@([^{}]+)\}/g;
-/** "An 8-inch pan", "an 18 cm tin": the article depends on a number that the author cannot see. */
-const ARTICLE_BEFORE_VOWEL = /\b(a) (?=8|1[18](?!\d))/gi;
+const PLAIN_REFERENCE = /\{([^{}|]+)\}/g;
+const INNERMOST_CHOICE = /\{([^{}|]+)\|([^{}|]*)\|([^{}|]*)\}/g;
+/** A plain reference waits in angle brackets while the choices around it are made. */
+const WAITING_REFERENCE = /<([^<>]+)>/;
+/** Up to the end of the last sentence that gives an amount for a round. */
+const THROUGH_PART_FOR_ROUND = /^.*<[^<>]+\/round\b.*?\.(?= |$)/;
 
-function unresolved(reference: string): never {
-  throw new Error(`{${reference}} does not resolve`);
+const LAST_ROUND = {
+  detailed: 'In the last round, use the rest.',
+  compact: 'Last round: the rest.',
+};
+
+function choose(template: string, context: TextContext): string {
+  const chosen = template.replace(
+    INNERMOST_CHOICE,
+    (_, reference: string, first: string, second: string) => {
+      const form = takesSecondForm(reference, context) ? second : first;
+      return reference.startsWith('each:') ? `<${reference}> ${form}` : form;
+    },
+  );
+  return chosen === template ? chosen : choose(chosen, context);
 }
 
-function resolve(reference: string, { lines, servings, measures }: TemplateContext): Span {
-  const [head = '', one, many] = reference.split('|');
-  const [name = '', argument] = head.split(':');
-  const hasForms = one !== undefined && many !== undefined;
-
-  if (argument !== undefined) {
-    const [first = NaN, ...others] = argument.split('x').map(Number);
-    if ([first, ...others].some(Number.isNaN)) unresolved(reference);
-    if (name === 'each' && hasForms) return { text: countOf(first * servings, one, many) };
-    return { text: (DIMENSIONS[name] ?? unresolved(reference))[measures](first, ...others) };
-  }
-  if (name === 'servings' && hasForms) return { text: servings > 1 ? many : one };
-
-  const line = lines.find(({ key }) => key === name) ?? unresolved(reference);
-  if (hasForms) return { text: line.plural ? many : one };
-  return line.amount ? { text: amountAndName(line), ingredientKey: line.key } : { text: line.name };
-}
-
-function chooseVariants(template: string, { variants, servings }: TemplateContext): string {
-  return template
-    .replace(VARIANT, (_, name: string) => {
-      const variant = variants[name]?.find(({ upTo }) => servings <= upTo);
-      return variant?.text ?? unresolved(`@${name}`);
-    })
+/** The wording for this count, in which only plain references are left. */
+function wordingOf(template: string, context: TextContext): string {
+  const { recipe, servings } = context;
+  const withVariants = template.replace(
+    VARIANT,
+    (_, name: string) =>
+      forCount(recipe.variants?.[name], servings)?.text ?? unresolved(`@${name}`),
+  );
+  return choose(withVariants.replace(PLAIN_REFERENCE, '<$1>'), context)
     .replace(/ {2,}/g, ' ')
     .trim();
 }
 
-export function renderTemplate(template: string, context: TemplateContext): Span[] {
+function spansOf(wording: string, context: TextContext): Span[] {
   const spans: Span[] = [];
   // Splitting on a pattern with one group leaves the references at the odd places.
-  chooseVariants(template, context)
-    .split(REFERENCE)
-    .forEach((part, index) => {
-      const span = index % 2 ? resolve(part, context) : { text: part };
-      const last = spans.at(-1);
-      if (last && !last.ingredientKey && !span.ingredientKey) last.text += span.text;
-      else spans.push(span);
-    });
-  return spans.map((span) => ({ ...span, text: span.text.replace(ARTICLE_BEFORE_VOWEL, '$1n ') }));
+  wording.split(WAITING_REFERENCE).forEach((part, index) => {
+    const span: Span = index % 2 ? resolve(part, context) : { text: part };
+    const last = spans.at(-1);
+    if (last && !last.kind && !span.kind) last.text += span.text;
+    else spans.push(span);
+  });
+  return spans.flatMap((span) => (span.kind ? span : proseSpans(span.text, context.reword)));
 }
 
-export const plainText = (spans: Span[]) => spans.map(({ text }) => text).join('');
+export const renderText = (template: string, context: TextContext) =>
+  spansOf(wordingOf(template, context), context);
+
+/** A step that gives a round's amount also tells of a smaller last round. */
+export function renderStepText(template: string, context: TextContext): Span[] {
+  const wording = wordingOf(template, context);
+  const { lastIsSmaller } = planRounds(context.recipe, context.servings);
+  const note = lastIsSmaller ? ` ${LAST_ROUND[context.mode]}` : '';
+  return spansOf(wording.replace(THROUGH_PART_FOR_ROUND, `$&${note}`), context);
+}

@@ -1,53 +1,67 @@
-import { countOf, formatFraction } from './fractions';
-import { isWhole, roundToStep } from './quantity';
-import { formatSpoons, SMALLEST_SPOON, TSP_PER_TBSP } from './spoons';
+import { countOf, formatFraction, isPlural } from './fractions';
+import { isWhole, nearest, roundest, roundToStep, TOLERANCE } from './quantity';
+import { formatSpoons, TSP_PER_CUP, TSP_PER_TBSP } from './spoons';
 
-export const TSP_PER_CUP = 48;
 export const GRAMS_PER_OUNCE = 28.35;
 const OUNCES_PER_POUND = 16;
+const OUNCES_PER_CAN = 14;
+const TSP_PER_STICK = 24;
+const QUARTER_CUP = TSP_PER_CUP / 4;
+const HALF_CUP = TSP_PER_CUP / 2;
+/** In teaspoons: a cup's marks at 0, ¼, ⅓, ½, ⅔, ¾ and 1. */
+const CUP_MARKS = [0, 12, 16, 24, 32, 36, 48];
 
-/** A rounder measure wins while it is this close to the exact amount. */
-const TOLERANCE = 0.065;
-const CUP_MARKS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1];
-const SPOON_STEPS = [TSP_PER_TBSP, TSP_PER_TBSP / 2, 1, 1 / 2, 1 / 4];
-const OUNCE_STEPS = [1, 1 / 2, 1 / 4];
+const atSteps = (exact: number, steps: number[]) =>
+  steps.map((step) => Math.max(step, roundToStep(exact, step)));
 
-const isClose = (value: number, exact: number, whole = exact) =>
-  Math.abs(value - exact) <= whole * TOLERANCE;
-
-/** Rounds `value`, a part of `whole`, to the coarsest of `steps` that keeps the whole close. */
-const roundCoarsely = (value: number, steps: number[], whole = value) =>
-  steps.map((step) => roundToStep(value, step)).find((near) => isClose(near, value, whole));
-
-export function formatUsVolume(teaspoons: number): string {
-  const spoons = (part: number) =>
-    formatSpoons(roundCoarsely(part, SPOON_STEPS, teaspoons) ?? roundToStep(part, SMALLEST_SPOON));
-  const cups = teaspoons / TSP_PER_CUP;
-  const marks = CUP_MARKS.map((mark) => Math.floor(cups) + mark);
-  const nearest = marks.reduce((best, mark) =>
-    Math.abs(mark - cups) < Math.abs(best - cups) ? mark : best,
-  );
-  if (isClose(nearest, cups)) return countOf(nearest, 'cup', 'cups');
-  const below = marks.findLast((mark) => mark <= cups);
-  if (!below) return spoons(teaspoons);
-  return `${countOf(below, 'cup', 'cups')} + ${spoons(teaspoons - below * TSP_PER_CUP)}`;
+/** In teaspoons, from round to fussy. Half a tablespoon is a measure only beside a whole one. */
+function spoonChoices(teaspoons: number): number[] {
+  if (teaspoons < 1) return [nearest([1 / 8, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1], teaspoons)];
+  const tablespoons = atSteps(teaspoons, [TSP_PER_TBSP, TSP_PER_TBSP / 2]);
+  const small = atSteps(teaspoons, teaspoons < 2 * TSP_PER_TBSP ? [1, 1 / 2, 1 / 4] : [1]);
+  return [...tablespoons, ...small];
 }
 
-/** Spoons are US measures already, so they turn into cups only where that is exact. */
-export function formatUsSpoons(teaspoons: number): string {
-  const cups = Math.floor((teaspoons / TSP_PER_CUP) * 4) / 4;
-  const rest = teaspoons - cups * TSP_PER_CUP;
-  const fewEnough = teaspoons < TSP_PER_CUP / 2 && (cups === 0 || rest > 0);
-  if (fewEnough || !isWhole(teaspoons / TSP_PER_TBSP)) return formatSpoons(teaspoons);
-  return countOf(cups, 'cup', 'cups') + (rest < 1 ? '' : ` + ${formatSpoons(rest)}`);
+export function formatUsVolume(teaspoons: number, tolerance = TOLERANCE): string {
+  const marks = CUP_MARKS.map((mark) => mark + TSP_PER_CUP * Math.floor(teaspoons / TSP_PER_CUP));
+  const mark = nearest(marks.filter(Boolean), teaspoons);
+  const quarter = QUARTER_CUP * Math.floor(teaspoons / QUARTER_CUP);
+  const others =
+    teaspoons < HALF_CUP
+      ? spoonChoices(teaspoons)
+      : [nearest([quarter + TSP_PER_TBSP, quarter + 2 * TSP_PER_TBSP], teaspoons)];
+  const chosen = roundest([mark, ...others], teaspoons, tolerance);
+  const cups = (inTeaspoons: number) => countOf(inTeaspoons / TSP_PER_CUP, 'cup', 'cups');
+  if (chosen === mark) return cups(mark);
+  if (teaspoons < HALF_CUP) return formatSpoons(chosen);
+  return `${cups(quarter)} + ${formatSpoons(chosen - quarter)}`;
+}
+
+export function formatButter(teaspoons: number): string {
+  const sticks = atSteps(teaspoons, [TSP_PER_STICK / 2, TSP_PER_STICK / 4]).filter(
+    (choice) => choice >= TSP_PER_STICK,
+  );
+  const chosen = roundest([...sticks, ...spoonChoices(teaspoons)], teaspoons);
+  if (!sticks.includes(chosen)) return formatSpoons(chosen);
+  return `${countOf(chosen / TSP_PER_STICK, 'stick', 'sticks')} (${formatSpoons(chosen)})`;
 }
 
 export function formatOunces(ounces: number): string {
-  const pounds = roundCoarsely(ounces / OUNCES_PER_POUND, [1 / 4]);
-  if (pounds !== undefined && pounds >= 1) return `${formatFraction(pounds)} lb`;
-  // Quarters are too coarse only just above one ounce, where ⅛ exists.
-  const eighths = ounces < 1.25 ? 1 / 8 : 1 / 4;
-  const rounded = roundCoarsely(ounces, OUNCE_STEPS) ?? roundToStep(ounces, eighths);
-  if (rounded < OUNCES_PER_POUND) return `${formatFraction(rounded)} oz`;
-  return `${Math.floor(rounded / OUNCES_PER_POUND)} lb ${rounded % OUNCES_PER_POUND} oz`;
+  const pounds = atSteps(ounces, [OUNCES_PER_POUND / 4]).filter((near) => near >= OUNCES_PER_POUND);
+  const steps = ounces < 1.75 ? [1, 1 / 2, 1 / 4, 1 / 3, 1 / 8] : [1, 1 / 2, 1 / 4];
+  const chosen = roundest([...pounds, ...atSteps(ounces, steps)], ounces);
+  if (chosen < OUNCES_PER_POUND) return `${formatFraction(chosen)} oz`;
+  return isWhole(chosen / 4)
+    ? `${formatFraction(chosen / OUNCES_PER_POUND)} lb`
+    : `${Math.floor(chosen / OUNCES_PER_POUND)} lb ${chosen % OUNCES_PER_POUND} oz`;
+}
+
+export function formatCans(ounces: number): string {
+  const exact = ounces / OUNCES_PER_CAN;
+  const cans = roundest([...atSteps(exact, [1, 1 / 2, 1 / 4]), exact], exact);
+  const size = `${OUNCES_PER_CAN} oz`;
+  if (!isWhole(cans * 4)) {
+    return `${formatOunces(ounces)} (from ${isPlural(cans) ? `${size} cans` : `a ${size} can`}) of`;
+  }
+  return `${countOf(cans, `can (${size})`, `cans (${size} each)`)} of`;
 }

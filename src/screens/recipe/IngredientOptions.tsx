@@ -4,7 +4,7 @@ import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import type { Recipe } from '@/domain/recipe';
-import { MEASURES } from '@/domain/scaling/quantity';
+import { MEASURES } from '@/domain/scaling/options';
 import { t } from '@/i18n';
 import { fontScaled, layout, size } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';

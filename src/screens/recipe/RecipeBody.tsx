@@ -59,12 +59,12 @@ export function RecipeBody({ recipe, scaled, scroll }: Props) {
             </Section>
           </TrackedView>
           <Section title={t('recipe.steps')}>
-            {scaled.steps.map(({ step, ...texts }) => (
+            {scaled.steps.map((step) => (
               <TrackedView key={step.order} scroll={scroll} name={`step-${step.order}`}>
                 <StepCard
                   recipe={recipe}
                   step={step}
-                  spans={texts[viewMode]}
+                  spans={step[viewMode]}
                   compact={viewMode === 'compact'}
                 />
               </TrackedView>

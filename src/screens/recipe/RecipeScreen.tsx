@@ -4,8 +4,8 @@ import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/layout/Screen';
+import { scaleRecipe } from '@/content/scaleRecipe';
 import type { Recipe } from '@/domain/recipe';
-import { scaleRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { withRecipe } from '../errors/withRecipe';
@@ -20,7 +20,8 @@ function RecipeDetail({ recipe, route, navigation }: ScreenProps<'Recipe'> & { r
   const { step } = route.params;
   const servings = useSaved((state) => servingsOf(state, recipe));
   const measures = useSaved(({ settings }) => settings.measures);
-  const scaled = scaleRecipe(recipe, servings, measures);
+  const boil = useSaved((state) => state.boil);
+  const scaled = scaleRecipe(recipe, { servings, measures, boil });
 
   useEffect(() => kitchen.rewards.countOpening(recipe.id), [recipe.id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(recipe.id), [recipe.id]));

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
-import type { Recipe, Step } from '@/domain/recipe';
-import type { Span } from '@/domain/scaling/template';
+import type { Recipe } from '@/domain/recipe';
+import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
+import type { Span } from '@/domain/scaling/spans';
 import { t } from '@/i18n';
 import { layout, spacing, useSurfaces } from '@/theme';
 import { RichText } from './RichText';
@@ -10,7 +11,7 @@ import { StepTimers } from './StepTimers';
 
 interface Props {
   recipe: Recipe;
-  step: Step;
+  step: ScaledStep;
   spans: Span[];
   compact: boolean;
 }

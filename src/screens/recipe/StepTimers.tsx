@@ -4,7 +4,8 @@ import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChip } from '@/components/timers/TimerChip';
-import type { Recipe, Step } from '@/domain/recipe';
+import type { Recipe } from '@/domain/recipe';
+import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { clockText } from '@/domain/timers/clockText';
 import { isForStep } from '@/domain/timers/timer';
 import { t } from '@/i18n';
@@ -13,7 +14,7 @@ import { layout, spacing } from '@/theme';
 
 interface Props {
   recipe: Recipe;
-  step: Step;
+  step: ScaledStep;
 }
 
 function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
@@ -50,10 +51,10 @@ function Timing({ recipe, step, seconds }: Props & { seconds: number }) {
 }
 
 export function StepTimers({ recipe, step }: Props) {
-  if (!step.choosesDoneness && step.timerSeconds === null) return null;
+  if (!step.choosesDoneness && step.timer === null) return null;
   return (
     <View style={[layout.stack, styles.timers]}>
-      {step.timerSeconds === null ? (
+      {step.timer === null ? (
         <Button
           variant="outlined"
           icon="egg"
@@ -61,7 +62,7 @@ export function StepTimers({ recipe, step }: Props) {
           onPress={openBoil}
         />
       ) : (
-        <Timing recipe={recipe} step={step} seconds={step.timerSeconds} />
+        <Timing recipe={recipe} step={step} seconds={step.timer.seconds} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { VIEW_MODES } from '@/domain/scaling/scaleRecipe';
+import { VIEW_MODES } from '@/domain/scaling/options';
 import { t } from '@/i18n';
 
 interface Props {

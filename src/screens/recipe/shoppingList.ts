@@ -1,4 +1,5 @@
-import { listLine, type IngredientLine } from '@/domain/scaling/ingredientLine';
+import type { IngredientLine } from '@/domain/scaling/ingredientLine';
+import { listLine } from '@/domain/scaling/listLine';
 import { t } from '@/i18n';
 
 export const shoppingList = (title: string, servings: number, ingredients: IngredientLine[]) =>

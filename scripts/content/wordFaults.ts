@@ -1,0 +1,83 @@
+// What an editor would mark in the words of a finished page.
+import { listLine } from '@/domain/scaling/listLine';
+import { read, type Page } from './pages';
+
+const LONGEST_ACTION = 32;
+const LONGEST_LABEL = 24;
+
+type Rule = [pattern: RegExp, fault: string];
+
+const RULES: Rule[] = [
+  [/\bthe an? |\b(?:each|all|both) of the 1 |\ban? an? | [,.;]|[{}<>|]/i, 'misreads'],
+  [/\bpinch\b[^.;]*?\b(?:for each|per|in each)\b/i, 'should be teaspoons'],
+];
+
+const METRIC_RULES: Rule[] = [
+  [
+    /\b(?:two|three|four|both|each|second) (?:(?:[\d×]+|cm|[\w-]+-\w+|ovenproof|metal|deep|large|frying|sauté) )*(?:pans?|pots?|saucepans?|woks?|roasting tins?)\b|\bthe pans\b/i,
+    'needs more than one pan of a kind',
+  ],
+];
+
+/** Written apart from the table of US words, so that it catches the forms that the table lacks. */
+const BRITISH =
+  /\b(?:\w*(?:col|flav|sav|fav)our\w*|centre\w*|litres?|grey\w*|mould\w*|\w+elised|caster|icing sugar|plain flour|cornflour|(?:double|single) cream|courgettes?|aubergines?|spring onions?|prawns?|chill(?:i|ies)|yoghurt|omelettes?|grill\w*|hobs?|jugs?|jugful|tins?|tinned|kitchen (?:paper|roll)|(?:baking|greaseproof) paper|cling ?film|tea towels?|frying pans?|worktops?|fish slice|rashers?|streaky|shortcrust|lardons?|aluminium|draught|lengthways|fan|cm|mm|ml|kg)\b|°C/i;
+
+const US_RULES: Rule[] = [
+  [BRITISH, 'is British'],
+  [/\begg(?:s| yolks?| whites?)?, [^.;]*\bmedium and\b|\bmedium eggs?\b/, 'is "large" in the US'],
+  [/\b(?!(?:6|8|10|12)-)\d+-inch (?:[\w-]+ )?skillet/i, 'is not sold in the US: use {pan:…}'],
+  [/\d-inch (?:[\w-]+ ){0,2}(?:saucepan|pot|stockpot)\b/i, 'goes by quarts: use {pot:…}'],
+];
+
+function* textsOf(page: Page): Generator<[place: string, text: string]> {
+  yield ['summary', page.summary];
+  yield ['makes', page.makes ?? ''];
+  for (const line of page.ingredients) yield [`ingredient "${line.key}"`, listLine(line)];
+  for (const tool of page.tools) yield ['tools', tool];
+  for (const { order, detailed, compact, action, timer } of page.steps) {
+    for (const text of [read(detailed), read(compact), action, timer?.label ?? '']) {
+      yield [`step ${order}`, text];
+    }
+  }
+  yield ['tip', read(page.finishTip)];
+}
+
+/** The first word of an oven has to be that it is switched on. */
+function* ovenFaults({ steps }: Page) {
+  const first = steps.find(({ detailed }) => /\boven\b(?! gloves)|\bBake\b/.test(read(detailed)));
+  if (first && !/heat(?:ing)? the oven to \d|oven heats to \d/i.test(read(first.detailed))) {
+    yield `step ${first.order}: it uses an oven before any step says "Heat the oven to"`;
+  }
+}
+
+/** Without a thermometer among the tools, a food's temperature is an aside to a cue. */
+function* thermometerFaults({ steps, tools }: Page) {
+  if (tools.some((tool) => /thermometer/i.test(tool))) return;
+  for (const { order, detailed } of steps) {
+    const outsideBrackets = read(detailed).replace(/\d+ °C \(\d+ °C fan\)|\([^()]*\)/g, '');
+    const [figure] = /\d+ °C/.exec(outsideBrackets) ?? [];
+    if (figure) yield `step ${order}: give a cue first, and "${figure}" in brackets after it`;
+  }
+}
+
+export function* wordFaults(page: Page) {
+  const rules = [...RULES, ...(page.measures === 'us' ? US_RULES : METRIC_RULES)];
+  for (const [place, text] of textsOf(page)) {
+    for (const [pattern, fault] of rules) {
+      const found = pattern.exec(text.replace(/\s/g, ' '));
+      if (found) yield `${place}: "${found[0]}" ${fault}`;
+    }
+  }
+  for (const { order, action, timer } of page.steps) {
+    if (action.length > LONGEST_ACTION || !/^[A-Z]\D*[^\d.,;:]$/.test(action)) {
+      yield `step ${order}: "${action}" is not an action of at most ${LONGEST_ACTION} characters, without figures or a stop`;
+    }
+    if (timer && timer.label.length > LONGEST_LABEL) {
+      yield `step ${order}: the label "${timer.label}" is over ${LONGEST_LABEL} characters`;
+    }
+  }
+  if (page.measures === 'us') return;
+  yield* ovenFaults(page);
+  yield* thermometerFaults(page);
+}

@@ -1,0 +1,7 @@
+import type { RecipeEntry } from '@/domain/recipe';
+import rows from './recipeIndex.json';
+
+/** In the book's order. `npm run recipe -- --write` makes the rows from the recipe files. */
+export const recipeIndex = rows as RecipeEntry[];
+
+export const findRecipeEntry = (id: string | null) => recipeIndex.find((entry) => entry.id === id);

@@ -1,0 +1,105 @@
+import type { Recipe } from '../recipe';
+import { DIMENSIONS } from './dimensions';
+import { formatFraction, inWords, isPlural } from './fractions';
+import { scaleIngredient, type IngredientLine, type LineContext } from './ingredientLine';
+import { amountAndName } from './listLine';
+import { formatMetricVolume, roundFigure } from './metric';
+import type { ViewMode } from './options';
+import { EPSILON, roundToStep } from './quantity';
+import { planRounds } from './rounds';
+import type { Span } from './spans';
+import { ML_PER_TSP } from './spoons';
+import { formatDuration } from './times';
+import { formatUsVolume } from './us';
+import { joinUnits } from './wording';
+
+export interface TextContext extends LineContext {
+  recipe: Recipe;
+  lines: IngredientLine[];
+  mode: ViewMode;
+  /** The timer of the step that the text belongs to. */
+  seconds: number | null;
+}
+
+export function unresolved(reference: string): never {
+  throw new Error(`{${reference}} does not resolve`);
+}
+
+/** A reference is `name:argument/divisor/divisor`, where all but the name may be left out. */
+function parse(reference: string, { recipe, servings }: TextContext) {
+  const [subject = '', ...divisors] = reference.split('/');
+  const [name = '', argument] = subject.split(':');
+  const named: Record<string, number> = {
+    serving: servings,
+    round: servings / planRounds(recipe, servings).servings,
+  };
+  const divisor = divisors.reduce((product, by) => product * (named[by] ?? Number(by)), 1);
+  if (!(divisor > 1 - EPSILON)) unresolved(reference);
+  return { name, argument, share: 1 / divisor };
+}
+
+function lineOf(key: string, share: number, context: TextContext): IngredientLine | undefined {
+  if (share === 1) return context.lines.find((line) => line.key === key);
+  const ingredient = context.recipe.ingredients.find((each) => each.key === key);
+  return ingredient && scaleIngredient(ingredient, context, share);
+}
+
+/** "1 small sliced onion": a size comes before the cut. */
+const withCut = (name: string, cut?: string) =>
+  cut ? name.replace(/^(?:(?:small|large|long) )?/, `$&${cut} `) : name;
+
+function partText(part: IngredientLine, wholeName: string): string {
+  // "4 slices of the bread", rather than "4 of the slices of bread".
+  if (part.name.includes(' of ')) return amountAndName(part).replace(' of ', ' of the ');
+  return `${part.amount.replace(/ of$/, '')} of the ${wholeName}`;
+}
+
+function ingredientSpan(key: string, cut: string | undefined, share: number, context: TextContext) {
+  const whole = lineOf(key, 1, context);
+  const part = lineOf(key, share, context);
+  if (!whole || !part) return undefined;
+  const name = withCut(whole.name, cut && context.reword(cut));
+  if (!whole.amount) return { text: name };
+  const text = share < 1 ? partText(part, name) : amountAndName({ ...whole, name });
+  return { text, kind: 'amount', source: { key, share } } satisfies Span;
+}
+
+function volumeSpan(millilitres: number, { measures }: TextContext): Span {
+  const text =
+    measures === 'us'
+      ? formatUsVolume(millilitres / ML_PER_TSP)
+      : formatMetricVolume(roundFigure(millilitres));
+  return { text: joinUnits(text), kind: 'amount' };
+}
+
+/** What a reference without forms reads as. Only amounts come back marked. */
+export function resolve(reference: string, context: TextContext): Span {
+  const { recipe, servings, measures, seconds, mode } = context;
+  const { name, argument, share } = parse(reference, context);
+  if (name === 'rounds') return { text: inWords(planRounds(recipe, servings).count) };
+  if (name === 'time' && seconds) {
+    const part = roundToStep(seconds * share, seconds > 1800 ? 300 : seconds > 300 ? 60 : 5);
+    return { text: formatDuration(share < 1 ? part : seconds, mode) };
+  }
+  const [first = NaN, ...others] = argument?.split('x').map(Number) ?? [];
+  if ([first, ...others].some(Number.isNaN)) {
+    return ingredientSpan(name, argument, share, context) ?? unresolved(reference);
+  }
+  const scaled = first * servings * share;
+  if (name === 'each') return { text: formatFraction(scaled) };
+  if (name === 'number') return { text: inWords(roundToStep(scaled, 1)) };
+  if (name === 'volume') return volumeSpan(scaled, context);
+  return { text: (DIMENSIONS[name] ?? unresolved(reference))[measures](first, ...others) };
+}
+
+/** Whether `{reference|first|second}` reads as its second form. */
+export function takesSecondForm(reference: string, context: TextContext): boolean {
+  const { recipe, servings, measures } = context;
+  const { name, argument, share } = parse(reference, context);
+  if (name === 'servings') return isPlural(servings * share);
+  if (name === 'rounds') return planRounds(recipe, servings).count > 1;
+  if (name === 'measures') return measures === 'us';
+  if (name === 'from' && argument) return servings >= Number(argument);
+  if (name === 'each' && argument) return isPlural(Number(argument) * servings * share);
+  return (lineOf(name, share, context) ?? unresolved(reference)).plural;
+}

@@ -1,0 +1,33 @@
+import type { Recipe } from '../recipe';
+import { EPSILON, isWhole } from './quantity';
+
+export interface RoundPlan {
+  count: number;
+  /** In every round but the last, which may hold fewer. */
+  servings: number;
+  lastIsSmaller: boolean;
+}
+
+/** The fewest rounds, filled as evenly as whole servings allow: 4 at 3 to a round is 2 and 2. */
+export function planRounds({ rounds }: Recipe, servings: number): RoundPlan {
+  const holds = rounds?.holds ?? servings;
+  const count = Math.ceil(servings / holds - EPSILON);
+  const each = Math.min(holds, Math.ceil(servings / count));
+  return { count, servings: each, lastIsSmaller: !isWhole(servings / each) };
+}
+
+export interface StepRounds {
+  /** How many times the step is done. */
+  count: number;
+  /** The steps that repeat with it. For a step done once, both are its own order. */
+  firstStep: number;
+  lastStep: number;
+}
+
+export function stepRounds(recipe: Recipe, order: number, servings: number): StepRounds {
+  const { count } = planRounds(recipe, servings);
+  const { firstStep = order, lastStep = order } = recipe.rounds ?? {};
+  return count > 1 && order >= firstStep && order <= lastStep
+    ? { count, firstStep, lastStep }
+    : { count: 1, firstStep: order, lastStep: order };
+}

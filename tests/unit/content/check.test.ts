@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { isForbiddenSum } from '../../../scripts/content/readAmount';
+import { recipeFaults } from '../../../scripts/content/recipeFaults';
+import { readRecipeFile } from '../../../scripts/content/recipeFiles';
+
+const swap = (order, from, to) => (recipe) => {
+  const step = recipe.steps[order - 1];
+  step.detailText = step.detailText.replace(from, to);
+};
+const tip = (text) => (recipe) => (recipe.finishTip = text);
+
+test.each([
+  ['difficulty', (recipe) => (recipe.difficulty = 4)],
+  ['is not in foods.json', (recipe) => (recipe.ingredients[1].food = 'nectar')],
+  ['{cream} does not resolve', tip('Add {cream}.')],
+  ['amountRefs should be [5]', (recipe) => (recipe.steps[1].amountRefs = [4])],
+  ['no step uses {berries}', (recipe) => recipe.steps.pop()],
+  ['typed amount "2"', swap(1, /$/, ' Add 2 more.')],
+  ['is too far off', (recipe) => (recipe.ingredients[1].roundTo = 40)],
+  ['does not say that it is chopped', (recipe) => (recipe.ingredients[8].note = 'chopped')],
+  ['leaves a division', swap(5, '{syrup}', 'half of the {syrup}')],
+  ['"third of the butter" leaves a division', swap(4, /$/, ' Add a third of the butter.')],
+  ['no amount for a round', swap(3, '{butter/round}', '{butter}')],
+  ['all of {butter} 0 times', swap(1, ' and {butter}', '')],
+  ['splits an egg', swap(4, /$/, ' Add {eggs/3}.')],
+  ['do not add up', swap(4, /$/, ' Add {bread/20}.')],
+  ["does not state the timer's 180 s", swap(3, '{time}', '2 minutes')],
+  ['"20 seconds" has no timer', swap(5, /$/, ' Wait 20 seconds.')],
+  ['should be a time for this count', swap(3, /$/, ' It may take half as long.')],
+  ['the total does not cover', (recipe) => (recipe.totalMinutes = 5)],
+  ['minutes does not cover a round', (recipe) => (recipe.rounds.minutes = 3)],
+  ['where about 25 are needed', (recipe) => (recipe.rounds.holds = 8)],
+  ['"each of the 1 " misreads', tip('Fill each of the {each:1|cup|cups}.')],
+  ['"flavourful" is British', tip('It is flavourful.')],
+  ['is not sold in the US', tip('Use a {size:28} frying pan.')],
+  ['more than one pan', tip('Use two {pan:28} frying pans.')],
+  ['uses an oven before', swap(1, /^.*?inside\.\}/, '')],
+  ['give a cue first', swap(4, '({temp:71} inside)', 'at {temp:71}')],
+  ['is not an action', (recipe) => (recipe.steps[0].action = 'Whisk '.repeat(6).trim())],
+  ['uses the spare whites', (recipe) => (recipe.ingredients[0].egg = 'yolk')],
+])('the check names the file and the fault: %s', (fault, spoil) => {
+  const recipe = readRecipeFile('french-toast');
+  spoil(recipe);
+  const named = recipeFaults('french-toast', recipe).find((found) => found.includes(fault));
+  expect(named).toMatch(/^src\/content\/recipes\/french-toast\.json: /);
+});
+
+test.each([
+  ['2 tbsp + 2 tsp', false],
+  ['1½ cups + 2 tbsp', false],
+  ['1 tbsp + ½ tsp', true],
+  ['¼ cup + 1 tbsp', true],
+  ['⅔ cup + 1 tbsp', true],
+  ['½ cup + 3 tbsp', true],
+])('%s is forbidden: %s', (amount, forbidden) => {
+  expect(isForbiddenSum(amount)).toBe(forbidden);
+});
