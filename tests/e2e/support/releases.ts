@@ -5,7 +5,8 @@ export const installRelease = (page: Page) =>
   page.evaluate(async () => {
     const registration = await navigator.serviceWorker.register('/sw.js');
     if (!registration.installing) await registration.update();
-    const worker = registration.installing!;
+    // The browser's own check may have got there first.
+    const worker = (registration.installing ?? registration.waiting ?? registration.active)!;
     while (!['activated', 'redundant'].includes(worker.state)) {
       await new Promise((resolve) => (worker.onstatechange = resolve));
     }
