@@ -1,0 +1,3 @@
+import { installFirefox } from './firefox.mjs';
+
+installFirefox();
