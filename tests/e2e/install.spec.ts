@@ -70,3 +70,27 @@ test.describe('persistent storage', () => {
     await expect.poll(() => requests(page)).toBe(1);
   });
 });
+
+for (const [place, standalone, hasNotifications, advice] of [
+  ['an iPhone tab', false, false, /Add to Home Screen/],
+  ['an iPhone home screen app', true, true, /site settings/],
+  ['Safari on a Mac', false, true, /site settings/],
+]) {
+  test(`without notifications, ${place} is told what would help`, async ({ page, cook }) => {
+    await page.addInitScript(
+      (safari) => {
+        navigator.standalone = safari.standalone;
+        if (safari.hasNotifications)
+          Object.defineProperty(Notification, 'permission', { value: 'denied' });
+        else window.Notification = undefined;
+      },
+      { standalone, hasNotifications },
+    );
+    await page.goto('/timers');
+    await cook.addTimer('Rice', '10');
+    await expect(cook.text('No alert will fire')).toHaveText(advice);
+    await page.goto('/settings');
+    await expect(cook.text('Notifications').first()).toBeVisible();
+    await expect(cook.text('Add to Home Screen')).toHaveCount(hasNotifications ? 0 : 1);
+  });
+}

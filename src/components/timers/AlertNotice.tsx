@@ -1,3 +1,4 @@
+import { needsHomeScreen } from '@/application/device';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
 import type { SessionState } from '@/application/session';
 import { t } from '@/i18n';
@@ -22,7 +23,8 @@ export function AlertNotice() {
 
   if (permission !== 'granted' && permission !== 'ringerOnly') {
     const action = permissionAction(permission);
-    const off = action ? 'off' : 'blockedInBrowser';
+    const inBrowser = needsHomeScreen() ? 'needsHomeScreen' : 'blockedInBrowser';
+    const off = action ? 'off' : inBrowser;
     const cause = permission === 'inexact' || permission === 'muted' ? permission : off;
     return (
       <Notice

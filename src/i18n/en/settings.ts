@@ -8,6 +8,8 @@ export const settings = {
     inexact: 'Allowed, but exact alarms are off, so alerts may come late.',
     muted: 'Allowed, but without sound.',
     denied: 'Off. No alert will fire in the background.',
+    needsHomeScreen:
+      'A tab on an iPhone or iPad has none. Tap Share, then Add to Home Screen. The app there keeps its own timers and log.',
     unasked: 'Not asked yet. The app asks when you start your first timer.',
   },
   pictures: 'Pictures',

@@ -59,6 +59,8 @@ export const timers = {
     off: 'Notifications are off, so no alert will fire in the background.',
     blockedInBrowser:
       'No alert will fire in the background. Keep this tab open for the sound, or allow notifications in the site settings.',
+    needsHomeScreen:
+      'No alert will fire in the background, so keep this tab in view. For notifications, tap Share, then Add to Home Screen.',
     inexact: 'Exact alarms are off, so an alert in the background may come minutes late.',
     muted: 'Sounds are off for this app, so an alert in the background will be silent.',
     failing: 'The background alert could not be set. Keep the app open while it tries again.',

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { needsHomeScreen } from '@/application/device';
 import { useSession } from '@/application/kitchen';
 import { retryPictures, startPictures, usePictureStatus } from '@/application/pictures';
 import { Button } from '@/components/common/Button';
@@ -13,7 +14,7 @@ export function NotificationStatus() {
     <Row
       icon="notifications-outline"
       title={t('settings.notifications')}
-      detail={t(`settings.permission.${permission}`)}
+      detail={t(`settings.permission.${needsHomeScreen() ? 'needsHomeScreen' : permission}`)}
     >
       {action && <Button variant="outlined" {...action} />}
     </Row>
