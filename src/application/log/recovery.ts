@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { STATE_KEY } from '../saved/createSaved';
-import { decode, NewerFormatError, type Format } from '../saved/format';
+import { decode, NewerFormatError, type Decoded, type Format } from '../saved/format';
 import { mergeKitchens } from '../saved/mergeKitchens';
 import { kitchenFormat, LOG_PAGE_FORMAT } from '../saved/schema';
 import { copiesAmong, setAside, type Copy } from '../saved/setAside';
@@ -14,17 +14,15 @@ export function createRecovery({ services, saved, session }: Context, pages: Log
   async function eachReadable<Content extends object>(
     format: Format<Content>,
     isOfKind: (originalKey: string) => boolean,
-    recover: (content: Content, copy: Copy, text: string) => Promise<void>,
+    recover: (decoded: Decoded<Content>, copy: Copy, text: string) => Promise<void>,
   ) {
-    const state = saved.store.getState();
-    if (isResetting(state)) return;
+    if (isResetting(saved.store.getState())) return;
     for (const copy of copiesAmong(await storage.keys())) {
-      const isWaiting = !copy.isSalvaged && !state.recovered.includes(copy.key);
-      const text = isWaiting && isOfKind(copy.originalKey) && (await storage.get(copy.key));
+      const text = !copy.isSalvaged && isOfKind(copy.originalKey) && (await storage.get(copy.key));
       if (!text) continue;
       try {
         const decoded = decode(format, text);
-        if (decoded) await recover(decoded.content, copy, text);
+        if (decoded) await recover(decoded, copy, text);
       } catch (error) {
         if (!(error instanceof NewerFormatError)) throw error;
       }
@@ -36,11 +34,15 @@ export function createRecovery({ services, saved, session }: Context, pages: Log
       eachReadable(
         kitchenFormat(saved.defaults()),
         (key) => key === STATE_KEY,
-        async (earlier, { key }) => {
+        async ({ content: earlier, stored }, { key }) => {
+          const { logBook, recovered } = saved.store.getState();
+          // Its book tells a kitchen that is in use or already merged, whose eggs would count twice.
+          const book = typeof stored.logBook === 'string' ? stored.logBook : key;
+          if (book === logBook || recovered.includes(book)) return;
           const now = clock.now();
           await saved.commit((current) => ({
             ...mergeKitchens(current, earlier, saved.defaults(), now),
-            recovered: [...current.recovered, key],
+            recovered: [...current.recovered, book],
           }));
           session.setState({ hasRecovered: true });
         },
@@ -50,13 +52,13 @@ export function createRecovery({ services, saved, session }: Context, pages: Log
       eachReadable(
         LOG_PAGE_FORMAT,
         (key) => pagesAmong([key]).length > 0,
-        async ({ entries: earlier }, { key, originalKey }, text) => {
+        async ({ content }, { key, originalKey }, text) => {
           const { logBook, logLength } = saved.store.getState();
           const length = pagesAmong([originalKey])[0]?.book === logBook ? logLength : Infinity;
           let isBack = false;
           await pages.edit(originalKey, (entries) => {
             // A number that is taken or not yet reached means that the log has been reset since.
-            const lost = earlier.filter(
+            const lost = content.entries.filter(
               ({ number }) => number <= length && !entries.some((kept) => kept.number === number),
             );
             isBack = lost.length > 0;

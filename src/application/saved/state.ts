@@ -44,7 +44,7 @@ export interface SavedState {
   resetTo: string | null;
   /** What damage has cost, until the cook dismisses the notice. */
   losses: Loss[];
-  /** The keys of the set-aside copies that have been merged in. */
+  /** The books of the set-aside kitchens that have been merged in. */
   recovered: string[];
 }
 

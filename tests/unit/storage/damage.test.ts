@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import { reportText, saveFailedText } from '@/application/saved/notices';
-import { settle } from '../../doubles/manualClock';
 import {
   BOOK,
   draft,
@@ -219,6 +218,14 @@ describe('what 1.0.0 set aside', () => {
     expect(await numbers(phone)).toEqual(countDown(60, 1));
   });
 
+  test.each([
+    ['a second copy of it', { 'set-aside/1799000000001/kitchen': earlier }],
+    ['the same kitchen still in use', { kitchen: earlier }],
+  ])('counts once beside %s', async (_name, twin) => {
+    const phone = await openQuietly({ ...setAsideKitchen(), ...twin });
+    expect(phone.state().progress).toEqual(earlier.progress);
+  });
+
   test('is added to what the cook has done since', async () => {
     const since = SAMPLES[0].kitchen;
     const phone = await openQuietly({
@@ -266,7 +273,6 @@ describe('what 1.0.0 set aside', () => {
       kitchen: { ...kitchen, progress: { ...kitchen.progress, cookCount: 0 } },
       [`set-aside/1799000000000/log/${BOOK}/0`]: fullKitchen(SAMPLES[0])[pageKey(0)],
     });
-    await settle();
     expect([await wholeLog(phone), report(phone)]).toEqual([[], '']);
   });
 });

@@ -1,0 +1,75 @@
+import { storedKitchen, storedTimer } from '../fixtures/kitchens';
+import { cookOn, expect, test } from './support/cook';
+
+const storedState = (page) => page.evaluate(() => JSON.parse(localStorage.getItem('kitchen')));
+
+async function secondTab(context, path) {
+  const page = await context.newPage();
+  await page.goto(path);
+  return cookOn(page);
+}
+
+test('two tabs that write at the same moment lose nothing', async ({ page, context, cook }) => {
+  const taps = 90;
+  const paused = { state: 'paused', endsAt: null, remainingSec: 60 };
+  await cook.store(storedKitchen({ timers: [storedTimer('rice', 'Rice', 60, paused)] }));
+  await page.goto('/timers/rice');
+  const other = await secondTab(context, '/timers/rice');
+  const buttons = [cook, other].map((each) => each.button('+1 min'));
+  for (const button of buttons) await expect(button).toBeVisible();
+
+  // Each tap waits only for the tab's turn at the lock, so the two tabs write in close alternation.
+  const tapAway = async (button, times) => {
+    for (let tap = 0; tap < times; tap++) {
+      button.click();
+      await navigator.locks.request('storage', () => {});
+    }
+  };
+  await Promise.all(buttons.map((button) => button.evaluate(tapAway, taps)));
+
+  for (const each of [cook, other]) await expect(each.countdowns()).toHaveText(['3:01:00']);
+  await expect
+    .poll(async () => (await storedState(page)).timers[0].remainingSec)
+    .toBe(60 + 2 * taps * 60);
+});
+
+test('entries saved in two tabs at once are both kept, and a delete shows in both', async ({
+  page,
+  context,
+  cook,
+}) => {
+  await page.goto('/recipes/crepes/log');
+  const other = await secondTab(context, '/recipes/pancakes/log');
+  await cook.field('Note').fill('From the first tab');
+  await other.field('Note').fill('From the second tab');
+  await Promise.all([cook, other].map((each) => each.button('Save').dispatchEvent('click')));
+  for (const each of [cook, other]) {
+    await expect(each.text(/^From the \w+ tab$/)).toHaveCount(2);
+    await expect(each.text(/^20 eggs$/)).toBeVisible();
+  }
+
+  await cook.tap('Delete entry: Cr');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(other.text(/^From the \w+ tab$/)).toHaveText(['From the second tab']);
+});
+
+test('damage is named until it is dismissed, and the rest is there', async ({ page, cook }) => {
+  const timers = [storedTimer('rice', 'Rice', 600), storedTimer('tea', 'Tea', 60, { endsAt: 7 })];
+  const entries = storedKitchen({ logs: 60, timers })
+    .filter(({ name }) => !name.endsWith('/0'))
+    .map(({ name, value }) => ({ name, value: value.replace('"cookCount":60', '"cookCount":6') }));
+  await cook.store(entries);
+  await page.goto('/progress');
+  const notice = cook.text('A timer could not be read');
+  await expect(notice).toContainText('Up to 25 entries are missing');
+  await expect(page.getByTestId('log-entry').first()).toContainText('Dish 60.');
+  await expect
+    .poll(() => storedState(page))
+    .toMatchObject({ timers: [{ id: 'rice' }], progress: { cookCount: 60 } });
+
+  await page.reload();
+  await expect(notice).toBeVisible();
+  await cook.tap('Got it');
+  await expect(notice).toBeHidden();
+  await expect.poll(async () => (await storedState(page)).losses).toEqual([]);
+});
