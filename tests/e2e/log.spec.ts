@@ -100,10 +100,13 @@ test('Reset progress asks first, and leaves the timers', async ({ page, cook }) 
 });
 
 for (const [value, message] of [
-  ['{"version":1,"timers":[', 'set aside'],
-  ['{"version":2}', 'newer version'],
+  ['{"version":1,"timers":[', 'damaged data is kept'],
+  ['{"version":99}', 'newer version'],
 ]) {
-  test(`the cook is told of state that is ${message}, and it stays`, async ({ page, cook }) => {
+  test(`state that cannot be used stays, and the notice says “${message}”`, async ({
+    page,
+    cook,
+  }) => {
     await cook.store([{ name: 'kitchen', value }]);
     await page.goto('/timers');
     await expect(page.getByRole('alert')).toContainText(message);

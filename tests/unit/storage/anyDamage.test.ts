@@ -27,7 +27,7 @@ function spoil(stored, path, value) {
 }
 
 /** Checks what stands beside each name on the path. What is under the last one may be lost. */
-function expectSurvivors(before, after, [name, ...rest]) {
+function expectSurvivors(before, after, [name, ...rest]: string[]) {
   if (Array.isArray(before)) {
     expect(after).toEqual(expect.arrayContaining(before.toSpliced(Number(name), 1)));
     return;
@@ -37,7 +37,7 @@ function expectSurvivors(before, after, [name, ...rest]) {
 }
 
 /** The most that damage may cost: one setting, or one item of a list or record. */
-function extentOf([field, ...rest]) {
+function extentOf([field, ...rest]: string[]) {
   if (BLANK_STATE[field] === null) return [field];
   return [field, ...rest.slice(0, field === 'progress' ? 2 : 1)];
 }

@@ -14,7 +14,9 @@ const STARTS = {
     return stored;
   },
   setAside() {
-    const { kitchen, [pageKey(1)]: page, ...rest } = fullKitchen(SAMPLES[0]);
+    const { kitchen, ...rest } = fullKitchen(SAMPLES[0]);
+    const page = rest[pageKey(1)];
+    delete rest[pageKey(1)];
     return { ...rest, 'set-aside/1/kitchen': kitchen, [`set-aside/2/${pageKey(1)}`]: page };
   },
 };
@@ -60,7 +62,7 @@ async function run(start, actions, at = Infinity, how = 'kill') {
     [storage, 'remove'],
     [photoStore, 'keep'],
     [photoStore, 'remove'],
-  ];
+  ] as const;
   for (const [service, name] of calls) {
     const real = service[name];
     service[name] = async (...values) => {

@@ -39,7 +39,7 @@ test('format 1 keeps all that it held, and is written as the latest format', asy
 
 test('a migration reaches into lists and records, and steps around damage', () => {
   const stored = { list: [{ n: 1 }, 'bad', { n: 2, twice: 9 }], record: { a: { n: 3 } }, old: 1 };
-  const twice = ({ n }) => n * 2;
+  const twice = (item) => item.n * 2;
   const steps = [
     add('list.*.twice', twice),
     add('record.*.twice', twice),
@@ -54,7 +54,7 @@ test('a migration reaches into lists and records, and steps around damage', () =
 
 test('an entry runs only the migrations after its own version, in order', () => {
   const format = {
-    migrations: [[edit('n', (n) => n + 1)], [edit('n', (n) => n * 10)]],
+    migrations: [[edit('n', (n) => Number(n) + 1)], [edit('n', (n) => Number(n) * 10)]],
     schema: v.object({ n: v.number() }),
   };
   const read = (version) => decode(format, JSON.stringify({ version, n: 1 })).content.n;
