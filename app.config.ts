@@ -33,6 +33,9 @@ const config: ExpoConfig = {
     // An iPad then turns freely, whatever `orientation` says.
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAlarmKitUsageDescription: 'Timers ring like an alarm, on silent and in a Focus too.',
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {

@@ -38,6 +38,8 @@ export function createKitchen(services: KitchenServices) {
   function refresh() {
     session.setState({ inFront: presence.isInFront() });
     ticker.tick();
+    // A timeout that was set before the device slept would be late by as much.
+    ticker.followTimers();
     dishes.forgetAbandoned();
     void alertSync.request();
   }
@@ -59,7 +61,6 @@ export function createKitchen(services: KitchenServices) {
       else if (key.startsWith('log/')) void log.view.refresh(key);
     });
     refresh();
-    ticker.followTimers();
   }
 
   let opening: Promise<void> | undefined;

@@ -18,6 +18,7 @@ test.each([
   ['the Live Activity', 'EggTimerActivity', ['ios']],
   ["the Live Activity's layout, as source text,", 'environment.isStale', ['ios']],
   ['expo-widgets', 'onExpoWidgetsTokenReceived', ['ios']],
+  ["Android's alarm", 'createTriggerNotification', ['android']],
   ['notify-kit', 'app.notifee.notification-event', ['android']],
 ])('%s is in the bundles that need it, and no other', (_, text, platforms) => {
   const holders = (['ios', 'android'] as const).filter((platform) => bundleHolds(platform, text));

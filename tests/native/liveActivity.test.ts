@@ -4,8 +4,8 @@ import { resolve } from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 import type { LiveActivityLayout } from 'expo-widgets';
 import { beforeAll, expect, test } from 'vitest';
-import type { TimerActivityProps } from '@/services/alerts/phone/timerActivityLayout';
-import { colors } from '@/theme/colors';
+import type { TimerActivityProps } from '@/services/alerts/phone/ios/timerActivityLayout';
+import { lightColors } from '@/theme/colors';
 import { runNode } from './runNode';
 
 interface View {
@@ -22,7 +22,7 @@ const RUNNING: TimerActivityProps = {
   caption: 'Ends at 8:06',
   doneText: 'Done',
   doneCaption: 'Time is up',
-  colors,
+  colors: lightColors,
 };
 const PAUSED = { ...RUNNING, pausedTimeLeft: '4:10', caption: 'Paused' };
 
@@ -32,7 +32,7 @@ const widget = createContext({ console });
 function compileLayout(): string {
   const requireFromExpo = createRequire(resolve('node_modules/expo/package.json'));
   const { code } = requireFromExpo('@babel/core').transformFileSync(
-    'src/services/alerts/phone/timerActivityLayout.tsx',
+    'src/services/alerts/phone/ios/timerActivityLayout.tsx',
     {
       presets: [requireFromExpo.resolve('babel-preset-expo')],
       caller: { name: 'metro', bundler: 'metro', platform: 'ios', isDev: false },

@@ -1,4 +1,12 @@
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -14,9 +22,9 @@ const generated = (path: string) => readFileSync(join(copy, path), 'utf8');
 const isAlertWav = (path: string) => readFileSync(join(copy, path)).equals(ALERT_WAV);
 
 /** The packages that a platform links, Expo's and React Native's alike. */
-function linked(platform: 'apple' | 'android'): string[] {
+function linked(platform: 'apple' | 'android', root = '.'): string[] {
   const ask = (command: string, name: string) =>
-    JSON.parse(runNode('node_modules/expo/bin/autolinking', [command, '-p', name, '--json']));
+    JSON.parse(runNode('node_modules/expo/bin/autolinking', [command, '-p', name, '--json'], root));
   const expoModules: { packageName: string }[] = ask('resolve', platform).modules;
   const others = ask('react-native-config', platform === 'apple' ? 'ios' : platform).dependencies;
   return [...expoModules.map(({ packageName }) => packageName), ...Object.keys(others)];
@@ -29,7 +37,7 @@ function permissionsIn(manifest: string, { removed = false } = {}): string[] {
 }
 
 beforeAll(() => {
-  for (const path of ['app.config.ts', 'package.json', 'assets/app', 'assets/sounds']) {
+  for (const path of ['app.config.ts', 'package.json', 'assets/app', 'assets/sounds', 'modules']) {
     cpSync(path, join(copy, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
@@ -103,6 +111,7 @@ describe('Android', () => {
     );
     expect(names).not.toContain('expo-widgets');
     expect(names).not.toContain('@expo/ui');
+    expect(names).not.toContain('timer-alarms');
   });
 });
 
@@ -116,6 +125,7 @@ describe('iOS', () => {
         .match(/NS\w+UsageDescription/g)
         ?.sort(),
     ).toEqual([
+      'NSAlarmKitUsageDescription',
       'NSCameraUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
@@ -156,6 +166,14 @@ describe('iOS', () => {
     expect(generated(`${IOS_APP}.xcodeproj/project.pbxproj`)).toContain(
       'app.eggrecipecooking.timers',
     );
+  });
+
+  test('links the AlarmKit module, unless package.json leaves it out', () => {
+    expect(linked('apple', copy)).toContain('timer-alarms');
+    const manifest = JSON.parse(generated('package.json'));
+    manifest.expo.autolinking.ios.exclude.push('timer-alarms');
+    writeFileSync(join(copy, 'package.json'), JSON.stringify(manifest));
+    expect(linked('apple', copy)).not.toContain('timer-alarms');
   });
 
   test('links the widgets and not notify-kit, which would take over its notifications', () => {

@@ -1,3 +1,4 @@
+import { presence } from '../presence/presence.web';
 import { alertTimes } from './alertTimes';
 import { closeNotification, listenToWorker, showNotification } from './browserNotification';
 import { onResponse } from './responses';
@@ -5,26 +6,47 @@ import type { AlertPermission, TimerAlerts } from './types';
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'unasked' } as const;
 
+interface Alert {
+  timerId: string;
+  fireAt: number;
+  title: string;
+  body: string;
+  /** When it has yet to show, by the device's clock. */
+  times: number[];
+  timeout?: ReturnType<typeof setTimeout>;
+}
+
 /** This tab's alerts. A timer's id is also its alert's id. */
-const standing = new Map<string, { fireAt: number; timeouts: ReturnType<typeof setTimeout>[] }>();
+const standing = new Map<string, Alert>();
 
 function permission(): AlertPermission {
   return typeof Notification === 'undefined' ? 'denied' : PERMISSIONS[Notification.permission];
 }
 
 function forget(timerId: string): void {
-  standing.get(timerId)?.timeouts.forEach((timeout) => clearTimeout(timeout));
+  clearTimeout(standing.get(timerId)?.timeout);
   standing.delete(timerId);
 }
 
-function notifyIfHidden(timerId: string, title: string, body: string): void {
+function notifyIfHidden({ timerId, title, body }: Alert): void {
   if (!document.hidden) return;
   const stillWanted = () => standing.has(timerId);
   // The page's own sound rings either way, and the next repeat tries again.
   showNotification({ timerId, title, body }, stillWanted).catch(() => {});
 }
 
+/** Shows the alert once for all the times that have passed, and waits for the next. */
+function catchUp(alert: Alert): void {
+  const now = Date.now();
+  if (alert.times.some((time) => time <= now)) notifyIfHidden(alert);
+  alert.times = alert.times.filter((time) => time > now);
+  clearTimeout(alert.timeout);
+  const [next] = alert.times;
+  if (next) alert.timeout = setTimeout(() => catchUp(alert), next - now);
+}
+
 listenToWorker();
+presence.onChange(() => standing.forEach(catchUp));
 
 export const timerAlerts: TimerAlerts = {
   openSettings: null,
@@ -32,11 +54,9 @@ export const timerAlerts: TimerAlerts = {
   async schedule(timerId, fireAt, label, body) {
     forget(timerId);
     if (permission() !== 'granted') return null;
-    const now = Date.now();
-    const timeouts = alertTimes(fireAt, now).map((time) =>
-      setTimeout(() => notifyIfHidden(timerId, label, body), time - now),
-    );
-    standing.set(timerId, { fireAt, timeouts });
+    const alert = { timerId, fireAt, title: label, body, times: alertTimes(fireAt, Date.now()) };
+    standing.set(timerId, alert);
+    catchUp(alert);
     return timerId;
   },
 

@@ -1,6 +1,7 @@
-import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
+import { Image } from 'react-native';
+import { bundledPictures } from '@/content/pictures/bundled';
 import { pictureFileName } from '@/domain/pictures/catalogue';
 import { deleteIfThere, documentFolder } from '../files/documentFolder';
 import { pictureUrl } from './pictureUrl';
@@ -9,9 +10,12 @@ import { MAX_PICTURE_BYTES, verifyPicture, verifySize } from './verifyPicture';
 
 const { fileAt, create, ...folder } = documentFolder('pictures');
 
+/** A development build loads its bundled pictures from that server, and a release from its files. */
 function devServer() {
-  const host = Constants.expoConfig?.hostUri;
-  return host && `http://${host}`;
+  const [anyPicture] = Object.values(bundledPictures);
+  return anyPicture
+    ? /^https?:\/\/[^/]+/.exec(Image.resolveAssetSource(anyPicture).uri)?.[0]
+    : undefined;
 }
 
 /** Hangs up as soon as the reply is known to be too large. */

@@ -1,6 +1,6 @@
 export interface Presence {
   /** True while the app can run its timers and make a sound. */
   isInFront(): boolean;
-  /** Called when the cook leaves or comes back. Returns a function that unsubscribes. */
+  /** Called when the cook leaves or comes back, or the device wakes. Returns a function that unsubscribes. */
   onChange(listener: () => void): () => void;
 }

@@ -2,18 +2,20 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import {
   advanceTo,
   collectResponses,
+  EGGS,
   ENDS_AT,
+  MUCH_LATER,
+  NOW,
   runOnFakeClock,
   scheduleEggs,
+  withRepeats,
 } from './doubles/phone';
-
-const MUCH_LATER = ENDS_AT + 3_600_000;
 
 async function openTab({ needsWorker = false, permission = 'granted' } = {}) {
   const tray = new Map<string, Shown>();
   const shownAt: number[] = [];
   const focus = vi.fn();
-  const document = { hidden: true };
+  const document = Object.assign(new EventTarget(), { hidden: true });
 
   class Shown {
     onclick?: () => void;
@@ -51,6 +53,14 @@ async function openTab({ needsWorker = false, permission = 'granted' } = {}) {
 
   vi.stubGlobal('Notification', Notification);
   vi.stubGlobal('document', document);
+  // Node's own delivers outside the fake clock.
+  vi.stubGlobal(
+    'MessageChannel',
+    class {
+      port1 = { onmessage() {} };
+      port2 = { postMessage: () => queueMicrotask(() => this.port1.onmessage()) };
+    },
+  );
   vi.stubGlobal('window', { focus });
   vi.stubGlobal('navigator', needsWorker ? { serviceWorker } : {});
   vi.resetModules();
@@ -86,23 +96,40 @@ describe.each([
   });
 });
 
+test.each([
+  ['most of a timer', ENDS_AT - 20_000, withRepeats(ENDS_AT)],
+  ['zero', ENDS_AT + 70_000, [ENDS_AT + 72_000, ENDS_AT + 90_000, ENDS_AT + 120_000]],
+  ['every repeat', ENDS_AT + 600_000, [ENDS_AT + 602_000]],
+])(
+  'a hidden tab on a laptop that sleeps through %s notifies as soon as it can',
+  async (_, wakesAt, times) => {
+    const { alerts, shownAt } = await openTab();
+    await scheduleEggs(alerts);
+    await advanceTo(NOW + 10_000);
+    // Timeouts stand still, as they do in sleep.
+    vi.setSystemTime(wakesAt);
+    await advanceTo(MUCH_LATER);
+    expect(shownAt).toEqual(times);
+  },
+);
+
 test('a click focuses the tab and opens the timer', async () => {
   const { alerts, tray, focus } = await openTab();
   const responses = collectResponses(alerts);
   await scheduleEggs(alerts);
   await advanceTo(ENDS_AT);
-  tray.get('eggs')?.onclick?.();
+  tray.get(EGGS)?.onclick?.();
   expect(focus).toHaveBeenCalledOnce();
-  expect(responses).toEqual([{ timerId: 'eggs', action: 'open' }]);
+  expect(responses).toEqual([{ timerId: EGGS, action: 'open' }]);
   expect(tray.size).toBe(0);
 });
 
 test('a click that the service worker passes on opens the timer', async () => {
   const { alerts, serviceWorker } = await openTab({ needsWorker: true });
-  for (const data of [null, 'other', { clickedTag: 'eggs' }]) {
+  for (const data of [null, 'other', { clickedTag: EGGS }]) {
     serviceWorker.dispatchEvent(new MessageEvent('message', { data }));
   }
-  expect(collectResponses(alerts)).toEqual([{ timerId: 'eggs', action: 'open' }]);
+  expect(collectResponses(alerts)).toEqual([{ timerId: EGGS, action: 'open' }]);
 });
 
 test('a visible tab shows nothing', async () => {
@@ -117,7 +144,7 @@ test('scheduling again replaces the alert', async () => {
   const { alerts, shownAt } = await openTab();
   await scheduleEggs(alerts);
   const notificationId = await scheduleEggs(alerts, MUCH_LATER);
-  expect(await alerts.list()).toEqual([{ notificationId, timerId: 'eggs', fireAt: MUCH_LATER }]);
+  expect(await alerts.list()).toEqual([{ notificationId, timerId: EGGS, fireAt: MUCH_LATER }]);
   await advanceTo(MUCH_LATER);
   expect(shownAt).toEqual([MUCH_LATER]);
 });
@@ -127,7 +154,7 @@ test('schedules nothing until permission is given', async () => {
   expect(await alerts.permissionStatus()).toBe('unasked');
   expect(await scheduleEggs(alerts)).toBeNull();
   expect(await alerts.requestPermission()).toBe('granted');
-  expect(await scheduleEggs(alerts)).toBe('eggs');
+  expect(await scheduleEggs(alerts)).toBe(EGGS);
 });
 
 test('a browser without notifications counts as a refusal', async () => {

@@ -8,6 +8,7 @@ import {
   RUNNING,
   runOnFakeClock,
   scheduleEggs,
+  TOAST,
 } from './doubles/phone';
 
 const PAUSED = { ...RUNNING, pausedTimeLeft: '4:10' };
@@ -20,7 +21,7 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     const first = await launch();
     const eggs = await first.startLive('eggs', RUNNING, null);
     const toast = await first.startLive('toast', RUNNING, null);
-    await scheduleEggs(first, NOW + 1000, 'ringing');
+    await scheduleEggs(first, NOW + 1000, TOAST);
     await advanceTo(NOW + 1000);
 
     const alerts = await launch();
@@ -38,7 +39,25 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
   });
 });
 
+test.each(['ios', 'android'] as const)('on %s without its module, there are none', async (os) => {
+  const alerts = await fakePhone(os, { bare: true }).launch();
+  expect([await alerts.startLive('eggs', RUNNING, null), await alerts.listLive()]).toEqual([
+    null,
+    [],
+  ]);
+});
+
 describe('the Live Activity', () => {
+  test('is not loaded by launching, nor by an alarm', async () => {
+    const { loaded, launch } = fakePhone('ios');
+    const alerts = await launch();
+    await scheduleEggs(alerts);
+    await Promise.all([alerts.list(), alerts.permissionStatus()]);
+    expect(loaded).toEqual([]);
+    await alerts.startLive('eggs', RUNNING, null);
+    expect(loaded).toEqual(['ExpoWidgets']);
+  });
+
   test('links to its timer, and goes stale at zero unless it is paused', async () => {
     const { widgets, launch } = fakePhone('ios');
     const alerts = await launch();
@@ -115,9 +134,10 @@ describe("Android's countdown", () => {
   test.each(['front', 'background'] as const)('reports only a tap, from the %s', async (where) => {
     const { alerts, notifyKit, id } = await show();
     const responses = collectResponses(alerts);
-    await notifyKit.send(where, 'DISMISSED', id);
+    notifyKit.system.inFront = where === 'front';
+    await notifyKit.send('DISMISSED', id);
     expect(responses).toEqual([]);
-    await notifyKit.send(where, 'PRESS', id);
+    await notifyKit.send('PRESS', id);
     expect(responses).toEqual([{ timerId: 'eggs', action: 'open' }]);
   });
 
@@ -126,7 +146,7 @@ describe("Android's countdown", () => {
     notifyKit.launchByTap(id);
     const responses = collectResponses(await launch());
     expect(responses).toEqual([{ timerId: 'eggs', action: 'open' }]);
-    await notifyKit.send('background', 'PRESS', id);
+    await notifyKit.send('PRESS', id);
     expect(responses).toHaveLength(1);
   });
 });

@@ -1,42 +1,43 @@
 import { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 import { describe, expect, test } from 'vitest';
-import { fakePhone, runOnFakeClock, scheduleEggs } from './doubles/phone';
+import { EGGS, fakePhone, runOnFakeClock, scheduleEggs } from './doubles/phone';
 
 runOnFakeClock();
 
-describe.each(['ios', 'android'] as const)('on %s', (os) => {
-  test.each([
-    ['allowed', os === 'ios' ? 'ringerOnly' : 'granted', 'eggs', 5],
-    ['refused', 'denied', null, 0],
-  ] as const)('when the cook has %s alerts, they are %s', async (answer, result, id, parts) => {
-    const { system, launch } = fakePhone(os);
-    Object.assign(system, { consent: 'unasked', answer });
-    const alerts = await launch();
-    expect(await scheduleEggs(alerts)).toBeNull();
-    expect(await alerts.permissionStatus()).toBe('unasked');
-
-    expect(await alerts.requestPermission()).toBe(result);
-    expect(await (await launch()).permissionStatus()).toBe(result);
-    expect(await scheduleEggs(alerts)).toBe(id);
-    expect(system.pending.size).toBe(parts);
-  });
-});
-
 describe('on iOS', () => {
-  test('with sounds off it says so, and still schedules', async () => {
-    const { system, launch } = fakePhone('ios');
-    system.consent = 'noSound';
-    const alerts = await launch();
-    expect([await alerts.permissionStatus(), await scheduleEggs(alerts)]).toEqual([
-      'muted',
-      'eggs',
-    ]);
+  test.each([
+    ['authorized', 'allowed', 'granted'],
+    ['authorized', 'refused', 'granted'],
+    ['authorized', 'noSound', 'granted'],
+    ['authorized', 'unasked', 'unasked'],
+    ['notDetermined', 'allowed', 'unasked'],
+    ['denied', 'allowed', 'ringerOnly'],
+    ['unavailable', 'allowed', 'ringerOnly'],
+    ['denied', 'noSound', 'muted'],
+  ] as const)(
+    'with AlarmKit %s and notifications %s it is %s, and schedules',
+    async (authorization, consent, result) => {
+      const { system, alarmKit, launch } = fakePhone('ios');
+      alarmKit.system.authorization = authorization;
+      system.consent = consent;
+      const alerts = await launch();
+      expect([await alerts.permissionStatus(), await scheduleEggs(alerts)]).toEqual([result, EGGS]);
+    },
+  );
+
+  test('a question about alarms that fails still leads to the one about notifications', async () => {
+    const { system, alarmKit, launch } = fakePhone('ios');
+    system.consent = 'unasked';
+    alarmKit.module.authorize.mockImplementation(async (ask) =>
+      ask ? Promise.reject(new Error('Not allowed')) : 'notDetermined',
+    );
+    expect(await (await launch()).requestPermission()).toBe('ringerOnly');
   });
 
   test.each(['provisional', 'noBanners'] as const)(
     '%s permission is not enough',
     async (consent) => {
-      const { system, launch, openAppSettings } = fakePhone('ios');
+      const { system, launch, openAppSettings } = fakePhone('ios', { bare: true });
       system.consent = consent;
       const alerts = await launch();
       expect(await alerts.permissionStatus()).toBe('denied');
@@ -71,7 +72,7 @@ describe('on Android', () => {
     notifyKit.system.exactAlarms = false;
     const alerts = await launch();
     expect(await alerts.permissionStatus()).toBe('inexact');
-    expect(await scheduleEggs(alerts)).toBe('eggs');
+    expect(await scheduleEggs(alerts)).toBe(EGGS);
     await alerts.openSettings?.('inexact');
     expect(notifyKit.api.openAlarmPermissionSettings).toHaveBeenCalledOnce();
   });

@@ -119,6 +119,18 @@ test('with no timer, countdowns are left alone at launch, and strays go soon aft
   expect(phone.system.countdowns.size).toBe(0);
 });
 
+test('a device that wakes from sleep rings at zero, with no tick in between', async () => {
+  const phone = await launchedPhone();
+  phone.app.timers.startCustom('A', 600);
+  await settle();
+  phone.clock.shift(590_000);
+  await phone.setInFront(true);
+  // A hidden tab's chain of ticks is slowed, which leaves only the timeout for zero.
+  phone.clock.after = () => () => {};
+  await phone.clock.advance(10_000);
+  expect(phone.sound.sounding).toBe(true);
+});
+
 describe('with the app killed', () => {
   async function rungEgg(options = {}) {
     const phone = await launchedPhone(options);

@@ -13,9 +13,10 @@ import { memoryCaches } from './memoryCaches';
 import { phoneDisk } from './phoneFileSystem';
 import { pictureServer } from './pictureServer';
 
-const expoConfig = vi.hoisted(() => ({ hostUri: undefined as string | undefined }));
+const bundledPicture = vi.hoisted(() => ({ uri: '' }));
 
-vi.mock('expo-constants', () => ({ default: { expoConfig } }));
+vi.mock('react-native', () => ({ Image: { resolveAssetSource: () => bundledPicture } }));
+vi.mock('@/content/pictures/bundled', () => ({ bundledPictures: { hero: 1 } }));
 vi.mock('expo-file-system', () => import('./phoneFileSystem'));
 vi.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
@@ -30,7 +31,7 @@ let browserCaches: ReturnType<typeof memoryCaches>;
 
 beforeEach(async () => {
   server = await pictureServer('quiche');
-  expoConfig.hostUri = new URL(server.url).host;
+  bundledPicture.uri = `${new URL(server.url).origin}/assets/?unstable_path=.%2Fhero.webp&hash=1`;
   Object.assign(phoneDisk, { documents: mkdtempSync(join(tmpdir(), 'documents-')), isFull: false });
   browserCaches = memoryCaches(server.url);
   vi.stubGlobal('caches', browserCaches);
@@ -187,12 +188,15 @@ describe.each([
   );
 });
 
-it('names the missing setting in a phone release that has no asset address', async () => {
-  expoConfig.hostUri = undefined;
-  await expect(phoneSource.fetch(server.picture, neverAborted)).rejects.toThrow(
-    'EXPO_PUBLIC_ASSET_URL',
-  );
-});
+it.each(['file:///Egg.app/assets/hero.webp', 'assets_pictures_hero'])(
+  'names the missing setting in a phone release, whose pictures are at %s',
+  async (uri) => {
+    bundledPicture.uri = uri;
+    await expect(phoneSource.fetch(server.picture, neverAborted)).rejects.toThrow(
+      'EXPO_PUBLIC_ASSET_URL',
+    );
+  },
+);
 
 it('has no picture that its own limit would refuse', () => {
   const sizes = readdirSync('public/pictures').map(

@@ -9,6 +9,8 @@ export const ALARM_SOUND = 'timer_alert.wav';
 export const ALARM_VIBRATION = [0, 600, 300, 600, 300, 600, 300, 600];
 export const ALARM_BUTTONS = ['stop', 'extend'] as const;
 
+export const alarmButton = (id?: string) => ALARM_BUTTONS.find((button) => button === id);
+
 /** Registers the alarm's buttons and channel. Repeating it keeps what the user has changed. */
 export async function setUpAlarms(): Promise<void> {
   await Notifications.setNotificationCategoryAsync(

@@ -37,7 +37,7 @@ function permissionResponse(os: Os, consent: Consent) {
 }
 
 /** The system's notification centre behind expo-notifications. It runs on Vitest's fake clock. */
-export function fakeNotifications(os: Os) {
+export function fakeNotifications(os: Os, sounded: number[]) {
   const system = {
     consent: 'allowed' as Consent,
     answer: 'allowed' as Consent,
@@ -45,8 +45,6 @@ export function fakeNotifications(os: Os) {
     pending: new Map<string, { input: Input; alarm: ReturnType<typeof setTimeout> }>(),
     shown: new Map<string, Input>(),
     channels: new Map<string, Real.NotificationChannelInput>(),
-    /** When each notification made its sound. */
-    sounded: [] as number[],
   };
   let handler: Real.NotificationHandler | null = null;
   let tapListener: ((response: Real.NotificationResponse) => void) | undefined;
@@ -58,7 +56,7 @@ export function fakeNotifications(os: Os) {
       ? await handler?.handleNotification(toNotification(input))
       : { shouldShowList: true, shouldPlaySound: true };
     if (behaviour?.shouldShowList) system.shown.set(id, input);
-    if (behaviour?.shouldPlaySound) system.sounded.push(Date.now());
+    if (behaviour?.shouldPlaySound) sounded.push(Date.now());
   }
 
   function unschedule(id: string) {
@@ -124,10 +122,9 @@ export function fakeNotifications(os: Os) {
       const newest = [...system.shown.values()].at(-1);
       if (!newest) throw new Error('No notification is shown');
       lastTap = { actionIdentifier, notification: toNotification(newest) };
-      tapListener?.(lastTap);
+      system.shown.delete(newest.identifier);
+      return tapListener?.(lastTap);
     },
-    /** Android's force stop: the alarms go, the library's record of them stays. */
-    forceStop: () => system.pending.forEach(({ alarm }) => clearTimeout(alarm)),
     detach() {
       handler = null;
       tapListener = undefined;

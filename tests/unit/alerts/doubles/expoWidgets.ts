@@ -1,6 +1,6 @@
 import type { LiveActivity, LiveActivityFactory } from 'expo-widgets';
 import { vi } from 'vitest';
-import type { TimerActivityProps } from '@/services/alerts/phone/timerActivityLayout';
+import type { TimerActivityProps } from '@/services/alerts/phone/ios/timerActivityLayout';
 
 type Activity = LiveActivity<TimerActivityProps>;
 type Factory = LiveActivityFactory<TimerActivityProps>;

@@ -1,12 +1,16 @@
 import type { Linking } from 'react-native';
 import { afterEach, beforeEach, vi } from 'vitest';
 import type { AlertResponse, Countdown, TimerAlerts } from '@/services/alerts/types';
+import { fakeAlarmKit } from './alarmKit';
 import { fakeNotifications, type Os } from './expoNotifications';
 import { fakeWidgets } from './expoWidgets';
 import { fakeNotifyKit } from './notifyKit';
 
+export const EGGS = '0b6d1c0e-5f0a-4c53-9d3e-7a1f2b3c4d5e';
+export const TOAST = 'f1e2d3c4-b5a6-4789-8abc-def012345678';
 export const NOW = Date.UTC(2026, 2, 1, 8, 0, 0);
 export const ENDS_AT = NOW + 6 * 60_000;
+export const MUCH_LATER = ENDS_AT + 3_600_000;
 export const RUNNING: Countdown = {
   label: 'Soft eggs',
   startedAt: NOW,
@@ -21,8 +25,12 @@ export function runOnFakeClock(): void {
 
 export const advanceTo = (time: number) => vi.advanceTimersByTimeAsync(time - Date.now());
 
-export const scheduleEggs = (alerts: TimerAlerts, fireAt = ENDS_AT, timerId = 'eggs') =>
+export const scheduleEggs = (alerts: TimerAlerts, fireAt = ENDS_AT, timerId = EGGS) =>
   alerts.schedule(timerId, fireAt, 'Soft eggs', 'Time is up');
+
+export const standing = (fireAt: number) => [{ notificationId: EGGS, timerId: EGGS, fireAt }];
+
+export const withRepeats = (first: number) => [0, 30, 60, 90, 120].map((sec) => first + sec * 1000);
 
 export function collectResponses(alerts: TimerAlerts): AlertResponse[] {
   const responses: AlertResponse[] = [];
@@ -30,21 +38,30 @@ export function collectResponses(alerts: TimerAlerts): AlertResponse[] {
   return responses;
 }
 
-/** A phone's system, which outlives each launch of the app. */
-export function fakePhone(os: Os, { hasExtras = true } = {}) {
-  const notifications = fakeNotifications(os);
+/** A phone's system, which outlives each launch of the app. `bare` is as in Expo Go. */
+export function fakePhone(os: Os, { bare = false } = {}) {
+  /** When a notification made its sound. */
+  const sounded: number[] = [];
+  const notifications = fakeNotifications(os, sounded);
   const widgets = fakeWidgets();
+  const alarmKit = fakeAlarmKit();
   const notifyKit = fakeNotifyKit(
     () => notifications.system.consent === 'allowed',
     () => [...notifications.system.shown.keys()],
+    sounded,
   );
   const openAppSettings = vi.fn<typeof Linking.openSettings>();
-  const linkedOn = (only: Os) => hasExtras && os === only;
-  const nativeModule = (only: Os, realName: string) => (name: string) =>
-    linkedOn(only) && name === realName ? {} : null;
-  const library = (only: Os, module: object) => () => {
-    if (!linkedOn(only)) throw new Error('Cannot find native module');
-    return module;
+  const loaded: string[] = [];
+  const build = { bare };
+  const nativeModules = {
+    ios: { ExpoWidgets: {}, TimerAlarms: alarmKit.module },
+    android: { NotifeeApiModule: {} },
+  }[os];
+  const nativeModule = (name: string) => (build.bare ? null : (nativeModules[name] ?? null));
+  const library = (name: string, load: () => unknown) => () => {
+    if (!nativeModule(name)) throw new Error('Cannot find native module');
+    loaded.push(name);
+    return load();
   };
 
   async function launch(): Promise<TimerAlerts> {
@@ -52,13 +69,16 @@ export function fakePhone(os: Os, { hasExtras = true } = {}) {
     vi.doMock('react-native', () => ({
       Platform: { OS: os },
       Linking: { openSettings: openAppSettings },
-      TurboModuleRegistry: { get: nativeModule('android', 'NotifeeApiModule') },
+      TurboModuleRegistry: { get: nativeModule },
     }));
-    vi.doMock('expo', () => ({ requireOptionalNativeModule: nativeModule('ios', 'ExpoWidgets') }));
+    vi.doMock('expo', () => ({ requireOptionalNativeModule: nativeModule }));
     vi.doMock('@/services/device/device', () => ({ device: { uses24HourClock: () => true } }));
     vi.doMock('expo-notifications', () => notifications.module);
-    vi.doMock('expo-widgets', library('ios', widgets.module));
-    vi.doMock('react-native-notify-kit', library('android', notifyKit.module));
+    vi.doMock(
+      'expo-widgets',
+      library('ExpoWidgets', () => widgets.module),
+    );
+    vi.doMock('react-native-notify-kit', library('NotifeeApiModule', notifyKit.load));
     vi.doMock('@expo/ui/swift-ui', () => ({}));
     vi.doMock('@expo/ui/swift-ui/modifiers', () => ({}));
     const { timerAlerts } = await import('@/services/alerts/timerAlerts');
@@ -71,9 +91,31 @@ export function fakePhone(os: Os, { hasExtras = true } = {}) {
     launch,
     kill: notifications.detach,
     system,
+    sounded,
+    build,
+    loaded,
     notifications,
     widgets,
+    alarmKit,
     notifyKit,
     openAppSettings,
+    comeToFront: () => void (system.inFront = notifyKit.system.inFront = true),
+    /** The titles of the alerts on the screen, whichever library posted them. */
+    shownTitles: () =>
+      [
+        ...[...system.shown.values()].map(({ content }) => content),
+        ...notifyKit.system.shown.values(),
+      ].map(({ title }) => title),
+    /** Presses the button with this title on the newest alert, or else the alert. */
+    async press(title?: string) {
+      if (notifyKit.system.shown.size > 0) return notifyKit.press(title);
+      const [, buttons] = notifications.module.setNotificationCategoryAsync.mock.lastCall;
+      await notifications.tap(buttons.find(({ buttonTitle }) => buttonTitle === title)?.identifier);
+    },
   };
+}
+
+export async function launchedPhone(...values: Parameters<typeof fakePhone>) {
+  const phone = fakePhone(...values);
+  return { ...phone, alerts: await phone.launch() };
 }

@@ -1,19 +1,15 @@
 import notifee, {
   AndroidCategory,
   AndroidImportance,
-  AndroidNotificationSetting,
   AndroidVisibility,
   AuthorizationStatus,
-  type Event,
-  EventType,
   type NotificationAndroid,
 } from 'react-native-notify-kit';
 import { t } from '@/i18n';
-import { lightColors as colors } from '@/theme/colors';
-import { reportResponse } from '../responses';
-import type { Countdown } from '../types';
-import { endsAtText } from './endsAtText';
-import type { Extras } from './extras';
+import type { Countdown } from '../../types';
+import { endsAtText } from '../endsAtText';
+import type { CountdownBackend } from '../types';
+import { appearance, escapeHtml } from './appearance';
 
 const CHANNEL = 'timer-countdown-1';
 const ID_PREFIX = 'countdown:';
@@ -21,10 +17,9 @@ const ID_PREFIX = 'countdown:';
 /** A paused countdown gets a far timeout, since an update with none may keep the running one's. */
 const PAUSED_TIMEOUT_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** The library reads a title as HTML. */
-const escapeHtml = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-
-const isCountdown = (id?: string): id is string => id?.startsWith(ID_PREFIX) ?? false;
+/** Null for any other notification. */
+export const countdownTimerId = (id?: string) =>
+  id?.startsWith(ID_PREFIX) ? id.slice(ID_PREFIX.length) : null;
 
 function chronometer({ endsAt, pausedTimeLeft }: Countdown): NotificationAndroid {
   if (pausedTimeLeft !== null) return { timeoutAfter: PAUSED_TIMEOUT_MS };
@@ -53,16 +48,8 @@ async function mayShowCountdown(): Promise<boolean> {
   return !(await notifee.isChannelBlocked(CHANNEL));
 }
 
-function reportTap(id?: string): void {
-  if (isCountdown(id)) reportResponse({ timerId: id.slice(ID_PREFIX.length), action: 'open' });
-}
-
-async function onEvent({ type, detail }: Event): Promise<void> {
-  if (type === EventType.PRESS) reportTap(detail.notification?.id);
-}
-
-export const androidExtras: Extras = {
-  async showCountdown(timerId, countdown) {
+export const countdownNotifications: CountdownBackend = {
+  async startLive(timerId, countdown) {
     if (!(await mayShowCountdown())) return null;
     const { label, endsAt, pausedTimeLeft } = countdown;
     return notifee.displayNotification({
@@ -73,13 +60,9 @@ export const androidExtras: Extras = {
           ? endsAtText(endsAt)
           : t('alerts.pausedWith', { remaining: pausedTimeLeft }),
       android: {
+        ...appearance,
         channelId: CHANNEL,
         category: AndroidCategory.PROGRESS,
-        // The drawable that the expo-notifications plugin makes.
-        smallIcon: 'notification_icon',
-        color: colors.primary,
-        visibility: AndroidVisibility.PUBLIC,
-        ongoing: true,
         autoCancel: false,
         onlyAlertOnce: true,
         ...chronometer(countdown),
@@ -87,26 +70,10 @@ export const androidExtras: Extras = {
     });
   },
 
-  endCountdown: (id) => notifee.cancelDisplayedNotification(id),
+  endLive: (id) => notifee.cancelDisplayedNotification(id),
 
-  async listCountdowns() {
+  async listLive() {
     const displayed = await notifee.getDisplayedNotifications();
-    return displayed.map(({ id }) => id).filter(isCountdown);
-  },
-
-  listenToTaps() {
-    notifee.onBackgroundEvent(onEvent);
-    notifee.onForegroundEvent(onEvent);
-    void notifee.getInitialNotification().then((launch) => reportTap(launch?.notification.id));
-  },
-
-  async alarmsAreInexact() {
-    const { android } = await notifee.getNotificationSettings();
-    return android.alarm === AndroidNotificationSetting.DISABLED;
-  },
-
-  settingsPages: {
-    openExactAlarms: () => notifee.openAlarmPermissionSettings(),
-    openNotifications: (channelId) => notifee.openNotificationSettings(channelId),
+    return displayed.flatMap(({ id }) => (id && countdownTimerId(id) ? id : []));
   },
 };

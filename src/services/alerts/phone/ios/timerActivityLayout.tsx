@@ -13,13 +13,13 @@ import {
   tint,
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
-import type { Countdown } from '../types';
+import type { Countdown } from '../../types';
 
 export interface TimerActivityProps extends Countdown {
   caption: string;
   doneText: string;
   doneCaption: string;
-  colors: Record<'card' | 'text' | 'secondary' | 'primary' | 'onPrimary' | 'yolk', string>;
+  colors: Record<'card' | 'text' | 'textSecondary' | 'primary' | 'onPrimary' | 'accent', string>;
 }
 
 /**
@@ -85,11 +85,14 @@ export const timerActivityLayout = (
     banner: (
       <VStack
         spacing={8}
-        modifiers={[padding({ all: 16 }), activityBackgroundTint(done ? colors.yolk : colors.card)]}
+        modifiers={[
+          padding({ all: 16 }),
+          activityBackgroundTint(done ? colors.accent : colors.card),
+        ]}
       >
         <HStack spacing={12}>
           {icon(26, colors.primary)}
-          {heading(colors.text, done ? colors.text : colors.secondary)}
+          {heading(colors.text, done ? colors.text : colors.textSecondary)}
           <Spacer />
           {remaining(40, colors.text)}
         </HStack>
@@ -97,18 +100,18 @@ export const timerActivityLayout = (
       </VStack>
     ),
     // The Dynamic Island is always black.
-    compactLeading: icon(16, colors.yolk),
-    compactTrailing: remaining(15, colors.yolk),
-    minimal: icon(16, colors.yolk),
-    expandedLeading: icon(28, colors.yolk),
-    expandedTrailing: remaining(32, colors.yolk),
+    compactLeading: icon(16, colors.accent),
+    compactTrailing: remaining(15, colors.accent),
+    minimal: icon(16, colors.accent),
+    expandedLeading: icon(28, colors.accent),
+    expandedTrailing: remaining(32, colors.accent),
     expandedBottom: (
       <VStack alignment="leading" spacing={8} modifiers={[padding({ horizontal: 8 })]}>
         <HStack>
           {heading(colors.onPrimary, colors.onPrimary)}
           <Spacer />
         </HStack>
-        {progress(colors.yolk)}
+        {progress(colors.accent)}
       </VStack>
     ),
   };

@@ -1,9 +1,9 @@
 import { createLiveActivity } from 'expo-widgets';
 import { t } from '@/i18n';
-import { lightColors as colors } from '@/theme/colors';
-import type { Countdown } from '../types';
-import { endsAtText } from './endsAtText';
-import type { Extras } from './extras';
+import { lightColors } from '@/theme/colors';
+import type { Countdown } from '../../types';
+import { endsAtText } from '../endsAtText';
+import type { CountdownBackend } from '../types';
 import { type TimerActivityProps, timerActivityLayout } from './timerActivityLayout';
 
 const activities = createLiveActivity('EggTimerActivity', timerActivityLayout);
@@ -12,18 +12,18 @@ const findActivity = (id: string | null) =>
   activities.getInstances().find((activity) => activity.getId() === id);
 
 function activityProps(countdown: Countdown): TimerActivityProps {
-  const { card, text, textSecondary: secondary, primary, onPrimary, accent: yolk } = colors;
+  const { card, text, textSecondary, primary, onPrimary, accent } = lightColors;
   return {
     ...countdown,
     caption: countdown.pausedTimeLeft === null ? endsAtText(countdown.endsAt) : t('timers.paused'),
     doneText: t('alerts.done'),
     doneCaption: t('alerts.timeIsUp'),
-    colors: { card, text, secondary, primary, onPrimary, yolk },
+    colors: { card, text, textSecondary, primary, onPrimary, accent },
   };
 }
 
-export const iosExtras: Extras = {
-  async showCountdown(timerId, countdown, liveActivityId) {
+export const liveActivities: CountdownBackend = {
+  async startLive(timerId, countdown, liveActivityId) {
     const props = activityProps(countdown);
     // Going stale is the one way to turn to "Done" while the app sleeps.
     const staleAt = countdown.pausedTimeLeft === null ? new Date(countdown.endsAt) : undefined;
@@ -41,7 +41,7 @@ export const iosExtras: Extras = {
     }
   },
 
-  endCountdown: async (id) => findActivity(id)?.end('immediate'),
+  endLive: async (id) => findActivity(id)?.end('immediate'),
 
-  listCountdowns: async () => activities.getInstances().map((activity) => activity.getId()),
+  listLive: async () => activities.getInstances().map((activity) => activity.getId()),
 };

@@ -1,0 +1,40 @@
+import notifee, {
+  AndroidNotificationSetting,
+  type Event,
+  EventType,
+} from 'react-native-notify-kit';
+import { reportResponse } from '../../responses';
+import { readPart } from '../alarmParts';
+import { alarmButton } from '../alarmSetup';
+import { countdownTimerId } from './countdownNotifications';
+
+export { countdownNotifications } from './countdownNotifications';
+export { notifyKitAlarms } from './notifyKitAlarms';
+
+async function report(notificationId: string | undefined, pressActionId?: string) {
+  const timerId = readPart(notificationId)?.timerId ?? countdownTimerId(notificationId);
+  if (timerId) await reportResponse({ timerId, action: alarmButton(pressActionId) ?? 'open' });
+}
+
+/** A dismissal is not Stop: a repeat that times out can report one too. */
+async function onEvent({ type, detail }: Event) {
+  if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
+    await report(detail.notification?.id, detail.pressAction?.id);
+  }
+}
+
+export function listenToEvents(): void {
+  notifee.onBackgroundEvent(onEvent);
+  notifee.onForegroundEvent(onEvent);
+  void notifee.getInitialNotification().then((launch) => report(launch?.notification.id));
+}
+
+export async function alarmsAreInexact(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.DISABLED;
+}
+
+export const openExactAlarmSettings = () => notifee.openAlarmPermissionSettings();
+
+export const openNotificationSettings = (channelId?: string) =>
+  notifee.openNotificationSettings(channelId);
