@@ -134,7 +134,7 @@ const ACTIONS = {
     await kill(world);
     await phone.clock.advance(Math.max(0, timer.end - phone.clock.now()));
     const action = n % 2 ? 'stop' : 'extend';
-    model.catchUp();
+    model.advanceTimer();
     model.move(id, action);
     const { end } = model.timers.get(id) ?? {};
 
