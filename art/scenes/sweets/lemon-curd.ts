@@ -44,7 +44,6 @@ export const steps = [
     k.hob('low', 'sky'),
     k.saucepan(k.whipped(THIN, 218), zest(24, 180)),
     coatedSpatula.at(50, 55, 30, 1.35),
-    k.thermometer().at(-60, -50, -150, 0.95),
   ),
   k.group(
     k.table('clay'),
@@ -62,15 +61,12 @@ export const steps = [
     k.jug('blue', k.liquid(CURD)).at(-70, -10, 125, 1.75),
     k.sieve(k.puddle(CURD, 160), zest(40, 70).size(1.6)).at(-70, -10, -130, 0.76),
     k.spatula().at(-20, 30, 55),
-    k.jar(k.liquid(CURD, 'still', 225)).at(275, -135, 0, 0.85),
-    k.jar().at(295, 105, 0, 0.85),
+    k.jar().at(265, -85, 0, 1),
   ),
   k.group(
     k.fridge(),
-    jarLid('red').at(-150, -105, 20, 1.1),
-    k.jar(setCurd).at(135, -90, -20, 1.1),
-    jarLid('red').at(235, -140, -15, 1.1),
-    k.jar(setCurd).at(-10, 145, 170, 1.1),
-    spoonful(CURD).at(15, 150, 15),
+    jarLid('red').at(165, -90, -15, 1.4),
+    k.jar(setCurd).at(-85, 35, 170, 1.5),
+    spoonful(CURD).at(-55, 55, 20, 1.3),
   ),
 ];

@@ -28,8 +28,8 @@ const RATIOS: Ratio[] = [
   ['tamagoyaki', ['soy'], 'eggs', [5 / 4, 5 / 3]],
   ['creme-caramel', ['milk'], 'eggs', about(500 / 3)],
   ['creme-caramel', ['sugar'], 'eggs', about(80 / 3)],
-  ['lemon-curd', ['juice'], 'eggs', [30, 60]],
-  ['lemon-curd', ['sugar'], 'eggs', [40, 65]],
+  ['lemon-curd', ['juice'], 'eggs', [15, 25]],
+  ['lemon-curd', ['sugar'], 'eggs', [20, 38]],
   // Batters
   ['dutch-baby', ['milk'], 'eggs', [120 / 3, 120 / 2]],
   ['dutch-baby', ['flour'], 'eggs', [65 / 3, 65 / 2]],
