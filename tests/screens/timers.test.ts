@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { storedKitchen, storedTimer } from '../fixtures/kitchens';
 import { launch } from './support/cook';
 
 test('an egg is boiled to its alarm, across a relaunch', async () => {
@@ -28,4 +29,82 @@ test('an egg is boiled to its alarm, across a relaunch', async () => {
   expect(cook.reads()).toContain('This timer is done');
   expect(cook.phone.sound.sounding).toBe(false);
   expect(cook.phone.system.alerts.size).toBe(0);
+});
+
+test('acceptance 5: Background alert', async () => {
+  const cook = await launch({ path: '/timers' });
+  const { clock, sound, system } = cook.phone;
+  expect(cook.reads()).toContain('No timers running');
+  await cook.addTimer('Tea', '1');
+  const endsAt = clock.now() + 60_000;
+
+  await cook.leave();
+  await cook.wait(59);
+  expect([...system.countdowns.values()]).toMatchObject([{ label: 'Tea', endsAt }]);
+  const [alert] = system.scheduled();
+  expect(system.scheduled()).toMatchObject([{ label: 'Tea', body: 'Time is up.', fireAt: endsAt }]);
+  await cook.wait(6);
+  expect([...system.alerts.values()]).toEqual([alert]);
+
+  await cook.comeBack();
+  await cook.meanwhile(() => void system.tap(alert.timerId, 'open'));
+  expect(cook.title()).toBe('Tea');
+  expect(cook.countdowns()).toEqual(['+0:05']);
+  expect(sound.sounding).toBe(true);
+  await cook.tap('Stop');
+  expect([system.alerts.size, system.countdowns.size, sound.sounding]).toEqual([0, 0, false]);
+});
+
+test('with alerts refused, timers run on their own under a banner', async () => {
+  const banner = 'Notifications are off, so no alert will fire in the background.';
+  const cook = await launch({
+    prepare: ({ system }) => Object.assign(system, { permission: 'unasked', answer: 'denied' }),
+  });
+  await cook.openTab('Timers');
+  await cook.tap('Quick actions');
+  expect(cook.title()).toBe('Quick actions');
+  await cook.addTimer('Rice', 'ten');
+  expect(cook.reads('alert')).toEqual([expect.stringMatching(/^Minutes must be a number/)]);
+  await cook.type('Minutes', '10');
+  await cook.tap('Start');
+  await cook.open('/timers');
+  await cook.addTimer('Tea', '7');
+  expect(cook.reads()).toContain(banner);
+
+  await cook.wait(360);
+  expect(cook.countdowns().sort()).toEqual(['1:00', '4:00']);
+  await cook.tap('Close Tea');
+  expect(cook.countdowns()).toEqual(['4:00']);
+  await cook.tap('Undo');
+  await cook.tap('Restart Rice');
+  expect(cook.countdowns().sort()).toEqual(['10:00', '1:00']);
+
+  await cook.tap('Open settings');
+  expect(cook.phone.settingsOpened).toBe(1);
+  await cook.leave();
+  cook.phone.system.permission = 'granted';
+  await cook.comeBack();
+  expect(cook.reads()).not.toContain(banner);
+  expect(cook.phone.system.scheduled().map(({ label }) => label)).toContain('Rice');
+});
+
+test('a thumb that lands twice stops one alarm, but adds two minutes', async () => {
+  const ringing = ['Rice', 'Tea', 'Toast'].map((name, index) => storedTimer(name, name, index - 9));
+  const timers = [...ringing, storedTimer('stock', 'Stock', 600)];
+  const cook = await launch({ stored: storedKitchen({ timers }) });
+  const standing = () => [...cook.phone.system.countdowns.values()];
+
+  await cook.tap('Stop Rice');
+  await cook.tap('Stop Tea', { after: 150 });
+  expect(cook.all('button', 'Stop Rice')).toHaveLength(0);
+  expect(cook.all('button', 'Stop Tea')).toHaveLength(1);
+  await cook.tap('Stop Tea', { after: 150, at: { x: 100, y: 200 } });
+  await cook.tap('Stop Toast');
+  expect(cook.all('button', 'Stop')).toHaveLength(0);
+
+  await cook.open('/timers/stock');
+  await cook.tap('+1 min');
+  await cook.tap('+1 min', { after: 150 });
+  expect(cook.countdowns()).toEqual(['12:00']);
+  expect(standing()).toMatchObject([{ endsAt: cook.phone.clock.now() + 720_000 }]);
 });

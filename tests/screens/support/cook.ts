@@ -11,6 +11,15 @@ const named = (name) => (typeof name === 'string' ? new RegExp(`^${escaped(name)
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
+/** An amount in bold is a text inside its sentence's text. */
+function outermostText(node) {
+  let outermost = node;
+  for (let above = node.parent; above; above = above.parent) {
+    if (above.type === 'Text') outermost = above;
+  }
+  return outermost;
+}
+
 const touchAt = ({ x, y }) => ({
   timeStamp: performance.now(),
   persist() {},
@@ -42,6 +51,7 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
     node.children.length > 0 && !app.testing.isHiddenFromAccessibility(node);
   /** An open sheet hides all that is under it. */
   const inView = () => app.testing.within(topSheet() ?? app.testing.screen.UNSAFE_root);
+  const paragraphs = () => [...new Set(inView().queryAllByText(/\w/).map(outermostText))];
 
   const cook = {
     phone,
@@ -54,12 +64,12 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
       if (first) return first;
       throw new Error(`No ${role} is named "${name}". In view:\n${cook.reads().join('\n')}`);
     },
-    field: (label) => inView().getByLabelText(label),
+    /** For what has a name but no role on a phone: a text field or a picture. */
+    labelled: (label) => inView().getByLabelText(label),
+    styleOf: (element) => app.native.StyleSheet.flatten(element.props.style),
     /** The text of everything in view with this role, or of all the text in view. */
     reads: (role = undefined) =>
-      (role ? cook.all(role) : inView().queryAllByText(/\w/)).map((node) =>
-        textOf(node).replace(/\s/g, ' '),
-      ),
+      (role ? cook.all(role) : paragraphs()).map((node) => textOf(node).replace(/\s/g, ' ')),
     /** The heading of the screen or sheet. */
     title: () => cook.reads('heading')[0],
     countdowns: () => cook.reads('timer'),
@@ -78,7 +88,8 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
       await app.act(() => app.testing.fireEvent(control, 'responderRelease', touchAt(at)));
     },
     openTab: (name) => cook.tap(name, { role: 'tab' }),
-    type: (label, text) => app.act(() => app.testing.fireEvent.changeText(cook.field(label), text)),
+    type: (label, text) =>
+      app.act(() => app.testing.fireEvent.changeText(cook.labelled(label), text)),
     scrollToEnd: () =>
       app.act(() =>
         inView()

@@ -28,6 +28,9 @@ export function fakeLayout({ display }) {
         contentSize: { width, height: height * 2 },
         layoutMeasurement: { width, height },
       };
+      // A list draws more than its first rows only once it knows these.
+      props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+      props.onContentSizeChange?.(width, height * 2);
       scrolled.add(instance);
       for (const handler of ['onScroll', 'onScrollEndDrag']) {
         props[handler]?.({ nativeEvent, timeStamp: performance.now() });

@@ -36,6 +36,7 @@ export function newPhone({ stored = [], region = 'GB', online = true, ...display
       device: {
         uuid: () => `id-${++lastId}`,
         region: () => region,
+        needsHomeScreen: () => false,
         uses24HourClock: () => true,
         share: async (text) => (phone.shared.push(text), 'shared'),
       },
