@@ -7,8 +7,6 @@ const CHILLI = '#c4301a';
 
 const slits = (colour: string) => k.line('M-26-30Q-34 4-26 36M0-42V46M26-30Q34 4 26 36', colour, 3);
 
-const slitEgg = k.group(k.peeledEgg(), slits('#c9b48c'));
-
 const goldenEgg = k
   .group(
     k.eggBody('#fbcb3e').mottle('#c4701a', 18, 0.3, 0.7).rough(14, 0.15),
@@ -64,14 +62,11 @@ export const dish = k.group(
 
 export const steps = [
   k.group(
-    k.table('sky'),
-    k
-      .saucepan(k.water(), k.egg().at(-50, 20, 30, 1.2), k.egg().at(90, -40, -40, 1.2))
-      .at(-300, -170, 185, 0.6),
-    k.board().at(70, 75, -4, 0.85),
-    k.row(3, 140, slitEgg.turn(12)).at(30, 30, -4),
-    k.knife().at(60, 180, -6, 0.9),
-    k.shells().at(-335, 170, 50, 0.8),
+    k.hob('high', 'sky'),
+    k.saucepan(k.water('boiling'), k.cluster(4, 100, k.egg())),
+    k.steam().at(-20, -90),
+    k.onion().at(380, 170, 20),
+    k.garlicBulb().at(-385, -170),
   ),
   k.group(
     k.hob('medium'),

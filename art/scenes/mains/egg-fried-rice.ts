@@ -25,7 +25,7 @@ const soy = k.liquid(k.LIQUIDS.soy);
 export const steps = [
   k.group(
     k.table('sky'),
-    k.bowl('clay', k.rice(185), k.peas(34, 150)),
+    k.bowl('clay', k.rice(185)),
     k.smallBowl('white', k.peas(26, 62).size(2.4)).at(355, -130),
     k.peas(5, 55).at(340, 90),
   ),

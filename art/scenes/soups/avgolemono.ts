@@ -104,7 +104,7 @@ export const steps = [
     k.hob('low', 'rose'),
     k.pot('blue', soup.size(1.06), k.swirl(165)),
     k.woodenSpoon(k.puddle(CREAMY, 34).stretch(1.4, 1)).at(95, 85, 34),
-    k.thermometer().at(-90, -50, 205),
+    k.steam(2).at(-70, -70),
   ),
   k.group(
     k.planks('walnut'),
