@@ -1,6 +1,6 @@
-import type { BoilConditions } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
 import type { KitchenServices } from '@/services/types';
+import { createBoiling } from './boiling';
 import type { Context } from './context';
 import { createDishes } from './dishes';
 import { createLog } from './log/createLog';
@@ -30,7 +30,7 @@ export function createKitchen(services: KitchenServices) {
   const dishes = createDishes(context);
   const ticker = createTicker(context);
   const alertSync = createAlertSync(context);
-  const timers = createTimers(context, rewards, alertSync.askOnce);
+  const timers = createTimers(context, ticker, rewards, alertSync.askOnce);
   const log = createLog(context, timers, rewards);
   const matchRinger = createRinger(context);
   const alertResponses = createAlertResponses(context, timers, alertSync);
@@ -39,7 +39,7 @@ export function createKitchen(services: KitchenServices) {
     session.setState({ inFront: presence.isInFront() });
     ticker.tick();
     // A timeout that was set before the device slept would be late by as much.
-    ticker.followTimers();
+    ticker.followTimers([]);
     dishes.forgetAbandoned();
     void alertSync.request();
   }
@@ -49,7 +49,7 @@ export function createKitchen(services: KitchenServices) {
     ticker.store.subscribe(matchRinger);
     session.subscribe(matchRinger);
     saved.store.subscribe((state, before) => {
-      if (state.timers !== before.timers) ticker.followTimers();
+      if (state.timers !== before.timers) ticker.followTimers(before.timers);
     });
     alertSync.start();
     presence.onChange(() => {
@@ -69,8 +69,6 @@ export function createKitchen(services: KitchenServices) {
 
   alerts.onResponse(async (response) => {
     await open();
-    // In the background, time passes without a tick.
-    ticker.tick();
     await alertResponses.handle(response);
   });
 
@@ -82,6 +80,7 @@ export function createKitchen(services: KitchenServices) {
     toasts,
     timers,
     alerts: alertSync,
+    boiling: createBoiling(context),
     dishes,
     rewards,
     statistics,
@@ -96,9 +95,6 @@ export function createKitchen(services: KitchenServices) {
     },
 
     setSettings: (settings: Partial<Settings>) => saved.update(withSettings(settings)),
-
-    setBoilConditions: (conditions: Partial<BoilConditions>) =>
-      saved.update((state) => ({ ...state, boil: { ...state.boil, ...conditions } })),
 
     onAlertTap: alertResponses.onTap,
 

@@ -17,21 +17,27 @@ export const withRewards = (state: SavedState, activities: Activity[], now: numb
 export type Rewards = ReturnType<typeof createRewards>;
 
 export function createRewards({ services: { clock }, saved, toasts }: Context, stats: Statistics) {
-  /** Tells of activities that the state has taken in since `before`. */
-  function announce(activities: Activity[], before: SavedState) {
-    if (activities.length === 0) return;
-    const unlocked = saved.store.getState().progress.badges;
+  /** Reports what has just happened, and tells the cook of it and of the pots that are now over. */
+  function announce(activities: Activity[], boiledAt: string[], now: number) {
+    for (const activity of activities) void stats.report(activity);
+    const others = activities.filter(({ type }) => type !== 'eggBoiled');
+    const eggs = others.reduce(
+      (sum, { type }) => sum + EGGS_FOR[type],
+      boiledAt.length * EGGS_FOR.eggBoiled,
+    );
+    if (eggs === 0) return;
+
+    const moments = others.length > 0 ? [...boiledAt, isoTime(now)] : boiledAt;
+    const unlockedAt = saved.store.getState().progress.badges;
     const titles = badges
-      .filter(({ id }) => unlocked[id] && !before.progress.badges[id])
+      .filter(({ id }) => moments.includes(unlockedAt[id] ?? ''))
       .map(({ title }) => title);
-    const eggs = activities.reduce((sum, { type }) => sum + EGGS_FOR[type], 0);
     toasts.show(
       titles.length
         ? t('progress.earnedWithBadge', { eggs, count: titles.length, titles: titles.join(', ') })
         : t('progress.earned', { eggs }),
       'reward',
     );
-    for (const activity of activities) void stats.report(activity);
   }
 
   return {
@@ -43,12 +49,11 @@ export function createRewards({ services: { clock }, saved, toasts }: Context, s
     },
 
     markRead(recipeId: string) {
-      const before = saved.store.getState();
-      if (before.progress.recipes[recipeId]?.read) return;
+      if (saved.store.getState().progress.recipes[recipeId]?.read) return;
       const activities: Activity[] = [{ type: 'recipeRead', recipeId }];
       const now = clock.now();
       saved.update((state) => withRewards(state, activities, now));
-      announce(activities, before);
+      announce(activities, [], now);
     },
   };
 }

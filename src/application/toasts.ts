@@ -11,7 +11,8 @@ export interface Toast {
 const BRIEF_MS = 4000;
 /** Long enough to dry a hand. */
 const LONG_MS = 10_000;
-const MOST_SHOWN = 3;
+/** An Undo never makes room: each has its ten seconds. */
+const MOST_NOTICES = 2;
 
 export type Toasts = ReturnType<typeof createToasts>;
 
@@ -30,9 +31,8 @@ export function createToasts(clock: Clock) {
   function show(message: string, tone: Toast['tone'] = 'info', undo?: () => void) {
     const shown = store.getState();
     const twin = undo ? undefined : shown.find((toast) => toast.message === message);
-    // A mere notice makes room before an Undo does.
-    const oldest = shown.find((toast) => !toast.undo) ?? shown[0];
-    const replaced = twin ?? (shown.length >= MOST_SHOWN ? oldest : undefined);
+    const notices = shown.filter((toast) => !toast.undo);
+    const replaced = twin ?? (notices.length >= MOST_NOTICES ? notices[0] : undefined);
     if (replaced) dismiss(replaced.id);
 
     const id = ++lastId;

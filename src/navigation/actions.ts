@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import { kitchen } from '@/application/kitchen';
+import { findRecipeEntry } from '@/content/recipeIndex';
 import type { Timer } from '@/domain/timers/timer';
 import type { RootRoutes, TabRoutes } from './routes';
 
@@ -41,5 +42,5 @@ export const openRecipe = (id: string, step?: number) =>
 export function openOrigin({ recipeId, step }: Timer) {
   if (!recipeId) return;
   if (step) kitchen.dishes.returnTo(recipeId, step.servings);
-  openRecipe(recipeId, step?.order);
+  openRecipe(recipeId, step?.order ?? findRecipeEntry(recipeId)?.boilingStep ?? undefined);
 }

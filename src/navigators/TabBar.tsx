@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSaved } from '@/application/kitchen';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -23,6 +24,8 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 function Tab({ route, index, active, navigation }: TabProps) {
   const styles = useStyles();
   const name = route.name as keyof TabRoutes;
+  const count = useSaved(({ timers }) => (name === 'Timers' ? timers.length : 0));
+  const title = t(`tabs.${name}`);
   const color = active ? 'textAction' : 'textSecondary';
 
   useEffect(() => {
@@ -40,7 +43,7 @@ function Tab({ route, index, active, navigation }: TabProps) {
     <Touchable
       role="tab"
       aria-selected={active}
-      aria-label={t(`tabs.${name}`)}
+      aria-label={count ? t('tabs.withTimers', { tab: title, count }) : title}
       onPress={() => navigation.navigate(name, route.params)}
       style={[layout.centred, styles.tab, name === 'Recipes' && styles.beforePlus]}
     >
@@ -50,8 +53,13 @@ function Tab({ route, index, active, navigation }: TabProps) {
         size={size.largeIcon}
       />
       <Text variant="tab" color={color}>
-        {t(`tabs.${name}`)}
+        {title}
       </Text>
+      {count > 0 && (
+        <Text variant="tab" color="onAccent" style={styles.badge}>
+          {count}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -94,5 +102,17 @@ const useStyles = makeStyles((colors) => ({
   },
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm, backgroundColor: colors.frostedBar },
   tab: { flex: 1, height: size.tabBar, gap: spacing.xxs, borderRadius: radius.card },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: '55%',
+    minWidth: size.icon,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    overflow: 'hidden',
+    textAlign: 'center',
+    borderRadius: size.icon / 2,
+    backgroundColor: colors.accent,
+  },
   beforePlus: { marginRight: size.largeButton + spacing.sm },
 }));

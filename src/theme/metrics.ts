@@ -6,6 +6,7 @@ export const size = {
   target: 44,
   button: 48,
   largeButton: 56,
+  hugeButton: 72,
   header: 60,
   tabBar: 68,
   thumbnail: 64,

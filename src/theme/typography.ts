@@ -23,12 +23,14 @@ const font = (weight: Weight, size: number, line: number) =>
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
+  countdown: { ...fixedFont(700, 44, 50), ...tabular, letterSpacing: -1 },
   display: { ...fixedFont(700, 32, 40), ...tabular, letterSpacing: -0.6 },
   title: font(600, 22, 28),
   bar: fixedFont(600, 22, 28),
   figure: { ...font(700, 20, 28), ...tabular },
   smallFigure: { ...font(700, 16, 20), ...tabular },
   body: font(400, 16, 24),
+  largeLabel: font(600, 18, 24),
   label: font(600, 15, 20),
   caption: font(500, 13, 18),
   section: { ...font(600, 13, 18), letterSpacing: 0.8, textTransform: 'uppercase' },
@@ -36,4 +38,4 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 /** Display text is twice the body's size already, and bars keep their size as the system's do. */
-export const FIXED_SIZE: (keyof typeof typography)[] = ['display', 'bar', 'tab'];
+export const FIXED_SIZE: (keyof typeof typography)[] = ['countdown', 'display', 'bar', 'tab'];

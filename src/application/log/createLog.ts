@@ -82,14 +82,14 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
     // This one write shows the entry, gives its eggs and closes its timers.
     const logged: Activity = { type: 'dishLogged', recipeId: draft.recipeId };
     const finish = (before: SavedState) => finishDish(before, draft.recipeId, now);
-    const before = saved.store.getState();
+    const { activities, boiledAt } = finish(saved.store.getState());
     await saved.commit((current) => ({
       ...outOfTrash([item])(withRewards(finish(current).state, [logged], now)),
       logLength: number,
     }));
 
     timers.withdrawUndoFor(draft.recipeId);
-    rewards.announce([logged, ...finish(before).activities], before);
+    rewards.announce([logged, ...activities], boiledAt, now);
   }
 
   async function discard({ id, photoPath }: CookLog) {

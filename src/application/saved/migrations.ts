@@ -1,5 +1,5 @@
 import { isFields } from './json';
-import { add, type Migration } from './migrate';
+import { add, edit, type Migration } from './migrate';
 
 const toFormat2: Migration = [
   add('logLength', ({ progress }) => (isFields(progress) ? progress.cookCount : undefined)),
@@ -7,6 +7,16 @@ const toFormat2: Migration = [
   add('resetTo', () => null),
   add('losses', () => []),
   add('recovered', () => []),
+  add('boil.tasteSec', () => 0),
+  add('timers.*.earlierSec', () => 0),
+  add('timers.*.egg.tasteSec', () => 0),
+  add('timers.*.egg.pot', () => 1),
+  add('timers.*.egg.boiledAt', () => []),
+  edit('lastBoil.altitudeMetres', () => undefined),
+  add('recentPots', ({ lastBoil }) => (lastBoil ? [lastBoil] : [])),
+  edit('lastBoil', () => undefined),
+  add('recentTimers', () => []),
+  add('eggToRate', () => null),
 ];
 
 export const KITCHEN_MIGRATIONS: Migration[] = [toFormat2];

@@ -2,9 +2,11 @@ import * as v from 'valibot';
 import { badges } from '@/content/badges';
 import { findRecipe } from '@/content/cookbook';
 import { EGG_SIZES, MAX_ALTITUDE_METRES, START_STATES } from '@/domain/boil/boilTime';
+import { MAX_TASTE_SEC, MIN_TASTE_SEC, TASTE_STEP_SEC } from '@/domain/boil/taste';
 import type { CookLog } from '@/domain/cookLog';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { MEASURES, VIEW_MODES } from '@/domain/scaling/options';
+import { MAX_DURATION_SEC } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Format } from './format';
 import { LOSS_KINDS } from './losses';
@@ -37,9 +39,17 @@ const moment = textWhere((value) => /^\d{4}-.+T/.test(value) && !Number.isNaN(Da
 const recipeId = textWhere((value) => findRecipe(value) !== undefined);
 const badgeId = textWhere((value) => badges.some((badge) => badge.id === value));
 
-const conditions = {
+const eggChoices = {
   size: v.fallback(v.picklist(EGG_SIZES), BLANK_STATE.boil.size),
   start: v.fallback(v.picklist(START_STATES), BLANK_STATE.boil.start),
+};
+
+const conditions = {
+  ...eggChoices,
+  tasteSec: v.fallback(
+    v.pipe(between(MIN_TASTE_SEC, MAX_TASTE_SEC), v.multipleOf(TASTE_STEP_SEC)),
+    0,
+  ),
   altitudeMetres: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_ALTITUDE_METRES)), 0),
 };
 
@@ -54,9 +64,17 @@ const timer = v.pipe(
     endsAt: orNull(moment),
     remainingSec: count,
     runSec: between(1),
+    earlierSec: v.fallback(count, 0),
     rang: v.fallback(flag, false),
     step: orNull(v.object({ order: between(1), servings })),
-    egg: orNull(v.object({ ...conditions, level })),
+    egg: orNull(
+      v.object({
+        ...conditions,
+        level,
+        pot: v.fallback(between(1), 1),
+        boiledAt: v.fallback(listOf(moment), []),
+      }),
+    ),
     notificationId: orNull(text),
     liveActivityId: orNull(text),
   }),
@@ -69,7 +87,7 @@ const dish = v.object({
   touchedAt: moment,
 });
 
-const pot = v.object({ ...conditions, levels: v.pipe(levels, v.minLength(1)) });
+const pot = v.object({ ...eggChoices, levels: v.pipe(levels, v.minLength(1)) });
 
 const recipeProgress = (key: string) =>
   v.pipe(
@@ -89,7 +107,9 @@ export const kitchenFormat = (first: SavedState): Format<SavedState> => ({
     timers: listOf(timer),
     dishes: recordOf(recipeId, () => dish),
     boil: v.object(conditions),
-    lastBoil: v.nullable(pot),
+    recentPots: listOf(pot),
+    recentTimers: listOf(v.object({ label: text, durationSec: between(1, MAX_DURATION_SEC) })),
+    eggToRate: v.nullable(v.object({ ...eggChoices, level })),
     settings: withDefaults(first.settings, {
       statsEnabled: flag,
       statsId: v.nullable(id),

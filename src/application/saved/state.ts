@@ -1,8 +1,9 @@
 import type { BoilConditions } from '@/domain/boil/boilTime';
+import type { Pot } from '@/domain/boil/pot';
 import type { Dish } from '@/domain/dish';
 import { NO_PROGRESS, type Progress } from '@/domain/progress/progress';
 import type { Measures, ViewMode } from '@/domain/scaling/options';
-import type { Timer } from '@/domain/timers/timer';
+import type { CustomTimer, Egg, Timer } from '@/domain/timers/timer';
 import type { Device } from '@/services/device/types';
 import type { Loss } from './losses';
 
@@ -13,10 +14,6 @@ export interface Settings {
   lastSyncAt: string | null;
   measures: Measures;
   silentSwitchExplained: boolean;
-}
-
-export interface Pot extends BoilConditions {
-  levels: number[];
 }
 
 export interface Trashed {
@@ -31,7 +28,11 @@ export interface SavedState {
   timers: Timer[];
   dishes: Record<string, Dish>;
   boil: BoilConditions;
-  lastBoil: Pot | null;
+  /** Newest first, as are the timers below. */
+  recentPots: Pot[];
+  recentTimers: CustomTimer[];
+  /** The egg that the cook is asked about, until the answer or the next pot. */
+  eggToRate: Pick<Egg, 'size' | 'start' | 'level'> | null;
   settings: Settings;
   progress: Progress;
   /** Names the pages and photos of new log entries. A reset starts a new book. */
@@ -55,8 +56,10 @@ export type Change = (state: SavedState) => SavedState;
 export const BLANK_STATE: SavedState = {
   timers: [],
   dishes: {},
-  boil: { size: 'M', start: 'fridge', altitudeMetres: 0 },
-  lastBoil: null,
+  boil: { size: 'M', start: 'fridge', altitudeMetres: 0, tasteSec: 0 },
+  recentPots: [],
+  recentTimers: [],
+  eggToRate: null,
   settings: {
     statsEnabled: false,
     statsId: null,

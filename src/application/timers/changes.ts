@@ -1,6 +1,7 @@
 import type { Activity } from '@/domain/progress/rewards';
 import { moveTimer, type Move } from '@/domain/timers/moves';
-import { isActive, type Timer } from '@/domain/timers/timer';
+import { isActive, type Egg, type Timer } from '@/domain/timers/timer';
+import { isoTime } from '../context';
 import { touchDish, withoutDishes } from '../dishes';
 import { withRewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
@@ -16,30 +17,59 @@ export const mapTimers =
 
 export interface Outcome {
   state: SavedState;
+  /** What happened just now. */
   activities: Activity[];
+  /** When each egg of the pots that are now over was completed. */
+  boiledAt: string[];
 }
 
-export function applyMove(
-  before: SavedState,
+/** The pot's other eggs carry the news, so that it is told once, when the last one is out. */
+function completeEgg(state: SavedState, { size, start, level, pot, boiledAt }: Egg, now: number) {
+  const marked = mapTimers((timer) =>
+    timer.egg?.pot === pot
+      ? { ...timer, egg: { ...timer.egg, boiledAt: [...boiledAt, isoTime(now)] } }
+      : timer,
+  )(state);
+  return boiledAt.length > 0 ? marked : { ...marked, eggToRate: { size, start, level } };
+}
+
+function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome {
+  const former = outcome.state.timers.find((timer) => timer.id === id);
+  if (!former) return outcome;
+  const { timer: moved, isCompleted } = moveTimer(former, move, now);
+  if (moved === former) return outcome;
+
+  let state = mapTimers((timer) => (timer === former ? moved : timer))(outcome.state);
+  state = touchDish(state, former.recipeId, now);
+  const { egg } = former;
+  if (!egg) return { ...outcome, state };
+
+  const earned: Activity[] = isCompleted ? [{ type: 'eggBoiled', level: egg.level }] : [];
+  if (isCompleted) state = withRewards(completeEgg(state, egg, now), earned, now);
+  const isPotOver = !state.timers.some((timer) => timer.egg?.pot === egg.pot);
+  const boiledAt = isPotOver ? [...egg.boiledAt, ...earned.map(() => isoTime(now))] : [];
+  return {
+    state,
+    activities: [...outcome.activities, ...earned],
+    boiledAt: [...outcome.boiledAt, ...boiledAt],
+  };
+}
+
+export const applyMove = (
+  state: SavedState,
   matches: (timer: Timer) => boolean,
   move: Move,
   now: number,
-): Outcome {
-  const activities: Activity[] = [];
-  const moved = mapTimers((timer) => {
-    if (!matches(timer)) return timer;
-    const { timer: after, boiledLevel } = moveTimer(timer, move, now);
-    if (boiledLevel) activities.push({ type: 'eggBoiled', level: boiledLevel });
-    return after;
-  })(before);
-  if (moved === before) return { state: before, activities };
-  const touched = before.timers
+) =>
+  state.timers
     .filter(matches)
-    .reduce((state, { recipeId }) => touchDish(state, recipeId, now), moved);
-  return { state: withRewards(touched, activities, now), activities };
-}
+    .reduce<Outcome>((outcome, { id }) => moveOne(outcome, id, move, now), {
+      state,
+      activities: [],
+      boiledAt: [],
+    });
 
-/** Closes a recipe's timers and returns it to its base servings. */
+/** Closes a recipe's timers, and forgets its step, servings and ticks. */
 export function finishDish(before: SavedState, recipeId: string, now: number): Outcome {
   const closed = applyMove(before, (timer) => timer.recipeId === recipeId, 'close', now);
   return { ...closed, state: withoutDishes(closed.state, [recipeId]) };

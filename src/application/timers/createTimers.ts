@@ -1,10 +1,12 @@
 import { scaleRecipe } from '@/content/scaleRecipe';
+import { firstFree, potKey, type Pot } from '@/domain/boil/pot';
+import { withLatest } from '@/domain/recent';
 import type { Recipe, Step } from '@/domain/recipe';
-import { advanceTimer, type Move } from '@/domain/timers/moves';
+import { advanceTimer, setTimeLeft, type Move } from '@/domain/timers/moves';
 import {
   isForStep,
-  MAX_ACTIVE_TIMERS,
   startTimer,
+  type CustomTimer,
   type Timer,
   type TimerPlan,
 } from '@/domain/timers/timer';
@@ -12,55 +14,89 @@ import { t } from '@/i18n';
 import type { Context } from '../context';
 import { servingsOf } from '../dishes';
 import type { Rewards } from '../rewards';
-import type { Pot, SavedState } from '../saved/state';
-import { applyMove, finishDish, type Outcome } from './changes';
-import { customPlan, potPlans, stepPlan } from './plans';
+import type { Change, SavedState } from '../saved/state';
+import { applyMove, finishDish, mapTimers, type Outcome } from './changes';
+import { createLimit } from './limit';
+import { customPlan, iceBathPlan, potPlans, stepPlan } from './plans';
+import type { Ticker } from './ticker';
 import { createUndoOffers } from './undoOffers';
+import { customLabel, numbered } from './wording';
+
+const RECENT_POTS = 3;
+const RECENT_TIMERS = 4;
+
+const customKey = ({ label, durationSec }: CustomTimer) => `${durationSec} ${label.toLowerCase()}`;
 
 export type Timers = ReturnType<typeof createTimers>;
 
 /** What a cook does to timers. These only change state; the system's alerts follow from it. */
-export function createTimers(context: Context, rewards: Rewards, afterStart: () => void) {
-  const { services, saved, toasts } = context;
+export function createTimers(
+  context: Context,
+  ticker: Ticker,
+  rewards: Rewards,
+  afterStart: () => void,
+) {
+  const { services, saved } = context;
   const { clock, device } = services;
-  const undoOffers = createUndoOffers(context);
+  const updateWithinLimit = createLimit(context);
+  const undoOffers = createUndoOffers(context, ticker, updateWithinLimit);
+
+  /** The clock may have been set, or a timer have reached zero, since the last tick. */
+  function current() {
+    ticker.tick();
+    return saved.store.getState();
+  }
 
   /** All of them start, from one instant, or none does. Returns the first. */
-  function start(plans: TimerPlan[]): Timer | undefined {
-    const fits = ({ timers }: SavedState) => timers.length + plans.length <= MAX_ACTIVE_TIMERS;
-    if (!fits(saved.store.getState())) {
-      toasts.show(t('timers.limit'), 'error');
-      return undefined;
-    }
+  function start(plans: TimerPlan[], alongside: Change = (state) => state): Timer | undefined {
+    ticker.tick();
     const now = clock.now();
     const started = plans.map((plan) => startTimer(plan, device.uuid(), now));
-    saved.update((state) =>
-      fits(state) ? { ...state, timers: [...state.timers, ...started] } : state,
-    );
+    const add: Change = (state) => alongside({ ...state, timers: [...state.timers, ...started] });
+    if (!updateWithinLimit(add)) return undefined;
     afterStart();
     return started[0];
   }
 
   function perform(action: (state: SavedState, now: number) => Outcome) {
-    const before = saved.store.getState();
     const now = clock.now();
+    const { activities, boiledAt } = action(saved.store.getState(), now);
     saved.update((state) => action(state, now).state);
-    rewards.announce(action(before, now).activities, before);
+    rewards.announce(activities, boiledAt, now);
   }
 
+  const withdrawUndo = (matches: (timer: Timer) => boolean) =>
+    undoOffers.withdraw(({ timers }) => timers.some(matches));
+
   const withdrawUndoFor = (recipeId: string) =>
-    undoOffers.withdraw((former) => former.recipeId === recipeId);
+    withdrawUndo((timer) => timer.recipeId === recipeId);
 
   return {
     withdrawUndoFor,
 
-    startCustom: (label: string, durationSec: number) => start([customPlan(label, durationSec)]),
+    startCustom(label: string, durationSec: number) {
+      const custom = { label, durationSec };
+      return start([customPlan(custom)], (state) => ({
+        ...state,
+        recentTimers: withLatest(state.recentTimers, custom, RECENT_TIMERS, customKey),
+      }));
+    },
 
-    startPot(pot: Pot) {
-      const first = start(potPlans(pot));
-      if (first) saved.update((state) => ({ ...state, lastBoil: pot }));
+    startPot({ size, start: from, levels }: Pot) {
+      const pot = { size, start: from, levels: [...levels].sort((a, b) => a - b) };
+      const { timers, boil } = saved.store.getState();
+      const number = firstFree(timers.flatMap(({ egg }) => egg?.pot ?? []));
+      const first = start(potPlans(pot, boil, number), (state) => ({
+        ...state,
+        recentPots: withLatest(state.recentPots, pot, RECENT_POTS, potKey),
+        eggToRate: null,
+      }));
+      // An egg that came back now would join the wrong pot.
+      if (first) withdrawUndo(({ egg }) => egg?.pot === number);
       return first;
     },
+
+    startIceBath: () => start([iceBathPlan()]),
 
     /** A step that is being timed gets a second timer only as another batch. */
     startStep(recipe: Recipe, step: Pick<Step, 'order'>, anotherBatch = false) {
@@ -78,23 +114,31 @@ export function createTimers(context: Context, rewards: Rewards, afterStart: () 
         timer.seconds,
         servings,
       );
-      let label = plan.label;
-      for (let batch = 2; siblings.some((sibling) => sibling.label === label); batch++) {
-        label = t('timers.batchLabel', { batch, label: plan.label });
-      }
-      const started = start([{ ...plan, label }]);
-      if (started) undoOffers.withdraw(isSibling);
+      let batch = 1;
+      while (siblings.some(({ label }) => label === numbered(plan.label, batch))) batch++;
+      const started = start([{ ...plan, label: numbered(plan.label, batch) }]);
+      if (started) withdrawUndo(isSibling);
       return started;
     },
 
     move(id: string, move: Move) {
-      const { timers } = saved.store.getState();
-      const position = timers.findIndex((timer) => timer.id === id);
-      const former = timers[position] && advanceTimer(timers[position], clock.now());
-      perform((state, now) => applyMove(state, (timer) => timer.id === id, move, now));
+      const former = current().timers.find((timer) => timer.id === id);
       if (former && (move === 'restart' || move === 'close')) {
-        undoOffers.offer(move, former, position);
+        const message = t(`timers.undoable.${move}`, { label: former.label });
+        undoOffers.offer(message, { timers: [former] }, move === 'restart');
       }
+      perform((state, now) => applyMove(state, (timer) => timer.id === id, move, now));
+    },
+
+    /** Without `secondsLeft` the countdown goes on untouched. */
+    edit(id: string, label: string, secondsLeft?: number) {
+      ticker.tick();
+      const now = clock.now();
+      const edited = (timer: Timer) => ({
+        ...(secondsLeft ? setTimeLeft(advanceTimer(timer, now), secondsLeft, now) : timer),
+        label: label || (timer.recipeId ? timer.label : customLabel({ ...timer, label })),
+      });
+      saved.update(mapTimers((timer) => (timer.id === id ? edited(timer) : timer)));
     },
 
     stopCooking(recipeId: string) {

@@ -14,28 +14,35 @@ export function createAlertMatcher(
 ) {
   /** Every alert not yet cancelled, since the system's list can leave out one that is sounding. */
   const known = new Map<string, StandingAlert>();
+  /** What each alert says, which the system's list does not tell. */
+  const wordings = new Map<string, string>();
 
   async function cancel({ notificationId }: StandingAlert) {
     await alerts.cancel(notificationId);
     known.delete(notificationId);
+    wordings.delete(notificationId);
   }
 
   async function matchTimer(timer: Timer, own: StandingAlert[], trusted: StandingAlert[]) {
     const fireAt = Date.parse(timer.endsAt ?? '');
+    const { title, body } = alarmText(timer);
+    const wording = `${title}\n${body}`;
+    const isCurrent = (alert: StandingAlert) =>
+      trusted.includes(alert) && (wordings.get(alert.notificationId) ?? wording) === wording;
     // An alert of unknown time is most likely the one that is sounding now.
     const kept = isRinging(timer)
       ? (own.find((alert) => alert.fireAt === fireAt) ?? own.find((alert) => isNaN(alert.fireAt)))
-      : own.find((alert) => alert.fireAt === fireAt && trusted.includes(alert));
+      : own.find((alert) => alert.fireAt === fireAt && isCurrent(alert));
     for (const alert of own) if (alert !== kept) await cancel(alert);
     // A ringing timer's alert may belong to another browser tab, which would write its id back.
     if (isRinging(timer)) return;
 
     let notificationId = kept?.notificationId ?? null;
     if (!kept && timer.state === 'running') {
-      const { title, body } = alarmText(timer);
       notificationId = await alerts.schedule(timer.id, fireAt, title, body);
       if (notificationId) known.set(notificationId, { notificationId, timerId: timer.id, fireAt });
     }
+    if (notificationId) wordings.set(notificationId, wording);
     record(timer.id, notificationId);
   }
 

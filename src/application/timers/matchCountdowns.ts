@@ -59,7 +59,8 @@ export function createCountdownMatcher(
 
     async function show(timer: Timer) {
       const countdown = countdownOf(timer);
-      const content = JSON.stringify(countdown);
+      // The lock screen gives the end as a time of day, which follows the time zone.
+      const content = JSON.stringify([countdown, new Date(countdown.endsAt).getHours()]);
       const former = held.get(timer.id);
       const tries = isListed(timer) ? 0 : (former?.unlistedTries ?? 0) + 1;
       let id = former?.id ?? null;

@@ -1,24 +1,29 @@
 import { donenessLevels } from '@/content/doneness';
-import { BOILED_EGGS_ID, boilTime } from '@/domain/boil/boilTime';
+import {
+  BOILED_EGGS_ID,
+  boilTime,
+  ICE_BATH_SEC,
+  type BoilConditions,
+} from '@/domain/boil/boilTime';
+import type { Pot } from '@/domain/boil/pot';
 import type { Recipe, Step } from '@/domain/recipe';
-import { clockText } from '@/domain/timers/clockText';
-import type { TimerPlan } from '@/domain/timers/timer';
+import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import type { Pot } from '../saved/state';
+import { customLabel, numbered } from './wording';
 
-/** Each level in a pot with its time, soonest first. */
-export const potEggs = (pot: Pot) =>
+/** Each level in a pot with the time that it takes today, soonest first. */
+export const potEggs = (pot: Pot, boil: BoilConditions) =>
   donenessLevels
     .filter(({ level }) => pot.levels.includes(level))
-    .map((doneness) => ({ ...doneness, ...boilTime(doneness.baseSeconds, pot) }));
+    .map((doneness) => ({ ...doneness, ...boilTime(doneness.baseSeconds, { ...boil, ...pot }) }));
 
-export const potPlans = (pot: Pot): TimerPlan[] =>
-  potEggs(pot).map(({ level, name, seconds }) => ({
-    label: t('timers.eggLabel', { name }),
+export const potPlans = (pot: Pot, boil: BoilConditions, number: number): TimerPlan[] =>
+  potEggs(pot, boil).map(({ level, name, seconds }) => ({
+    label: numbered(t('timers.eggLabel', { name }), number),
     durationSec: seconds,
     recipeId: BOILED_EGGS_ID,
     step: null,
-    egg: { size: pot.size, start: pot.start, altitudeMetres: pot.altitudeMetres, level },
+    egg: { ...boil, size: pot.size, start: pot.start, level, pot: number, boiledAt: [] },
   }));
 
 export const stepPlan = (
@@ -34,10 +39,15 @@ export const stepPlan = (
   egg: null,
 });
 
-export const customPlan = (label: string, durationSec: number): TimerPlan => ({
-  label: label || t('timers.defaultLabel', { duration: clockText(durationSec) }),
-  durationSec,
+export const customPlan = (custom: CustomTimer): TimerPlan => ({
+  label: customLabel(custom),
+  durationSec: custom.durationSec,
   recipeId: null,
   step: null,
   egg: null,
+});
+
+export const iceBathPlan = (): TimerPlan => ({
+  ...customPlan({ label: t('timers.iceBath'), durationSec: ICE_BATH_SEC }),
+  recipeId: BOILED_EGGS_ID,
 });

@@ -1,19 +1,25 @@
 import { createStore } from 'zustand/vanilla';
+import { watchClockJumps } from '@/domain/timers/clockJumps';
 import { advanceTimer, shiftEnd } from '@/domain/timers/moves';
 import { remainingMs, type Timer } from '@/domain/timers/timer';
 import type { Context } from '../context';
 import { mapTimers } from './changes';
 
-/** A smaller step back is a routine correction of the clock. */
-const CLOCK_JUMP_MS = 5000;
+export type Ticker = ReturnType<typeof createTicker>;
 
 /** Wakes just when some countdown's second changes, and sleeps while none is moving. */
 export function createTicker({ services: { clock }, saved }: Context) {
   const store = createStore(() => ({ now: clock.now() }));
-  const clockOffset = () => clock.now() - clock.steady();
-  let knownOffset = clockOffset();
+  const readJump = watchClockJumps(clock.now(), clock.steady());
+  let totalShift = 0;
   let cancelTick = () => {};
   let cancelAlarm = () => {};
+
+  function takeJump() {
+    const jump = readJump(clock.now(), clock.steady());
+    totalShift += jump;
+    return jump;
+  }
 
   function wakeAfterSoonest(waits: (timer: Timer) => number[]) {
     const soonest = Math.min(...saved.store.getState().timers.flatMap(waits));
@@ -22,7 +28,6 @@ export function createTicker({ services: { clock }, saved }: Context) {
 
   function publish() {
     const now = clock.now();
-    knownOffset = clockOffset();
     store.setState({ now });
     cancelTick();
     cancelTick = wakeAfterSoonest((timer) =>
@@ -30,21 +35,25 @@ export function createTicker({ services: { clock }, saved }: Context) {
     );
   }
 
+  /** Matching on the end keeps a timer that another tab has moved from moving twice. */
+  function followClock(known: Timer[]) {
+    const jump = takeJump();
+    const ends = known.map(({ endsAt }) => endsAt);
+    if (jump === 0) return;
+    saved.update(
+      mapTimers((timer) => (ends.includes(timer.endsAt) ? shiftEnd(timer, jump) : timer)),
+    );
+  }
+
   function tick() {
-    const jump = Math.round(clockOffset() - knownOffset);
-    if (jump < -CLOCK_JUMP_MS) {
-      // Matching on the end keeps a timer that another tab has moved from moving twice.
-      const ends = saved.store.getState().timers.map(({ endsAt }) => endsAt);
-      saved.update(
-        mapTimers((timer) => (ends.includes(timer.endsAt) ? shiftEnd(timer, jump) : timer)),
-      );
-    }
+    followClock(saved.store.getState().timers);
     const now = clock.now();
     saved.update(mapTimers((timer) => advanceTimer(timer, now)));
     publish();
   }
 
-  function followTimers() {
+  function followTimers(before: Timer[]) {
+    followClock(before);
     publish();
     // Browsers slow a hidden tab's chain of timeouts to one a minute, but not a lone timeout.
     cancelAlarm();
@@ -53,5 +62,11 @@ export function createTicker({ services: { clock }, saved }: Context) {
     );
   }
 
-  return { store, tick, followTimers };
+  return {
+    store,
+    tick,
+    followTimers,
+    /** How far the settings of the clock have moved the timers' ends since launch. */
+    totalShift: () => totalShift,
+  };
 }

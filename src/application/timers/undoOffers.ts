@@ -1,75 +1,88 @@
-import { advanceTimer } from '@/domain/timers/moves';
-import { MAX_ACTIVE_TIMERS, type Timer } from '@/domain/timers/timer';
-import { t } from '@/i18n';
+import type { Dish } from '@/domain/dish';
+import { advanceTimer, shiftEnd } from '@/domain/timers/moves';
+import type { Timer } from '@/domain/timers/timer';
 import type { Context } from '../context';
+import type { SavedState } from '../saved/state';
+import type { UpdateWithinLimit } from './limit';
+import type { Ticker } from './ticker';
 
-type UndoableMove = 'restart' | 'close';
-
-interface Offer {
-  toastId: number;
-  move: UndoableMove;
-  former: Timer;
-  position: number;
-  madeAt: number;
+/** What an Undo brings back. */
+export interface Former {
+  timers: Timer[];
+  dishes?: Record<string, Dish>;
 }
 
-const DOUBLE_TAP_MS = 1000;
+interface Offer extends Former {
+  toastId: number;
+  isRestart: boolean;
+  /** The ids of all the timers at the time, in order. */
+  order: string[];
+  clockShift: number;
+}
 
-export function createUndoOffers({ services: { clock }, saved, toasts }: Context) {
+function restore(state: SavedState, offer: Offer, shift: number, now: number): SavedState {
+  const timers = [...state.timers];
+  for (const former of offer.timers) {
+    const index = timers.findIndex(({ id }) => id === former.id);
+    // What the timer or its pot has gained since, a new label for one, is not part of the move.
+    const { label, step, egg, notificationId, liveActivityId } = timers[index] ?? former;
+    const kept = { label, step, egg, notificationId, liveActivityId };
+    const timer = advanceTimer({ ...shiftEnd(former, shift), ...kept }, now);
+    if (index >= 0) timers[index] = timer;
+    else timers.splice(offer.order.indexOf(former.id), 0, timer);
+  }
+  return { ...state, timers, dishes: { ...state.dishes, ...offer.dishes } };
+}
+
+export function createUndoOffers(
+  { services: { clock }, saved, toasts }: Context,
+  ticker: Ticker,
+  updateWithinLimit: UpdateWithinLimit,
+) {
   let offers: Offer[] = [];
 
-  function withdraw(matches: (former: Timer) => boolean) {
-    for (const { former, toastId } of offers) if (matches(former)) toasts.dismiss(toastId);
+  function withdraw(matches: (former: Former) => boolean) {
+    for (const offer of offers) if (matches(offer)) toasts.dismiss(offer.toastId);
     offers = offers.filter(({ toastId }) => toasts.isShown(toastId));
   }
 
-  function undo({ former, position, toastId }: Offer) {
-    if (!toasts.isShown(toastId)) return;
-    const isOther = ({ id }: Timer) => id !== former.id;
-    const hasRoom = (timers: Timer[]) => timers.filter(isOther).length < MAX_ACTIVE_TIMERS;
-    if (!hasRoom(saved.store.getState().timers)) {
-      toasts.show(t('timers.limit'), 'error');
-      return;
-    }
-    withdraw(({ id }) => id === former.id);
+  function undo(offer: Offer) {
+    ticker.tick();
+    if (!toasts.isShown(offer.toastId)) return;
+    const shift = ticker.totalShift() - offer.clockShift;
     const now = clock.now();
-    saved.update((state) => {
-      if (!hasRoom(state.timers)) return state;
-      const index = state.timers.findIndex(({ id }) => id === former.id);
-      const liveActivityId = state.timers[index]?.liveActivityId ?? null;
-      const timers = state.timers.filter(isOther);
-      timers.splice(
-        index < 0 ? position : index,
-        0,
-        advanceTimer({ ...former, liveActivityId }, now),
-      );
-      return { ...state, timers };
-    });
+    if (updateWithinLimit((state) => restore(state, offer, shift, now))) {
+      toasts.dismiss(offer.toastId);
+    }
   }
 
-  function offer(move: UndoableMove, former: Timer, position: number) {
-    const madeAt = clock.steady();
-    // A second tap on Restart must not replace the time that the first one took away.
-    const isRepeat = (earlier: Offer) =>
-      earlier.former.id === former.id &&
-      earlier.move === move &&
-      madeAt - earlier.madeAt < DOUBLE_TAP_MS;
-    if (offers.some(isRepeat)) return;
+  /** Call before the move is made. */
+  function offer(message: string, former: Former, isRestart = false) {
+    const overlaps = ({ timers }: Former) =>
+      timers.some(({ id }) => former.timers.some((timer) => timer.id === id));
+    // Several Restarts go back to the time from before the first.
+    const firstRestart = offers.find(
+      (each) => isRestart && each.isRestart && overlaps(each) && toasts.isShown(each.toastId),
+    );
+    withdraw(overlaps);
+    const timers = former.timers.filter(({ rang }) => !rang);
+    if (timers.length === 0 && !former.dishes) return;
 
-    withdraw(({ id }) => id === former.id);
-    if (former.rang) return;
-    const message = t(`timers.undoable.${move}`, { label: former.label });
-    const toastId = toasts.show(message, 'info', () => undo(made));
-    const made: Offer = { toastId, move, former, position, madeAt };
+    const order = saved.store.getState().timers.map(({ id }) => id);
+    const made: Offer = {
+      ...(firstRestart ?? { ...former, timers, isRestart, order, clockShift: ticker.totalShift() }),
+      toastId: toasts.show(message, 'info', () => undo(made)),
+    };
     offers.push(made);
   }
 
   // A restarted timer that has rung, or that another tab has closed, has nothing to go back to.
   saved.store.subscribe(({ timers }) => {
-    const isSpent = ({ move, former }: Offer) =>
-      move === 'restart' && !timers.some(({ id, rang }) => id === former.id && !rang);
-    const spent = offers.filter(isSpent).map(({ former }) => former);
-    withdraw((former) => spent.includes(former));
+    const spent = offers.filter(
+      ({ isRestart, timers: [former] }) =>
+        isRestart && !timers.some(({ id, rang }) => id === former?.id && !rang),
+    );
+    withdraw((offer) => spent.some((each) => each === offer));
   });
 
   return { offer, withdraw };

@@ -1,12 +1,19 @@
 import { findRecipe } from '@/content/cookbook';
 import { findDoneness } from '@/content/doneness';
 import { clockText } from '@/domain/timers/clockText';
-import type { TimerPlan } from '@/domain/timers/timer';
+import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 
 /** "Jammy 7:30" */
 export const eggText = ({ name, seconds }: { name: string; seconds: number }) =>
   `${name} ${clockText(seconds)}`;
+
+/** A second pot or batch carries its number. */
+export const numbered = (label: string, number: number) =>
+  number > 1 ? t('timers.numbered', { number, label }) : label;
+
+export const customLabel = ({ label, durationSec }: CustomTimer) =>
+  label || t('timers.defaultLabel', { duration: clockText(durationSec) });
 
 /** "Shakshuka, step 3". Null for a custom timer. */
 export function originText({ recipeId, step }: TimerPlan): string | null {
@@ -17,13 +24,18 @@ export function originText({ recipeId, step }: TimerPlan): string | null {
 
 /** What a ringing timer says, in the app and on its alert. */
 export function alarmText(timer: TimerPlan): { title: string; body: string } {
-  const doneness = timer.egg && findDoneness(timer.egg.level);
-  if (doneness) {
-    return { title: t('timers.takeOut', { name: doneness.name }), body: t('timers.iceBath') };
+  const { egg, label } = timer;
+  const name = egg && findDoneness(egg.level)?.name;
+  if (name) {
+    const { pot } = egg;
+    const takeOut = pot > 1 ? t('timers.takeOutOf', { name, pot }) : t('timers.takeOut', { name });
+    return label === numbered(t('timers.eggLabel', { name }), pot)
+      ? { title: takeOut, body: t('timers.intoIceBath') }
+      : { title: label, body: takeOut };
   }
   const origin = originText(timer);
   return {
-    title: timer.label,
+    title: label,
     body: origin ? t('timers.timeIsUpFor', { origin }) : t('timers.timeIsUp'),
   };
 }

@@ -8,6 +8,7 @@ const TEXT_COLORS = {
   filledOnAccent: 'onPrimary',
   danger: 'onPrimary',
   accent: 'onAccent',
+  onHero: 'onPrimary',
   outlined: 'textAction',
   plain: 'textAction',
   plainOnAccent: 'onAccent',
@@ -37,7 +38,11 @@ export function Button({ title, variant = 'filled', icon, large, grow, style, ..
       ]}
     >
       {icon && <Icon name={icon} color={color} />}
-      <Text variant="label" color={color} style={[layout.shrink, layout.centredText]}>
+      <Text
+        variant={large ? 'largeLabel' : 'label'}
+        color={color}
+        style={[layout.shrink, layout.centredText]}
+      >
         {title}
       </Text>
     </Touchable>
@@ -63,6 +68,7 @@ const useStyles = makeStyles((colors) => ({
   filledOnAccent: { backgroundColor: colors.buttonOnAccent },
   danger: { backgroundColor: colors.danger },
   accent: { backgroundColor: colors.accent },
+  onHero: { backgroundColor: colors.trackOnHero },
   outlined: { borderWidth: 1, borderColor: colors.outline },
   plain,
   plainOnAccent: plain,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { layout, makeStyles, radius, size, spacing } from '@/theme';
@@ -28,7 +28,10 @@ export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props)
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.scrim, { paddingTop: top + spacing.lg }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + spacing.lg }]}
+      >
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
@@ -45,6 +48,7 @@ export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props)
             </View>
           </SwipeDown>
           <ScrollView
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               layout.stack,
               styles.body,
@@ -59,7 +63,7 @@ export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props)
             />
           </ScrollView>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

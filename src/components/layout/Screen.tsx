@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { layout, spacing } from '@/theme';
+import { layout } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
 import { Header, type Props as HeaderProps } from './Header';
-import { CoveredBy, useCoveredHeight } from './Page';
+import { CoveredBy } from './Page';
 import { StayAwake } from './StayAwake';
 import { StorageNotice } from './StorageNotice';
 import { DocumentTitle } from './DocumentTitle';
@@ -21,8 +21,6 @@ interface Props extends HeaderProps {
 /** Screens stay mounted under others, but only the one in view should ring or speak. */
 const WhileFocused = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
 
-const Toasts = () => <ToastStack bottom={useCoveredHeight() + spacing.sm} />;
-
 export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Props) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
@@ -37,7 +35,7 @@ export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Pr
         <View style={layout.fill}>
           {children}
           <WhileFocused>
-            <Toasts />
+            <ToastStack />
           </WhileFocused>
         </View>
       </CoveredBy>

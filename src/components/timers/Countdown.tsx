@@ -5,10 +5,11 @@ import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { Text, type Props as TextProps } from '../common/Text';
 
-export const useShownSeconds = (timer: Timer) => useTicking((now) => shownSeconds(timer, now));
-
 export const countdownText = (timer: Timer, seconds: number) =>
   `${isRinging(timer) && seconds < 0 ? '+' : ''}${clockText(seconds)}`;
+
+export const useCountdownLength = (timer: Timer) =>
+  useTicking((now) => countdownText(timer, shownSeconds(timer, now)).length);
 
 function spokenTime(timer: Timer, shown: number) {
   const parts = splitSeconds(Math.abs(shown));
@@ -27,7 +28,7 @@ interface Props extends TextProps {
 
 /** The timer role is read on request, not at each second. */
 export function Countdown({ timer, standsAlone, ...props }: Props) {
-  const seconds = useShownSeconds(timer);
+  const seconds = useTicking((now) => shownSeconds(timer, now));
   // A browser would make the label part of its button's name, and speak each change of it.
   const isLabelled = standsAlone || Platform.OS !== 'web';
   return (

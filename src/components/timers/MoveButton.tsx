@@ -4,31 +4,28 @@ import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { Button, type Props as ButtonProps } from '../common/Button';
 
-const ICONS: Partial<Record<Move, ButtonProps['icon']>> = { pause: 'pause', resume: 'play' };
-
-interface Props extends Omit<ButtonProps, 'title' | 'onPress' | 'icon'> {
-  id: string;
-  label: string;
+interface Props extends Omit<ButtonProps, 'title' | 'onPress'> {
+  timer: Timer;
   move: Move;
-  withIcon?: boolean;
   afterMove?: () => void;
 }
 
 /** The one move that a timer's state calls for. */
-export const mainMove = ({ state }: Timer): Move =>
+export const mainMove = ({ state }: Timer) =>
   state === 'running' ? 'pause' : state === 'paused' ? 'resume' : 'stop';
 
-export function MoveButton({ id, label, move, withIcon, afterMove, ...props }: Props) {
+export const SIDE_MOVES = ['extend', 'restart', 'close'] as const;
+
+export function MoveButton({ timer, move, afterMove, ...props }: Props) {
   const title = t(`timers.moves.${move}`);
   return (
     <Button
       {...props}
       title={title}
       repeatable={move === 'extend'}
-      aria-label={`${title} ${label}`}
-      icon={withIcon ? ICONS[move] : undefined}
+      aria-label={`${title} ${timer.label}`}
       onPress={() => {
-        kitchen.timers.move(id, move);
+        kitchen.timers.move(timer.id, move);
         afterMove?.();
       }}
     />

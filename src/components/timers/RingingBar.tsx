@@ -6,8 +6,10 @@ import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
 import { layout, size, spacing, useSurfaces } from '@/theme';
-import { Touchable } from '../common/Touchable';
+import { SteadySlot } from '../common/SteadySlot';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { useSteadyKeys } from '../common/useSteadyKeys';
 import { useIsCramped } from '../layout/useIsCramped';
 import { Countdown } from './Countdown';
 import { MoveButton } from './MoveButton';
@@ -24,7 +26,7 @@ function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | 
     if (navigation.isReady()) openTimer(timer.id);
   }
   return (
-    <View style={layout.tightRow}>
+    <View style={[layout.tightRow, styles.alarm]}>
       <Touchable onPress={open} style={styles.summary}>
         <Text variant="label" color="onAccent">
           {alarmText(timer).title}
@@ -38,49 +40,44 @@ function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | 
           )}
         </View>
       </Touchable>
-      <MoveButton
-        id={timer.id}
-        label={timer.label}
-        move="stop"
-        variant="filledOnAccent"
-        style={styles.stop}
-      />
-    </View>
-  );
-}
-
-function Alarms({ timers, onLeave }: Props & { timers: Timer[] }) {
-  const surfaces = useSurfaces();
-  const isCramped = useIsCramped();
-  const shown = timers.slice(0, isCramped ? 1 : 2);
-  const unshown = timers.length - shown.length;
-
-  function noteFor(timer: Timer) {
-    if (unshown > 0 && timer === shown.at(-1)) return t('timers.moreRinging', { count: unshown });
-    return isCramped ? null : alarmText(timer).body;
-  }
-
-  return (
-    <View style={[layout.stack, styles.bar, surfaces.ringing]}>
-      {shown.map((timer) => (
-        <Alarm key={timer.id} timer={timer} note={noteFor(timer)} onLeave={onLeave} />
-      ))}
+      <MoveButton timer={timer} move="stop" variant="filledOnAccent" style={styles.stop} />
     </View>
   );
 }
 
 /** Lets ringing timers be stopped from wherever the cook is, the first to ring on top. */
 export function RingingBar({ exceptId, onLeave }: Props) {
+  const surfaces = useSurfaces();
+  const isCramped = useIsCramped();
   const timers = useSaved(
     useShallow((state) =>
       soonestFirst(state.timers.filter((each) => isRinging(each) && each.id !== exceptId)),
     ),
   );
-  return timers.length > 0 && <Alarms timers={timers} onLeave={onLeave} />;
+  const keys = useSteadyKeys(timers).slice(0, isCramped ? 1 : 2);
+  const unshown = timers.filter(({ id }) => !keys.includes(id)).length;
+
+  function noteFor(timer: Timer) {
+    if (unshown > 0 && timer.id === keys.at(-1)) return t('timers.moreRinging', { count: unshown });
+    return isCramped ? null : alarmText(timer).body;
+  }
+
+  return (
+    <View style={timers.length > 0 ? surfaces.ringing : surfaces.bar}>
+      {keys.map((id) => {
+        const timer = timers.find((each) => each.id === id);
+        return (
+          <SteadySlot key={id} revision={unshown}>
+            {timer && <Alarm timer={timer} note={noteFor(timer)} onLeave={onLeave} />}
+          </SteadySlot>
+        );
+      })}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  alarm: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   summary: { flex: 1, justifyContent: 'center' },
   facts: { alignItems: 'baseline', rowGap: 0 },
   stop: { minWidth: size.target * 2 },

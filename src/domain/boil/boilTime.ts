@@ -7,7 +7,8 @@ export const START_STATES = ['fridge', 'room'] as const;
 export type StartState = (typeof START_STATES)[number];
 
 export const BOILED_EGGS_ID = 'boiled-eggs';
-export const LAST_SOFT_LEVEL = 3;
+export const LAST_SOFT_LEVEL = 4;
+export const ICE_BATH_SEC = 300;
 export const MAX_ALTITUDE_METRES = 5500;
 
 const SHORTEST_SEC = 180;
@@ -27,10 +28,13 @@ export interface BoilConditions {
   size: EggSize;
   start: StartState;
   altitudeMetres: number;
+  /** The correction for this cook's pan, hob and eggs. */
+  tasteSec: number;
 }
 
 export interface BoilTime {
   seconds: number;
+  unclampedSeconds: number;
   sizeSeconds: number;
   fridgeSeconds: number;
   altitudeSeconds: number;
@@ -48,12 +52,14 @@ export function boilTime(baseSeconds: number, conditions: BoilConditions): BoilT
   const fridgeSeconds = conditions.start === 'fridge' ? FRIDGE_OFFSET_SEC : 0;
   const sum = baseSeconds + sizeSeconds + fridgeSeconds;
   const atAltitude = roundToStep(sum * altitudeFactor(conditions.altitudeMetres), 5);
-  const seconds = Math.min(LONGEST_SEC, Math.max(SHORTEST_SEC, atAltitude));
+  const unclampedSeconds = atAltitude + conditions.tasteSec;
+  const seconds = Math.min(LONGEST_SEC, Math.max(SHORTEST_SEC, unclampedSeconds));
   return {
     seconds,
+    unclampedSeconds,
     sizeSeconds,
     fridgeSeconds,
     altitudeSeconds: atAltitude - sum,
-    clamped: seconds !== atAltitude,
+    clamped: seconds !== unclampedSeconds,
   };
 }

@@ -12,7 +12,10 @@ export function yolkStage(
   conditions: BoilConditions,
   elapsedSec: number,
 ): YolkStage {
-  const marks = [0, ...levels.map(({ baseSeconds }) => boilTime(baseSeconds, conditions).seconds)];
+  const marks = [
+    0,
+    ...levels.map(({ baseSeconds }) => boilTime(baseSeconds, conditions).unclampedSeconds),
+  ];
   const level = Math.max(
     0,
     marks.findLastIndex((mark) => mark <= elapsedSec),

@@ -1,6 +1,6 @@
 import { MAX_ALTITUDE_METRES } from '../boil/boilTime';
 import { accept, refuse, type Result } from '../result';
-import { parseNumber, type NumberFault } from './number';
+import { parseNumber, tidyNumber, type NumberFault } from './number';
 
 export const METRES_IN = { m: 1, ft: 0.3048 };
 export type AltitudeUnit = keyof typeof METRES_IN;
@@ -13,10 +13,14 @@ export function parseAltitude(
   typed: string,
   fieldUnit: AltitudeUnit,
 ): Result<number, NumberFault | 'tooHigh'> {
-  const text = typed.trim();
+  const tidy = tidyNumber(typed);
+  if (!tidy.ok) return tidy;
+  // Below the sea, water boils hardly any hotter. A lone minus is on its way there.
+  if (/^[-−–]$/.test(tidy.value)) return accept(0);
+  const text = tidy.value;
   const inFeet = FEET.test(text) || (fieldUnit === 'ft' && !METRES.test(text));
   const parsed = parseNumber(text, { unit: inFeet ? FEET : METRES, thousands: true });
-  if (!parsed.ok) return parsed;
+  if (!parsed.ok) return parsed.fault === 'negative' ? accept(0) : parsed;
   const metres = parsed.value * METRES_IN[inFeet ? 'ft' : 'm'];
   return metres > MAX_ALTITUDE_METRES ? refuse('tooHigh') : accept(metres);
 }

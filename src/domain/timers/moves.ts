@@ -1,4 +1,12 @@
-import { endsAtIn, freshRun, isRinging, remainingMs, shownSeconds, type Timer } from './timer';
+import {
+  cookedSeconds,
+  endsAtIn,
+  freshRun,
+  isRinging,
+  remainingMs,
+  shownSeconds,
+  type Timer,
+} from './timer';
 
 const EXTRA_SEC = 60;
 
@@ -20,13 +28,22 @@ export const shiftEnd = (timer: Timer, milliseconds: number): Timer =>
     ? { ...timer, endsAt: new Date(Date.parse(timer.endsAt) + milliseconds).toISOString() }
     : timer;
 
-function extend(timer: Timer, now: number): Timer {
-  const runSec = timer.runSec + EXTRA_SEC;
-  if (timer.state === 'paused') {
-    return { ...timer, runSec, remainingSec: timer.remainingSec + EXTRA_SEC };
+/** Less time means that Start came late, so the food has cooked for longer. More time adds to the run. */
+export function setTimeLeft(timer: Timer, seconds: number, now: number): Timer {
+  const endsAt = endsAtIn(seconds, now);
+  if (isRinging(timer)) {
+    const earlierSec = cookedSeconds(timer, now);
+    return { ...timer, state: 'running', endsAt, runSec: seconds, earlierSec };
   }
-  if (timer.state === 'running') return { ...shiftEnd(timer, EXTRA_SEC * 1000), runSec };
-  return { ...timer, runSec, state: 'running', endsAt: endsAtIn(EXTRA_SEC, now) };
+  const runSec = timer.runSec + Math.max(0, seconds - shownSeconds(timer, now));
+  return timer.endsAt ? { ...timer, runSec, endsAt } : { ...timer, runSec, remainingSec: seconds };
+}
+
+function extend(timer: Timer, now: number): Timer {
+  if (timer.state === 'running') {
+    return { ...shiftEnd(timer, EXTRA_SEC * 1000), runSec: timer.runSec + EXTRA_SEC };
+  }
+  return setTimeLeft(timer, (isRinging(timer) ? 0 : timer.remainingSec) + EXTRA_SEC, now);
 }
 
 /** A move that does not fit the timer's state leaves it as it is. */
@@ -49,13 +66,13 @@ export type Move = keyof typeof MOVES;
 
 export interface Moved {
   timer: Timer;
-  /** The doneness level, if the move ended a boiled-egg run that had rung. */
-  boiledLevel: number | null;
+  /** The move ended a run that had rung. */
+  isCompleted: boolean;
 }
 
 export function moveTimer(before: Timer, move: Move, now: number): Moved {
   const current = advanceTimer(before, now);
   const timer: Timer = MOVES[move](current, now);
   const endsRun = move === 'restart' || timer.state === 'done' || timer.state === 'closed';
-  return { timer, boiledLevel: endsRun && current.rang ? (current.egg?.level ?? null) : null };
+  return { timer, isCompleted: endsRun && current.rang };
 }

@@ -10,6 +10,10 @@ export type TimerState = (typeof TIMER_STATES)[number];
 
 export interface Egg extends BoilConditions {
   level: number;
+  /** Its pot's number, which no other active pot has. */
+  pot: number;
+  /** When each of its pot's eggs so far was completed. */
+  boiledAt: string[];
 }
 
 /** What a timer is for. It stays the same through restarts. */
@@ -21,14 +25,19 @@ export interface TimerPlan {
   egg: Egg | null;
 }
 
+/** A timer of the cook's own. An empty label stands for the default. */
+export type CustomTimer = Pick<TimerPlan, 'label' | 'durationSec'>;
+
 export interface Timer extends TimerPlan {
   id: string;
   state: TimerState;
   endsAt: string | null;
   /** Counts only while paused. */
   remainingSec: number;
-  /** The length of this run, with every added minute. */
+  /** The most time that can be left: the run since its start or its last ring, with what was added. */
   runSec: number;
+  /** The time that was cooked before that, overtime included. */
+  earlierSec: number;
   /** This run has reached zero, even if a minute was added since. */
   rang: boolean;
   notificationId: string | null;
@@ -43,6 +52,7 @@ export const freshRun = (durationSec: number, now: number) =>
     endsAt: endsAtIn(durationSec, now),
     remainingSec: durationSec,
     runSec: durationSec,
+    earlierSec: 0,
     rang: false,
   }) as const;
 
@@ -64,6 +74,9 @@ export const remainingMs = ({ endsAt, remainingSec }: Timer, now: number) =>
 /** A countdown rounds up, so that 0:00 shows only at zero. Overtime is negative. */
 export const shownSeconds = (timer: Timer, now: number) =>
   Math.ceil(remainingMs(timer, now) / 1000) || 0;
+
+export const cookedSeconds = (timer: Timer, now: number) =>
+  timer.earlierSec + timer.runSec - shownSeconds(timer, now);
 
 /** Ringing timers first, then running ones as they will end, then paused ones. */
 export const soonestFirst = (timers: Timer[]) => {

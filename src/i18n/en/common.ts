@@ -5,6 +5,9 @@ export const common = {
   done: 'Done',
   gotIt: 'Got it',
   undo: 'Undo',
+  dismiss: 'Dismiss: {{message}}',
+  again: 'Again',
+  againWith: 'Again: {{what}}',
   retry: 'Retry',
   goHome: 'Go home',
   openSettings: 'Open settings',
@@ -15,14 +18,12 @@ export const tabs = {
   Recipes: 'Recipes',
   Timers: 'Timers',
   Progress: 'Progress',
+  withTimers: '{{tab}}, {{count}} active',
   quickActions: 'Quick actions',
 } as const;
 
 export const home = {
   boilHint: 'Seven yolks, from runny to set',
-  lastTime: 'Last time: {{eggs}}',
-  again: 'Again',
-  againWith: 'Again: {{eggs}}',
   activeTimers: 'Active timers',
   categories: 'Categories',
   recent: 'Recently opened',
@@ -32,6 +33,7 @@ export const input = {
   notANumber: '{{field}} must be a number, such as {{example}}.',
   negative: '{{field}} cannot be negative.',
   ambiguous: '{{field}} could be read two ways. Leave out the separator, or use fewer decimals.',
+  overlong: '{{field}} is far too long to be a number.',
   tooMany: '{{field}} can be {{most}} characters at most. This is {{over}} too many.',
 } as const;
 

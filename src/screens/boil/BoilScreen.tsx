@@ -1,41 +1,68 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
-import { Section } from '@/components/common/Section';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSaved } from '@/application/kitchen';
+import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { donenessLevels } from '@/content/doneness';
-import { boilTime } from '@/domain/boil/boilTime';
+import { boilTime, LAST_SOFT_LEVEL } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
-import { layout } from '@/theme';
+import { spacing } from '@/theme';
+import { Adjustments } from './Adjustments';
 import { BoilDock } from './BoilDock';
 import { BoilTips } from './BoilTips';
+import { Checklist } from './Checklist';
 import { DonenessCard } from './DonenessCard';
 import { EggChoices } from './EggChoices';
+import { useAltitudeField } from './useAltitudeField';
+import { usePot } from './usePot';
 
 export function BoilScreen() {
   const conditions = useSaved(({ boil }) => boil);
-  const [picked, pick] = useState(() => kitchen.saved.getState().lastBoil?.levels[0] ?? null);
+  const choice = usePot();
+  const altitude = useAltitudeField();
+  const lastSoft = choice.levels.findLast((level) => level <= LAST_SOFT_LEVEL);
 
   return (
-    <Screen staysAwake title={t('boil.title')} dock={<BoilDock picked={picked} onPick={pick} />}>
+    <Screen
+      staysAwake
+      title={t('boil.title')}
+      dock={<BoilDock choice={choice} error={altitude.error} />}
+    >
       <Page>
-        <EggChoices />
-        <Section title={t('boil.doneness')}>
-          <View role="radiogroup" aria-label={t('boil.doneness')} style={layout.stack}>
+        <View>
+          <EggChoices />
+          <Adjustments altitude={altitude} />
+          <View role="radiogroup" aria-label={t('boil.doneness')} style={styles.levels}>
             {donenessLevels.map((doneness) => (
-              <DonenessCard
-                key={doneness.level}
-                doneness={doneness}
-                seconds={boilTime(doneness.baseSeconds, conditions).seconds}
-                picked={doneness.level === picked}
-                onPick={pick}
-              />
+              <Fragment key={doneness.level}>
+                <DonenessCard
+                  doneness={doneness}
+                  time={boilTime(doneness.baseSeconds, conditions)}
+                  inPot={choice.levels.includes(doneness.level)}
+                  added={choice.added.includes(doneness.level)}
+                  onPress={() => choice.pick(doneness.level)}
+                />
+                {doneness.level === lastSoft && (
+                  <Text variant="caption" style={styles.note}>
+                    {t('boil.softYolk')}
+                  </Text>
+                )}
+              </Fragment>
             ))}
+            <Text variant="caption" style={styles.note}>
+              {t('boil.intoBoilingWater')}
+            </Text>
           </View>
-        </Section>
+          {choice.picked && <Checklist />}
+        </View>
         <BoilTips />
       </Page>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  levels: { gap: spacing.xs },
+  note: { paddingVertical: spacing.xxs },
+});

@@ -4,7 +4,7 @@ import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import { layout, useSurfaces } from '@/theme';
 
-const TIPS = ['water', 'lower', 'chill'] as const;
+const TIPS = ['water', 'lower', 'chill', 'steam', 'coldStart'] as const;
 
 export function BoilTips() {
   const surfaces = useSurfaces();

@@ -1,45 +1,55 @@
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
-import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
-import type { Doneness } from '@/domain/boil/boilTime';
+import { Touchable } from '@/components/common/Touchable';
+import type { BoilTime, Doneness } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
+import { t } from '@/i18n';
 import { fontScaled, layout, spacing, useSurfaces } from '@/theme';
 
 interface Props {
   doneness: Doneness;
-  seconds: number;
-  picked: boolean;
-  onPick: (level: number) => void;
+  time: BoilTime;
+  inPot: boolean;
+  /** It stays in the pot when another level is picked. */
+  added: boolean;
+  onPress: () => void;
 }
 
-export function DonenessCard({ doneness, seconds, picked, onPick }: Props) {
+export function DonenessCard({ doneness, time, inPot, added, onPress }: Props) {
   const surfaces = useSurfaces();
-  const { level, name, note, imageKey } = doneness;
-  const color = picked ? 'onPrimary' : undefined;
+  const { name, note, imageKey } = doneness;
+  const { seconds, unclampedSeconds, clamped } = time;
+  const limit = clamped && t(`boil.clamped.${seconds < unclampedSeconds ? 'longest' : 'shortest'}`);
+  const color = inPot ? 'onPrimary' : undefined;
   return (
     <Touchable
       role="radio"
-      aria-checked={picked}
-      aria-label={`${name}, ${clockText(seconds)}, ${note}`}
-      onPress={() => onPick(level)}
-      style={[
-        surfaces.card,
-        layout.tightRow,
-        layout.compact,
-        styles.card,
-        picked && surfaces.selected,
-      ]}
+      aria-checked={inPot}
+      aria-label={[name, clockText(seconds), note, limit, added && t('boil.inPot')]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={[surfaces.card, layout.tightRow, styles.card, inPot && surfaces.selected]}
     >
       <Picture imageKey={imageKey} style={pictureStyles.small} />
       <View style={[layout.fill, layout.wrap, styles.facts]}>
         <View style={styles.text}>
-          <Text variant="label" color={color}>
-            {name}
-          </Text>
+          <View style={layout.tightRow}>
+            <Text variant="label" color={color} style={layout.shrink}>
+              {name}
+            </Text>
+            {added && <Icon name="checkmark-circle" color="onPrimary" size={spacing.md} />}
+          </View>
           <Text variant="caption" color={color}>
             {note}
           </Text>
+          {limit && (
+            <Text variant="caption" color={color ?? 'textDanger'}>
+              {limit}
+            </Text>
+          )}
         </View>
         <Text variant="figure" color={color}>
           {clockText(seconds)}
@@ -50,7 +60,7 @@ export function DonenessCard({ doneness, seconds, picked, onPick }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: spacing.md },
-  facts: { alignItems: 'center', rowGap: 0 },
+  card: { padding: spacing.xxs, paddingLeft: spacing.xs, paddingRight: spacing.md },
+  facts: { alignItems: 'center', rowGap: 0, paddingVertical: spacing.xs },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(110) },
 });

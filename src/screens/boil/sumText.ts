@@ -4,11 +4,13 @@ import { t } from '@/i18n';
 
 /** "6:30 + 0:30 large + 1:00 fridge" */
 export function sumText(baseSeconds: number, conditions: BoilConditions): string {
-  const { sizeSeconds, fridgeSeconds, altitudeSeconds } = boilTime(baseSeconds, conditions);
+  const time = boilTime(baseSeconds, conditions);
+  const { sizeSeconds, fridgeSeconds, altitudeSeconds } = time;
   const parts = [
     [sizeSeconds < 0 ? 'S' : 'L', sizeSeconds],
     ['fridge', fridgeSeconds],
     ['altitude', altitudeSeconds],
+    ['taste', conditions.tasteSec],
   ] as const;
   const terms = parts
     .filter(([, seconds]) => seconds !== 0)
@@ -16,5 +18,6 @@ export function sumText(baseSeconds: number, conditions: BoilConditions): string
       ([cause, seconds]) =>
         `${seconds < 0 ? '−' : '+'} ${t(`boil.sum.${cause}`, { time: clockText(seconds) })}`,
     );
-  return [clockText(baseSeconds), ...terms].join(' ');
+  const sum = [clockText(baseSeconds), ...terms].join(' ');
+  return time.clamped ? t('boil.sum.held', { sum, time: clockText(time.seconds) }) : sum;
 }

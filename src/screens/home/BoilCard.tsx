@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { potEggs } from '@/application/timers/plans';
 import { eggText } from '@/application/timers/wording';
@@ -6,52 +6,84 @@ import { Button } from '@/components/common/Button';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
-import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { TasteQuestion } from '@/components/timers/TasteQuestion';
+import { potKey, type Pot } from '@/domain/boil/pot';
 import { t } from '@/i18n';
 import { openBoil, showStarted } from '@/navigation/actions';
-import { fontScaled, layout, spacing } from '@/theme';
+import { fontScaled, layout, makeStyles, size, spacing } from '@/theme';
 
 const JAMMY_YOLK = 'yolk-3';
 
+function RecentPot({ pot, isLatest }: { pot: Pot; isLatest: boolean }) {
+  const styles = useStyles();
+  const boil = useSaved((state) => state.boil);
+  const eggs = potEggs(pot, boil).map(eggText).join(', ');
+  const conditions = t(`boil.conditions.${pot.start}`, { size: pot.size });
+  return (
+    <View style={[layout.wrap, styles.pot]}>
+      <View style={styles.potText}>
+        <Text variant="label" color="onPrimary">
+          {eggs}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {conditions}
+        </Text>
+      </View>
+      <Button
+        variant={isLatest ? 'accent' : 'onHero'}
+        title={t('common.again')}
+        aria-label={t('common.againWith', { what: `${eggs}. ${conditions}` })}
+        onPress={() => showStarted(kitchen.timers.startPot(pot))}
+        style={styles.again}
+      />
+    </View>
+  );
+}
+
 export function BoilCard() {
-  const last = useSaved(({ lastBoil }) => lastBoil);
-  const lastEggs = last ? potEggs(last) : [];
-  const eggs = lastEggs.map(eggText).join(', ');
+  const styles = useStyles();
+  const pots = useSaved((state) => state.recentPots);
   return (
     <HeroCard>
-      <View onStartShouldSetResponder={() => true} onResponderRelease={openBoil}>
-        <Picture imageKey="hero" style={styles.picture} />
-      </View>
-      <View style={[layout.wrap, styles.foot]}>
-        <Touchable onPress={openBoil} style={[layout.tightRow, styles.open]}>
-          <Picture imageKey={lastEggs[0]?.imageKey ?? JAMMY_YOLK} style={pictureStyles.small} />
+      <Touchable onPress={openBoil}>
+        <Picture imageKey="hero" style={[styles.picture, pots.length > 1 && styles.shallow]} />
+        <View style={[layout.tightRow, styles.title]}>
+          <Picture imageKey={JAMMY_YOLK} style={pictureStyles.small} />
           <View style={layout.fill}>
             <Text variant="title" color="onPrimary">
               {t('boil.title')}
             </Text>
-            <Text variant="caption" color="onPrimary">
-              {last ? t('home.lastTime', { eggs }) : t('home.boilHint')}
-            </Text>
+            {pots.length === 0 && (
+              <Text variant="caption" color="onPrimary">
+                {t('home.boilHint')}
+              </Text>
+            )}
           </View>
-          {!last && <Icon name="chevron-forward" color="onPrimary" />}
-        </Touchable>
-        {last && (
-          <Button
-            variant="accent"
-            grow={1}
-            title={t('home.again')}
-            aria-label={t('home.againWith', { eggs })}
-            onPress={() => showStarted(kitchen.timers.startPot(last))}
-          />
-        )}
-      </View>
+          <Icon name="chevron-forward" color="onPrimary" />
+        </View>
+      </Touchable>
+      {pots.map((pot, index) => (
+        <RecentPot key={potKey(pot)} pot={pot} isLatest={index === 0} />
+      ))}
+      <TasteQuestion style={styles.question} />
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 2.2 },
-  foot: { alignItems: 'center', padding: spacing.md },
-  open: { flexGrow: 99, flexShrink: 1, flexBasis: fontScaled(190) },
-});
+const useStyles = makeStyles((colors) => ({
+  picture: { width: '100%', aspectRatio: 2.2, maxHeight: size.hugeButton * 3 },
+  shallow: { aspectRatio: 3.6 },
+  title: { paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
+  pot: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.trackOnHero,
+  },
+  potText: { flexGrow: 99, flexShrink: 1, flexBasis: fontScaled(140) },
+  again: { flexGrow: 1, minHeight: size.target },
+  question: { backgroundColor: colors.card },
+}));

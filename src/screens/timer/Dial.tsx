@@ -4,23 +4,23 @@ import { kitchen, useTicking } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
-import { Countdown, countdownText } from '@/components/timers/Countdown';
+import { Countdown, useCountdownLength } from '@/components/timers/Countdown';
 import { TimeRing } from '@/components/timers/TimeRing';
-import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
+import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { timeOfDayText } from '@/i18n/dates';
 import { layout, makeStyles, radius, size as sizes, spacing } from '@/theme';
 import { YolkPreview } from './YolkPreview';
 
 const RING_THICKNESS = 10;
-/** Leaves the main button in view on a short phone. */
-const DIAL_SHARE_OF_HEIGHT = 0.4;
+/** Keeps the whole dial above the buttons on a short phone. */
+const DIAL_SHARE_OF_HEIGHT = 0.36;
 
 function Face({ timer }: { timer: Timer }) {
   const { width, height } = useWindowDimensions();
   const room = Math.min(width, sizes.column) - 2 * (spacing.lg + spacing.md);
   const size = Math.min(room, height * DIAL_SHARE_OF_HEIGHT);
-  const length = useTicking((now) => countdownText(timer, shownSeconds(timer, now)).length);
+  const length = useCountdownLength(timer);
   // As large as fits inside the ring, which is larger than any text setting would make it.
   const fontSize = Math.round(size * Math.min(timer.egg ? 0.27 : 0.32, 1.3 / length));
   const ringing = isRinging(timer);
@@ -49,13 +49,15 @@ function Face({ timer }: { timer: Timer }) {
 }
 
 function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
-  const isToday = useTicking((now) => endsAt === null || isSameDay(endsAt, now));
-  const when = endsAt
-    ? t(isToday ? 'timers.readyAt' : 'timers.readyTomorrow', {
-        time: timeOfDayText(endsAt, kitchen.uses24HourClock()),
-      })
-    : t('timers.paused');
-  const what = egg && t(`boil.conditions.${egg.start}`, { size: t(`boil.sizes.${egg.size}`) });
+  // Worked out at each tick, because the time zone can change under a running timer.
+  const when = useTicking((now) =>
+    endsAt
+      ? t(isSameDay(endsAt, now) ? 'timers.readyAt' : 'timers.readyTomorrow', {
+          time: timeOfDayText(endsAt, kitchen.uses24HourClock()),
+        })
+      : t('timers.paused'),
+  );
+  const what = egg && t(`boil.conditions.${egg.start}`, { size: egg.size });
   return (
     <Text variant="caption" color="onPrimary" style={layout.centredText}>
       {what ? `${when} · ${what}` : when}
@@ -78,7 +80,7 @@ export function Dial({ timer }: { timer: Timer }) {
     <View style={[styles.card, styles.ringing]}>
       <Face timer={timer} />
       <Text variant="label" color="onAccent" style={layout.centredText}>
-        {timer.egg ? `${title}\n${body}` : body}
+        {title === timer.label ? body : `${title}\n${body}`}
       </Text>
     </View>
   );

@@ -1,76 +1,68 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
-import { mainMove, MoveButton } from '@/components/timers/MoveButton';
 import { TimerChips } from '@/components/timers/TimerChips';
-import type { Timer } from '@/domain/timers/timer';
+import { soonestFirst, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { goBack } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/routes';
-import { layout } from '@/theme';
 import { NotFoundScreen } from '../errors/NotFoundScreen';
 import { Dial } from './Dial';
+import { EditTimerSheet } from './EditTimerSheet';
+import { endsBoiledPot, Finished } from './Finished';
 import { OriginCard } from './OriginCard';
+import { TimerDock } from './TimerDock';
 
-const Controls = ({ timer }: { timer: Timer }) => (
-  <View style={layout.stack}>
-    <Dial timer={timer} />
-    <MoveButton large withIcon id={timer.id} label={timer.label} move={mainMove(timer)} />
-    <View style={layout.wrap}>
-      {(['extend', 'restart', 'close'] as const).map((move) => (
-        <MoveButton
-          key={move}
-          id={timer.id}
-          label={timer.label}
-          move={move}
-          variant="outlined"
-          grow={1}
-          afterMove={move === 'close' ? goBack : undefined}
-        />
-      ))}
-    </View>
-  </View>
-);
+const soonestOfPot = (timers: Timer[], { egg }: Timer) =>
+  soonestFirst(timers).find((timer) => egg && timer.egg?.pot === egg.pot);
 
-/** Stop stays on this screen, so a second tap hits nothing and the rest of a pot stays in view. */
-const Ended = ({ timer }: { timer: Timer }) => (
-  <EmptyState
-    icon="checkmark-circle"
-    title={t('timers.ended')}
-    message={t(timer.egg && timer.rang ? 'timers.endedEgg' : 'timers.endedOther')}
-  >
-    <Button title={t('common.done')} onPress={goBack} />
-  </EmptyState>
-);
+export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Timer'>) {
+  const named = useSaved(({ timers }) => timers.find(({ id }) => id === params.id));
+  const [lastSeen, setLastSeen] = useState(named);
+  const [isEditing, setEditing] = useState(false);
+  const ended = lastSeen?.id === params.id ? lastSeen : undefined;
+  const active = useSaved(({ timers }) => named ?? (ended && soonestOfPot(timers, ended)));
+  if (named && named !== lastSeen) setLastSeen(named);
+  if (!named && isEditing) setEditing(false);
 
-/** The only part that follows the timer's state. */
-function Face({ opened }: { opened: Timer }) {
-  const active = useSaved(({ timers }) => timers.find(({ id }) => id === opened.id));
-  const [lastSeen, setLastSeen] = useState(opened);
-  if (active && active.rang !== lastSeen.rang) setLastSeen(active);
-  return active ? <Controls timer={active} /> : <Ended timer={lastSeen} />;
-}
+  useEffect(() => {
+    if (active && active.id !== params.id) navigation.setParams({ id: active.id });
+  }, [active, navigation, params.id]);
 
-function TimerDetail({ id }: { id: string }) {
-  const [timer] = useState(() => kitchen.saved.getState().timers.find((each) => each.id === id));
+  const timer = active ?? ended;
   if (!timer) return <NotFoundScreen />;
+
+  const afterClose = () => {
+    if (!endsBoiledPot(timer) && !soonestOfPot(kitchen.saved.getState().timers, timer)) goBack();
+  };
+
   return (
-    <Screen staysAwake showsTimer={id} title={timer.label}>
+    <Screen
+      staysAwake
+      showsTimer={timer.id}
+      title={timer.label}
+      action={
+        active && (
+          <IconButton
+            ringed
+            icon="pencil"
+            label={t('timers.edit')}
+            onPress={() => setEditing(true)}
+          />
+        )
+      }
+      dock={active && <TimerDock timer={active} afterClose={afterClose} />}
+    >
       <Page>
-        <Face opened={timer} />
+        {active ? <Dial timer={active} /> : <Finished timer={timer} />}
         <AlertNotice />
-        <TimerChips title={t('timers.alsoRunning')} exceptId={id} />
+        <TimerChips title={t('timers.alsoRunning')} exceptId={timer.id} />
         <OriginCard timer={timer} />
       </Page>
+      {active && isEditing && <EditTimerSheet timer={active} onDismiss={() => setEditing(false)} />}
     </Screen>
   );
 }
-
-export const TimerScreen = ({ route: { params } }: ScreenProps<'Timer'>) => (
-  <TimerDetail key={params.id} id={params.id} />
-);

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useTicking } from '@/application/kitchen';
 import { Picture } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
-import { useShownSeconds } from '@/components/timers/Countdown';
 import { donenessLevels, findDoneness } from '@/content/doneness';
 import { yolkStage } from '@/domain/boil/yolkStage';
-import type { Egg, Timer } from '@/domain/timers/timer';
+import { cookedSeconds, type Egg, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 
@@ -21,7 +21,7 @@ export function YolkPreview({ timer, egg, size }: Props) {
   const { level, towardsNext } = yolkStage(
     donenessLevels,
     egg,
-    timer.runSec - useShownSeconds(timer),
+    useTicking((now) => cookedSeconds(timer, now)),
   );
   const [reached, next] = [findDoneness(level), findDoneness(level + 1)];
   return (

@@ -1,112 +1,121 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { alarmText, originText } from '@/application/timers/wording';
+import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
+import { Picture } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
-import { Countdown } from '@/components/timers/Countdown';
-import { mainMove, MoveButton } from '@/components/timers/MoveButton';
+import { Touchable } from '@/components/common/Touchable';
+import { useIsCramped } from '@/components/layout/useIsCramped';
+import { Countdown, useCountdownLength } from '@/components/timers/Countdown';
+import { mainMove, MoveButton, SIDE_MOVES } from '@/components/timers/MoveButton';
 import { TimeRing } from '@/components/timers/TimeRing';
+import { findDoneness } from '@/content/doneness';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openOrigin, openTimer } from '@/navigation/actions';
-import { fontScaled, layout, makeStyles, spacing, useSurfaces } from '@/theme';
+import { fontScaled, layout, size, spacing, typography, useSurfaces } from '@/theme';
 
-const RING_SIZE = 36;
+const RING_SIZE = 52;
+const YOLK_SIZE = 38;
+/** Up to "+9:59" or "59:59". A longer time is set smaller, on a line of the same height. */
+const LONGEST_LARGE = 5;
 
-function Summary({ timer }: { timer: Timer }) {
-  const styles = useStyles();
+function Mark({ timer }: { timer: Timer }) {
+  const yolk = timer.egg && findDoneness(timer.egg.level);
   const ringing = isRinging(timer);
-  const color = ringing ? 'onAccent' : 'text';
-  const alarm = ringing ? alarmText(timer) : null;
   return (
-    <Touchable
-      onPress={() => openTimer(timer.id)}
-      style={[layout.row, !timer.recipeId && styles.alone]}
-    >
-      {ringing ? (
-        <Icon name="alarm" color="onAccent" size={RING_SIZE} />
+    <View style={[layout.centred, styles.mark]}>
+      <View style={StyleSheet.absoluteFill}>
+        <TimeRing
+          timer={timer}
+          size={RING_SIZE}
+          thickness={4}
+          track={ringing ? 'buttonOnAccent' : 'track'}
+        />
+      </View>
+      {timer.state === 'paused' ? (
+        <Icon name="pause" size={size.largeIcon} />
+      ) : yolk ? (
+        <Picture imageKey={yolk.imageKey} style={styles.yolk} />
       ) : (
-        <TimeRing timer={timer} size={RING_SIZE} thickness={6} />
+        ringing && <Icon name="alarm" color="onAccent" size={size.largeIcon} />
       )}
-      <View style={[layout.fill, layout.wrap, styles.facts]}>
-        <View style={styles.text}>
-          <Text variant="label" color={color}>
-            {alarm?.title ?? timer.label}
-          </Text>
-          {alarm && timer.egg && (
-            <Text variant="caption" color="onAccent">
-              {alarm.body}
-            </Text>
-          )}
-          {timer.state === 'paused' && <Text variant="caption">{t('timers.paused')}</Text>}
-        </View>
-        <Countdown timer={timer} variant="display" color={color} />
-      </View>
-    </Touchable>
-  );
-}
-
-function OriginLink({ timer }: { timer: Timer }) {
-  const styles = useStyles();
-  const origin = originText(timer);
-  if (!origin) return null;
-  const color = isRinging(timer) ? 'onAccent' : 'textSecondary';
-
-  return (
-    <Touchable
-      aria-label={t('timers.openOrigin', { origin })}
-      onPress={() => openOrigin(timer)}
-      style={styles.origin}
-    >
-      <Text variant="caption" color={color} style={layout.shrink}>
-        {origin}
-      </Text>
-      <Icon name="chevron-forward" color={color} size={spacing.md} />
-    </Touchable>
-  );
-}
-
-export function TimerCard({ timer }: { timer: Timer }) {
-  const surfaces = useSurfaces();
-  const styles = useStyles();
-  const ringing = isRinging(timer);
-  const target = { id: timer.id, label: timer.label };
-  const variant = ringing ? 'plainOnAccent' : 'plain';
-  return (
-    <View style={[surfaces.card, styles.card, ringing && surfaces.ringing]}>
-      <Summary timer={timer} />
-      <OriginLink timer={timer} />
-      {ringing && (
-        <MoveButton large {...target} move="stop" variant="filledOnAccent" style={styles.stop} />
-      )}
-      <View style={[layout.wrap, styles.moves, !ringing && styles.divided]}>
-        {!ringing && <MoveButton {...target} move={mainMove(timer)} variant={variant} grow={1} />}
-        <MoveButton {...target} move="extend" variant={variant} grow={1} />
-        <MoveButton {...target} move="restart" variant={variant} grow={1} />
-        <MoveButton {...target} move="close" variant={variant} grow={1} />
-      </View>
     </View>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  card: { paddingHorizontal: spacing.md, paddingTop: spacing.ms },
-  alone: { marginBottom: spacing.sm },
-  facts: { alignItems: 'center', rowGap: 0 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(90) },
-  origin: {
-    flexDirection: 'row',
-    alignSelf: 'flex-start',
-    gap: spacing.xxs,
-    maxWidth: '80%',
-    marginLeft: RING_SIZE + spacing.ms,
-  },
-  stop: { marginTop: spacing.xs },
-  divided: { borderTopWidth: 1, borderTopColor: colors.border },
-  moves: {
-    gap: 0,
-    marginHorizontal: -spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-  },
-}));
+/** Every button keeps its place from ringing to running, so that a second tap finds it again. */
+export function TimerCard({ timer }: { timer: Timer }) {
+  const surfaces = useSurfaces();
+  const isLong = useCountdownLength(timer) > LONGEST_LARGE;
+  const ringing = isRinging(timer);
+  const color = ringing ? 'onAccent' : undefined;
+  const plain = ringing ? 'plainOnAccent' : 'plain';
+  const origin = originText(timer);
+  const alarm = alarmText(timer);
+
+  return (
+    <View style={[surfaces.card, styles.card, ringing && surfaces.ringing]}>
+      <View style={[styles.top, !useIsCramped() && styles.beside]}>
+        <Touchable onPress={() => openTimer(timer.id)} style={[layout.row, styles.summary]}>
+          <Mark timer={timer} />
+          <View style={layout.fill}>
+            <Text variant="label" color={color}>
+              {timer.label}
+            </Text>
+            <Countdown
+              timer={timer}
+              variant="countdown"
+              color={color}
+              style={isLong && styles.long}
+            />
+            {timer.step && (
+              <Text variant="caption" color={color}>
+                {origin}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <MoveButton
+          large
+          timer={timer}
+          move={mainMove(timer)}
+          variant={ringing ? 'filledOnAccent' : 'outlined'}
+          style={styles.main}
+        />
+      </View>
+      <View style={styles.moves}>
+        {SIDE_MOVES.map((move) => (
+          <MoveButton key={move} timer={timer} move={move} variant={plain} grow={1} />
+        ))}
+        {origin && (
+          <Button
+            variant={plain}
+            grow={1}
+            title={t('timers.recipe')}
+            aria-label={t('timers.openOrigin', { origin })}
+            onPress={() => openOrigin(timer)}
+          />
+        )}
+      </View>
+      {ringing && (timer.egg || timer.step) && (
+        <Text variant="label" color="onAccent" style={styles.alarm}>
+          {alarm.title === timer.label ? alarm.body : alarm.title}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xxs },
+  top: { gap: spacing.sm, paddingHorizontal: spacing.ms, paddingTop: spacing.ms },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  mark: { width: RING_SIZE, height: RING_SIZE },
+  yolk: { width: YOLK_SIZE, height: YOLK_SIZE },
+  long: { fontSize: typography.display.fontSize },
+  main: { minWidth: fontScaled(84), paddingHorizontal: spacing.xs },
+  moves: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xs },
+  alarm: { paddingHorizontal: spacing.ms, paddingBottom: spacing.ms, textAlign: 'center' },
+});

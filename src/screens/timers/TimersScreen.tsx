@@ -1,19 +1,25 @@
-import { useEffect, useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
-import { EmptyState } from '@/components/common/EmptyState';
 import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { SteadySlot } from '@/components/common/SteadySlot';
+import { useSteadyKeys } from '@/components/common/useSteadyKeys';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
-import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
+import { RingingBar } from '@/components/timers/RingingBar';
+import { isRinging, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openAddTimer, openBoil } from '@/navigation/actions';
-import { layout } from '@/theme';
+import { layout, size } from '@/theme';
 import { TimerCard } from './TimerCard';
 
+const SCROLL_CHECK_MS = 16;
+
 /** Soonest first, but sorted only when a timer comes, goes or rings, so that no card moves at a Pause. */
-function useSteadyOrder(timers: Timer[]) {
+function useSortedTimers() {
+  const timers = useSaved((state) => state.timers);
   const lineUp = timers.map((timer) => `${timer.id}${isRinging(timer)}`).join();
   const sort = () => ({ lineUp, ids: soonestFirst(timers).map(({ id }) => id) });
   const [order, setOrder] = useState(sort);
@@ -22,23 +28,25 @@ function useSteadyOrder(timers: Timer[]) {
 }
 
 export function TimersScreen() {
-  const timers = useSaved((state) => state.timers);
-  const ringing = timers.filter(isRinging);
-  const page = useRef<ScrollView>(null);
-
-  useEffect(() => {
-    if (ringing.length > 0) page.current?.scrollTo({ y: 0, animated: false });
-  }, [ringing.length]);
-
-  const ordered = useSteadyOrder(timers);
+  const timers = useSortedTimers();
+  const slots = useSteadyKeys(timers).map((id) => ({
+    id,
+    timer: timers.find((each) => each.id === id),
+  }));
+  const [isScrolled, setScrolled] = useState(false);
+  const isStopInView =
+    !isScrolled && slots.slice(0, 2).some(({ timer }) => timer && isRinging(timer));
   const add = (
     <Button variant="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />
   );
 
   return (
-    <Screen showsTimer tab="Timers" title={t('tabs.Timers')}>
-      <Page ref={page}>
-        {timers.length === 0 ? (
+    <Screen showsTimer staysAwake={timers.length > 0} tab="Timers" title={t('tabs.Timers')}>
+      <Page
+        scrollEventThrottle={SCROLL_CHECK_MS}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > size.target)}
+      >
+        {slots.length === 0 ? (
           <EmptyState
             icon="timer-outline"
             title={t('timers.emptyTitle')}
@@ -49,14 +57,20 @@ export function TimersScreen() {
           </EmptyState>
         ) : (
           <View style={layout.stack}>
-            {ringing.length === 0 && <AlertNotice />}
-            {ordered.map((timer) => (
-              <TimerCard key={timer.id} timer={timer} />
+            {slots.map(({ id, timer }) => (
+              <SteadySlot key={id} revision={timer?.state}>
+                {timer && <TimerCard timer={timer} />}
+              </SteadySlot>
             ))}
+            <AlertNotice />
             {add}
           </View>
         )}
       </Page>
+      {/* Laid over the list, so that its coming and going moves no card. */}
+      <View style={styles.overlay}>{!isStopInView && <RingingBar />}</View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ overlay: { position: 'absolute', top: 0, left: 0, right: 0 } });

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/common/TextField';
+import { Touchable } from '@/components/common/Touchable';
+import { moveTaste, TASTE_STEP_SEC } from '@/domain/boil/taste';
+import { clockText } from '@/domain/timers/clockText';
+import { t } from '@/i18n';
+import { layout, spacing, useSurfaces } from '@/theme';
+import type { AltitudeField } from './useAltitudeField';
+
+const signedText = (seconds: number) => `${seconds < 0 ? '−' : '+'}${clockText(seconds)}`;
+const setTaste = (tasteSec: number) => kitchen.boiling.setConditions({ tasteSec });
+
+function TasteStepper({ tasteSec }: { tasteSec: number }) {
+  const stepper = (steps: number) => ({
+    repeatable: true,
+    label: t(steps < 0 ? 'boil.shorter' : 'boil.longer', { seconds: TASTE_STEP_SEC }),
+    disabled: moveTaste(tasteSec, steps) === tasteSec,
+    onPress: () => setTaste(moveTaste(tasteSec, steps)),
+  });
+  return (
+    <View style={[useSurfaces().card, layout.padded]}>
+      <View style={[layout.wrap, styles.spread]}>
+        <View style={layout.tightRow}>
+          <IconButton ringed icon="remove" {...stepper(-1)} />
+          <Text variant="figure">{signedText(tasteSec)}</Text>
+          <IconButton ringed icon="add" {...stepper(1)} />
+        </View>
+        <Button
+          variant="plain"
+          title={t('boil.clearTaste')}
+          disabled={tasteSec === 0}
+          onPress={() => setTaste(0)}
+        />
+      </View>
+      <Text variant="caption">{t('boil.tasteHint')}</Text>
+    </View>
+  );
+}
+
+/** Taste and altitude, folded away. */
+export function Adjustments({ altitude }: { altitude: AltitudeField }) {
+  const tasteSec = useSaved(({ boil }) => boil.tasteSec);
+  const [open, setOpen] = useState<'taste' | 'altitude' | null>(null);
+  const titles = {
+    taste: t('boil.tasteIs', { change: tasteSec ? signedText(tasteSec) : t('boil.noTaste') }),
+    altitude: t('boil.altitudeIs', { height: altitude.height }),
+  };
+
+  return (
+    <View>
+      <View style={[layout.wrap, styles.spread]}>
+        {(['taste', 'altitude'] as const).map((name) => (
+          <Touchable
+            key={name}
+            aria-expanded={open === name}
+            onPress={() => {
+              altitude.reset();
+              setOpen(open === name ? null : name);
+            }}
+            style={styles.toggle}
+          >
+            <Text variant="caption" color="textAction" style={layout.shrink}>
+              {titles[name]}
+            </Text>
+            <Icon name={open === name ? 'chevron-up' : 'chevron-down'} size={spacing.md} />
+          </Touchable>
+        ))}
+      </View>
+      {open && (
+        <View style={styles.panel}>
+          {open === 'taste' ? (
+            <TasteStepper tasteSec={tasteSec} />
+          ) : (
+            <TextField
+              label={altitude.label}
+              hint={t('boil.altitudeHint')}
+              error={altitude.error}
+              inputMode="numeric"
+              returnKeyType="done"
+              value={altitude.text}
+              onChangeText={altitude.change}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { alignItems: 'center', justifyContent: 'space-between', rowGap: 0 },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, maxWidth: '100%' },
+  panel: { paddingBottom: spacing.md },
+});

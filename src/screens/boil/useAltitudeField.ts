@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { MAX_ALTITUDE_METRES } from '@/domain/boil/boilTime';
+import { METRES_IN, parseAltitude } from '@/domain/input/altitude';
+import { t } from '@/i18n';
+
+export type AltitudeField = ReturnType<typeof useAltitudeField>;
+
+/** The altitude as it is typed. A value that can be read takes effect at once. */
+export function useAltitudeField() {
+  const metres = useSaved(({ boil }) => boil.altitudeMetres);
+  const unit = useSaved(({ settings }) => (settings.measures === 'us' ? 'ft' : 'm'));
+  const [edit, setEdit] = useState<{ text: string; metresBefore: number } | null>(null);
+  const inUnit = (value: number) => Math.floor(value / METRES_IN[unit] + 0.01);
+  const text = edit?.text ?? (metres ? String(inUnit(metres)) : '');
+  const parsed = parseAltitude(text, unit);
+
+  function errorText() {
+    if (parsed.ok) return null;
+    return parsed.fault === 'tooHigh'
+      ? t('boil.tooHigh', { most: `${inUnit(MAX_ALTITUDE_METRES)} ${unit}` })
+      : t(`input.${parsed.fault}`, { field: t('boil.altitude'), example: '1600' });
+  }
+
+  return {
+    text,
+    label: t(`boil.altitudeField.${unit}`),
+    height: metres ? `${inUnit(metres)} ${unit}` : t('boil.seaLevel'),
+    error: errorText(),
+    reset: () => setEdit(null),
+
+    change(typed: string) {
+      const metresBefore = edit?.metresBefore ?? metres;
+      setEdit({ text: typed, metresBefore });
+      const result = parseAltitude(typed, unit);
+      // On the way to a refused "16000" came a valid "1600", which must not stay in force.
+      kitchen.boiling.setConditions({ altitudeMetres: result.ok ? result.value : metresBefore });
+    },
+  };
+}
