@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLaunch } from '@/application/useLaunch';
-import { Column } from '@/components/layout/Column';
 import { AlarmAnnouncer } from '@/components/timers/AlarmAnnouncer';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { CrashScreen, logCrash } from '@/screens/errors/CrashScreen';
@@ -14,12 +13,11 @@ export default function App() {
     <SafeAreaProvider>
       <ThemeProvider>
         <StatusBar style="auto" />
-        <Column>
-          <AlarmAnnouncer />
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={logCrash}>
-            <RootNavigator />
-          </ErrorBoundary>
-        </Column>
+
+        <AlarmAnnouncer />
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={logCrash}>
+          <RootNavigator />
+        </ErrorBoundary>
       </ThemeProvider>
     </SafeAreaProvider>
   );

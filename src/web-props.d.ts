@@ -4,6 +4,7 @@ import 'react-native';
 declare module 'react-native' {
   interface AccessibilityProps {
     'aria-level'?: number;
+    'aria-current'?: 'step';
     'aria-invalid'?: boolean;
     'aria-describedby'?: string;
   }

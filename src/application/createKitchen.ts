@@ -40,7 +40,7 @@ export function createKitchen(services: KitchenServices) {
     ticker.tick();
     // A timeout that was set before the device slept would be late by as much.
     ticker.followTimers([]);
-    dishes.forgetAbandoned();
+    dishes.forgetIdle();
     void alertSync.request();
   }
 

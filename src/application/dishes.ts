@@ -1,83 +1,103 @@
-import { findRecipe } from '@/content/cookbook';
-import { isAbandoned, type Dish } from '@/domain/dish';
-import { MAX_SERVINGS, MIN_SERVINGS, type Recipe } from '@/domain/recipe';
+import { findRecipeEntry } from '@/content/recipeIndex';
+import { afterIdling, NOT_COOKING, type Dish, type StepLink } from '@/domain/dish';
+import { MAX_SERVINGS, MIN_SERVINGS, type RecipeEntry } from '@/domain/recipe';
+import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { isoTime, type Context } from './context';
-import type { SavedState } from './saved/state';
+import type { Change, SavedState } from './saved/state';
 
-export const servingsOf = ({ dishes }: SavedState, { id, baseServings }: Recipe) =>
-  dishes[id]?.servings ?? baseServings;
+export const servingsOf = (
+  { dishes }: SavedState,
+  { id, baseServings }: Pick<RecipeEntry, 'id' | 'baseServings'>,
+) => dishes[id]?.servings ?? baseServings;
 
-export const withoutDishes = (state: SavedState, recipeIds: string[]): SavedState => ({
+export const withoutDish = (state: SavedState, recipeId: string): SavedState => ({
   ...state,
-  dishes: Object.fromEntries(
-    Object.entries(state.dishes).filter(([id]) => !recipeIds.includes(id)),
-  ),
+  dishes: Object.fromEntries(Object.entries(state.dishes).filter(([id]) => id !== recipeId)),
 });
 
-/** Marks a dish that is under way as still being cooked. */
-export function touchDish(state: SavedState, recipeId: string | null, now: number): SavedState {
-  const dish = recipeId && state.dishes[recipeId];
-  if (!dish) return state;
-  return {
-    ...state,
-    dishes: { ...state.dishes, [recipeId]: { ...dish, touchedAt: isoTime(now) } },
+/** Starts the dish if it is not under way. Any change shows that it is not idle. */
+export const changeDish =
+  (recipeId: string, now: number, change: (dish: Dish) => Partial<Dish>): Change =>
+  (state) => {
+    const servings = findRecipeEntry(recipeId)?.baseServings;
+    if (!servings) return state;
+    const touchedAt = isoTime(now);
+    const dish = state.dishes[recipeId] ?? { ...NOT_COOKING, servings, ticked: {}, touchedAt };
+    const changed = { ...dish, ...change(dish), touchedAt };
+    return { ...state, dishes: { ...state.dishes, [recipeId]: changed } };
   };
+
+export const touchDish = (state: SavedState, recipeId: string | null, now: number) =>
+  recipeId && state.dishes[recipeId] ? changeDish(recipeId, now, () => ({}))(state) : state;
+
+/** An alarm must not send the cook back to a step that is already behind. */
+function noteCookAt(timer: Timer, link: StepLink): Timer {
+  const { step } = timer;
+  if (!step?.next) return timer;
+  const cookAt = step.next.round === null && link.order > step.next.order ? link : null;
+  return cookAt?.order === step.cookAt?.order ? timer : { ...timer, step: { ...step, cookAt } };
 }
 
+export const moveToStep =
+  (recipeId: string, link: StepLink, now: number): Change =>
+  (state) => {
+    const timers = state.timers.map((timer) =>
+      timer.recipeId === recipeId ? noteCookAt(timer, { ...link, round: null }) : timer,
+    );
+    const moved = changeDish(recipeId, now, () => ({ step: link.order, upNext: null }))(state);
+    return timers.every((timer) => state.timers.includes(timer)) ? moved : { ...moved, timers };
+  };
+
 export function createDishes({ services: { clock }, saved, toasts }: Context) {
-  function changeDish(recipeId: string, change: (dish: Dish) => Partial<Dish>) {
-    const recipe = findRecipe(recipeId);
-    if (!recipe) return;
-    const touchedAt = isoTime(clock.now());
-    saved.update((state) => {
-      const dish = state.dishes[recipeId] ?? {
-        servings: recipe.baseServings,
-        ticked: [],
-        touchedAt,
-      };
-      const changed = { ...dish, ...change(dish), touchedAt };
-      return { ...state, dishes: { ...state.dishes, [recipeId]: changed } };
-    });
-  }
+  const change = (recipeId: string, changes: (dish: Dish) => Partial<Dish>) =>
+    saved.update(changeDish(recipeId, clock.now(), changes));
 
   /** A dish with an active timer is never idle, however long it marinates. */
-  function forgetAbandoned() {
+  function forgetIdle() {
     const now = clock.now();
     saved.update((state) => {
-      const abandoned = Object.entries(state.dishes)
-        .filter(([id]) => !state.timers.some(({ recipeId }) => recipeId === id))
-        .filter(([, dish]) => isAbandoned(dish, now))
-        .map(([id]) => id);
-      return abandoned.length ? withoutDishes(state, abandoned) : state;
+      const before = Object.entries(state.dishes);
+      const after = before.flatMap(([id, dish]) => {
+        const isTimed = state.timers.some(({ recipeId }) => recipeId === id);
+        const left = isTimed ? dish : afterIdling(dish, now);
+        return left ? [[id, left] as const] : [];
+      });
+      const isSame = before.every(([, dish], index) => dish === after[index]?.[1]);
+      return isSame ? state : { ...state, dishes: Object.fromEntries(after) };
     });
   }
 
   return {
-    forgetAbandoned,
+    forgetIdle,
 
     revisit(recipeId: string) {
-      forgetAbandoned();
+      forgetIdle();
       const now = clock.now();
       saved.update((state) => touchDish(state, recipeId, now));
     },
 
     /** Says so if this changes the amounts that the cook saw last. */
     returnTo(recipeId: string, servings: number) {
-      const recipe = findRecipe(recipeId);
+      const recipe = findRecipeEntry(recipeId);
       if (!recipe || servingsOf(saved.store.getState(), recipe) === servings) return;
-      changeDish(recipeId, () => ({ servings }));
-      toasts.show(t('recipe.backAtServings', { count: servings }));
+      change(recipeId, () => ({ servings }));
+      toasts.show(t('recipe.backAtServings', { title: recipe.title, count: servings }));
     },
 
     setServings: (recipeId: string, servings: number) =>
-      changeDish(recipeId, () => ({
+      change(recipeId, () => ({
         servings: Math.min(MAX_SERVINGS, Math.max(MIN_SERVINGS, servings)),
       })),
 
     setTicked: (recipeId: string, key: string, isTicked: boolean) =>
-      changeDish(recipeId, ({ ticked }) => ({
-        ticked: [...ticked.filter((other) => other !== key), ...(isTicked ? [key] : [])],
+      change(recipeId, ({ ticked: { [key]: _, ...others }, servings }) => ({
+        ticked: isTicked ? { ...others, [key]: servings } : others,
       })),
+
+    goToStep: (recipeId: string, link: StepLink) =>
+      saved.update(moveToStep(recipeId, link, clock.now())),
+
+    dismissUpNext: (recipeId: string) => change(recipeId, () => ({ upNext: null })),
   };
 }

@@ -5,3 +5,5 @@ import rows from './recipeIndex.json';
 export const recipeIndex = rows as RecipeEntry[];
 
 export const findRecipeEntry = (id: string | null) => recipeIndex.find((entry) => entry.id === id);
+
+export const recipeTitle = (id: string) => findRecipeEntry(id)?.title ?? id;

@@ -1,42 +1,67 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { kitchen } from '@/application/kitchen';
 import { findRecipeEntry } from '@/content/recipeIndex';
+import type { StepLink } from '@/domain/dish';
 import type { Timer } from '@/domain/timers/timer';
 import type { RootRoutes, TabRoutes } from './routes';
 
 export const navigation = createNavigationContainerRef<RootRoutes>();
 
-const entryInProgress = () =>
-  navigation.getRootState()?.routes.find(({ name }) => name === 'LogEntry');
+type Route = { name: string; params?: { id?: string } };
 
-/** Goes back to a screen that is already open, but never past an entry that is being written. */
-const returning = () => ({ pop: !entryInProgress() });
+/**
+ * Shows a screen over the one that the cook is on, so that Back returns there. An earlier copy of
+ * it leaves the stack, which therefore never grows with going to and fro.
+ */
+function open<Name extends keyof RootRoutes>(
+  name: Name,
+  params: (RootRoutes[Name] & Route['params']) | undefined,
+  passesOver: (route: Route, index: number, routes: Route[]) => boolean = () => false,
+) {
+  const state = navigation.getRootState();
+  if (!state) return;
+  const isCopy = (route: Route) =>
+    route.name === name && (name === 'Timer' || route.params?.id === params?.id);
+  const kept = state.routes.filter((route, index) => !passesOver(route, index, state.routes));
+  const top = kept.at(-1);
+  const shown = top && isCopy(top) ? { ...top, params } : { name, params };
+  const routes = [...kept.filter((route) => !isCopy(route)), shown];
+  navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 } as never));
+}
 
 export const openTab = (screen: keyof TabRoutes, params?: TabRoutes['Recipes']) =>
   navigation.navigate('Tabs', { screen, params } as RootRoutes['Tabs'], { pop: true });
 
 export const goBack = () => (navigation.canGoBack() ? navigation.goBack() : openTab('Home'));
 
-export const openBoil = () => navigation.navigate('Boil', undefined, returning());
+export const openBoil = () => open('Boil', undefined);
 
-export const openAddTimer = () => navigation.navigate('AddTimer');
+export const openAddTimer = () => open('AddTimer', undefined);
 
-export const openTimer = (id: string) => navigation.navigate('Timer', { id }, returning());
+export const openTimer = (id: string) => open('Timer', { id });
 
-/** There is one entry at a time, so an unfinished one comes first. */
-export function openLogEntry(id: string) {
-  const unfinished = entryInProgress()?.params as RootRoutes['LogEntry'] | undefined;
-  navigation.navigate('LogEntry', unfinished ?? { id }, { pop: true });
+export const openLogEntry = (id: string) => open('LogEntry', { id });
+
+/** Opens a timer that has just started, if it did, in place of the screen that set it up. */
+export function showStarted(timer: Timer | undefined) {
+  if (timer) open('Timer', { id: timer.id }, ({ name }) => name === 'Boil');
 }
 
-/** Opens a timer that has just started, if it did. `replace` closes the screen that set it up. */
-export function showStarted(timer: Timer | undefined, { replace = false } = {}) {
-  if (timer && replace) navigation.dispatch(StackActions.replace('Timer', { id: timer.id }));
-  else if (timer) openTimer(timer.id);
+/** A timer between two recipes was only the way from one to the other. */
+const isTimerOverRecipe = ({ name }: Route, index: number, routes: Route[]) =>
+  name === 'Timer' && routes[index - 1]?.name === 'Recipe';
+
+/** Lands on the dish's current step, unless another is named. */
+export function openRecipe(id: string, step?: number) {
+  kitchen.dishes.forgetIdle();
+  const current = kitchen.saved.getState().dishes[id]?.step ?? undefined;
+  open('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
 }
 
-export const openRecipe = (id: string, step?: number) =>
-  navigation.navigate('Recipe', { id, step }, returning());
+export function followLink(recipeId: string, link: StepLink) {
+  kitchen.dishes.goToStep(recipeId, link);
+  openRecipe(recipeId);
+}
 
 /** A step timer leads to its step, at the servings that it was started for. */
 export function openOrigin({ recipeId, step }: Timer) {

@@ -67,7 +67,7 @@ function Tab({ route, index, active, navigation }: TabProps) {
 export function TabBar({ state, insets, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   return (
-    <View role="navigation" style={styles.bar}>
+    <View role="navigation" style={[layout.column, styles.bar]}>
       <BlurView
         intensity={20}
         tint={useIsDark() ? 'dark' : 'light'}
@@ -92,8 +92,6 @@ export function TabBar({ state, insets, navigation }: BottomTabBarProps) {
 const useStyles = makeStyles((colors) => ({
   bar: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     bottom: 0,
     overflow: 'hidden',
     borderTopLeftRadius: radius.bar,

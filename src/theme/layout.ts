@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, spacing } from './metrics';
+import { radius, size, spacing } from './metrics';
 import { makeStyles } from './ThemeProvider';
 
 /** The arrangements that nearly every screen needs. */
@@ -12,6 +12,8 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.sm },
   centred: { alignItems: 'center', justifyContent: 'center' },
   centredText: { textAlign: 'center' },
+  /** On a wide screen, content keeps to a width that reads well. */
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   page: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
   padded: { padding: spacing.md, gap: spacing.sm },
   compact: { padding: spacing.sm },

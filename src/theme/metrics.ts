@@ -13,7 +13,10 @@ export const size = {
   smallThumbnail: 48,
   icon: 20,
   largeIcon: 24,
-  column: 520,
+  sheet: 520,
+  column: 720,
+  sidePane: 400,
+  twoPanes: 840,
 } as const;
 
 export const motion = { slideMs: 180, pressScale: 0.98, pressOpacity: 0.8, disabledOpacity: 0.45 };

@@ -26,9 +26,11 @@ export const typography = {
   countdown: { ...fixedFont(700, 44, 50), ...tabular, letterSpacing: -1 },
   display: { ...fixedFont(700, 32, 40), ...tabular, letterSpacing: -0.6 },
   title: font(600, 22, 28),
-  bar: fixedFont(600, 22, 28),
-  figure: { ...font(700, 20, 28), ...tabular },
+  bar: fixedFont(600, 20, 24),
+  barLabel: { ...fixedFont(600, 15, 20), ...tabular },
+  figure: { ...font(700, 20, 24), ...tabular },
   smallFigure: { ...font(700, 16, 20), ...tabular },
+  largeBody: font(400, 22, 30),
   body: font(400, 16, 24),
   largeLabel: font(600, 18, 24),
   label: font(600, 15, 20),
@@ -38,4 +40,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 /** Display text is twice the body's size already, and bars keep their size as the system's do. */
-export const FIXED_SIZE: (keyof typeof typography)[] = ['countdown', 'display', 'bar', 'tab'];
+export const FIXED_SIZE: (keyof typeof typography)[] = [
+  'countdown',
+  'display',
+  'bar',
+  'barLabel',
+  'tab',
+];

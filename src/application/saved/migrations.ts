@@ -17,6 +17,14 @@ const toFormat2: Migration = [
   edit('lastBoil', () => undefined),
   add('recentTimers', () => []),
   add('eggToRate', () => null),
+  add('timers.*.step.next', () => null),
+  add('timers.*.step.cookAt', () => null),
+  edit('dishes.*.ticked', (keys, { servings }) =>
+    Array.isArray(keys) ? Object.fromEntries(keys.map((key) => [key, servings])) : keys,
+  ),
+  add('dishes.*.step', () => null),
+  add('dishes.*.timed', () => []),
+  add('dishes.*.upNext', () => null),
 ];
 
 export const KITCHEN_MIGRATIONS: Migration[] = [toFormat2];

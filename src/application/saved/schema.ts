@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { badges } from '@/content/badges';
-import { findRecipe } from '@/content/cookbook';
+import { findRecipeEntry } from '@/content/recipeIndex';
 import { EGG_SIZES, MAX_ALTITUDE_METRES, START_STATES } from '@/domain/boil/boilTime';
 import { MAX_TASTE_SEC, MIN_TASTE_SEC, TASTE_STEP_SEC } from '@/domain/boil/taste';
 import type { CookLog } from '@/domain/cookLog';
@@ -36,7 +36,7 @@ const levels = v.pipe(
 );
 const servings = between(MIN_SERVINGS, MAX_SERVINGS);
 const moment = textWhere((value) => /^\d{4}-.+T/.test(value) && !Number.isNaN(Date.parse(value)));
-const recipeId = textWhere((value) => findRecipe(value) !== undefined);
+const recipeId = textWhere((value) => findRecipeEntry(value) !== undefined);
 const badgeId = textWhere((value) => badges.some((badge) => badge.id === value));
 
 const eggChoices = {
@@ -53,6 +53,8 @@ const conditions = {
   altitudeMetres: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_ALTITUDE_METRES)), 0),
 };
 
+const stepLink = orNull(v.object({ order: between(1), action: text, round: orNull(between(1)) }));
+
 /** A timer keeps its alarm as long as its times can be read. */
 const timer = v.pipe(
   v.object({
@@ -66,7 +68,7 @@ const timer = v.pipe(
     runSec: between(1),
     earlierSec: v.fallback(count, 0),
     rang: v.fallback(flag, false),
-    step: orNull(v.object({ order: between(1), servings })),
+    step: orNull(v.object({ order: between(1), servings, next: stepLink, cookAt: stepLink })),
     egg: orNull(
       v.object({
         ...conditions,
@@ -83,7 +85,13 @@ const timer = v.pipe(
 
 const dish = v.object({
   servings,
-  ticked: v.fallback(listOf(text), []),
+  ticked: v.fallback(
+    recordOf(text, () => servings),
+    {},
+  ),
+  step: orNull(between(1)),
+  timed: v.fallback(listOf(between(1)), []),
+  upNext: stepLink,
   touchedAt: moment,
 });
 

@@ -1,8 +1,8 @@
 import type { Activity } from '@/domain/progress/rewards';
 import { moveTimer, type Move } from '@/domain/timers/moves';
-import { isActive, type Egg, type Timer } from '@/domain/timers/timer';
+import { isActive, nextStepOf, type Egg, type Timer } from '@/domain/timers/timer';
 import { isoTime } from '../context';
-import { touchDish, withoutDishes } from '../dishes';
+import { changeDish, touchDish, withoutDish } from '../dishes';
 import { withRewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
 
@@ -33,6 +33,18 @@ function completeEgg(state: SavedState, { size, start, level, pot, boiledAt }: E
   return boiledAt.length > 0 ? marked : { ...marked, eggToRate: { size, start, level } };
 }
 
+/** Counts the round, and keeps where its alarm leads unless the timer has begun again. */
+function completeStep(state: SavedState, timer: Timer, now: number) {
+  const { recipeId, step } = timer;
+  if (!recipeId || !step) return state;
+  const link = isActive(timer) ? null : nextStepOf(timer);
+  return changeDish(recipeId, now, (dish) => ({
+    step: dish.step ?? step.order,
+    timed: [...dish.timed, step.order],
+    upNext: link,
+  }))(state);
+}
+
 function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome {
   const former = outcome.state.timers.find((timer) => timer.id === id);
   if (!former) return outcome;
@@ -41,6 +53,7 @@ function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome
 
   let state = mapTimers((timer) => (timer === former ? moved : timer))(outcome.state);
   state = touchDish(state, former.recipeId, now);
+  if (isCompleted) state = completeStep(state, moved, now);
   const { egg } = former;
   if (!egg) return { ...outcome, state };
 
@@ -72,5 +85,5 @@ export const applyMove = (
 /** Closes a recipe's timers, and forgets its step, servings and ticks. */
 export function finishDish(before: SavedState, recipeId: string, now: number): Outcome {
   const closed = applyMove(before, (timer) => timer.recipeId === recipeId, 'close', now);
-  return { ...closed, state: withoutDishes(closed.state, [recipeId]) };
+  return { ...closed, state: withoutDish(closed.state, recipeId) };
 }

@@ -1,7 +1,8 @@
-import { scaleRecipe } from '@/content/scaleRecipe';
+import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import { firstFree, potKey, type Pot } from '@/domain/boil/pot';
+import { linkAfter, linkTo, timesTimed } from '@/domain/dish';
 import { withLatest } from '@/domain/recent';
-import type { Recipe, Step } from '@/domain/recipe';
+import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { advanceTimer, setTimeLeft, type Move } from '@/domain/timers/moves';
 import {
   isForStep,
@@ -12,12 +13,12 @@ import {
 } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Context } from '../context';
-import { servingsOf } from '../dishes';
+import { moveToStep, servingsOf } from '../dishes';
 import type { Rewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
 import { applyMove, finishDish, mapTimers, type Outcome } from './changes';
 import { createLimit } from './limit';
-import { customPlan, iceBathPlan, potPlans, stepPlan } from './plans';
+import { customPlan, iceBathPlan, potPlans } from './plans';
 import type { Ticker } from './ticker';
 import { createUndoOffers } from './undoOffers';
 import { customLabel, numbered } from './wording';
@@ -69,7 +70,10 @@ export function createTimers(
     undoOffers.withdraw(({ timers }) => timers.some(matches));
 
   const withdrawUndoFor = (recipeId: string) =>
-    withdrawUndo((timer) => timer.recipeId === recipeId);
+    undoOffers.withdraw(
+      ({ timers, dishes }) =>
+        !!dishes?.[recipeId] || timers.some((timer) => timer.recipeId === recipeId),
+    );
 
   return {
     withdrawUndoFor,
@@ -98,25 +102,36 @@ export function createTimers(
 
     startIceBath: () => start([iceBathPlan()]),
 
-    /** A step that is being timed gets a second timer only as another batch. */
-    startStep(recipe: Recipe, step: Pick<Step, 'order'>, anotherBatch = false) {
+    /** Makes it the current step. One that is being timed gets a second timer only as another batch. */
+    startStep(recipeId: string, steps: ScaledStep[], order: number, anotherBatch = false) {
       const state = saved.store.getState();
-      const isSibling = (timer: Timer) => isForStep(timer, recipe.id, step.order);
+      const isSibling = (timer: Timer) => isForStep(timer, recipeId, order);
       const siblings = state.timers.filter(isSibling);
-      const servings = servingsOf(state, recipe);
-      const choice = { servings, measures: state.settings.measures, boil: state.boil };
-      const timer = scaleRecipe(recipe, choice).steps[step.order - 1]?.timer;
-      if (!timer || (siblings.length > 0 && !anotherBatch)) return undefined;
+      const [recipe, timer, link] = [
+        findRecipeEntry(recipeId),
+        steps[order - 1]?.timer,
+        linkTo(steps, order),
+      ];
+      if (!recipe || !timer || !link || (siblings.length > 0 && !anotherBatch)) return undefined;
 
-      const plan = stepPlan(
-        recipe,
-        { order: step.order, timerLabel: timer.label },
-        timer.seconds,
-        servings,
-      );
       let batch = 1;
-      while (siblings.some(({ label }) => label === numbered(plan.label, batch))) batch++;
-      const started = start([{ ...plan, label: numbered(plan.label, batch) }]);
+      while (siblings.some(({ label }) => label === numbered(timer.label, batch))) batch++;
+      const round = timesTimed(state.dishes[recipeId], order) + siblings.length + 1;
+      const next = linkAfter(steps, order, round);
+      const step = { order, servings: servingsOf(state, recipe), next, cookAt: null };
+      const plan = {
+        label: numbered(timer.label, batch),
+        durationSec: timer.seconds,
+        recipeId,
+        step,
+        egg: null,
+      };
+      // An earlier batch must not announce the round that has just gone on.
+      const shareNext = mapTimers((each) =>
+        each.step && isSibling(each) ? { ...each, step: { ...each.step, next } } : each,
+      );
+      const moveHere = moveToStep(recipeId, link, clock.now());
+      const started = start([plan], (after) => moveHere(shareNext(after)));
       if (started) withdrawUndo(isSibling);
       return started;
     },
@@ -142,7 +157,13 @@ export function createTimers(
     },
 
     stopCooking(recipeId: string) {
+      const { timers, dishes } = current();
+      const dish = dishes[recipeId];
       withdrawUndoFor(recipeId);
+      undoOffers.offer(t('recipe.stopped', { title: recipeTitle(recipeId) }), {
+        timers: timers.filter((timer) => timer.recipeId === recipeId),
+        dishes: dish && { [recipeId]: dish },
+      });
       perform((state, now) => finishDish(state, recipeId, now));
     },
   };

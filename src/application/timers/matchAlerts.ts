@@ -28,7 +28,7 @@ export function createAlertMatcher(
     const { title, body } = alarmText(timer);
     const wording = `${title}\n${body}`;
     const isCurrent = (alert: StandingAlert) =>
-      trusted.includes(alert) && (wordings.get(alert.notificationId) ?? wording) === wording;
+      trusted.includes(alert) && wordings.get(alert.notificationId) === wording;
     // An alert of unknown time is most likely the one that is sounding now.
     const kept = isRinging(timer)
       ? (own.find((alert) => alert.fireAt === fireAt) ?? own.find((alert) => isNaN(alert.fireAt)))

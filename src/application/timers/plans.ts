@@ -6,7 +6,6 @@ import {
   type BoilConditions,
 } from '@/domain/boil/boilTime';
 import type { Pot } from '@/domain/boil/pot';
-import type { Recipe, Step } from '@/domain/recipe';
 import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { customLabel, numbered } from './wording';
@@ -25,19 +24,6 @@ export const potPlans = (pot: Pot, boil: BoilConditions, number: number): TimerP
     step: null,
     egg: { ...boil, size: pot.size, start: pot.start, level, pot: number, boiledAt: [] },
   }));
-
-export const stepPlan = (
-  recipe: Recipe,
-  { order, timerLabel }: Pick<Step, 'order' | 'timerLabel'>,
-  durationSec: number,
-  servings: number,
-): TimerPlan => ({
-  label: timerLabel ?? recipe.title,
-  durationSec,
-  recipeId: recipe.id,
-  step: { order, servings },
-  egg: null,
-});
 
 export const customPlan = (custom: CustomTimer): TimerPlan => ({
   label: customLabel(custom),

@@ -1,7 +1,8 @@
-import { findRecipe } from '@/content/cookbook';
 import { findDoneness } from '@/content/doneness';
+import { findRecipeEntry } from '@/content/recipeIndex';
+import type { StepLink } from '@/domain/dish';
 import { clockText } from '@/domain/timers/clockText';
-import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
+import { nextStepOf, type CustomTimer, type TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 
 /** "Jammy 7:30" */
@@ -17,10 +18,13 @@ export const customLabel = ({ label, durationSec }: CustomTimer) =>
 
 /** "Shakshuka, step 3". Null for a custom timer. */
 export function originText({ recipeId, step }: TimerPlan): string | null {
-  const title = findRecipe(recipeId)?.title;
+  const title = findRecipeEntry(recipeId)?.title;
   if (!title) return null;
   return step ? t('timers.atStep', { title, order: step.order }) : title;
 }
+
+export const nextText = ({ action, round }: StepLink) =>
+  round ? t('timers.nextRound', { action, round }) : t('timers.next', { action });
 
 /** What a ringing timer says, in the app and on its alert. */
 export function alarmText(timer: TimerPlan): { title: string; body: string } {
@@ -33,9 +37,10 @@ export function alarmText(timer: TimerPlan): { title: string; body: string } {
       ? { title: takeOut, body: t('timers.intoIceBath') }
       : { title: label, body: takeOut };
   }
-  const origin = originText(timer);
+  const dish = timer.step && findRecipeEntry(timer.recipeId)?.title;
+  const next = nextStepOf(timer);
   return {
-    title: label,
-    body: origin ? t('timers.timeIsUpFor', { origin }) : t('timers.timeIsUp'),
+    title: dish ? `${label} · ${dish}` : label,
+    body: next ? nextText(next) : t('timers.timeIsUp'),
   };
 }

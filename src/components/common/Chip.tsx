@@ -18,7 +18,13 @@ export function Chip({ title, checked, trailingIcon, ...props }: Props) {
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       {...props}
-      style={[surfaces.card, layout.tightRow, chipStyles.pill, checked && surfaces.selected]}
+      style={[
+        surfaces.card,
+        layout.tightRow,
+        chipStyles.pill,
+        chipStyles.centred,
+        checked && surfaces.selected,
+      ]}
     >
       <Text variant="label" color={checked ? 'onPrimary' : 'text'} style={layout.shrink}>
         {title}
@@ -29,5 +35,6 @@ export function Chip({ title, checked, trailingIcon, ...props }: Props) {
 }
 
 export const chipStyles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
   pill: { maxWidth: '100%', paddingHorizontal: spacing.ms, borderRadius: radius.hero },
 });

@@ -78,7 +78,7 @@ const useStyles = makeStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: size.column,
+    maxWidth: size.sheet,
     overflow: 'hidden',
     backgroundColor: colors.sheet,
     borderTopLeftRadius: radius.bar,

@@ -14,7 +14,7 @@ export function Dock({ details, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.dock, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+    <View style={[layout.column, styles.dock, { paddingBottom: Math.max(bottom, spacing.ms) }]}>
       {details}
       <View style={layout.wrap}>{children}</View>
     </View>
@@ -25,7 +25,7 @@ const useStyles = makeStyles((colors) => ({
   dock: {
     // The page shows behind the rounded corners.
     marginTop: -radius.bar,
-    paddingTop: spacing.md,
+    paddingTop: spacing.ms,
     paddingHorizontal: spacing.lg,
     gap: spacing.sm,
     backgroundColor: colors.sheet,

@@ -58,5 +58,5 @@ export function Header({ title, tab, action }: Props) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
   back: { marginLeft: -spacing.ms, marginRight: -spacing.sm },
-  title: { flex: 1, paddingVertical: spacing.xs },
+  title: { flex: 1, paddingVertical: spacing.xxs },
 });

@@ -14,7 +14,11 @@ export function useCoveredHeight() {
 /** For anything that scrolls as a screen's content. */
 export const usePageProps = () =>
   ({
-    contentContainerStyle: [layout.page, { paddingBottom: useCoveredHeight() + spacing.lg }],
+    contentContainerStyle: [
+      layout.column,
+      layout.page,
+      { paddingBottom: useCoveredHeight() + spacing.lg },
+    ],
     keyboardShouldPersistTaps: 'handled',
   }) satisfies ScrollViewProps;
 

@@ -15,13 +15,15 @@ interface Props extends HeaderProps {
   staysAwake?: boolean;
   /** A timer that the screen lets the cook stop by itself, or `true` for all of them. */
   showsTimer?: string | true;
+  /** A dish whose next step the screen offers by itself. */
+  showsDish?: string;
   children: ReactNode;
 }
 
 /** Screens stay mounted under others, but only the one in view should ring or speak. */
 const WhileFocused = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
 
-export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Props) {
+export function Screen({ dock, staysAwake, showsTimer, showsDish, children, ...header }: Props) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
       <Header {...header} />
@@ -35,7 +37,7 @@ export function Screen({ dock, staysAwake, showsTimer, children, ...header }: Pr
         <View style={layout.fill}>
           {children}
           <WhileFocused>
-            <ToastStack />
+            <ToastStack exceptDish={showsDish} />
           </WhileFocused>
         </View>
       </CoveredBy>

@@ -6,11 +6,11 @@ import { Button, type Props as ButtonProps } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-interface Props {
+export interface Props {
   message: string;
   icon: IconName;
   isError?: boolean;
-  action?: Pick<ButtonProps, 'title' | 'onPress' | 'aria-label'>;
+  action?: Pick<ButtonProps, 'title' | 'onPress'>;
   onDismiss: () => void;
 }
 

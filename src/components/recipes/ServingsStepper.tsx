@@ -1,11 +1,4 @@
-import {
-  AccessibilityInfo,
-  Platform,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { layout, radius, spacing, useSurfaces } from '@/theme';
@@ -15,10 +8,11 @@ import { Text } from '../common/Text';
 interface Props {
   servings: number;
   onChange: (servings: number) => void;
-  style?: StyleProp<ViewStyle>;
+  /** Keeps its text at one size, as the rest of the top bar does. */
+  inBar?: boolean;
 }
 
-export function ServingsStepper({ servings, onChange, style }: Props) {
+export function ServingsStepper({ servings, onChange, inBar }: Props) {
   const surfaces = useSurfaces();
   function change(count: number) {
     onChange(count);
@@ -28,7 +22,7 @@ export function ServingsStepper({ servings, onChange, style }: Props) {
   }
 
   return (
-    <View style={[surfaces.card, styles.stepper, style]}>
+    <View style={[surfaces.card, styles.stepper, inBar && styles.inBar]}>
       <IconButton
         repeatable
         icon="remove"
@@ -38,7 +32,7 @@ export function ServingsStepper({ servings, onChange, style }: Props) {
       />
       {/* A phone's Text cannot be a live region, and a view that is flattened away is none either. */}
       <View aria-live="polite" collapsable={false} style={styles.count}>
-        <Text variant="label" style={layout.centredText}>
+        <Text variant={inBar ? 'barLabel' : 'label'} style={layout.centredText}>
           {t('recipe.servings', { count: servings })}
         </Text>
       </View>
@@ -60,6 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 0,
   },
+  inBar: { width: 152, marginRight: -spacing.ms },
   // The words may reach over the buttons' empty margins.
   count: { flex: 1, marginHorizontal: -spacing.sm, pointerEvents: 'none' },
 });

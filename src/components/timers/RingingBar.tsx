@@ -59,7 +59,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
 
   function noteFor(timer: Timer) {
     if (unshown > 0 && timer.id === keys.at(-1)) return t('timers.moreRinging', { count: unshown });
-    return isCramped ? null : alarmText(timer).body;
+    return isCramped && !timer.step ? null : alarmText(timer).body;
   }
 
   return (

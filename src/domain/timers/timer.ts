@@ -1,6 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { BoilConditions } from '../boil/boilTime';
+import type { StepLink } from '../dish';
 
 export const MAX_ACTIVE_TIMERS = 10;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
@@ -16,12 +17,24 @@ export interface Egg extends BoilConditions {
   boiledAt: string[];
 }
 
+export interface TimedStep {
+  order: number;
+  servings: number;
+  /** Null after a recipe's last step. */
+  next: StepLink | null;
+  /** The cook's current step, while that lies beyond `next`. */
+  cookAt: StepLink | null;
+}
+
+/** Where a step timer's alarm leads. */
+export const nextStepOf = ({ step }: TimerPlan) => step?.cookAt ?? step?.next ?? null;
+
 /** What a timer is for. It stays the same through restarts. */
 export interface TimerPlan {
   label: string;
   durationSec: number;
   recipeId: string | null;
-  step: { order: number; servings: number } | null;
+  step: TimedStep | null;
   egg: Egg | null;
 }
 

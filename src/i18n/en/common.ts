@@ -24,6 +24,7 @@ export const tabs = {
 
 export const home = {
   boilHint: 'Seven yolks, from runny to set',
+  cookingNow: 'Cooking now',
   activeTimers: 'Active timers',
   categories: 'Categories',
   recent: 'Recently opened',

@@ -53,7 +53,7 @@ export function BoilDock({ choice: { picked, added, levels, add }, error }: Prop
                 : t('boil.startOne', { time: clockText(shown.seconds) })
             }
             disabled={error !== null}
-            onPress={() => showStarted(kitchen.timers.startPot(pot), { replace: true })}
+            onPress={() => showStarted(kitchen.timers.startPot(pot))}
           />
         </>
       )}

@@ -6,14 +6,14 @@ import { Button } from '@/components/common/Button';
 import { Page } from '@/components/layout/Page';
 import { RingingBar } from '@/components/timers/RingingBar';
 import { t } from '@/i18n';
-import { layout } from '@/theme';
+import { layout, useColors } from '@/theme';
 
 export const logCrash = (error: unknown, { componentStack }: ErrorInfo) =>
   console.error('A screen crashed:', error, componentStack);
 
 /** The timers live outside React, so they still ring here and can be stopped. */
 export const CrashScreen = ({ resetErrorBoundary }: FallbackProps) => (
-  <SafeAreaView role="main" style={layout.fill}>
+  <SafeAreaView role="main" style={[layout.fill, { backgroundColor: useColors().background }]}>
     <RingingBar onLeave={resetErrorBoundary} />
     <Page>
       <EmptyState

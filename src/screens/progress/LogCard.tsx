@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
-import { findRecipe } from '@/content/cookbook';
+import { findRecipeEntry } from '@/content/recipeIndex';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
@@ -15,7 +15,8 @@ import { StoredPhoto } from './StoredPhoto';
 export function LogCard({ entry }: { entry: CookLog }) {
   const surfaces = useSurfaces();
   const [isAsking, setAsking] = useState(false);
-  const { title = entry.recipeId, imageKey = entry.recipeId } = findRecipe(entry.recipeId) ?? {};
+  const { title = entry.recipeId, imageKey = entry.recipeId } =
+    findRecipeEntry(entry.recipeId) ?? {};
 
   async function remove() {
     if (!(await kitchen.log.remove(entry))) kitchen.toasts.show(t('log.deleteFailed'), 'error');

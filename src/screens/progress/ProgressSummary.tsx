@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
-import { recipes } from '@/content/cookbook';
+import { recipeIndex } from '@/content/recipeIndex';
 import { EGGS_PER_LEVEL, levelOf, readCount } from '@/domain/progress/progress';
 import { EGGS_FOR } from '@/domain/progress/rewards';
 import { t } from '@/i18n';
@@ -30,7 +30,7 @@ export function ProgressSummary() {
         </View>
         <View style={[layout.wrap, styles.ends]}>
           <Text variant="caption" color="onPrimary" style={layout.shrink}>
-            {t('progress.recipesRead', { read, total: recipes.length })}
+            {t('progress.recipesRead', { read, total: recipeIndex.length })}
           </Text>
           <Text variant="caption" color="onPrimary" style={layout.shrink}>
             {t('progress.toNextLevel', { eggs: EGGS_PER_LEVEL - inLevel, level: level + 1 })}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { servingsOf } from '@/application/dishes';
 import { kitchen } from '@/application/kitchen';
 import { TextField } from '@/components/common/TextField';
 import { parseNumber } from '@/domain/input/number';
@@ -18,10 +17,13 @@ function interpret(recipe: Recipe, typed: string): { servings?: number; error?: 
   return { error: t('recipe.eggsTooFew', { count: Math.ceil(eggsNeeded(recipe, 1)) }) };
 }
 
-export function EggsAtHand({ recipe }: { recipe: Recipe }) {
-  const [before] = useState(() => servingsOf(kitchen.saved.getState(), recipe));
-  const [typed, setTyped] = useState('');
+export function EggsAtHand({ recipe, servings: chosen }: { recipe: Recipe; servings: number }) {
+  // `before` is what an empty or refused field goes back to.
+  const [{ typed, before }, setField] = useState({ typed: '', before: chosen });
   const { servings, error } = interpret(recipe, typed);
+  // The stepper has moved, and the field gives way to it.
+  if ((servings ?? before) !== chosen) setField({ typed: '', before: chosen });
+
   return (
     <TextField
       autoFocus
@@ -32,7 +34,7 @@ export function EggsAtHand({ recipe }: { recipe: Recipe }) {
       returnKeyType="done"
       value={typed}
       onChangeText={(text) => {
-        setTyped(text);
+        setField({ typed: text, before });
         kitchen.dishes.setServings(recipe.id, interpret(recipe, text).servings ?? before);
       }}
     />

@@ -10,7 +10,13 @@ import { fontScaled, layout, size } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';
 import type { ScrollTracker } from './scrollTracker';
 
-export function IngredientOptions({ recipe, scroll }: { recipe: Recipe; scroll: ScrollTracker }) {
+interface Props {
+  recipe: Recipe;
+  servings: number;
+  scroll: ScrollTracker;
+}
+
+export function IngredientOptions({ recipe, servings, scroll }: Props) {
   const measures = useSaved(({ settings }) => settings.measures);
   const [countsEggs, setCountsEggs] = useState(false);
   return (
@@ -37,7 +43,7 @@ export function IngredientOptions({ recipe, scroll }: { recipe: Recipe; scroll: 
           style={styles.measures}
         />
       </View>
-      {countsEggs && <EggsAtHand recipe={recipe} />}
+      {countsEggs && <EggsAtHand recipe={recipe} servings={servings} />}
     </>
   );
 }

@@ -1,23 +1,41 @@
 import { StyleSheet, Text as Inline, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { recipeTitle } from '@/content/recipeIndex';
 import type { Recipe } from '@/domain/recipe';
 import type { IngredientLine } from '@/domain/scaling/ingredientLine';
 import { listLine } from '@/domain/scaling/listLine';
+import { coversAmount } from '@/domain/scaling/quantity';
+import type { Leftover, ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
-import { fonts, spacing, useSurfaces } from '@/theme';
+import { openRecipe } from '@/navigation/actions';
+import { fonts, layout, spacing, useSurfaces } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
 import type { ScrollTracker } from './scrollTracker';
+import { shoppingList } from './shoppingList';
 
-function IngredientRow({ recipeId, line }: { recipeId: string; line: IngredientLine }) {
-  const ticked = useSaved(({ dishes }) => dishes[recipeId]?.ticked.includes(line.key) ?? false);
+interface Props {
+  recipe: Recipe;
+  scaled: ScaledRecipe;
+  servings: number;
+  scroll: ScrollTracker;
+}
+
+function IngredientRow({
+  recipe,
+  servings,
+  line,
+}: Pick<Props, 'recipe' | 'servings'> & { line: IngredientLine }) {
+  const tickedFor = useSaved(({ dishes }) => dishes[recipe.id]?.ticked[line.key]);
+  const ticked = !!tickedFor && coversAmount(recipe, line.key, tickedFor, servings);
   return (
     <Checkbox
       round
       checked={ticked}
-      onChange={(checked) => kitchen.dishes.setTicked(recipeId, line.key, checked)}
+      onChange={(checked) => kitchen.dishes.setTicked(recipe.id, line.key, checked)}
     >
       <View style={styles.text}>
         <Text color={ticked ? 'textSecondary' : 'text'} style={ticked && styles.ticked}>
@@ -32,23 +50,40 @@ function IngredientRow({ recipeId, line }: { recipeId: string; line: IngredientL
   );
 }
 
-interface Props {
-  recipe: Recipe;
-  lines: IngredientLine[];
-  scroll: ScrollTracker;
-}
+const LeftoverLink = ({ count, part, recipeId }: Leftover) => (
+  <Button
+    variant="plain"
+    title={t(`recipe.leaves.${part}`, { count, title: recipeTitle(recipeId) })}
+    onPress={() => openRecipe(recipeId)}
+  />
+);
 
-export function Ingredients({ recipe, lines, scroll }: Props) {
+/** What to have at hand: the ingredients, then the tools. */
+export function Ingredients({ recipe, scaled, servings, scroll }: Props) {
   const surfaces = useSurfaces();
   return (
-    <Section title={t('recipe.ingredients')}>
-      <IngredientOptions recipe={recipe} scroll={scroll} />
-      <View style={[surfaces.card, styles.list]}>
-        {lines.map((line) => (
-          <IngredientRow key={line.key} recipeId={recipe.id} line={line} />
-        ))}
-      </View>
-    </Section>
+    <View style={layout.stack}>
+      <Section title={t('recipe.ingredients')}>
+        <IngredientOptions recipe={recipe} servings={servings} scroll={scroll} />
+        <View style={[surfaces.card, styles.list]}>
+          {scaled.ingredients.map((line) => (
+            <IngredientRow key={line.key} recipe={recipe} servings={servings} line={line} />
+          ))}
+        </View>
+        <View>
+          {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
+          <Button
+            variant="plain"
+            icon="share-outline"
+            title={t('recipe.share')}
+            onPress={() => kitchen.share(shoppingList(recipe.title, servings, scaled.ingredients))}
+          />
+        </View>
+      </Section>
+      <Section title={t('recipe.tools')}>
+        <Text style={[surfaces.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
+      </Section>
+    </View>
   );
 }
 

@@ -1,22 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/common/Notice';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
-import { useIsCramped } from '@/components/layout/useIsCramped';
+import { durationText } from '@/components/recipes/durationText';
 import { recipeFacts } from '@/components/recipes/recipeFacts';
 import type { Recipe } from '@/domain/recipe';
+import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { layout, radius } from '@/theme';
-import { ViewModeSwitch } from './ViewModeSwitch';
 
-export function Intro({ recipe }: { recipe: Recipe }) {
+export function Intro({ recipe, scaled }: { recipe: Recipe; scaled: ScaledRecipe }) {
+  const { totalMinutes, handsOnMinutes, makes, summary } = scaled;
+  const facts = [
+    recipeFacts({ totalMinutes, difficulty: recipe.difficulty }),
+    handsOnMinutes && t('recipe.handsOn', { time: durationText(handsOnMinutes) }),
+    makes && t('recipe.makes', { what: makes }),
+  ];
   return (
     <View style={layout.stack}>
-      {useIsCramped() && <ViewModeSwitch />}
       <Picture imageKey={recipe.imageKey} style={[pictureStyles.wide, styles.picture]} />
-      <Text variant="caption">{`${t(`recipes.category.${recipe.category}`)} · ${recipeFacts(recipe)}`}</Text>
-      <Text>{recipe.summary}</Text>
-      {recipe.softEgg && <Notice message={t('recipe.softEgg')} />}
+      <Text variant="label">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text>{summary}</Text>
+      {recipe.softEgg && <Text variant="caption">{t('recipe.softEgg')}</Text>}
     </View>
   );
 }

@@ -1,15 +1,15 @@
 import { Text as Inline } from 'react-native';
-import { Text } from '@/components/common/Text';
+import { Text, type Props as TextProps } from '@/components/common/Text';
 import type { Span } from '@/domain/scaling/spans';
 import { fonts, makeStyles } from '@/theme';
 
-export function RichText({ spans }: { spans: Span[] }) {
+export function RichText({ spans, ...props }: TextProps & { spans: Span[] }) {
   const styles = useStyles();
   return (
-    <Text>
+    <Text {...props}>
       {spans.map(({ text, kind }, index) =>
-        kind === 'amount' ? (
-          <Inline key={index} style={styles.amount}>
+        kind ? (
+          <Inline key={index} style={styles[kind]}>
             {text}
           </Inline>
         ) : (
@@ -22,4 +22,6 @@ export function RichText({ spans }: { spans: Span[] }) {
 
 const useStyles = makeStyles((colors) => ({
   amount: { fontFamily: fonts.bold, backgroundColor: colors.accentTint },
+  time: { fontFamily: fonts.bold, backgroundColor: colors.track },
+  heat: { fontFamily: fonts.bold, backgroundColor: colors.track },
 }));

@@ -6,6 +6,8 @@ const READING_LINE = 0.35;
 /** A block is in view once this much of it shows above the dock. */
 const IN_VIEW_MARGIN = 64;
 
+export const stepName = (order: number) => `step-${order}`;
+
 export type ScrollTracker = ReturnType<typeof createScrollTracker>;
 
 /** Keeps track of where on the page the cook is. */
@@ -33,7 +35,18 @@ export function createScrollTracker() {
       else blocks.delete(name);
     },
 
-    scrollTo: (name: string) => bring(name, 0, spacing.sm),
+    /** Returns a function that cancels its second try. */
+    scrollTo(name: string) {
+      bring(name, 0, spacing.sm);
+      // A phone has mounted a new layout only by the next frame.
+      const frame = requestAnimationFrame(() => bring(name, 0, spacing.sm));
+      return () => cancelAnimationFrame(frame);
+    },
+
+    isInView(name: string) {
+      const [block, viewport] = [rect(name), rect('viewport')];
+      return !!block && !!viewport && block.top < viewport.bottom && block.bottom > viewport.top;
+    },
 
     hasReached(name: string) {
       const [block, viewport] = [rect(name), rect('viewport')];

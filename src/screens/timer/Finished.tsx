@@ -1,4 +1,5 @@
-import { kitchen } from '@/application/kitchen';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { nextText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { TasteQuestion } from '@/components/timers/TasteQuestion';
@@ -6,7 +7,7 @@ import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { goBack, showStarted } from '@/navigation/actions';
+import { followLink, goBack, showStarted } from '@/navigation/actions';
 import { useSurfaces } from '@/theme';
 
 /** The end of a pot from which at least one egg came out at its alarm. */
@@ -15,6 +16,16 @@ export const endsBoiledPot = ({ egg, rang }: Timer) => !!egg && (rang || egg.boi
 /** Lies at the top of the page, clear of the thumb that has just tapped Stop. */
 export function Finished({ timer }: { timer: Timer }) {
   const surfaces = useSurfaces();
+  const { recipeId } = timer;
+  const upNext = useSaved(({ dishes }) => recipeId && timer.step && dishes[recipeId]?.upNext);
+  if (recipeId && upNext) {
+    return (
+      <EmptyState icon="checkmark-circle" title={t('timers.ended')} message={nextText(upNext)}>
+        <Button large title={t('recipe.nextStep')} onPress={() => followLink(recipeId, upNext)} />
+        <Button variant="outlined" title={t('common.done')} onPress={goBack} />
+      </EmptyState>
+    );
+  }
   if (!endsBoiledPot(timer)) {
     return (
       <EmptyState

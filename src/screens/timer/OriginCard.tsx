@@ -4,7 +4,7 @@ import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
-import { findRecipe } from '@/content/cookbook';
+import { findRecipeEntry } from '@/content/recipeIndex';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openOrigin } from '@/navigation/actions';
@@ -12,7 +12,7 @@ import { layout, useSurfaces } from '@/theme';
 
 export function OriginCard({ timer }: { timer: Timer }) {
   const surfaces = useSurfaces();
-  const recipe = findRecipe(timer.recipeId);
+  const recipe = findRecipeEntry(timer.recipeId);
   if (!recipe) return null;
   return (
     <Touchable

@@ -43,6 +43,7 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
     <Screen
       staysAwake
       showsTimer={timer.id}
+      showsDish={(!active && timer.step && timer.recipeId) || undefined}
       title={timer.label}
       action={
         active && (

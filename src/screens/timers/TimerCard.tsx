@@ -100,7 +100,7 @@ export function TimerCard({ timer }: { timer: Timer }) {
       </View>
       {ringing && (timer.egg || timer.step) && (
         <Text variant="label" color="onAccent" style={styles.alarm}>
-          {alarm.title === timer.label ? alarm.body : alarm.title}
+          {timer.step || alarm.title === timer.label ? alarm.body : alarm.title}
         </Text>
       )}
     </View>

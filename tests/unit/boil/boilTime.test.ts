@@ -5,7 +5,12 @@ import { boilTime } from '@/domain/boil/boilTime';
 import { yolkStage } from '@/domain/boil/yolkStage';
 import { sumText } from '@/screens/boil/sumText';
 
-const egg = (size, start, altitudeMetres = 0) => ({ size, start, altitudeMetres });
+const egg = (size, start, altitudeMetres = 0, tasteSec = 0) => ({
+  size,
+  start,
+  altitudeMetres,
+  tasteSec,
+});
 
 test.each([
   [390, egg('L', 'fridge'), 480, '6:30 + 0:30 large + 1:00 fridge'],
@@ -13,6 +18,8 @@ test.each([
   [240, egg('S', 'room'), 210, '4:00 − 0:30 small'],
   [450, egg('M', 'room', 1000), 495, '7:30 + 0:45 altitude'],
   [450, egg('M', 'room', 1600), 530, '7:30 + 1:20 altitude'],
+  [450, egg('M', 'room', 1600, 15), 545, '7:30 + 1:20 altitude + 0:15 taste'],
+  [390, egg('M', 'fridge', 0, -60), 390, '6:30 + 1:00 fridge − 1:00 taste'],
 ])('%i s with %j takes %i s', (base, conditions, seconds, sum) => {
   expect(boilTime(base, conditions)).toMatchObject({ seconds, clamped: false });
   expect(sumText(base, conditions)).toBe(sum);
@@ -21,6 +28,18 @@ test.each([
 test('the time is clamped at both ends, and says so', () => {
   expect(boilTime(660, egg('L', 'fridge', 3000))).toMatchObject({ seconds: 900, clamped: true });
   expect(boilTime(190, egg('S', 'room'))).toMatchObject({ seconds: 180, clamped: true });
+});
+
+test('taste comes before the clamp, and the sum says where it was held', () => {
+  expect(sumText(240, egg('S', 'room', 0, -60))).toBe(
+    '4:00 − 0:30 small − 1:00 taste, held at 3:00',
+  );
+});
+
+test('at 12,000 ft a large egg that is 17 s over Just set is still Just set', () => {
+  const conditions = egg('L', 'fridge', 3657.6);
+  const elapsed = boilTime(510, conditions).seconds + 17;
+  expect(yolkStage(donenessLevels, conditions, elapsed).level).toBe(5);
 });
 
 test('a firmer yolk or a higher kitchen never takes less time', () => {

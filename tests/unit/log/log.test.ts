@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { findRecipe } from '@/content/cookbook';
+import { startStep } from '../../doubles/steps';
 import { launchedPhone } from '../../doubles/testPhone';
 
 const photo = { uri: 'file:///cache/composite.jpg', frameId: 'nest', library: 'saved' };
@@ -58,7 +59,7 @@ test.each(['log/', 'kitchen'])(
   async (prefix) => {
     const phone = await launchedPhone();
     const recipe = findRecipe('french-toast');
-    phone.app.timers.startStep(recipe, recipe.steps[1]);
+    startStep(phone.app, recipe.id, 2);
     await phone.relaunch();
 
     phone.storage.refuses = (key) => key.startsWith(prefix);

@@ -26,9 +26,14 @@ test('the latest sample is the state, field for field', async () => {
 });
 
 test('format 1 keeps all that it held, and is written as the latest format', async () => {
-  const { version: _, lastBoil, ...held } = SAMPLES[0].kitchen;
+  const { version: _, lastBoil, dishes, ...held } = SAMPLES[0].kitchen;
   const phone = await openQuietly(SAMPLES[0]);
-  expect(phone.state()).toMatchObject({ ...held, lastBoil, logLength: 3 });
+  expect(phone.state()).toMatchObject({
+    ...held,
+    recentPots: [{ size: lastBoil.size, start: lastBoil.start, levels: lastBoil.levels }],
+    dishes: { 'french-toast': { ...dishes['french-toast'], ticked: { eggs: 4, milk: 4 } } },
+    logLength: 3,
+  });
 
   phone.app.setSettings({ viewMode: 'detailed' });
   const before = phone.state();

@@ -218,6 +218,73 @@ test('the clock set back with the app dead: never more than the run, extensions 
   expect(left()).toBe(537);
 });
 
+test.each([0, 20_000])(
+  'the clock set back an hour, %i ms out, and put right with the app open: as if nothing had happened',
+  async (error) => {
+    const { phone, left, expectOneAlert } = await running(480);
+    for (const shift of [-60 * MINUTE - error, 60 * MINUTE + error]) {
+      phone.clock.shift(shift);
+      await phone.clock.advance(10_000);
+    }
+    expect(left()).toBe(460);
+    expectOneAlert();
+  },
+);
+
+test('a sleep after the clock was set back is still time that passed', async () => {
+  const { phone, left } = await running(900);
+  for (const shift of [-60 * MINUTE, 10 * MINUTE]) {
+    phone.clock.shift(shift);
+    await phone.clock.advance(1000);
+  }
+  expect(left()).toBe(298);
+});
+
+test('rung, +1 min, and the clock set back with the app closed: at most 1:00', async () => {
+  const { phone, left, move } = await running(480);
+  await phone.clock.advance(9 * MINUTE);
+  await move('extend');
+  await phone.kill();
+  phone.clock.shift(-60 * MINUTE);
+  await phone.launch();
+  expect(left()).toBe(60);
+});
+
+test('Close, the clock set back, Undo: the time that was left', async () => {
+  const { phone, left, move, expectOneAlert } = await running(480);
+  await phone.clock.advance(5 * MINUTE);
+  await move('close');
+  phone.clock.shift(-60 * MINUTE);
+  phone.undoToast().undo();
+  await settle();
+  expect(left()).toBe(180);
+  expectOneAlert();
+});
+
+test('Restart at 28:47 of 30:00, Restart again, Undo: 28:44', async () => {
+  const { phone, left, move } = await running(1800);
+  for (const wait of [73_000, 2000]) {
+    await phone.clock.advance(wait);
+    await move('restart');
+  }
+  await phone.clock.advance(1000);
+  phone.undoToast().undo();
+  expect(left()).toBe(1724);
+});
+
+test('a new label reaches the alert, and a new time leaves Restart its original', async () => {
+  const { phone, id, left, move, expectOneAlert } = await running(480);
+  phone.app.timers.edit(id, 'Basmati');
+  await settle();
+  expect([left(), ...phone.system.scheduled()]).toMatchObject([480, { label: 'Basmati' }]);
+  phone.app.timers.edit(id, 'Basmati', 900);
+  await phone.relaunch();
+  expect(left()).toBe(900);
+  expectOneAlert();
+  await move('restart');
+  expect(left()).toBe(480);
+});
+
 test('ticking shows each second once and writes nothing, and a paused timer does not tick', async () => {
   const { phone, left, move } = await running(60);
   await phone.clock.advance(370);

@@ -32,6 +32,11 @@ export function kitchenModel(now) {
     else if (move === 'extend') change(run(60));
   };
 
+  model.setTime = (id, seconds) => {
+    const timer = timers.get(id);
+    timers.set(id, { ...timer, ...(timer.state === 'paused' ? { left: seconds } : run(seconds)) });
+  };
+
   model.finish = (recipeId) => {
     for (const [id, timer] of timers) if (timer.recipeId === recipeId) model.move(id, 'close');
   };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findRecipe } from '@/content/cookbook';
+import { startStep } from '../../doubles/steps';
 import { testPhone } from '../../doubles/testPhone';
 import { kitchenModel } from './kitchenModel';
 import { unreliableCarrier } from './unreliableCarrier';
@@ -33,14 +34,12 @@ async function openWorld(dice) {
 }
 
 /** Runs `act`, which should start timers of these lengths if they all fit, and else none. */
-function start({ phone, model }, lengths, recipeId, act) {
+function start({ phone, model }, lengths, recipeId, act, isEgg = recipeId === 'boiled-eggs') {
   const fits = model.timers.size + lengths.length <= 10;
   act();
   const started = phone.timers().filter(({ id }) => !model.timers.has(id));
   assert.equal(started.length, fits ? lengths.length : 0);
-  started.forEach(({ id }, index) =>
-    model.start(id, lengths[index], recipeId, recipeId === 'boiled-eggs'),
-  );
+  started.forEach(({ id }, index) => model.start(id, lengths[index], recipeId, isEgg));
 }
 
 /** A list may omit only what the app can know of, and a kill loses what it had not yet stored. */
@@ -57,7 +56,7 @@ const ACTIONS = {
 
   step: (world) =>
     start(world, [toast.steps[1].timerSeconds], toast.id, () =>
-      world.phone.app.timers.startStep(toast, toast.steps[1], true),
+      startStep(world.phone.app, toast.id, 2, true),
     ),
 
   pot(world, n) {
@@ -65,7 +64,6 @@ const ACTIONS = {
     const pot = {
       size: 'M',
       start: 'room',
-      altitudeMetres: 0,
       levels: lengths.map((_, index) => index + 1),
     };
     start(world, lengths, 'boiled-eggs', () => world.phone.app.timers.startPot(pot));
@@ -77,12 +75,17 @@ const ACTIONS = {
       ({ phone, model, formerByToast }, n) => {
         const [id, former] = pick([...model.timers], n) ?? [];
         if (!id) return;
+        const standing = phone
+          .toasts()
+          .find((each) => formerByToast.get(each.id)?.timers[0]?.[0] === id);
         phone.app.timers.move(id, move);
         model.move(id, move);
         const offer = phone.undoToast();
         if (!offer || formerByToast.has(offer.id)) return;
         assert.ok(!former.rang && (move === 'restart' || move === 'close'));
-        formerByToast.set(offer.id, { id, former });
+        const earlier = formerByToast.get(standing?.id);
+        const isAnotherRestart = move === 'restart' && earlier?.move === 'restart';
+        formerByToast.set(offer.id, isAnotherRestart ? earlier : { move, timers: [[id, former]] });
       },
     ]),
   ),
@@ -93,14 +96,30 @@ const ACTIONS = {
       n,
     );
     if (!offer) return;
-    const { id, former } = formerByToast.get(offer.id);
+    const restored = new Map([...model.timers, ...formerByToast.get(offer.id).timers]);
     offer.undo();
-    if (model.timers.has(id) || model.timers.size < 10) model.timers.set(id, former);
+    if (restored.size <= 10) restored.forEach((timer, id) => model.timers.set(id, timer));
   },
+
+  setTime({ phone, model }, n) {
+    const [id] = pick([...model.timers], n) ?? [];
+    if (!id) return;
+    phone.app.timers.edit(id, `Pan ${n}`, 1 + (n % 300));
+    model.setTime(id, 1 + (n % 300));
+  },
+
+  rename({ phone }, n) {
+    const timer = pick(phone.timers(), n);
+    if (timer) phone.app.timers.edit(timer.id, `Pan ${n}`);
+  },
+
+  iceBath: (world) =>
+    start(world, [300], 'boiled-eggs', world.phone.app.timers.startIceBath, false),
 
   async finish(world, n) {
     const { phone, model, formerByToast } = world;
     const recipeId = pick([toast.id, 'boiled-eggs'], n);
+    const timers = [...model.timers].filter(([, each]) => each.recipeId === recipeId && !each.rang);
     if (n % 3) phone.app.timers.stopCooking(recipeId);
     else
       world.logged += Number(
@@ -108,8 +127,14 @@ const ACTIONS = {
       );
     model.finish(recipeId);
     assert.ok(
-      phone.toasts().every(({ id }) => formerByToast.get(id)?.former.recipeId !== recipeId),
+      phone
+        .toasts()
+        .every(
+          ({ id }) => !formerByToast.get(id)?.timers.some(([, each]) => each.recipeId === recipeId),
+        ),
     );
+    const offer = phone.undoToast();
+    if (offer && !formerByToast.has(offer.id)) formerByToast.set(offer.id, { timers });
   },
 
   blink: ({ phone }, n) => phone.clock.advance(n % 400),
@@ -212,6 +237,10 @@ async function checkSystemOnceSettled(world) {
       .sort(),
     alerted.map(([id, { end }]) => [id, end]).sort(),
   );
+  for (const { timerId, label } of alerts.filter(({ fireAt }) => fireAt > phone.clock.now())) {
+    const timer = phone.timers().find(({ id }) => id === timerId);
+    if (timer.label.startsWith('Pan')) assert.ok(label.startsWith(timer.label));
+  }
   for (const { timerId, fireAt } of alerts) assert.equal(model.timers.get(timerId)?.end, fireAt);
 
   const order = (end) => end ?? Number.MAX_SAFE_INTEGER;

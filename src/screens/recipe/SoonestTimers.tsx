@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useSaved } from '@/application/kitchen';
+import { Chip } from '@/components/common/Chip';
+import { BottomSheet } from '@/components/layout/BottomSheet';
+import { TimerChip } from '@/components/timers/TimerChip';
+import { isRinging, soonestFirst } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { fontScaled, layout } from '@/theme';
+
+/** The timers that end first, and the number of the others. Ringing ones are in the bar above. */
+export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most: number }) {
+  const timers = soonestFirst(useSaved((state) => state.timers)).filter(
+    (timer) => !isRinging(timer),
+  );
+  const [showsAll, setShowsAll] = useState(false);
+  const others = timers.length - most;
+  if (timers.length === 0) return null;
+
+  return (
+    <View testID="soonest-timers" style={[layout.tightRow, style]}>
+      {timers.slice(0, most).map((timer) => (
+        <TimerChip key={timer.id} brief timer={timer} style={styles.chip} />
+      ))}
+      {others > 0 && (
+        <Chip
+          title={`+${others}`}
+          aria-label={t('timers.more', { count: others })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {showsAll && (
+        <BottomSheet
+          title={t('home.activeTimers')}
+          dismissTitle={t('common.done')}
+          onDismiss={() => setShowsAll(false)}
+        >
+          {timers.map((timer) => (
+            <TimerChip key={timer.id} timer={timer} onLeave={() => setShowsAll(false)} />
+          ))}
+        </BottomSheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { flexShrink: 1, flexBasis: fontScaled(130) } });
