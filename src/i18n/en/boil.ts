@@ -26,7 +26,8 @@ export const boil = {
     longest: 'Held at the limit, so softer than shown',
     shortest: 'Held at the limit, so firmer than shown',
   },
-  softYolk: 'Pregnant, very young, old or ill? Choose Firm or Fully set.',
+  softYolk:
+    'Soft yolks are not for the pregnant, very young, old or ill. For them, choose Firm or Fully set.',
   addToPot: 'Add to pot',
   pickAnother: 'Now pick another yolk for the same pot.',
   inPot: 'In the pot. Tap again to take it out.',

@@ -6,6 +6,8 @@ const UNBROKEN_LABEL = 'W'.repeat(40);
 export const crowdedKitchen = (ringing) =>
   storedKitchen({
     logs: 3,
+    cooking: ['/recipes/shakshuka', 'Start cooking', 'Next step'],
+    'more timers': ['/recipes/shakshuka', '[12] more timer'],
     timers: [
       storedEgg('egg', ringing ? -30 : 300),
       storedTimer('long', LONG_LABEL, 80_000),
@@ -22,13 +24,17 @@ export const EVERY_SCREEN = {
   home: ['/'],
   'quick actions': ['/', 'Quick actions'],
   boil: ['/boil', 'Altitude', 'Add to pot'],
+  taste: ['/boil', 'Taste'],
   recipes: ['/recipes'],
   filters: ['/recipes', 'Filters'],
   recipe: ['/recipes/french-toast', 'I have'],
+  cooking: ['/recipes/shakshuka', 'Start cooking', 'Next step'],
+  'more timers': ['/recipes/shakshuka', '[12] more timer'],
   timers: ['/timers'],
   'timers with a toast': ['/timers', 'Restart Wholemeal'],
   'add timer': ['/add-timer', 'Start'],
   'egg timer': ['/timers/egg'],
+  'edit timer': ['/timers/egg', 'Edit timer'],
   'long timer': ['/timers/long'],
   'paused timer': ['/timers/unbroken'],
   progress: ['/progress'],

@@ -13,6 +13,8 @@ export function layoutFaults() {
   while (walker.nextNode()) {
     const { parentElement, textContent } = walker.currentNode;
     if (!isShown(parentElement) || !textContent.trim()) continue;
+    // A label in a bar ends in an ellipsis on purpose.
+    if (getComputedStyle(parentElement).textOverflow === 'ellipsis') continue;
     const range = document.createRange();
     range.selectNodeContents(walker.currentNode);
     const chain = ancestors(parentElement);
