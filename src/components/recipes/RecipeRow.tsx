@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
-import type { Recipe } from '@/domain/recipe';
+import type { RecipeEntry } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
 import { layout, spacing, useSurfaces } from '@/theme';
@@ -10,7 +10,7 @@ import { Touchable } from '../common/Touchable';
 import { Text } from '../common/Text';
 import { recipeFacts } from './recipeFacts';
 
-export function RecipeRow({ recipe, inView }: { recipe: Recipe; inView?: boolean }) {
+export function RecipeRow({ recipe, inView }: { recipe: RecipeEntry; inView?: boolean }) {
   const surfaces = useSurfaces();
   const read = useSaved(({ progress }) => progress.recipes[recipe.id]?.read);
   const facts = recipeFacts(recipe);

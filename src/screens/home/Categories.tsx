@@ -3,7 +3,7 @@ import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
-import { recipes } from '@/content/cookbook';
+import { recipeIndex } from '@/content/recipeIndex';
 import { CATEGORIES } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { openTab } from '@/navigation/actions';
@@ -25,7 +25,7 @@ export function Categories() {
               <Text variant="label">{t(`recipes.category.${category}`)}</Text>
               <Text variant="caption">
                 {t('recipes.total', {
-                  total: recipes.filter((each) => each.category === category).length,
+                  total: recipeIndex.filter((each) => each.category === category).length,
                 })}
               </Text>
             </View>

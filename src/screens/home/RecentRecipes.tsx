@@ -1,7 +1,7 @@
 import { useSaved } from '@/application/kitchen';
 import { Section } from '@/components/common/Section';
 import { RecipeRow } from '@/components/recipes/RecipeRow';
-import { findRecipe } from '@/content/cookbook';
+import { findRecipeEntry } from '@/content/recipeIndex';
 import { recentlyOpened } from '@/domain/progress/progress';
 import { t } from '@/i18n';
 
@@ -11,7 +11,7 @@ export function RecentRecipes() {
   const progress = useSaved((state) => state.progress);
   const recent = recentlyOpened(progress)
     .slice(0, MOST_SHOWN)
-    .flatMap((id) => findRecipe(id) ?? []);
+    .flatMap((id) => findRecipeEntry(id) ?? []);
   if (recent.length === 0) return null;
   return (
     <Section title={t('home.recent')}>

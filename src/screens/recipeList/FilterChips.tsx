@@ -5,7 +5,7 @@ import { ScrollRow } from '@/components/common/ScrollRow';
 import { Section } from '@/components/common/Section';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { CATEGORIES, DIFFICULTIES } from '@/domain/recipe';
-import { NO_FILTERS, type RecipeFilters } from '@/domain/search';
+import { NO_FILTERS, QUICK_MINUTES, type RecipeFilters } from '@/domain/search/filters';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 
@@ -21,10 +21,11 @@ interface Option {
   title: string;
 }
 
-const TIME_LIMITS = [15, 30, 60];
+const TIME_LIMITS = [QUICK_MINUTES, 30, 60];
 
 const filterOptions = (): Option[] => [
   { name: 'unreadOnly', value: true, title: t('recipes.unread') },
+  { name: 'meatFreeOnly', value: true, title: t('recipes.meatFree') },
   ...CATEGORIES.map((value) => ({
     name: 'category' as const,
     value,
@@ -42,9 +43,9 @@ const filterOptions = (): Option[] => [
   })),
 ];
 
-const GROUPS = ['category', 'maxMinutes', 'difficulty', 'unreadOnly'] as const;
+const GROUPS = ['category', 'maxMinutes', 'difficulty', 'meatFreeOnly', 'unreadOnly'] as const;
 /** Offered beside the search field even when they are off. */
-const SHORTCUTS: Option['value'][] = [true, 15];
+const SHORTCUTS: Partial<Chosen> = { unreadOnly: true, maxMinutes: QUICK_MINUTES };
 
 export function FilterChips({ onChange, ...chosen }: Props) {
   const [isOpen, setOpen] = useState(false);
@@ -58,7 +59,7 @@ export function FilterChips({ onChange, ...chosen }: Props) {
     return <Chip key={title} title={title} checked={isOn(option)} onPress={toggle} />;
   }
 
-  const isShortcut = ({ value }: Option) => SHORTCUTS.includes(value);
+  const isShortcut = ({ name, value }: Option) => SHORTCUTS[name] === value;
   return (
     <>
       <ScrollRow>

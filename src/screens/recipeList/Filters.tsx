@@ -2,7 +2,7 @@ import type { Dispatch, SetStateAction } from 'react';
 import { TextInput, View } from 'react-native';
 import { useInputStyles } from '@/components/common/TextField';
 import { Icon } from '@/components/common/Icon';
-import type { RecipeFilters } from '@/domain/search';
+import { MAX_QUERY_LENGTH, type RecipeFilters } from '@/domain/search/filters';
 import { t } from '@/i18n';
 import { makeStyles, size, spacing, useColors } from '@/theme';
 import { FilterChips } from './FilterChips';
@@ -26,6 +26,7 @@ export function Filters({ filters: { query, ...chosen }, onChange }: Props) {
           autoCorrect={false}
           autoCapitalize="none"
           clearButtonMode="while-editing"
+          maxLength={MAX_QUERY_LENGTH}
           value={query}
           onChangeText={(text) => onChange((filters) => ({ ...filters, query: text }))}
           style={[useInputStyles().input, styles.input]}

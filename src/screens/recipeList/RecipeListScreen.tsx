@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useDeferredValue, useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { CATEGORIES } from '@/domain/recipe';
-import { NO_FILTERS } from '@/domain/search';
+import { NO_FILTERS } from '@/domain/search/filters';
 import { t } from '@/i18n';
 import type { TabRoutes } from '@/navigation/routes';
 import { Filters } from './Filters';
@@ -17,7 +17,7 @@ function Search({ params }: { params: Props['route']['params'] }) {
   };
   const [filters, setFilters] = useState(linked);
   const [followed, setFollowed] = useState(params);
-  // A category from Home starts a fresh search, and so does the tab's own button after one.
+  // Each tap on a category brings new params and a fresh search. The tab bar hands the old ones back.
   if (params !== followed) {
     setFollowed(params);
     setFilters(linked);

@@ -5,13 +5,18 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { usePageProps } from '@/components/layout/Page';
 import { RecipeRow } from '@/components/recipes/RecipeRow';
-import { recipes } from '@/content/cookbook';
-import type { Recipe } from '@/domain/recipe';
-import { findRecipes, NO_FILTERS, type RecipeFilters } from '@/domain/search';
+import { findRecipeEntry, recipeIndex } from '@/content/recipeIndex';
+import { searchRecipes } from '@/content/search';
+import type { RecipeEntry } from '@/domain/recipe';
+import { filterRecipes, NO_FILTERS, type RecipeFilters } from '@/domain/search/filters';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
 
 const FIRST_SCREENFUL = 8;
+
+/** The search, and with it every recipe, is loaded only once something is typed. */
+const entriesFor = (query: string) =>
+  query.trim() ? searchRecipes(query).flatMap((id) => findRecipeEntry(id) ?? []) : recipeIndex;
 
 interface Props extends RecipeFilters {
   onChange: (filters: RecipeFilters) => void;
@@ -20,7 +25,7 @@ interface Props extends RecipeFilters {
 export function Results({ onChange, ...filters }: Props) {
   const known = useSaved(({ progress }) => progress.recipes);
   const { contentContainerStyle, ...page } = usePageProps();
-  const [viewable, setViewable] = useState<ViewToken<Recipe>[]>([]);
+  const [viewable, setViewable] = useState<ViewToken<RecipeEntry>[]>([]);
   const list = useRef<FlatList>(null);
   const search = JSON.stringify(filters);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
@@ -30,7 +35,7 @@ export function Results({ onChange, ...filters }: Props) {
       {...page}
       ref={list}
       contentContainerStyle={[contentContainerStyle, layout.stack]}
-      data={findRecipes(recipes, filters, (id) => !!known[id]?.read)}
+      data={filterRecipes(entriesFor(filters.query), filters, (id) => !!known[id]?.read)}
       renderItem={({ item }) => (
         <RecipeRow recipe={item} inView={viewable.some(({ key }) => key === item.id)} />
       )}
