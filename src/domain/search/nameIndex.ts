@@ -27,12 +27,12 @@ const stemmed = (words: string[]): Query => ({ queries: words.map(stemOf), field
 
 /** Ways to read a word, the likeliest first. */
 function readingsOf(word: string): Query[][] {
-  const asTyped = [
+  const asTyped: Query[] = [
     { queries: [word], fields: ['words'], prefix: true },
     stemmed([word]),
     { queries: participlesOf(word), fields: ['words'] },
   ];
-  const withTypo = [{ queries: [word], fuzzy: 1 }, stemmed(swapsOf(word))];
+  const withTypo: Query[] = [{ queries: [word], fuzzy: 1 }, stemmed(swapsOf(word))];
   return [
     asTyped,
     ...(word.length >= ONE_TYPO_FROM ? [withTypo] : []),

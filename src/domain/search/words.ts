@@ -6,8 +6,9 @@ const IGNORED = /[\u0300-\u036f'`‘’\u00ad\u200b-\u200f\u2060\ufe0f]/g;
 const LIST_MARKS = /[,;&+/、]/g;
 const SPACE_OR_PUNCTUATION = /[\s!-/:-@[-`{-¿\u2010-\u2027。]+/;
 
-const JOINING = new Set(['and', 'with', 'n', 'or', 'in', 'on', 'for']);
-const FILLER = /^(?:an?|the|of|to|how|make|cook|best|homemade|style|recipes?|dish(?:es)?|\d+)$/;
+const JOINING = 'and with n or in on for'.split(' ');
+const FILLER = 'a an the of to how make cook best homemade style recipe recipes dish dishes';
+const SKIPPED = [...JOINING, ...FILLER.split(' ')];
 
 /** These letters have no accent to strip, so they are mapped by hand. */
 const plain = (text: string) =>
@@ -16,7 +17,7 @@ const plain = (text: string) =>
 const split = (text: string) =>
   plain(text).replace(LIST_MARKS, ' and ').split(SPACE_OR_PUNCTUATION).filter(Boolean);
 
-const counts = (word: string) => !JOINING.has(word) && !FILLER.test(word);
+const counts = (word: string) => !SKIPPED.includes(word) && !/^\d+$/.test(word);
 
 export const wordsOf = (name: string) => split(name).filter(counts);
 
@@ -39,7 +40,7 @@ export const swapsOf = (word: string) =>
 function itemsOf(words: string[]) {
   const items: string[][] = [[]];
   for (const word of words) {
-    if (JOINING.has(word)) items.push([]);
+    if (JOINING.includes(word)) items.push([]);
     else if (counts(word)) items.at(-1)?.push(word);
   }
   return items.filter((item) => item.length > 0);
@@ -50,8 +51,8 @@ export function readQuery(query: string): string[][][] {
   const text = split(tidyLine(query).slice(0, MAX_QUERY_LENGTH))
     .join(' ')
     .replace(/\bmeat ?free?\b|\bmeatless\b|\b(?:no|without) meat\b/g, 'vegetarian')
-    // "With" or "or", half typed.
-    .replace(/ (?:w|wi|wit|or?)$/, '');
+    // The list must not empty while "with" is half typed.
+    .replace(/ (\S+)$/, (end, word) => (SKIPPED.some((each) => each.startsWith(word)) ? '' : end));
   // "Dairy free" must not find the dishes with dairy.
   if (text === '' || /\b(?:no|non|not|without) | free\b/.test(text)) return [];
   return text.split(' or ').map((choice) => itemsOf(choice.split(' ')));
