@@ -16,7 +16,7 @@ test('a search outlasts another tab, and a category starts a new one', async () 
 
   await cook.openTab('Home');
   await cook.tap('Mains');
-  expect(cook.field('Search recipes')).toHaveDisplayValue('');
+  expect(cook.labelled('Search recipes')).toHaveDisplayValue('');
   expect(titles(cook)).toContain('Quiche Lorraine');
 
   await cook.type('Search recipes', 'cheese');

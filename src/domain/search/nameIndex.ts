@@ -32,7 +32,11 @@ function readingsOf(word: string): Query[][] {
     stemmed([word]),
     { queries: participlesOf(word), fields: ['words'] },
   ];
-  const withTypo: Query[] = [{ queries: [word], fuzzy: 1 }, stemmed(swapsOf(word))];
+  const withTypo: Query[] = [
+    { queries: [word], fuzzy: 1 },
+    { queries: [word.replace(/s$/, '')], fields: ['words'], fuzzy: 1 },
+    stemmed(swapsOf(word)),
+  ];
   return [
     asTyped,
     ...(word.length >= ONE_TYPO_FROM ? [withTypo] : []),

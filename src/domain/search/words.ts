@@ -1,10 +1,12 @@
-import { tidyLine } from '../input/text';
 import { MAX_QUERY_LENGTH } from './filters';
 
 /** Accents, apostrophes and the invisible marks that come with pasted text. */
 const IGNORED = /[\u0300-\u036f'`‘’\u00ad\u200b-\u200f\u2060\ufe0f]/g;
 const LIST_MARKS = /[,;&+/、]/g;
 const SPACE_OR_PUNCTUATION = /[\s!-/:-@[-`{-¿\u2010-\u2027。]+/;
+
+/** Each word is one look-up. */
+const MAX_WORDS = 12;
 
 const JOINING = 'and with n or in on for'.split(' ');
 const FILLER = 'a an the of to how make cook best homemade style recipe recipes dish dishes';
@@ -48,7 +50,8 @@ function itemsOf(words: string[]) {
 
 /** What a query asks for on each side of an "or". Any dish answers a choice without items. */
 export function readQuery(query: string): string[][][] {
-  const text = split(tidyLine(query).slice(0, MAX_QUERY_LENGTH))
+  const text = split(query.trimStart().slice(0, MAX_QUERY_LENGTH))
+    .slice(0, MAX_WORDS)
     .join(' ')
     .replace(/\bmeat ?free?\b|\bmeatless\b|\b(?:no|without) meat\b/g, 'vegetarian')
     // The list must not empty while "with" is half typed.

@@ -43,7 +43,9 @@ const filterOptions = (): Option[] => [
   })),
 ];
 
-const GROUPS = ['category', 'maxMinutes', 'difficulty', 'meatFreeOnly', 'unreadOnly'] as const;
+const GROUPS = ['category', 'maxMinutes', 'difficulty', 'only'] as const;
+const groupOf = ({ name, value }: Option) => (value === true ? 'only' : name);
+
 /** Offered beside the search field even when they are off. */
 const SHORTCUTS: Partial<Chosen> = { unreadOnly: true, maxMinutes: QUICK_MINUTES };
 
@@ -80,7 +82,7 @@ export function FilterChips({ onChange, ...chosen }: Props) {
           {GROUPS.map((group) => (
             <Section key={group} title={t(`recipes.groups.${group}`)}>
               <View style={layout.wrap}>
-                {options.filter(({ name }) => name === group).map(chip)}
+                {options.filter((option) => groupOf(option) === group).map(chip)}
               </View>
             </Section>
           ))}

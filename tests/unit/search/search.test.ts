@@ -70,6 +70,7 @@ test.each([
   ['tomato, feta', ['huevos-rancheros', 'shakshuka']],
   ['feta wit', idsUsing('feta')],
   ['egg', all],
+  ['egss', all],
   ['recipes', all],
 ])('%j finds just its dishes', (query, ids) => expect(sorted(find(query))).toEqual(sorted(ids)));
 
