@@ -10,7 +10,7 @@ import { recipeSchema } from './schema';
 import { shareFaults } from './shareFaults';
 import { templateFaults } from './templateFaults';
 import { timeFaults, timerFieldFaults } from './timeFaults';
-import { wordFaults } from './wordFaults';
+import { titleFaults, wordFaults } from './wordFaults';
 
 function* leftoverFaults(recipe: Recipe) {
   const part = spareEggParts(recipe, recipe.baseServings)?.part;
@@ -47,6 +47,7 @@ function* faultsOf(id: string, content: unknown) {
   }
   const recipe = parsed.output;
   if (recipe.id !== id || recipe.imageKey !== id) yield `id and imageKey should be "${id}"`;
+  yield* titleFaults(recipe);
   yield* ingredientFaults(recipe);
   yield* templateFaults(recipe);
   yield* leftoverFaults(recipe);

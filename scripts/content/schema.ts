@@ -29,6 +29,7 @@ const ingredient = v.strictObject({
   food: v.picklist(Object.keys(foods), ({ received }) => `${received} is not in foods.json`),
   name: text,
   plural: v.optional(text),
+  shortName: v.optional(text),
   note: v.optional(text),
   qtyPerBase: v.nullable(positive),
   unit: v.picklist(UNITS),

@@ -1,4 +1,6 @@
 // What an editor would mark in the words of a finished page.
+import { inUsWords } from '@/content/scaleRecipe';
+import type { Recipe } from '@/domain/recipe';
 import { listLine } from '@/domain/scaling/listLine';
 import { read, type Page } from './pages';
 
@@ -10,6 +12,9 @@ type Rule = [pattern: RegExp, fault: string];
 const RULES: Rule[] = [
   [/\bthe an? |\b(?:each|all|both) of the 1 |\ban? an? | [,.;]|[{}<>|]/i, 'misreads'],
   [/\bpinch\b[^.;]*?\b(?:for each|per|in each)\b/i, 'should be teaspoons'],
+  [/, with a lid|^Lid\b/, 'should read "… pan with a lid"'],
+  [/\bof the (?:(?:un)?salted|whole|double|fine|caster|small|cooked)\b/, 'needs a shortName'],
+  [/\b(?!\d*[27]5 )[1-9]\d+5 ml/, 'is not marked on a jug'],
 ];
 
 const METRIC_RULES: Rule[] = [
@@ -21,10 +26,11 @@ const METRIC_RULES: Rule[] = [
 
 /** Written apart from the table of US words, so that it catches the forms that the table lacks. */
 const BRITISH =
-  /\b(?:\w*(?:col|flav|sav|fav)our\w*|centre\w*|litres?|grey\w*|mould\w*|\w+elised|caster|icing sugar|plain flour|cornflour|(?:double|single) cream|courgettes?|aubergines?|spring onions?|prawns?|chill(?:i|ies)|yoghurt|omelettes?|grill\w*|hobs?|jugs?|jugful|tins?|tinned|kitchen (?:paper|roll)|(?:baking|greaseproof) paper|cling ?film|tea towels?|frying pans?|worktops?|fish slice|rashers?|streaky|shortcrust|lardons?|aluminium|draught|lengthways|fan|cm|mm|ml|kg)\b|°C/i;
+  /\b(?:\w*(?:col|flav|sav|fav)our\w*|centre\w*|litres?|grey\w*|\w*mould\w*|\w+elised|caster|icing sugar|plain flour|cornflour|(?:double|single) cream|courgettes?|aubergines?|spring onions?|prawns?|chill(?:i|ies)|yoghurt|devilled|hand-hot|spiralling|discs?|aniseed|(?:to|out)wards|all round|(?:each|two) lots?|grill\w*|hobs?|jugs?|jugful|tins?|tinned|kitchen (?:paper|roll)|(?:baking|greaseproof) paper|cling ?film|tea towels?|frying pans?|worktops?|fish slice|rashers?|streaky|shortcrust|lardons?|aluminium|draught|lengthways|fan|cm|mm|ml|kg)\b|°C/i;
 
 const US_RULES: Rule[] = [
   [BRITISH, 'is British'],
+  [/^Paper towel$|\bof paper towel\b/, 'should be plural'],
   [/\begg(?:s| yolks?| whites?)?, [^.;]*\bmedium and\b|\bmedium eggs?\b/, 'is "large" in the US'],
   [/\b(?!(?:6|8|10|12)-)\d+-inch (?:[\w-]+ )?skillet/i, 'is not sold in the US: use {pan:…}'],
   [/\d-inch (?:[\w-]+ ){0,2}(?:saucepan|pot|stockpot)\b/i, 'goes by quarts: use {pot:…}'],
@@ -58,6 +64,13 @@ function* thermometerFaults({ steps, tools }: Page) {
     const outsideBrackets = read(detailed).replace(/\d+ °C \(\d+ °C fan\)|\([^()]*\)/g, '');
     const [figure] = /\d+ °C/.exec(outsideBrackets) ?? [];
     if (figure) yield `step ${order}: give a cue first, and "${figure}" in brackets after it`;
+  }
+}
+
+/** Lists, timers and the log show one title to every cook. */
+export function* titleFaults({ title }: Recipe) {
+  if (inUsWords(title) !== title || BRITISH.test(title)) {
+    yield `the title "${title}" should read the same in the US`;
   }
 }
 

@@ -21,6 +21,8 @@ export interface Ingredient {
   food: string;
   name: string;
   plural?: string;
+  /** What a part of it is called, once the whole has been named: "15 g of the cheese". */
+  shortName?: string;
   /** Follows the name in the list: "finely chopped", "enough to cover". */
   note?: string;
   qtyPerBase: number | null;

@@ -23,5 +23,5 @@ test('a search outlasts another tab, and a category starts a new one', async () 
   await cook.tap('Filters');
   await cook.tap('Meat-free');
   await cook.tap('Done');
-  expect(titles(cook)).toEqual(['Shakshuka', 'Courgette and pea frittata']);
+  expect(titles(cook)).toEqual(['Shakshuka', 'Pea and mint frittata']);
 });

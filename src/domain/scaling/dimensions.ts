@@ -34,7 +34,7 @@ const quarts = (millilitres: number) =>
 function inches(cm: number): number {
   const exact = cm / CM_PER_INCH;
   if (exact < 3 / 16) return 1 / 8;
-  return roundToStep(exact, exact < 1.5 ? 1 / 4 : 1);
+  return roundToStep(exact, exact < 1.5 ? 1 / 4 : exact < 4 ? 1 / 2 : 1);
 }
 
 function usSize(width: number, length?: number): string {

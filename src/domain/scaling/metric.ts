@@ -1,5 +1,5 @@
 import type { Food } from '../food';
-import { isWhole, roundest, roundToStep } from './quantity';
+import { atSteps, isWhole, roundest, roundToStep } from './quantity';
 import {
   formatSpoons,
   formatTrace,
@@ -18,14 +18,15 @@ const decimal = (value: number) => String(Number(value.toFixed(2)));
 
 const fitsLargerUnit = (value: number) => value >= 1000 && isWhole(value / 50);
 
-/** For grams and millilitres that have no `roundTo` of their own. */
-export const roundFigure = (exact: number) =>
-  isWhole(exact / 5)
-    ? roundToStep(exact, 5)
-    : roundest(
-        [10, 5, 1, 0.5].map((step) => Math.max(step, roundToStep(exact, step))),
-        exact,
-      );
+/** For grams and millilitres that have no `roundTo` of their own. No jug has a mark at 105. */
+export function roundFigure(exact: number): number {
+  if (!isWhole(exact / 5)) return roundest(atSteps(exact, [10, 5, 1, 0.5]), exact);
+  const figure = roundToStep(exact, 5);
+  return figure > 100 && figure % 25 > 0 ? figure - (figure % 10) : figure;
+}
+
+/** For a figure that follows "about". */
+export const roughFigure = (exact: number) => roundest(atSteps(exact, [50, 25, 10, 5]), exact);
 
 export const formatGrams = (grams: number) =>
   fitsLargerUnit(grams) ? `${decimal(grams / 1000)} kg` : `${decimal(grams)} g`;
@@ -44,7 +45,9 @@ export function formatMetricVolume(millilitres: number): string {
 export function formatMetricSpoons(teaspoons: number, { liquid, gramsPerCup }: Food): string {
   const isMuch =
     teaspoons >= MANY_TEASPOONS || (teaspoons > FEW_TEASPOONS && !isOneMeasure(teaspoons));
-  if (isMuch && liquid) return formatMillilitres(roundToStep(teaspoons * ML_PER_TSP, 5));
+  if (isMuch && liquid) {
+    return formatMillilitres(roundFigure(roundToStep(teaspoons * ML_PER_TSP, 5)));
+  }
   if (isMuch && gramsPerCup) {
     return formatGrams(roundFigure((teaspoons / TSP_PER_CUP) * gramsPerCup));
   }

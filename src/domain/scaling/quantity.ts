@@ -9,6 +9,10 @@ export const isWhole = (value: number) => Math.abs(value - Math.round(value)) < 
 export const roundToStep = (value: number, step: number) =>
   Math.floor(value / step + 0.5 + EPSILON) * step;
 
+/** Rounded to each step in turn, and never to nothing. */
+export const atSteps = (exact: number, steps: number[]) =>
+  steps.map((step) => Math.max(step, roundToStep(exact, step)));
+
 /** A tie goes to the later value, so halves round up in a rising list. */
 export const nearest = (values: number[], exact: number) =>
   values.reduce((best, value) =>

@@ -1,11 +1,11 @@
-import type { Recipe } from '../recipe';
+import type { Ingredient, Recipe } from '../recipe';
 import { DIMENSIONS } from './dimensions';
 import { formatFraction, inWords, isPlural } from './fractions';
 import { scaleIngredient, type IngredientLine, type LineContext } from './ingredientLine';
 import { amountAndName } from './listLine';
-import { formatMetricVolume, roundFigure } from './metric';
+import { formatMetricVolume, roughFigure, roundFigure } from './metric';
 import type { ViewMode } from './options';
-import { EPSILON, roundToStep } from './quantity';
+import { EPSILON, GARNISH_TOLERANCE, roundToStep, TOLERANCE } from './quantity';
 import { planRounds } from './rounds';
 import type { Span } from './spans';
 import { ML_PER_TSP } from './spoons';
@@ -19,6 +19,8 @@ export interface TextContext extends LineContext {
   mode: ViewMode;
   /** The timer of the step that the text belongs to. */
   seconds: number | null;
+  /** The text says what the recipe makes, which nobody has to measure. */
+  isYield?: boolean;
 }
 
 export function unresolved(reference: string): never {
@@ -44,39 +46,48 @@ function lineOf(key: string, share: number, context: TextContext): IngredientLin
   return ingredient && scaleIngredient(ingredient, context, share);
 }
 
-/** "1 small sliced onion": a size comes before the cut. */
-const withCut = (name: string, cut?: string) =>
-  cut ? name.replace(/^(?:(?:small|large|long) )?/, `$&${cut} `) : name;
+/** "2 tbsp chopped parsley" is measured once cut, and "½ small onion (sliced)" before. */
+function withCut(name: string, cut: string | undefined, { unit }: Ingredient): string {
+  if (!cut) return name;
+  return unit === 'piece' ? `${name} (${cut})` : `${cut} ${name}`;
+}
 
-function partText(part: IngredientLine, wholeName: string): string {
+function partText(part: IngredientLine, name: string): string {
   // "4 slices of the bread", rather than "4 of the slices of bread".
   if (part.name.includes(' of ')) return amountAndName(part).replace(' of ', ' of the ');
-  return `${part.amount.replace(/ of$/, '')} of the ${wholeName}`;
+  return `${part.amount.replace(/ of$/, '')} of the ${name}`;
 }
 
 function ingredientSpan(key: string, cut: string | undefined, share: number, context: TextContext) {
+  const { recipe, reword } = context;
+  const ingredient = recipe.ingredients.find((each) => each.key === key);
   const whole = lineOf(key, 1, context);
   const part = lineOf(key, share, context);
-  if (!whole || !part) return undefined;
-  const name = withCut(whole.name, cut && context.reword(cut));
+  if (!ingredient || !whole || !part) return undefined;
+  const { shortName } = ingredient;
+  const uncut = share < 1 && shortName ? reword(shortName) : whole.name;
+  const name = withCut(uncut, cut && reword(cut), ingredient);
   if (!whole.amount) return { text: name };
   const text = share < 1 ? partText(part, name) : amountAndName({ ...whole, name });
   return { text, kind: 'amount', source: { key, share } } satisfies Span;
 }
 
-function volumeSpan(millilitres: number, { measures }: TextContext): Span {
+function volumeSpan(millilitres: number, { measures, isYield }: TextContext): Span {
   const text =
     measures === 'us'
-      ? formatUsVolume(millilitres / ML_PER_TSP)
-      : formatMetricVolume(roundFigure(millilitres));
+      ? formatUsVolume(millilitres / ML_PER_TSP, isYield ? GARNISH_TOLERANCE : TOLERANCE)
+      : formatMetricVolume(isYield ? roughFigure(millilitres) : roundFigure(millilitres));
   return { text: joinUnits(text), kind: 'amount' };
 }
 
 /** What a reference without forms reads as. Only amounts come back marked. */
 export function resolve(reference: string, context: TextContext): Span {
-  const { recipe, servings, measures, seconds, mode } = context;
+  const { recipe, servings, measures, seconds, mode, isYield } = context;
   const { name, argument, share } = parse(reference, context);
-  if (name === 'rounds') return { text: inWords(planRounds(recipe, servings).count) };
+  if (name === 'rounds') {
+    const { count } = planRounds(recipe, servings);
+    return { text: isYield ? String(count) : inWords(count) };
+  }
   if (name === 'time' && seconds) {
     const part = roundToStep(seconds * share, seconds > 1800 ? 300 : seconds > 300 ? 60 : 5);
     return { text: formatDuration(share < 1 ? part : seconds, mode) };

@@ -7,7 +7,7 @@ import { scaleQuantity } from './quantity';
 import type { TextContext } from './references';
 import { stepRounds, type StepRounds } from './rounds';
 import { plainText, type Span } from './spans';
-import { renderStepText, renderText } from './template';
+import { renderRepeatedText, renderText } from './template';
 import { forCount, totalTimes } from './times';
 import { capitalise, type Reword } from './wording';
 
@@ -85,15 +85,17 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
 
   function scaleStep(step: Step): ScaledStep {
     const seconds = secondsOf(step);
+    const rounds = stepRounds(recipe, step.order, servings);
+    const render = rounds.count > 1 ? renderRepeatedText : renderText;
     return {
       order: step.order,
       imageKey: step.imageKey,
       action: plain(step.action),
-      detailed: renderStepText(step.detailText, { ...context, seconds }),
-      compact: renderStepText(step.compactText, { ...context, seconds, mode: 'compact' }),
+      detailed: render(step.detailText, { ...context, seconds }),
+      compact: render(step.compactText, { ...context, seconds, mode: 'compact' }),
       timer: seconds === null ? null : { seconds, label: plain(step.timerLabel ?? step.action) },
       choosesDoneness: step.choosesDoneness ?? false,
-      rounds: stepRounds(recipe, step.order, servings),
+      rounds,
     };
   }
 
@@ -107,7 +109,7 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
     steps: recipe.steps.map(scaleStep),
     finishTip: renderText(recipe.finishTip, context),
     ...totalTimes(recipe, servings, secondsOf),
-    makes: plain(recipe.makes ?? '') || null,
+    makes: plainText(renderText(recipe.makes ?? '', { ...context, isYield: true })) || null,
     leftover: spare && leftoverRecipeId ? { ...spare, recipeId: leftoverRecipeId } : null,
   };
 }

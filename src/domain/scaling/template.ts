@@ -1,3 +1,4 @@
+import type { ViewMode } from './options';
 import { resolve, takesSecondForm, unresolved, type TextContext } from './references';
 import { planRounds } from './rounds';
 import { proseSpans, type Span } from './spans';
@@ -8,12 +9,16 @@ const PLAIN_REFERENCE = /\{([^{}|]+)\}/g;
 const INNERMOST_CHOICE = /\{([^{}|]+)\|([^{}|]*)\|([^{}|]*)\}/g;
 /** A plain reference waits in angle brackets while the choices around it are made. */
 const WAITING_REFERENCE = /<([^<>]+)>/;
-/** Up to the end of the last sentence that gives an amount for a round. */
-const THROUGH_PART_FOR_ROUND = /^.*<[^<>]+\/round\b.*?\.(?= |$)/;
+/** An amount for a round, with the name of a mixture. A count of cups or bowls is not one. */
+const ROUND_AMOUNT = /<(?!number:|each:)[^<>]+\/round\b[^<>]*>(?: of the \w+)?/g;
+const THROUGH_LAST_ROUND_AMOUNT = new RegExp(`^.*${ROUND_AMOUNT.source}.*?\\.(?= |$)`);
 
 const LAST_ROUND = {
-  detailed: 'In the last round, use the rest.',
-  compact: 'Last round: the rest.',
+  detailed: {
+    one: '(in the last round, the rest)',
+    several: 'In the last round, use the rest of each.',
+  },
+  compact: { one: '(last round: the rest)', several: 'Last round: the rest of each.' },
 };
 
 function choose(template: string, context: TextContext): string {
@@ -55,10 +60,17 @@ function spansOf(wording: string, context: TextContext): Span[] {
 export const renderText = (template: string, context: TextContext) =>
   spansOf(wordingOf(template, context), context);
 
-/** A step that gives a round's amount also tells of a smaller last round. */
-export function renderStepText(template: string, context: TextContext): Span[] {
+/** A lone amount has the note beside it, where it cannot be taken to mean anything else. */
+function withLastRound(wording: string, mode: ViewMode): string {
+  const { one, several } = LAST_ROUND[mode];
+  return wording.match(ROUND_AMOUNT)?.length === 1
+    ? wording.replace(ROUND_AMOUNT, `$& ${one}`)
+    : wording.replace(THROUGH_LAST_ROUND_AMOUNT, `$& ${several}`);
+}
+
+/** A repeated step that gives a round's amount also tells of a smaller last round. */
+export function renderRepeatedText(template: string, context: TextContext): Span[] {
   const wording = wordingOf(template, context);
   const { lastIsSmaller } = planRounds(context.recipe, context.servings);
-  const note = lastIsSmaller ? ` ${LAST_ROUND[context.mode]}` : '';
-  return spansOf(wording.replace(THROUGH_PART_FOR_ROUND, `$&${note}`), context);
+  return spansOf(lastIsSmaller ? withLastRound(wording, context.mode) : wording, context);
 }

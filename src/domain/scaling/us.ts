@@ -1,5 +1,5 @@
 import { countOf, formatFraction, isPlural } from './fractions';
-import { isWhole, nearest, roundest, roundToStep, TOLERANCE } from './quantity';
+import { atSteps, isWhole, nearest, roundest, roundToStep, TOLERANCE } from './quantity';
 import { formatSpoons, TSP_PER_CUP, TSP_PER_TBSP } from './spoons';
 
 export const GRAMS_PER_OUNCE = 28.35;
@@ -8,11 +8,9 @@ const OUNCES_PER_CAN = 14;
 const TSP_PER_STICK = 24;
 const QUARTER_CUP = TSP_PER_CUP / 4;
 const HALF_CUP = TSP_PER_CUP / 2;
+const TSP_PER_QUART = 4 * TSP_PER_CUP;
 /** In teaspoons: a cup's marks at 0, ¼, ⅓, ½, ⅔, ¾ and 1. */
 const CUP_MARKS = [0, 12, 16, 24, 32, 36, 48];
-
-const atSteps = (exact: number, steps: number[]) =>
-  steps.map((step) => Math.max(step, roundToStep(exact, step)));
 
 /** In teaspoons, from round to fussy. Half a tablespoon is a measure only beside a whole one. */
 function spoonChoices(teaspoons: number): number[] {
@@ -22,7 +20,13 @@ function spoonChoices(teaspoons: number): number[] {
   return [...tablespoons, ...small];
 }
 
+const cups = (teaspoons: number) => countOf(teaspoons / TSP_PER_CUP, 'cup', 'cups');
+
 export function formatUsVolume(teaspoons: number, tolerance = TOLERANCE): string {
+  // Half a cup is near enough from one quart on, and a whole cup from two.
+  if (teaspoons >= TSP_PER_QUART) {
+    return cups(roundToStep(teaspoons, teaspoons < 2 * TSP_PER_QUART ? HALF_CUP : TSP_PER_CUP));
+  }
   const marks = CUP_MARKS.map((mark) => mark + TSP_PER_CUP * Math.floor(teaspoons / TSP_PER_CUP));
   const mark = nearest(marks.filter(Boolean), teaspoons);
   const quarter = QUARTER_CUP * Math.floor(teaspoons / QUARTER_CUP);
@@ -31,7 +35,6 @@ export function formatUsVolume(teaspoons: number, tolerance = TOLERANCE): string
       ? spoonChoices(teaspoons)
       : [nearest([quarter + TSP_PER_TBSP, quarter + 2 * TSP_PER_TBSP], teaspoons)];
   const chosen = roundest([mark, ...others], teaspoons, tolerance);
-  const cups = (inTeaspoons: number) => countOf(inTeaspoons / TSP_PER_CUP, 'cup', 'cups');
   if (chosen === mark) return cups(mark);
   if (teaspoons < HALF_CUP) return formatSpoons(chosen);
   return `${cups(quarter)} + ${formatSpoons(chosen - quarter)}`;
@@ -62,6 +65,10 @@ export function formatCans(ounces: number): string {
   const size = `${OUNCES_PER_CAN} oz`;
   if (!isWhole(cans * 4)) {
     return `${formatOunces(ounces)} (from ${isPlural(cans) ? `${size} cans` : `a ${size} can`}) of`;
+  }
+  // "½ can (14 oz)" could be read as 14 oz.
+  if (cans < 1) {
+    return `${formatFraction(cans * OUNCES_PER_CAN)} oz (${formatFraction(cans)} of a ${size} can) of`;
   }
   return `${countOf(cans, `can (${size})`, `cans (${size} each)`)} of`;
 }

@@ -20,6 +20,12 @@ test('a step knows how often it is done, and with which others', () => {
   expect(rounds(2)[2]).toEqual({ count: 1, firstStep: 3, lastStep: 3 });
 });
 
+test('only a repeated step tells of the last round', () => {
+  const [once, , repeated] = page('egg-muffins', 7).steps.map(({ detailed }) => read(detailed));
+  expect(once).toMatch(/20 g of the butter\.$/);
+  expect(repeated).toContain('80 g of the cheese (in the last round, the rest)');
+});
+
 test('the total follows the rounds, and hands-on time shows only beside a long wait', () => {
   expect(page('french-omelette', 2)).toMatchObject({ totalMinutes: 10, handsOnMinutes: null });
   expect(page('french-omelette', 8).totalMinutes).toBe(30);
@@ -36,7 +42,7 @@ test.each([
 });
 
 test('altitude reaches a boiling step, but the last pot’s size and start do not', () => {
-  const boil = { size: 'L', start: 'room', altitudeMetres: 1000 };
+  const boil = { ...SEA_LEVEL, size: 'L', start: 'room', altitudeMetres: 1000 };
   const { timer, compact } = page('soy-marinated-eggs', 4, 'metric', boil).steps[1];
   expect(timer.seconds).toBe(495);
   expect(read(compact)).toContain('8 min 15 sec');
@@ -44,9 +50,11 @@ test('altitude reaches a boiling step, but the last pot’s size and start do no
 
 test('a recipe says what it makes and what it leaves', () => {
   expect(page('hollandaise', 4)).toMatchObject({
-    makes: 'about 240\u00a0ml',
+    makes: 'about 250\u00a0ml',
     leftover: { count: 4, part: 'white', recipeId: 'meringues' },
   });
+  expect(page('mayonnaise', 7, 'us').makes).toBe('about 1¼\u00a0cups');
+  expect(page('tamagoyaki', 7).makes).toBe('4 rolls');
   expect(page('meringues', 3).leftover).toMatchObject({ count: 3, part: 'yolk' });
   expect(page('french-toast', 4)).toMatchObject({ makes: null, leftover: null });
 });
