@@ -4,7 +4,6 @@ import { createBoiling } from './boiling';
 import type { Context } from './context';
 import { createDishes } from './dishes';
 import { createLog } from './log/createLog';
-import { createPhotoDraft } from './log/photoDraft';
 import { createRewards } from './rewards';
 import { createSaved, STATE_KEY } from './saved/createSaved';
 import { withSettings, type Settings } from './saved/state';
@@ -31,7 +30,7 @@ export function createKitchen(services: KitchenServices) {
   const ticker = createTicker(context);
   const alertSync = createAlertSync(context);
   const timers = createTimers(context, ticker, rewards, alertSync.askOnce);
-  const log = createLog(context, timers, rewards);
+  const { drafts, ...log } = createLog(context, timers, rewards);
   const matchRinger = createRinger(context);
   const alertResponses = createAlertResponses(context, timers, alertSync);
 
@@ -58,7 +57,7 @@ export function createKitchen(services: KitchenServices) {
     });
     storage.onOutsideChange((key) => {
       if (key === STATE_KEY) void saved.sync();
-      else if (key.startsWith('log/')) void log.view.refresh(key);
+      else if (key.startsWith('log/')) void log.view.refresh(key).then(log.latestNotes.refresh);
     });
     refresh();
   }
@@ -85,7 +84,7 @@ export function createKitchen(services: KitchenServices) {
     rewards,
     statistics,
     log,
-    photoDraft: createPhotoDraft(context),
+    drafts,
 
     uses24HourClock: device.uses24HourClock,
 

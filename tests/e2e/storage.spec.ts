@@ -1,5 +1,7 @@
+import { LOSS_KINDS } from '../../src/application/saved/losses';
 import { storedKitchen, storedTimer } from '../fixtures/kitchens';
 import { cookOn, expect, test } from './support/cook';
+import { layoutFaults } from './support/layoutFaults';
 
 const storedState = (page) => page.evaluate(() => JSON.parse(localStorage.getItem('kitchen')));
 
@@ -72,4 +74,24 @@ test('damage is named until it is dismissed, and the rest is there', async ({ pa
   await cook.tap('Got it');
   await expect(notice).toBeHidden();
   await expect.poll(async () => (await storedState(page)).losses).toEqual([]);
+});
+
+test('a notice of every loss in large text scrolls, and leaves room for the screen', async ({
+  page,
+  context,
+  cook,
+}) => {
+  const losses = LOSS_KINDS.map((kind) => ({ kind, key: 'kitchen', count: 2 }));
+  const [{ name, value }] = storedKitchen({});
+  await cook.store([{ name, value: JSON.stringify({ ...JSON.parse(value), losses }) }]);
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.goto('/recipes/crepes/log');
+  await expect(cook.text('A setting could not be read')).toBeInViewport();
+  await expect(cook.button('Save')).toBeInViewport({ ratio: 1 });
+  expect(await page.evaluate(layoutFaults)).toEqual([]);
+  await page.mouse.move(160, 140);
+  await page.mouse.wheel(0, 9000);
+  await expect(cook.button('Got it')).toBeInViewport({ ratio: 1 });
 });

@@ -1,6 +1,8 @@
 import { expect, test } from '@jest/globals';
+import { storedEgg, storedKitchen } from '../fixtures/kitchens';
 import { launch } from './support/cook';
 
+const RINGING = { ...storedEgg('egg', 60), endsAt: '2020-01-01T00:00:00.000Z' };
 const path = '/recipes/french-toast/log';
 
 test('acceptance 10: Framed photo', async () => {
@@ -50,10 +52,71 @@ test('a refused camera says why, and works once it is allowed in the settings', 
   await cook.tap('Save to Photos');
   expect(cook.reads()).toContain('Saved to Photos.');
   expect(cook.phone.photos.saved).toEqual(['file:///cache/capture-1.jpg']);
+});
 
-  await cook.tap('Back');
+test('a note and a photo outlast Back and a relaunch, until they are discarded', async () => {
+  const cook = await launch({ path });
+  await cook.type('Note', 'Brioche next time');
+  for (const name of ['Take photo', 'Take photo', 'Save to Photos', 'Back']) await cook.tap(name);
+  expect(cook.title()).toBe('Home');
+
+  await cook.relaunch({ path });
+  expect(cook.labelled('Note').props.value).toBe('Brioche next time');
+  expect(cook.labelled('Your framed photo').props.source.uri).toBe('file:///cache/capture-1.jpg');
+  await cook.tap('Discard');
   expect(cook.title()).toBe('Discard this entry?');
   await cook.tap('Discard');
-  expect(cook.title()).not.toBe('Log entry');
-  expect(cook.phone.photoStore.files.size).toBe(0);
+  expect([cook.labelled('Note').props.value, cook.phone.photoStore.files.size]).toEqual(['', 0]);
+});
+
+test('Back asks before it throws away a shot, and the shot’s file then goes', async () => {
+  const cook = await launch({ path });
+  for (const name of ['Take photo', 'Take photo', 'Back']) await cook.tap(name);
+  expect(cook.title()).toBe('Discard this photo?');
+  await cook.tap('Cancel');
+  expect(cook.all('button', 'Save to Photos')).toHaveLength(1);
+  await cook.tap('Back');
+  await cook.tap('Discard');
+  expect(cook.title()).toBe('Log entry');
+  expect(cook.phone.photoStore.discarded).toEqual(['file:///cache/shot-1.jpg']);
+});
+
+test('the camera is held only while its screen is in view, and the shot waits', async () => {
+  const cook = await launch({ path, stored: storedKitchen({ timers: [RINGING] }) });
+  const { camera } = cook.phone;
+  const held = [];
+  for (const step of [
+    () => cook.tap('Take photo'),
+    () => cook.tap('Take photo'),
+    cook.leave,
+    cook.comeBack,
+    () => cook.tap('Take out'),
+    () => cook.tap('Back'),
+  ]) {
+    await step();
+    held.push(camera.previews);
+  }
+  expect(held).toEqual([1, 1, 0, 1, 0, 1]);
+  expect(cook.all('button', 'Save to Photos')).toHaveLength(1);
+});
+
+test('a busy camera says so, and works once it is free', async () => {
+  const cook = await launch({ path, prepare: ({ camera }) => (camera.isBusy = true) });
+  await cook.tap('Take photo');
+  expect(cook.reads()).toContain('The camera is busy or missing');
+  cook.phone.camera.isBusy = false;
+  for (const name of ['Try again', 'Take photo']) await cook.tap(name);
+  expect(cook.all('button', 'Save to Photos')).toHaveLength(1);
+});
+
+test('an entry whose photo has gone says so, and opens its recipe, which shows the note', async () => {
+  const cook = await launch({ path });
+  await cook.type('Note', 'Brioche next time');
+  for (const name of ['Take photo', 'Take photo', 'Save to Photos', 'Save']) await cook.tap(name);
+  cook.phone.photoStore.files.clear();
+  await cook.relaunch({ afterSeconds: 30 * 86_400, path: '/progress' });
+  expect(cook.reads()).toContain('This photo is no longer on this device.');
+  await cook.tap('French toast');
+  expect(cook.title()).toBe('French toast');
+  expect(cook.reads()).toContain('Brioche next time');
 });

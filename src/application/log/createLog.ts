@@ -5,22 +5,18 @@ import { isoTime, type Context } from '../context';
 import { withRewards, type Rewards } from '../rewards';
 import { createBackoff } from '../saved/backoff';
 import { NewerFormatError } from '../saved/format';
-import type { SavedState } from '../saved/state';
+import type { Draft, SavedState } from '../saved/state';
 import { finishDish } from '../timers/changes';
 import type { Timers } from '../timers/createTimers';
 import { checkCounts, checkPages } from './checkLog';
+import { createDrafts, withoutDraft } from './drafts';
+import { createLatestNotes } from './latestNotes';
 import { createLogPages, pageKey, pageOf } from './logPages';
 import { createLogView } from './logView';
-import type { DraftPhoto } from './photoDraft';
 import { createRecovery } from './recovery';
 import { createTrash, intoTrash, outOfTrash, photoName } from './trash';
 
-export interface LogDraft {
-  recipeId: string;
-  servings: number;
-  note: string;
-  photo: DraftPhoto | null;
-}
+type CookedDish = Pick<CookLog, 'recipeId' | 'servings'>;
 
 const succeeds = (work: Promise<unknown>) =>
   work.then(
@@ -36,7 +32,9 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
   const view = createLogView(context, pages);
   const trash = createTrash(context, pages);
   const recovery = createRecovery(context, pages);
+  const latestNotes = createLatestNotes(context, pages);
   const backoff = createBackoff(clock, sweep);
+  const saving = new Map<string, Promise<boolean>>();
 
   async function check() {
     await recovery.kitchens();
@@ -59,36 +57,49 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
     } catch (error) {
       if (!(error instanceof NewerFormatError)) backoff.failed();
     }
+    await latestNotes.refresh();
   }
 
-  async function append({ photo, ...draft }: LogDraft) {
+  async function append({ recipeId, servings }: CookedDish, draft: Draft | undefined) {
     await check();
+    // A photo whose file has gone does not hold up the note.
+    const photo = draft?.photo ? await photoStore.open(draft.photo.name) : null;
     const { logBook, logLength } = saved.store.getState();
     const now = clock.now();
     const id = device.uuid();
     const number = logLength + 1;
     const photoPath = photo && photoName(logBook, number, id);
-    const frameId = photo?.frameId ?? null;
-    const entry: CookLog = { ...draft, id, number, photoPath, frameId, createdAt: isoTime(now) };
+    const entry: CookLog = {
+      id,
+      number,
+      recipeId,
+      servings,
+      note: draft?.note.trim() ?? '',
+      photoPath,
+      frameId: (photo && draft?.photo?.frameId) ?? null,
+      createdAt: isoTime(now),
+    };
     const item = { id, pageKey: pageKey(logBook, pageOf(number)), photoPath };
 
     // A page of a newer release refuses here, before anything is written.
     await pages.edit(item.pageKey, (entries) => entries);
     // The entry starts out in the trash, so that a save that is cut short leaves nothing behind.
     await saved.commit(intoTrash(item));
-    if (photo && photoPath) await photoStore.keep(photo.uri, photoPath);
+    if (photo && photoPath) await photoStore.keep(photo.uri, photoPath).finally(photo.release);
     await pages.edit(item.pageKey, (entries) => [...entries, entry]);
 
-    // This one write shows the entry, gives its eggs and closes its timers.
-    const logged: Activity = { type: 'dishLogged', recipeId: draft.recipeId };
-    const finish = (before: SavedState) => finishDish(before, draft.recipeId, now);
+    // This one write shows the entry, gives its eggs, closes its timers and ends its draft.
+    const logged: Activity = { type: 'dishLogged', recipeId };
+    const finish = (before: SavedState) =>
+      finishDish(withoutDraft(recipeId)(before), recipeId, now);
     const { activities, boiledAt } = finish(saved.store.getState());
     await saved.commit((current) => ({
       ...outOfTrash([item])(withRewards(finish(current).state, [logged], now)),
       logLength: number,
     }));
 
-    timers.withdrawUndoFor(draft.recipeId);
+    view.setNewId(id);
+    timers.withdrawUndoFor(recipeId);
     rewards.announce([logged, ...activities], boiledAt, now);
   }
 
@@ -106,7 +117,7 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
   async function reset() {
     const logBook = device.uuid();
     const emptyLog = { logBook, logLength: 0, trash: [], resetTo: logBook, losses: [] };
-    await saved.commit((state) => ({ ...state, ...emptyLog, progress: NO_PROGRESS }));
+    await saved.commit((state) => ({ ...state, ...emptyLog, progress: NO_PROGRESS, drafts: {} }));
     session.setState({ hasNewerLog: false, hasRecovered: false });
   }
 
@@ -118,13 +129,20 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
 
   return {
     view,
+    latestNotes,
+    drafts: createDrafts(context, sweep),
     sweep,
     openPhoto: photoStore.open,
 
-    async add(draft: LogDraft) {
-      const stored = await succeeds(saved.withLock(() => append(draft)));
-      await (stored ? view.refresh() : sweep());
-      return stored;
+    /** Logs the dish with its draft. A second call while it is being saved joins the first. */
+    add(dish: CookedDish) {
+      const { recipeId } = dish;
+      const draft = saved.store.getState().drafts[recipeId];
+      const save =
+        saving.get(recipeId) ??
+        thenSweep(() => append(dish, draft)).finally(() => saving.delete(recipeId));
+      saving.set(recipeId, save);
+      return save;
     },
 
     remove: (entry: CookLog) => thenSweep(() => discard(entry)),

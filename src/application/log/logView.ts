@@ -9,11 +9,13 @@ export interface LogView {
   /** Newest first. */
   entries: CookLog[];
   status: 'unread' | 'read' | 'failed';
+  /** The entry that has just been saved, until the cook has been shown it. */
+  newId: string | null;
 }
 
 /** The part of the log that has been scrolled to. Pages are read only as they are needed. */
 export function createLogView({ services: { storage }, saved }: Context, pages: LogPages) {
-  const store = createStore<LogView>(() => ({ entries: [], status: 'unread' }));
+  const store = createStore<LogView>(() => ({ entries: [], status: 'unread', newId: null }));
   const loaded = new Map<string, CookLog[]>();
 
   function shownEntries() {
@@ -63,6 +65,8 @@ export function createLogView({ services: { storage }, saved }: Context, pages: 
       const { entries, status } = store.getState();
       if (status !== 'unread') await fill(Math.max(entries.length, ENTRIES_PER_LOAD), changedKey);
     },
+
+    setNewId: (newId: string | null) => store.setState({ newId }),
 
     setPage(key: string, entries: CookLog[]) {
       if (loaded.has(key)) loaded.set(key, entries);

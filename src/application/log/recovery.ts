@@ -5,6 +5,7 @@ import { mergeKitchens } from '../saved/mergeKitchens';
 import { kitchenFormat, LOG_PAGE_FORMAT } from '../saved/schema';
 import { copiesAmong, setAside, type Copy } from '../saved/setAside';
 import { isResetting, pagesAmong, type LogPages } from './logPages';
+import { NOTE_INDEX_KEY } from './noteIndex';
 
 /** Brings back what an earlier launch set aside whole. For use inside the lock. */
 export function createRecovery({ services, saved, session }: Context, pages: LogPages) {
@@ -56,6 +57,8 @@ export function createRecovery({ services, saved, session }: Context, pages: Log
           const { logBook, logLength } = saved.store.getState();
           const length = pagesAmong([originalKey])[0]?.book === logBook ? logLength : Infinity;
           let isBack = false;
+          // Only here can a full page gain entries, which its index would not know of.
+          await storage.remove(NOTE_INDEX_KEY);
           await pages.edit(originalKey, (entries) => {
             // A number that is taken or not yet reached means that the log has been reset since.
             const lost = content.entries.filter(

@@ -9,6 +9,7 @@ export const LOSS_KINDS = [
   'dishes',
   'settings',
   'progress',
+  'drafts',
   'logEntries',
   'logPage',
   'logMissing',
@@ -42,7 +43,7 @@ export function kitchenLosses(key: string, decoded: Decoded<SavedState> | null):
   const { content, stored, damaged } = decoded;
 
   function lossOf(field: string) {
-    if (field === 'progress' || field === 'dishes') return loss(field);
+    if (field === 'progress' || field === 'dishes' || field === 'drafts') return loss(field);
     if (field !== 'timers') return loss('settings');
     if (!Array.isArray(stored.timers)) return loss('timers');
     const leftOut = sizeOf(stored.timers) - content.timers.length;

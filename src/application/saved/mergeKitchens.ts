@@ -56,6 +56,7 @@ export function mergeKitchens(
     ...{ logBook, logLength, trash, resetTo, losses, recovered },
     timers: [...current.timers, ...timers].slice(0, MAX_ACTIVE_TIMERS),
     dishes: { ...earlier.dishes, ...current.dishes },
+    drafts: { ...earlier.drafts, ...current.drafts },
     settings: {
       ...fillIn(settings, earlier.settings, defaults.settings),
       // An id shows that the cook has used the switch since, so "off" is then a choice.

@@ -7,6 +7,7 @@ const toFormat2: Migration = [
   add('resetTo', () => null),
   add('losses', () => []),
   add('recovered', () => []),
+  add('drafts', () => ({})),
   add('boil.tasteSec', () => 0),
   add('timers.*.earlierSec', () => 0),
   add('timers.*.egg.tasteSec', () => 0),

@@ -95,6 +95,15 @@ const dish = v.object({
   touchedAt: moment,
 });
 
+/** Unlike the name of any photo in the log, so that erasing a draft can never take one. */
+export const DRAFT_PHOTO_NAME = /^draft-[\w-]+\.jpg$/;
+
+const draft = v.object({
+  id,
+  note: v.fallback(text, ''),
+  photo: orNull(v.object({ name: v.pipe(text, v.regex(DRAFT_PHOTO_NAME)), frameId: text })),
+});
+
 const pot = v.object({ ...eggChoices, levels: v.pipe(levels, v.minLength(1)) });
 
 const recipeProgress = (key: string) =>
@@ -133,6 +142,7 @@ export const kitchenFormat = (first: SavedState): Format<SavedState> => ({
       recipes: recordOf(recipeId, recipeProgress),
       badges: recordOf(badgeId, () => moment),
     }),
+    drafts: recordOf(recipeId, () => draft),
     logBook: id,
     logLength: count,
     trash: listOf(v.object({ id, pageKey: text, photoPath: orNull(text) })),

@@ -16,8 +16,16 @@ export interface Settings {
   silentSwitchExplained: boolean;
 }
 
+/** A log entry that is being written. It has a note, a photo or both. */
+export interface Draft {
+  id: string;
+  note: string;
+  photo: { name: string; frameId: string } | null;
+}
+
 export interface Trashed {
   id: string;
+  /** The stored entry that holds it: a page of the log, or the main entry for a draft. */
   pageKey: string;
   photoPath: string | null;
 }
@@ -35,11 +43,13 @@ export interface SavedState {
   eggToRate: Pick<Egg, 'size' | 'start' | 'level'> | null;
   settings: Settings;
   progress: Progress;
+  /** By recipe. */
+  drafts: Record<string, Draft>;
   /** Names the pages and photos of new log entries. A reset starts a new book. */
   logBook: string;
   /** The number of the book's latest entry, deleted or not. */
   logLength: number;
-  /** Log entries that are hidden and still have to be erased. */
+  /** Log entries and drafts that are hidden and still have to be erased. */
   trash: Trashed[];
   /** The book that a reset started, until all that came before it has been erased. */
   resetTo: string | null;
@@ -69,6 +79,7 @@ export const BLANK_STATE: SavedState = {
     silentSwitchExplained: false,
   },
   progress: NO_PROGRESS,
+  drafts: {},
   logBook: '',
   logLength: 0,
   trash: [],

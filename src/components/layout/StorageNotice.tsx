@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
 import { faultText, reportText } from '@/application/saved/notices';
 import { t } from '@/i18n';
@@ -11,7 +11,13 @@ export function StorageNotice() {
   const report = useSession((session) => reportText(session, losses));
   if (!fault && !report) return null;
   return (
-    <View style={[layout.stack, styles.inset]}>
+    // It takes the keyboard's focus so that it can be scrolled, as it may have nothing to tap.
+    <ScrollView
+      persistentScrollbar
+      tabIndex={0}
+      style={styles.bounded}
+      contentContainerStyle={[layout.stack, styles.inset]}
+    >
       {fault && <Notice urgent message={fault} />}
       {report !== '' && (
         <Notice
@@ -20,10 +26,11 @@ export function StorageNotice() {
           action={{ title: t('common.gotIt'), onPress: kitchen.dismissStorageReport }}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  bounded: { flexGrow: 0, maxHeight: '25%' },
   inset: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -44,5 +44,7 @@ export const errors = {
   notFoundMessage: 'This page does not exist, or its timer has already ended.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your timers are still running, and your saved data is safe.',
+  loadTitle: 'This screen could not be loaded',
+  loadMessage: 'Check your connection and try again. Your timers are running, and nothing is lost.',
   tryAgain: 'Try again',
 } as const;

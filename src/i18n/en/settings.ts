@@ -25,7 +25,7 @@ export const settings = {
   reset: 'Reset progress',
   resetTitle: 'Reset your progress?',
   resetMessage:
-    'This deletes your eggs, badges, read marks and kitchen log with its photos. Timers and settings stay. It cannot be undone.',
+    'This deletes your eggs, badges, read marks and Recently opened, your kitchen log with its photos, unsaved notes and photos, and any copy of damaged data. Timers, dishes under way and settings stay. It cannot be undone.',
   resetConfirm: 'Reset',
   resetDone: 'Your progress was reset.',
   resetFailed: 'Your progress could not be reset. Nothing was changed.',
@@ -36,11 +36,11 @@ export const privacy = {
   sections: {
     device: {
       title: 'What stays on your device',
-      text: 'There is no account. Timers, progress, the kitchen log and settings are stored on this device only. The app takes no part in Android’s cloud backup. An iPhone backup, or a transfer to a new phone, may include the log’s photos and other app files.',
+      text: 'There is no account. Timers, progress, the kitchen log, unsaved entries and settings are stored on this device only. The app takes no part in Android’s cloud backup. An iPhone backup, or a transfer to a new phone, may include the log’s photos and other app files.',
     },
     photos: {
       title: 'Photos',
-      text: 'The camera is used only on the photo screen. Photos are framed on the device and never uploaded. The app can add a photo to your library but cannot read it, and it never uses the microphone.',
+      text: 'The camera is on only while the photo screen is in view. Photos are framed on the device and never uploaded. The app can add a photo to your library but cannot read it, and it never uses the microphone.',
     },
     pictures: {
       title: 'Recipe pictures',

@@ -18,6 +18,7 @@ export const storage = {
     dishes: 'What you chose for a dish could not be read. Check its servings.',
     settings: 'A setting could not be read and is back at its default.',
     progress: 'Part of your progress could not be read, and was counted again from the rest.',
+    drafts: 'A note or photo that you had not saved yet could not be read.',
     logEntries_one: 'An entry in your kitchen log could not be read.',
     logEntries_other: '{{count}} entries in your kitchen log could not be read.',
     logPage: 'Up to {{count}} entries in your kitchen log could not be read.',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
-import type { DraftPhoto } from '@/application/log/photoDraft';
+import { useStore } from 'zustand';
+import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Photo } from '@/components/common/Photo';
@@ -8,12 +8,9 @@ import { t } from '@/i18n';
 import { navigation } from '@/navigation/actions';
 import { layout } from '@/theme';
 
-interface Props {
-  recipeId: string;
-  photo: DraftPhoto | null;
-}
-
-export function AttachedPhoto({ recipeId, photo }: Props) {
+export function AttachedPhoto({ recipeId }: { recipeId: string }) {
+  const photo = useSaved(({ drafts }) => drafts[recipeId]?.photo);
+  const library = useStore(kitchen.drafts.libraryOutcomes, (all) => photo && all[photo.name]);
   const takePhoto = (
     <Button
       variant="outlined"
@@ -26,18 +23,20 @@ export function AttachedPhoto({ recipeId, photo }: Props) {
   if (!photo) return takePhoto;
   return (
     <View style={layout.stack}>
-      <Notice
-        urgent={photo.library === 'denied' || photo.library === 'failed'}
-        message={t(`photo.library.${photo.library}`)}
-      />
-      <Photo uri={photo.uri} />
+      {library && (
+        <Notice
+          urgent={library === 'denied' || library === 'failed'}
+          message={t(`photo.library.${library}`)}
+        />
+      )}
+      <Photo name={photo.name} />
       <View style={layout.wrap}>
         {takePhoto}
         <Button
           variant="outlined"
           grow={1}
           title={t('photo.remove')}
-          onPress={kitchen.photoDraft.clear}
+          onPress={() => kitchen.drafts.removePhoto(recipeId)}
         />
       </View>
     </View>

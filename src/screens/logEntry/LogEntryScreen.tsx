@@ -1,6 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
 import { saveFailedText } from '@/application/saved/notices';
@@ -14,14 +13,15 @@ import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import { MAX_NOTE_LENGTH, textLength } from '@/domain/input/text';
-import type { Recipe } from '@/domain/recipe';
+import type { RecipeEntry } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { lengthError } from '@/i18n/lengthError';
 import { openTab } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
-import { withRecipe } from '../errors/withRecipe';
+import { withRecipeEntry } from '../errors/withRecipeEntry';
 import { AttachedPhoto } from './AttachedPhoto';
-import { LeaveGuard } from './LeaveGuard';
+import { DiscardButton } from './DiscardButton';
 
 function TimersToClose({ recipeId }: { recipeId: string }) {
   const labels = useSaved(({ timers }) =>
@@ -30,34 +30,31 @@ function TimersToClose({ recipeId }: { recipeId: string }) {
   return labels ? <Notice icon="timer-outline" message={t('log.willClose', { labels })} /> : null;
 }
 
-function LogEntry({ recipe }: { recipe: Recipe }) {
+function LogEntry({ recipe, navigation }: ScreenProps<'LogEntry'> & { recipe: RecipeEntry }) {
   const [servings, setServings] = useState(() => servingsOf(kitchen.saved.getState(), recipe));
-  const [typed, setTyped] = useState('');
-  const [outcome, setOutcome] = useState<'saved' | 'failed' | null>(null);
-  const photo = useStore(kitchen.photoDraft.store, (draft) => draft.photo);
-  const isSaving = useRef(false);
+  const [refusal, setRefusal] = useState<'note' | 'storage' | null>(null);
+  const draft = useSaved(({ drafts }) => drafts[recipe.id]);
+  const saveFailed = useSession(saveFailedText);
 
-  const note = typed.trim();
-  const length = textLength(note);
+  const note = draft?.note ?? '';
+  const length = textLength(note.trim());
   const noteError = lengthError(t('log.note'), length, MAX_NOTE_LENGTH);
 
-  useEffect(() => kitchen.photoDraft.clear, []);
-  // Leaving waits for a render, in which the guard is lifted.
-  useEffect(() => {
-    if (outcome === 'saved') openTab('Progress');
-  }, [outcome]);
-
-  async function save() {
-    if (noteError || isSaving.current) return;
-    isSaving.current = true;
-    const stored = await kitchen.log.add({ recipeId: recipe.id, servings, note, photo });
-    isSaving.current = stored;
-    setOutcome(stored ? 'saved' : 'failed');
+  function type(text: string) {
+    setRefusal(null);
+    kitchen.drafts.setNote(recipe.id, text);
   }
 
-  const saveFailed = useSession(saveFailedText);
+  async function save() {
+    if (noteError) return setRefusal('note');
+    if (!(await kitchen.log.add({ recipeId: recipe.id, servings }))) return setRefusal('storage');
+    if (navigation.isFocused()) openTab('Progress');
+  }
+
+  // The field may be scrolled away, so the reason stands by the button that was tapped.
+  const reason = refusal && { note: noteError, storage: saveFailed }[refusal];
   const dock = (
-    <Dock details={outcome === 'failed' && <Notice urgent message={saveFailed} />}>
+    <Dock details={reason && <Notice urgent message={reason} />}>
       <Button grow={1} title={t('log.save')} onPress={save} />
     </Dock>
   );
@@ -78,15 +75,15 @@ function LogEntry({ recipe }: { recipe: Recipe }) {
           placeholder={t('log.noteExample')}
           hint={t('log.noteLength', { length, most: MAX_NOTE_LENGTH })}
           error={noteError}
-          value={typed}
-          onChangeText={setTyped}
+          value={note}
+          onChangeText={type}
         />
         <TimersToClose recipeId={recipe.id} />
-        <AttachedPhoto recipeId={recipe.id} photo={photo} />
+        <AttachedPhoto recipeId={recipe.id} />
+        {draft && <DiscardButton recipeId={recipe.id} />}
       </Page>
-      <LeaveGuard active={outcome !== 'saved' && (note !== '' || photo !== null)} />
     </Screen>
   );
 }
 
-export const LogEntryScreen = withRecipe(LogEntry);
+export const LogEntryScreen = withRecipeEntry<ScreenProps<'LogEntry'>>(LogEntry);

@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
+import { Photo } from '@/components/common/Photo';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
+import { openRecipe } from '@/navigation/actions';
 import { layout, useSurfaces } from '@/theme';
-import { StoredPhoto } from './StoredPhoto';
 
 export function LogCard({ entry }: { entry: CookLog }) {
   const surfaces = useSurfaces();
@@ -25,11 +27,13 @@ export function LogCard({ entry }: { entry: CookLog }) {
   return (
     <View testID="log-entry" style={[surfaces.card, layout.padded]}>
       <View style={layout.row}>
-        <Picture imageKey={`${imageKey}-thumb`} style={pictureStyles.small} />
-        <View style={layout.fill}>
-          <Text variant="label">{title}</Text>
-          <Text variant="caption">{`${dayText(entry.createdAt)} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
-        </View>
+        <Touchable onPress={() => openRecipe(entry.recipeId)} style={[layout.row, layout.fill]}>
+          <Picture imageKey={`${imageKey}-thumb`} style={pictureStyles.small} />
+          <View style={layout.fill}>
+            <Text variant="label">{title}</Text>
+            <Text variant="caption">{`${dayText(entry.createdAt)} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
+          </View>
+        </Touchable>
         <IconButton
           icon="trash-outline"
           label={t('log.delete', { title })}
@@ -37,7 +41,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
         />
       </View>
       {entry.note !== '' && <Text>{entry.note}</Text>}
-      {entry.photoPath && <StoredPhoto name={entry.photoPath} />}
+      {entry.photoPath && <Photo name={entry.photoPath} />}
       {isAsking && (
         <ConfirmDialog
           title={t('log.deleteTitle')}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect } from 'react';
-import { FlatList, View, type ListRenderItem } from 'react-native';
+import { useDeferredValue, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -10,10 +10,11 @@ import { usePageProps } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
-import { layout } from '@/theme';
+import { fontScaled, layout } from '@/theme';
 import { BadgeGrid } from './BadgeGrid';
 import { LogCard } from './LogCard';
 import { ProgressSummary } from './ProgressSummary';
+import { useScrollToNewEntry } from './useScrollToNewEntry';
 
 const { view } = kitchen.log;
 
@@ -28,16 +29,14 @@ const Summary = () => (
 /** The summary is a row too, because a FlatList that starts out empty can stay stuck that way. */
 type Row = CookLog | { id: 'summary' };
 
-const renderRow: ListRenderItem<Row> = ({ item }) =>
-  'note' in item ? <LogCard entry={item} /> : <Summary />;
-
 function LogFoot() {
   const { entries, status } = useStore(view.store);
   if (status === 'failed') {
     const action = { title: t('common.retry'), onPress: view.loadOlder };
     return <Notice urgent message={t('log.readFailed')} action={action} />;
   }
-  if (status === 'unread' || entries.length > 0) return null;
+  if (status === 'unread') return null;
+  if (entries.length > 0) return <View style={styles.roomForToast} />;
   return (
     <EmptyState icon="restaurant" title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
   );
@@ -56,17 +55,23 @@ function LogLoader() {
 function Log() {
   const entries = useStore(view.store, (state) => state.entries);
   const { contentContainerStyle, ...page } = usePageProps();
+  const list = useRef<FlatList<Row>>(null);
+  const onRowLayout = useScrollToNewEntry(list);
   return (
     <FlatList<Row>
       {...page}
+      ref={list}
       contentContainerStyle={[contentContainerStyle, layout.stack]}
       data={[{ id: 'summary' }, ...entries]}
-      renderItem={renderRow}
+      renderItem={({ item }) => (
+        <View onLayout={(event) => onRowLayout(item.id, event)}>
+          {'note' in item ? <LogCard entry={item} /> : <Summary />}
+        </View>
+      )}
       initialNumToRender={2}
       maxToRenderPerBatch={4}
       windowSize={7}
       onEndReached={entries.length ? view.loadOlder : undefined}
-
       ListFooterComponent={LogFoot}
     />
   );
@@ -78,3 +83,6 @@ export const ProgressScreen = () => (
     <LogLoader />
   </Screen>
 );
+
+/** The eggs that a first entry earns are announced below it, and not over it. */
+const styles = StyleSheet.create({ roomForToast: { height: fontScaled(96) } });

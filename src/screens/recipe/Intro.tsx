@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { durationText } from '@/components/recipes/durationText';
+import { LatestNote } from '@/components/recipes/LatestNote';
 import { recipeFacts } from '@/components/recipes/recipeFacts';
 import type { Recipe } from '@/domain/recipe';
 import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
@@ -21,6 +22,7 @@ export function Intro({ recipe, scaled }: { recipe: Recipe; scaled: ScaledRecipe
       <Text variant="label">{facts.filter(Boolean).join(' · ')}</Text>
       <Text>{summary}</Text>
       {recipe.softEgg && <Text variant="caption">{t('recipe.softEgg')}</Text>}
+      <LatestNote recipeId={recipe.id} />
     </View>
   );
 }

@@ -18,7 +18,12 @@ export function mockCamera({ camera, captures }) {
   }
 
   class CameraView extends Component {
-    componentDidMount = () => this.props.onCameraReady?.();
+    componentDidMount() {
+      camera.previews++;
+      if (camera.isBusy) this.props.onMountError({ message: 'Camera could not be started' });
+      else this.props.onCameraReady();
+    }
+    componentWillUnmount = () => void camera.previews--;
     takePictureAsync = async () => ({
       uri: `file:///cache/shot-${++camera.shots}.jpg`,
       width: 3024,

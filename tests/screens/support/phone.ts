@@ -20,7 +20,14 @@ export function newPhone({ stored = [], region = 'GB', online = true, ...display
     display: { width: 390, height: 844, fontScale: 1, colorScheme: 'light', ...display },
     inFront: true,
     /** `answer` is what the cook says when asked. Drawing the preview throws `fault`, if set. */
-    camera: { permission: 'undetermined', answer: 'granted', fault: null, shots: 0 },
+    camera: {
+      permission: 'undetermined',
+      answer: 'granted',
+      fault: null,
+      isBusy: false,
+      previews: 0,
+      shots: 0,
+    },
     photos: { answer: 'saved', saved: [] },
     /** For each picture that was captured from a view, the sources of the images in it. */
     captures: new Map(),

@@ -116,7 +116,7 @@ describe('Stop cooking', () => {
   test('cannot be undone once the dish is logged', async () => {
     const phone = await cooking();
     phone.app.timers.stopCooking(TOAST);
-    await phone.app.log.add({ recipeId: TOAST, servings: 2, note: '', photo: null });
+    await phone.app.log.add({ recipeId: TOAST, servings: 2 });
     expect(phone.undoToast()).toBeUndefined();
   });
 });

@@ -2,15 +2,10 @@ import { expect, test } from 'vitest';
 import { findRecipe } from '@/content/cookbook';
 import { startStep } from '../../doubles/steps';
 import { launchedPhone } from '../../doubles/testPhone';
+import { logDish } from '../storage/samples';
 
-const photo = { uri: 'file:///cache/composite.jpg', frameId: 'nest', library: 'saved' };
-const draft = (fields = {}) => ({
-  recipeId: 'french-toast',
-  servings: 3,
-  note: 'Good',
-  photo: null,
-  ...fields,
-});
+const photo = 'file:///cache/composite.jpg';
+const toast = { recipeId: 'french-toast', servings: 3 };
 
 async function shownEntries({ app }) {
   await app.log.view.loadNewest();
@@ -20,34 +15,21 @@ async function shownEntries({ app }) {
 test('acceptance 10: Framed photo, with saving to Photos refused', async () => {
   const phone = await launchedPhone();
   phone.photoLibrary.save = async () => 'denied';
-  await phone.app.photoDraft.saveAndAttach(photo.uri, 'nest');
-  const attached = phone.app.photoDraft.store.getState().photo;
-  expect(attached.library).toBe('denied');
-
-  await phone.app.log.add(draft({ photo: attached }));
+  await logDish(phone, { photo });
+  expect(Object.values(phone.app.drafts.libraryOutcomes.getState())).toEqual(['denied']);
   await phone.relaunch();
   const [entry] = await shownEntries(phone);
   expect(entry).toMatchObject({
     frameId: 'nest',
     photoPath: expect.stringMatching(/^[\w-]+\.jpg$/),
   });
-  expect(await phone.app.log.openPhoto(entry.photoPath)).toMatchObject({ uri: photo.uri });
-});
-
-test('a retaken or abandoned photo is deleted', async () => {
-  const phone = await launchedPhone();
-  for (const uri of ['first', 'second']) await phone.app.photoDraft.saveAndAttach(uri, 'nest');
-  phone.app.photoDraft.clear();
-  expect([phone.photoStore.discarded, phone.photoStore.files.size]).toEqual([
-    ['first', 'second'],
-    0,
-  ]);
+  expect(await phone.app.log.openPhoto(entry.photoPath)).toMatchObject({ uri: photo });
 });
 
 test('deleting an entry removes its photo and keeps the eggs', async () => {
   const phone = await launchedPhone();
-  await phone.app.log.add(draft({ photo }));
-  await phone.app.log.add(draft({ note: 'Kept' }));
+  await logDish(phone, { photo });
+  await logDish(phone, { note: 'Kept', photo: null });
   await phone.app.log.remove((await shownEntries(phone))[1]);
   await phone.relaunch();
   expect(await shownEntries(phone)).toMatchObject([{ note: 'Kept' }]);
@@ -60,19 +42,20 @@ test.each(['log/', 'kitchen'])(
     const phone = await launchedPhone();
     const recipe = findRecipe('french-toast');
     startStep(phone.app, recipe.id, 2);
+    await phone.app.drafts.attachPhoto(recipe.id, photo, 'nest');
     await phone.relaunch();
 
     phone.storage.refuses = (key) => key.startsWith(prefix);
-    expect(await phone.app.log.add(draft({ photo }))).toBe(false);
+    expect(await phone.app.log.add(toast)).toBe(false);
     expect([
       await shownEntries(phone),
       phone.state().progress.eggs,
       phone.timers().length,
-      phone.photoStore.files.size,
-    ]).toEqual([[], 0, 1, 0]);
+      [...phone.photoStore.files.keys()],
+    ]).toEqual([[], 0, 1, [phone.state().drafts[recipe.id].photo.name]]);
 
     phone.storage.refuses = () => false;
-    expect(await phone.app.log.add(draft({ photo }))).toBe(true);
+    expect(await phone.app.log.add(toast)).toBe(true);
     expect([
       (await shownEntries(phone)).length,
       phone.state().progress.eggs,
@@ -84,7 +67,7 @@ test.each(['log/', 'kitchen'])(
 test('2,000 logs with the heaviest notes stay far under 2 MB an entry, and open by the page', async () => {
   const phone = await launchedPhone();
   const note = '👩🏽‍❤️‍💋‍👨🏿'.repeat(200);
-  for (let count = 0; count < 2000; count++) await phone.app.log.add(draft({ note }));
+  for (let count = 0; count < 2000; count++) await logDish(phone, { note, photo: null });
   await phone.relaunch();
   const largest = Math.max(
     ...[...phone.storage.entries.values()].map((text) => Buffer.byteLength(text)),
@@ -102,7 +85,7 @@ test.each(['list', 'remove'])(
   'a photo folder that is slow to %s holds up no other write',
   async (call) => {
     const phone = await launchedPhone();
-    await phone.app.log.add(draft({ photo }));
+    await logDish(phone, { photo });
     const answer = phone.photoStore[call];
     phone.photoStore[call] = () => new Promise(() => {});
     void phone.app.log.remove((await shownEntries(phone))[0]);
@@ -120,7 +103,7 @@ test('a reset clears progress, log and photos, and leaves timers and settings', 
   phone.app.setSettings({ viewMode: 'compact' });
   phone.app.timers.startCustom('Rice', 600);
   phone.app.rewards.markRead('crepes');
-  await phone.app.log.add(draft({ photo, note: 'Private' }));
+  await logDish(phone, { photo, note: 'Private' });
   await phone.app.log.resetProgress();
 
   expect(await shownEntries(phone)).toEqual([]);

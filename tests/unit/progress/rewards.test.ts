@@ -50,7 +50,8 @@ test('statistics go out only while the switch is on, under one id, without the c
 
   statistics.setEnabled(true);
   const { statsId } = phone.state().settings;
-  await log.add({ recipeId: 'crepes', servings: 2, note: 'A secret', photo: null });
+  phone.app.drafts.setNote('crepes', 'A secret');
+  await log.add({ recipeId: 'crepes', servings: 2 });
   statistics.setEnabled(false);
   rewards.markRead('crepes');
   statistics.setEnabled(true);
@@ -76,9 +77,7 @@ test.each([
   const phone = await launchedPhone();
   phone.stats.send = send;
   phone.app.statistics.setEnabled(true);
-  expect(await phone.app.log.add({ recipeId: 'crepes', servings: 2, note: '', photo: null })).toBe(
-    true,
-  );
+  expect(await phone.app.log.add({ recipeId: 'crepes', servings: 2 })).toBe(true);
   expect(phone.toasts().map(({ tone }) => tone)).toEqual(['reward']);
   expect(phone.state().settings.lastSyncAt).toBeNull();
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { settle } from '../../doubles/manualClock';
-import { draft, fullKitchen, pageKey, phoneWith, SAMPLES, storedText, wholeLog } from './samples';
+import { fullKitchen, pageKey, phoneWith, SAMPLES, storedText, wholeLog } from './samples';
 
 const STARTS = {
   whole: () => fullKitchen(),
@@ -22,7 +22,10 @@ const STARTS = {
 };
 
 const ACTIONS = {
-  save: ({ app }, step) => app.log.add(draft({ note: `Step ${step}.` })),
+  type: async ({ app }, step) => (app.drafts.setNote('shakshuka', `Step ${step}.`), true),
+  attach: ({ app }, step) => app.drafts.attachPhoto('shakshuka', `Photo ${step}`, 'nest'),
+  discard: async ({ app }) => (app.drafts.discard('shakshuka'), true),
+  save: ({ app }) => app.log.add({ recipeId: 'shakshuka', servings: 2 }),
   reset: ({ app }) => app.log.resetProgress(),
   async remove(phone) {
     const [newest] = await wholeLog(phone);
@@ -43,8 +46,12 @@ async function outcome(phone) {
     cookCount,
     timers: phone.timers().map(({ id }) => id),
     shown: log.map(({ note, photoPath }) => [note, phone.photoStore.files.has(photoPath)]),
+    drafts: Object.values(phone.state().drafts).map(({ note, photo }) => [
+      note,
+      phone.photoStore.files.get(photo?.name),
+    ]),
     photos: phone.photoStore.files.size,
-    notes: [...new Set(storedText(phone).match(/(Note|Step) \d+\./g))].sort(),
+    notes: [...new Set(storedText(phone).match(/(Note|Step) \d+\.|Less cumin/g))].sort(),
   };
 }
 
@@ -121,7 +128,10 @@ test.each(Object.keys(STARTS))(
         ]);
       }
     });
-    const examples = [[['save', 'remove', 'remove', 'read', 'reset', 'save']]];
+    const examples = [
+      [['type', 'attach', 'save', 'remove', 'remove', 'read', 'attach', 'reset', 'save']],
+      [['attach', 'attach', 'discard']],
+    ];
     return fc.assert(property, { seed: 20270106, numRuns: 3, examples });
   },
 );

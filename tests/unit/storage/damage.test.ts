@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { reportText, saveFailedText } from '@/application/saved/notices';
 import {
   BOOK,
-  draft,
   fullKitchen,
+  logDish,
   openQuietly,
   pageKey,
   phoneWith,
@@ -89,7 +89,7 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
       const phone = await openSpoiled((_, { progress }) => Object.assign(progress, { cookCount }));
       expect(phone.state().progress).toEqual(fullKitchen(sample).kitchen.progress);
       expect(report(phone)).toMatch(/^Part of your progress/);
-      await phone.app.log.add(draft());
+      await logDish(phone);
       await phone.relaunch();
       expect([await numbers(phone), phone.photoStore.files.size]).toEqual([countDown(61, 1), 61]);
     },
@@ -107,7 +107,7 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
     const phone = await openSpoiled((stored) => delete stored[pageKey(index)]);
     expect(report(phone)).toBe(`Up to ${count} entries are missing from your kitchen log.`);
     phone.app.dismissStorageReport();
-    await phone.app.log.add(draft());
+    await logDish(phone);
     await phone.relaunch();
     expect([await numbers(phone), report(phone)]).toEqual([[61, ...left], '']);
     expect(phone.photoStore.files.size).toBe(61);
@@ -120,7 +120,7 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
     expect(report(phone)).toMatch(/^Part of your kitchen log was saved by a newer version/);
     phone.app.dismissStorageReport();
 
-    expect(await phone.app.log.add(draft())).toBe(false);
+    expect(await logDish(phone, { photo: null })).toBe(false);
     expect(saveFailedText(phone.app.session.getState())).toMatch(/newer version/);
     expect(phone.storage.entries.get(pageKey(2))).toBe(JSON.stringify(stored[pageKey(2)]));
     expect(phone.photoStore.files.size).toBe(60);
@@ -138,7 +138,7 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
     async (text) => {
       const phone = await openSpoiled((stored) => (stored.kitchen = text));
       expect(report(phone)).toMatch(/^Your timers, settings and progress could not be read/);
-      await phone.app.log.add(draft());
+      await logDish(phone);
       await phone.relaunch();
       expect(await numbers(phone)).toEqual([1, ...countDown(60, 1)]);
       expect(phone.state().progress).toMatchObject({ cookCount: 61, eggs: 610 });
@@ -249,7 +249,7 @@ describe('what 1.0.0 set aside', () => {
       settings: { statsEnabled: false, viewMode: 'compact' },
       losses: [],
     });
-    await phone.app.log.add(draft());
+    await logDish(phone);
     expect(await numbers(phone)).toEqual([4, 3, 1, ...countDown(60, 1)]);
   });
 

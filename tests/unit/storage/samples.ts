@@ -67,10 +67,13 @@ export async function wholeLog({ app }) {
 }
 
 export const storedText = (phone) => [...phone.storage.entries.values()].join('\n');
-export const draft = (fields = {}) => ({
-  recipeId: 'crepes',
-  servings: 2,
-  note: 'New note.',
-  photo: { uri: 'file:///cache/composite.jpg', frameId: 'nest', library: 'saved' },
-  ...fields,
-});
+
+/** Writes an entry as a cook does, and saves it. Resolves to whether all of it was stored. */
+export async function logDish(
+  { app },
+  { recipeId = 'crepes', note = 'New note.', photo = 'file:///cache/composite.jpg' } = {},
+) {
+  app.drafts.setNote(recipeId, note);
+  if (photo && !(await app.drafts.attachPhoto(recipeId, photo, 'nest'))) return false;
+  return app.log.add({ recipeId, servings: 2 });
+}

@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 import { settle } from '../../doubles/manualClock';
 import { launchedPhone } from '../../doubles/testPhone';
 import {
-  draft,
   fullKitchen,
   LATEST,
+  logDish,
   openQuietly,
   phoneWith,
   storedText,
@@ -110,7 +110,7 @@ test('two tabs that write at the same moment keep each other’s changes', async
   first.app.rewards.markRead('crepes');
   second.app.rewards.markRead('pancakes');
   second.app.rewards.markRead('crepes');
-  await Promise.all(tabs.map(({ app }, tab) => app.log.add(draft({ note: `Tab ${tab}` }))));
+  await Promise.all(tabs.map((tab) => logDish(tab)));
   await first.relaunch();
   expect(first.state().progress).toMatchObject({
     eggs: 30,

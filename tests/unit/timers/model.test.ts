@@ -121,10 +121,7 @@ const ACTIONS = {
     const recipeId = pick([toast.id, 'boiled-eggs'], n);
     const timers = [...model.timers].filter(([, each]) => each.recipeId === recipeId && !each.rang);
     if (n % 3) phone.app.timers.stopCooking(recipeId);
-    else
-      world.logged += Number(
-        await phone.app.log.add({ recipeId, servings: 2, note: '', photo: null }),
-      );
+    else world.logged += Number(await phone.app.log.add({ recipeId, servings: 2 }));
     model.finish(recipeId);
     assert.ok(
       phone
