@@ -12,7 +12,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Boil: undefined;
   AddTimer: undefined;
-  Timer: { id: string };
+  Timer: { id: string; ended?: 'pot' | 'timer' };
   Recipe: { id: string; step?: number };
   LogEntry: { id: string };
   PhotoFrame: { id: string };

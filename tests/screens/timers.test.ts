@@ -7,7 +7,7 @@ test('an egg is boiled to its alarm, across a relaunch', async () => {
   await cook.tap('Boil an egg');
   for (const choice of ['Jammy', 'Large', 'Fridge']) await cook.tap(choice);
   expect(cook.get('radio', 'Jammy')).toBeChecked();
-  expect(cook.reads()).toContain('6:30 + 0:30 large + 1:00 fridge, into boiling water');
+  expect(cook.reads()).toContain('6:30 + 0:30 large + 1:00 fridge');
   await cook.tap('Start');
   expect(cook.title()).toBe('Jammy egg');
   expect(cook.countdowns()).toEqual(['8:00']);
@@ -26,7 +26,7 @@ test('an egg is boiled to its alarm, across a relaunch', async () => {
   expect(cook.phone.sound.sounding).toBe(true);
 
   await cook.tap('Stop');
-  expect(cook.reads()).toContain('This timer is done');
+  expect(cook.reads()).toContain('The eggs are done');
   expect(cook.phone.sound.sounding).toBe(false);
   expect(cook.phone.system.alerts.size).toBe(0);
 });
@@ -107,4 +107,26 @@ test('a thumb that lands twice stops one alarm, but adds two minutes', async () 
   await cook.tap('+1 min', { after: 150 });
   expect(cook.countdowns()).toEqual(['12:00']);
   expect(standing()).toMatchObject([{ endsAt: cook.phone.clock.now() + 720_000 }]);
+});
+
+test('a new label and time reach the alert, and Add timer offers the first ones again', async () => {
+  const cook = await launch({ path: '/timers' });
+  const { clock, system } = cook.phone;
+  await cook.addTimer('Rice', '10');
+  await cook.tap('Rice');
+  await cook.tap('Edit timer');
+  await cook.type('Label', 'Brown rice');
+  await cook.type('Minutes', '12:30');
+  await cook.tap('Save');
+  expect([cook.title(), ...cook.countdowns()]).toEqual(['Brown rice', '12:30']);
+  expect(system.scheduled()).toMatchObject([
+    { label: 'Brown rice', fireAt: clock.now() + 750_000 },
+  ]);
+
+  for (const name of ['Back', 'Add timer', 'Again']) await cook.tap(name);
+  expect(cook.countdowns()).toEqual(['10:00', '12:30']);
+  expect(cook.get('tab', 'Timers')).toHaveAccessibleName(/2/);
+  await cook.tap('Close Rice');
+  await cook.tap('Dismiss');
+  expect(cook.all('button', 'Undo')).toHaveLength(0);
 });

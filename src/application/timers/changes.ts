@@ -1,4 +1,5 @@
 import type { Activity } from '@/domain/progress/rewards';
+import { potOf } from '@/domain/timers/follow';
 import { moveTimer, type Move } from '@/domain/timers/moves';
 import { isActive, nextStepOf, type Egg, type Timer } from '@/domain/timers/timer';
 import { isoTime } from '../context';
@@ -59,7 +60,7 @@ function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome
 
   const earned: Activity[] = isCompleted ? [{ type: 'eggBoiled', level: egg.level }] : [];
   if (isCompleted) state = withRewards(completeEgg(state, egg, now), earned, now);
-  const isPotOver = !state.timers.some((timer) => timer.egg?.pot === egg.pot);
+  const isPotOver = potOf(state.timers, former).length === 0;
   const boiledAt = isPotOver ? [...egg.boiledAt, ...earned.map(() => isoTime(now))] : [];
   return {
     state,

@@ -1,4 +1,5 @@
 import type { Dish } from '@/domain/dish';
+import { potOf } from '@/domain/timers/follow';
 import { advanceTimer, shiftEnd } from '@/domain/timers/moves';
 import type { Timer } from '@/domain/timers/timer';
 import type { Context } from '../context';
@@ -25,7 +26,10 @@ function restore(state: SavedState, offer: Offer, shift: number, now: number): S
   for (const former of offer.timers) {
     const index = timers.findIndex(({ id }) => id === former.id);
     // What the timer or its pot has gained since, a new label for one, is not part of the move.
-    const { label, step, egg, notificationId, liveActivityId } = timers[index] ?? former;
+    const { label, step, notificationId, liveActivityId } = timers[index] ?? former;
+    // A pot that was over meanwhile has had its eggs announced.
+    const boiledAt = potOf(state.timers, former)[0]?.egg?.boiledAt ?? [];
+    const egg = former.egg && { ...former.egg, boiledAt };
     const kept = { label, step, egg, notificationId, liveActivityId };
     const timer = advanceTimer({ ...shiftEnd(former, shift), ...kept }, now);
     if (index >= 0) timers[index] = timer;

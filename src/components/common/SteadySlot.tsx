@@ -1,29 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOLD_MS } from './useSteadyKeys';
+import { useIsHeld } from './useHold';
 
-interface Props {
-  /** While this differs from the last one, the slot does not shrink. */
-  revision?: unknown;
-  children: ReactNode;
-}
-
-/** A place in a list that keeps its height for a second when its content shrinks or leaves. */
-export function SteadySlot({ revision, children }: Props) {
+/** A place in a list that keeps its height after a tap, though its content shrinks or leaves. */
+export function SteadySlot({ children }: { children: ReactNode }) {
   const [height, setHeight] = useState(0);
-  const [settled, setSettled] = useState(revision);
-  const isHeld = !children || settled !== revision;
-
-  useEffect(() => {
-    if (settled === revision) return;
-    const timeout = setTimeout(() => setSettled(revision), HOLD_MS);
-    return () => clearTimeout(timeout);
-  }, [revision, settled]);
-
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.slot, isHeld && { minHeight: height }]}
+      style={[styles.slot, useIsHeld() && { minHeight: height }]}
     >
       {children}
     </View>

@@ -1,22 +1,16 @@
-import { useEffect, useState } from 'react';
-
-export const HOLD_MS = 1000;
+import { useState } from 'react';
+import { useIsHeld } from './useHold';
 
 /**
  * The keys of a list as it is drawn. When items leave or change places, the former keys stay until
- * the list has been left alone for a second, so that no other button slides under the thumb.
+ * a second after the last tap, so that no other button slides under the thumb.
  */
 export function useSteadyKeys(items: { id: string | number }[]) {
   const wanted = items.map(({ id }) => id);
   const [keys, setKeys] = useState(wanted);
-  if (wanted.some((key) => !keys.includes(key))) setKeys(wanted);
-
-  useEffect(() => {
-    const latest = items.map(({ id }) => id);
-    if (latest.join() === keys.join()) return;
-    const timeout = setTimeout(() => setKeys(latest), HOLD_MS);
-    return () => clearTimeout(timeout);
-  }, [items, keys]);
-
+  const isOutdated = useIsHeld()
+    ? wanted.some((key) => !keys.includes(key))
+    : wanted.join() !== keys.join();
+  if (isOutdated) setKeys(wanted);
   return keys;
 }

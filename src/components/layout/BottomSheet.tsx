@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { layout, makeStyles, radius, size, spacing } from '@/theme';
+import { Backdrop } from '../common/Backdrop';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useReducedMotion } from '../common/useReducedMotion';
@@ -32,12 +33,7 @@ export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props)
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + spacing.lg }]}
       >
-        <View
-          aria-hidden
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
+        <Backdrop onPress={onDismiss} />
         <View style={styles.sheet}>
           <RingingBar onLeave={onDismiss} />
           <SwipeDown onSwipe={onDismiss}>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { t } from '@/i18n';
 import { fontScaled, layout, makeStyles, radius, shadows, spacing } from '@/theme';
 import { AlertText } from '../common/AlertText';
+import { Backdrop } from '../common/Backdrop';
 import { Button, type Props as ButtonProps } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -19,6 +20,7 @@ export function Toast({ message, icon, isError, action, onDismiss }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.toast, isError && styles.error]}>
+      <Backdrop onPress={onDismiss} />
       <Touchable
         aria-label={t('common.dismiss', { message })}
         onPress={onDismiss}

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { needsHomeScreen } from '@/application/device';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
 import type { SessionState } from '@/application/session';
@@ -14,7 +15,7 @@ export function permissionAction(
 }
 
 /** Says what will not happen while timers run, and leads to the setting. */
-export function AlertNotice() {
+export function useAlertNotice(): ComponentProps<typeof Notice> | null {
   const hasTimers = useSaved(({ timers }) => timers.length > 0);
   const explained = useSaved(({ settings }) => settings.silentSwitchExplained);
   const permission = useSession((session) => session.permission);
@@ -26,21 +27,18 @@ export function AlertNotice() {
     const inBrowser = needsHomeScreen() ? 'needsHomeScreen' : 'blockedInBrowser';
     const off = action ? 'off' : inBrowser;
     const cause = permission === 'inexact' || permission === 'muted' ? permission : off;
-    return (
-      <Notice
-        icon="notifications-off-outline"
-        message={t(`timers.notice.${cause}`)}
-        action={action}
-      />
-    );
+    return { icon: 'notifications-off-outline', message: t(`timers.notice.${cause}`), action };
   }
-  if (failing) return <Notice urgent message={t('timers.notice.failing')} />;
+  if (failing) return { urgent: true, message: t('timers.notice.failing') };
   if (permission !== 'ringerOnly' || explained) return null;
   const onPress = () => kitchen.setSettings({ silentSwitchExplained: true });
-  return (
-    <Notice
-      message={t('timers.notice.silentSwitch')}
-      action={{ title: t('common.gotIt'), onPress }}
-    />
-  );
+  return {
+    message: t('timers.notice.silentSwitch'),
+    action: { title: t('common.gotIt'), onPress },
+  };
+}
+
+export function AlertNotice() {
+  const notice = useAlertNotice();
+  return notice && <Notice {...notice} />;
 }

@@ -67,7 +67,7 @@ export function RingingBar({ exceptId, onLeave }: Props) {
       {keys.map((id) => {
         const timer = timers.find((each) => each.id === id);
         return (
-          <SteadySlot key={id} revision={unshown}>
+          <SteadySlot key={id}>
             {timer && <Alarm timer={timer} note={noteFor(timer)} onLeave={onLeave} />}
           </SteadySlot>
         );

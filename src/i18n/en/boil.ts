@@ -20,6 +20,7 @@ export const boil = {
     fridge: '{{time}} fridge',
     altitude: '{{time}} altitude',
     taste: '{{time}} taste',
+    named: '{{name}}: {{sum}}',
     held: '{{sum}}, held at {{time}}',
   },
   clamped: {

@@ -4,6 +4,7 @@ export const timers = {
   limit: 'Close a timer to add another.',
   emptyTitle: 'No timers running',
   emptyMessage: 'Boil an egg, time a step of a recipe, or add a timer of your own.',
+  untitled: 'Timer',
   recipe: 'Recipe',
   edit: 'Edit timer',
   openRecipe: 'Open the recipe',

@@ -4,16 +4,18 @@ import { useSaved } from '@/application/kitchen';
 import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
 import { donenessLevels } from '@/content/doneness';
 import { boilTime, LAST_SOFT_LEVEL } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
-import { spacing } from '@/theme';
+import { layout, spacing } from '@/theme';
 import { Adjustments } from './Adjustments';
 import { BoilDock } from './BoilDock';
 import { BoilTips } from './BoilTips';
 import { Checklist } from './Checklist';
 import { DonenessCard } from './DonenessCard';
 import { EggChoices } from './EggChoices';
+import { AddToPot, PotSum } from './PotSum';
 import { useAltitudeField } from './useAltitudeField';
 import { usePot } from './usePot';
 
@@ -21,13 +23,15 @@ export function BoilScreen() {
   const conditions = useSaved(({ boil }) => boil);
   const choice = usePot();
   const altitude = useAltitudeField();
-  const lastSoft = choice.levels.findLast((level) => level <= LAST_SOFT_LEVEL);
+  const isTextHuge = useIsTextHuge();
+  const { levels } = choice.pot;
+  const lastSoft = levels.findLast((level) => level <= LAST_SOFT_LEVEL);
 
   return (
     <Screen
       staysAwake
       title={t('boil.title')}
-      dock={<BoilDock choice={choice} error={altitude.error} />}
+      dock={<BoilDock choice={choice} isBlocked={altitude.error !== null} isBare={isTextHuge} />}
     >
       <Page>
         <View>
@@ -39,7 +43,7 @@ export function BoilScreen() {
                 <DonenessCard
                   doneness={doneness}
                   time={boilTime(doneness.baseSeconds, conditions)}
-                  inPot={choice.levels.includes(doneness.level)}
+                  inPot={levels.includes(doneness.level)}
                   added={choice.added.includes(doneness.level)}
                   onPress={() => choice.pick(doneness.level)}
                 />
@@ -47,6 +51,12 @@ export function BoilScreen() {
                   <Text variant="caption" style={styles.note}>
                     {t('boil.softYolk')}
                   </Text>
+                )}
+                {isTextHuge && doneness.level === choice.picked?.level && (
+                  <View style={[layout.stack, styles.sum]}>
+                    <PotSum choice={choice} />
+                    <AddToPot choice={choice} />
+                  </View>
                 )}
               </Fragment>
             ))}
@@ -64,5 +74,6 @@ export function BoilScreen() {
 
 const styles = StyleSheet.create({
   levels: { gap: spacing.xs },
+  sum: { paddingBottom: spacing.ms },
   note: { paddingVertical: spacing.xxs },
 });

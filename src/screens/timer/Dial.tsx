@@ -22,7 +22,9 @@ function Face({ timer }: { timer: Timer }) {
   const size = Math.min(room, height * DIAL_SHARE_OF_HEIGHT);
   const length = useCountdownLength(timer);
   // As large as fits inside the ring, which is larger than any text setting would make it.
-  const fontSize = Math.round(size * Math.min(timer.egg ? 0.27 : 0.32, 1.3 / length));
+  const fontSize = Math.round(
+    size * Math.min(timer.egg ? 0.27 : 0.32, (timer.egg ? 1.15 : 1.3) / length),
+  );
   const ringing = isRinging(timer);
 
   return (
@@ -41,8 +43,7 @@ function Face({ timer }: { timer: Timer }) {
         timer={timer}
         variant="display"
         color={ringing ? 'onAccent' : 'onPrimary'}
-
-        style={{ fontSize, lineHeight: fontSize * 1.15, marginBottom: timer.egg ? size * 0.06 : 0 }}
+        style={{ fontSize, lineHeight: fontSize * 1.15, marginBottom: timer.egg ? size * 0.08 : 0 }}
       />
     </View>
   );
@@ -57,11 +58,17 @@ function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
         })
       : t('timers.paused'),
   );
-  const what = egg && t(`boil.conditions.${egg.start}`, { size: egg.size });
   return (
-    <Text variant="caption" color="onPrimary" style={layout.centredText}>
-      {what ? `${when} · ${what}` : when}
-    </Text>
+    <View>
+      <Text variant="largeLabel" color="onPrimary" style={layout.centredText}>
+        {when}
+      </Text>
+      {egg && (
+        <Text variant="caption" color="onPrimary" style={layout.centredText}>
+          {t(`boil.conditions.${egg.start}`, { size: egg.size })}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -79,7 +86,7 @@ export function Dial({ timer }: { timer: Timer }) {
   return (
     <View style={[styles.card, styles.ringing]}>
       <Face timer={timer} />
-      <Text variant="label" color="onAccent" style={layout.centredText}>
+      <Text variant="largeLabel" color="onAccent" style={layout.centredText}>
         {title === timer.label ? body : `${title}\n${body}`}
       </Text>
     </View>

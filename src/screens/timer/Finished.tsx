@@ -2,7 +2,9 @@ import { kitchen, useSaved } from '@/application/kitchen';
 import { nextText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { Dock } from '@/components/layout/Dock';
 import { TasteQuestion } from '@/components/timers/TasteQuestion';
+import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
 import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
 import type { Timer } from '@/domain/timers/timer';
@@ -10,49 +12,61 @@ import { t } from '@/i18n';
 import { followLink, goBack, showStarted } from '@/navigation/actions';
 import { useSurfaces } from '@/theme';
 
-/** The end of a pot from which at least one egg came out at its alarm. */
-export const endsBoiledPot = ({ egg, rang }: Timer) => !!egg && (rang || egg.boiledAt.length > 0);
+/** A pot's end counts as one only if some egg came out of it at its alarm. */
+export const endingOf = ({ egg, rang }: Timer) =>
+  egg && (rang || egg.boiledAt.length > 0) ? 'pot' : 'timer';
 
-/** Lies at the top of the page, clear of the thumb that has just tapped Stop. */
-export function Finished({ timer }: { timer: Timer }) {
+interface Props {
+  /** Unknown after a reload. */
+  timer?: Timer;
+  isPot: boolean;
+}
+
+const useUpNext = (timer?: Timer) =>
+  useSaved(({ dishes }) => (timer?.recipeId && timer.step ? dishes[timer.recipeId]?.upNext : null));
+
+export function Finished({ timer, isPot }: Props) {
   const surfaces = useSurfaces();
-  const { recipeId } = timer;
-  const upNext = useSaved(({ dishes }) => recipeId && timer.step && dishes[recipeId]?.upNext);
-  if (recipeId && upNext) {
-    return (
-      <EmptyState icon="checkmark-circle" title={t('timers.ended')} message={nextText(upNext)}>
-        <Button large title={t('recipe.nextStep')} onPress={() => followLink(recipeId, upNext)} />
-        <Button variant="outlined" title={t('common.done')} onPress={goBack} />
-      </EmptyState>
-    );
-  }
-  if (!endsBoiledPot(timer)) {
-    return (
-      <EmptyState
-        icon="checkmark-circle"
-        title={t('timers.ended')}
-        message={t('timers.endedOther')}
-      >
-        <Button title={t('common.done')} onPress={goBack} />
-      </EmptyState>
-    );
-  }
+  const upNext = useUpNext(timer);
+  const message = upNext
+    ? nextText(upNext)
+    : t(isPot ? 'timers.potEndedHint' : 'timers.endedOther');
   return (
     <>
       <EmptyState
         icon="checkmark-circle"
-        title={t('timers.potEnded')}
-        message={t('timers.potEndedHint')}
-      >
+        title={t(isPot ? 'timers.potEnded' : 'timers.ended')}
+        message={message}
+      />
+      {isPot && <TasteQuestion style={surfaces.card} />}
+    </>
+  );
+}
+
+export function FinishedDock({ timer, isPot }: Props) {
+  const upNext = useUpNext(timer);
+  const recipeId = timer?.recipeId;
+  const large = !useIsTextHuge();
+  const variant = upNext || isPot ? 'outlined' : 'filled';
+  return (
+    <Dock>
+      <Button large={large} grow={1} variant={variant} title={t('common.done')} onPress={goBack} />
+      {isPot && (
         <Button
-          large
-          icon="timer-outline"
+          large={large}
+          grow={9}
           title={t('timers.startIceBath', { time: clockText(ICE_BATH_SEC) })}
           onPress={() => showStarted(kitchen.timers.startIceBath())}
         />
-        <Button variant="outlined" title={t('common.done')} onPress={goBack} />
-      </EmptyState>
-      <TasteQuestion style={surfaces.card} />
-    </>
+      )}
+      {upNext && recipeId && (
+        <Button
+          large={large}
+          grow={9}
+          title={t('recipe.nextStep')}
+          onPress={() => followLink(recipeId, upNext)}
+        />
+      )}
+    </Dock>
   );
 }

@@ -1,48 +1,51 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { HOLD_MS } from '@/components/common/useSteadyKeys';
+import { StyleSheet, View } from 'react-native';
+import { kitchen } from '@/application/kitchen';
 import { Dock } from '@/components/layout/Dock';
 import { mainMove, MoveButton, SIDE_MOVES } from '@/components/timers/MoveButton';
+import { potOf } from '@/domain/timers/follow';
 import type { Timer } from '@/domain/timers/timer';
-import { size, spacing } from '@/theme';
+import { goBack } from '@/navigation/actions';
+import { layout, size, spacing } from '@/theme';
+import { endingOf } from './Finished';
 
-const ICONS = { pause: 'pause', resume: 'play', stop: undefined } as const;
+const LOOKS = {
+  pause: { icon: 'pause' },
+  resume: { icon: 'play' },
+  stop: { variant: 'accent' },
+} as const;
 
-interface Props {
-  timer: Timer;
-  afterClose: () => void;
-}
-
-export function TimerDock({ timer, afterClose }: Props) {
-  // The pot's next egg takes these same buttons, and must not get the second half of a double tap.
-  const [settledId, setSettledId] = useState(timer.id);
-  useEffect(() => {
-    if (settledId === timer.id) return;
-    const timeout = setTimeout(() => setSettledId(timer.id), HOLD_MS);
-    return () => clearTimeout(timeout);
-  }, [settledId, timer.id]);
-
-  const common = { timer, disabled: settledId !== timer.id };
-  const move = mainMove(timer);
+export function SideMoves({ timer }: { timer: Timer }) {
+  function leaveIfOver() {
+    const rest = potOf(kitchen.saved.getState().timers, timer);
+    if (rest.length === 0 && endingOf(timer) !== 'pot') goBack();
+  }
   return (
-    <Dock>
-      {SIDE_MOVES.map((each) => (
+    <View style={layout.wrap}>
+      {SIDE_MOVES.map((move) => (
         <MoveButton
-          {...common}
-          key={each}
-          move={each}
+          key={move}
+          timer={timer}
+          move={move}
           variant="outlined"
           grow={1}
-          afterMove={each === 'close' ? afterClose : undefined}
+          afterMove={move === 'close' ? leaveIfOver : undefined}
           style={styles.side}
         />
       ))}
-      <MoveButton {...common} large move={move} icon={ICONS[move]} style={styles.main} />
+    </View>
+  );
+}
+
+export function TimerDock({ timer, withSideMoves }: { timer: Timer; withSideMoves: boolean }) {
+  const move = mainMove(timer);
+  return (
+    <Dock details={withSideMoves && <SideMoves timer={timer} />}>
+      <MoveButton large timer={timer} move={move} grow={1} {...LOOKS[move]} style={styles.main} />
     </Dock>
   );
 }
 
 const styles = StyleSheet.create({
   side: { paddingHorizontal: spacing.sm },
-  main: { width: '100%', minHeight: size.hugeButton },
+  main: { minHeight: size.hugeButton },
 });

@@ -1,69 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
+import { SteadySlot } from '@/components/common/SteadySlot';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChips } from '@/components/timers/TimerChips';
-import { soonestFirst, type Timer } from '@/domain/timers/timer';
+import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
 import { t } from '@/i18n';
-import { goBack } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/routes';
 import { NotFoundScreen } from '../errors/NotFoundScreen';
 import { Dial } from './Dial';
 import { EditTimerSheet } from './EditTimerSheet';
-import { endsBoiledPot, Finished } from './Finished';
+import { endingOf, Finished, FinishedDock } from './Finished';
 import { OriginCard } from './OriginCard';
-import { TimerDock } from './TimerDock';
-
-const soonestOfPot = (timers: Timer[], { egg }: Timer) =>
-  soonestFirst(timers).find((timer) => egg && timer.egg?.pot === egg.pot);
+import { SideMoves, TimerDock } from './TimerDock';
+import { useShownTimer } from './useShownTimer';
 
 export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Timer'>) {
-  const named = useSaved(({ timers }) => timers.find(({ id }) => id === params.id));
-  const [lastSeen, setLastSeen] = useState(named);
-  const [isEditing, setEditing] = useState(false);
-  const ended = lastSeen?.id === params.id ? lastSeen : undefined;
-  const active = useSaved(({ timers }) => named ?? (ended && soonestOfPot(timers, ended)));
-  if (named && named !== lastSeen) setLastSeen(named);
-  if (!named && isEditing) setEditing(false);
+  const timer = useShownTimer(params.id);
+  const active = useSaved(({ timers }) => timers.find(({ id }) => id === timer?.id));
+  const [editedId, setEditedId] = useState<string>();
+  const isTextHuge = useIsTextHuge();
+  const isFocused = useIsFocused();
+  if (editedId && editedId !== active?.id) setEditedId(undefined);
 
+  // An ended timer is not stored, so the address keeps what a reload needs.
+  const id = timer?.id ?? params.id;
+  const ended = active ? undefined : timer ? endingOf(timer) : params.ended;
   useEffect(() => {
-    if (active && active.id !== params.id) navigation.setParams({ id: active.id });
-  }, [active, navigation, params.id]);
+    if (isFocused && (id !== params.id || ended !== params.ended)) {
+      navigation.setParams({ id, ended });
+    }
+  }, [ended, id, isFocused, navigation, params]);
 
-  const timer = active ?? ended;
-  if (!timer) return <NotFoundScreen />;
-
-  const afterClose = () => {
-    if (!endsBoiledPot(timer) && !soonestOfPot(kitchen.saved.getState().timers, timer)) goBack();
-  };
+  if (!active && !ended) return <NotFoundScreen />;
+  const finished = { timer, isPot: ended === 'pot' };
 
   return (
     <Screen
       staysAwake
-      showsTimer={timer.id}
-      showsDish={(!active && timer.step && timer.recipeId) || undefined}
-      title={timer.label}
+      showsTimer={id}
+      showsDish={(ended && timer?.step && timer.recipeId) || undefined}
+      title={timer?.label ?? t('timers.untitled')}
       action={
         active && (
           <IconButton
             ringed
             icon="pencil"
             label={t('timers.edit')}
-            onPress={() => setEditing(true)}
+            onPress={() => setEditedId(id)}
           />
         )
       }
-      dock={active && <TimerDock timer={active} afterClose={afterClose} />}
+      dock={
+        active ? (
+          <TimerDock timer={active} withSideMoves={!isTextHuge} />
+        ) : (
+          <FinishedDock {...finished} />
+        )
+      }
     >
       <Page>
-        {active ? <Dial timer={active} /> : <Finished timer={timer} />}
+        {active ? (
+          <SteadySlot>
+            <Dial timer={active} />
+          </SteadySlot>
+        ) : (
+          <Finished {...finished} />
+        )}
+        {active && isTextHuge && <SideMoves timer={active} />}
         <AlertNotice />
-        <TimerChips title={t('timers.alsoRunning')} exceptId={timer.id} />
-        <OriginCard timer={timer} />
+        <TimerChips title={t('timers.alsoRunning')} exceptId={id} />
+        {timer && <OriginCard timer={timer} />}
       </Page>
-      {active && isEditing && <EditTimerSheet timer={active} onDismiss={() => setEditing(false)} />}
+      {active && editedId && (
+        <EditTimerSheet timer={active} onDismiss={() => setEditedId(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -34,11 +34,7 @@ export function YolkPreview({ timer, egg, size }: Props) {
           </View>
         )}
       </View>
-      <Text
-        variant="tab"
-
-        color={timer.state === 'ringing' ? 'onAccent' : 'onPrimary'}
-      >
+      <Text variant="barLabel" color={timer.state === 'ringing' ? 'onAccent' : 'onPrimary'}>
         {t('timers.yolkNow', { name: reached?.name ?? t('timers.raw') })}
       </Text>
     </View>

@@ -19,6 +19,8 @@ const RING_SIZE = 52;
 const YOLK_SIZE = 38;
 /** Up to "+9:59" or "59:59". A longer time is set smaller, on a line of the same height. */
 const LONGEST_LARGE = 5;
+/** With large text a longer label would push Stop off a small screen. */
+const MOST_LABEL_LINES = 3;
 
 function Mark({ timer }: { timer: Timer }) {
   const yolk = timer.egg && findDoneness(timer.egg.level);
@@ -60,7 +62,7 @@ export function TimerCard({ timer }: { timer: Timer }) {
         <Touchable onPress={() => openTimer(timer.id)} style={[layout.row, styles.summary]}>
           <Mark timer={timer} />
           <View style={layout.fill}>
-            <Text variant="label" color={color}>
+            <Text variant="label" color={color} numberOfLines={MOST_LABEL_LINES}>
               {timer.label}
             </Text>
             <Countdown
@@ -69,7 +71,7 @@ export function TimerCard({ timer }: { timer: Timer }) {
               color={color}
               style={isLong && styles.long}
             />
-            {timer.step && (
+            {origin && (
               <Text variant="caption" color={color}>
                 {origin}
               </Text>

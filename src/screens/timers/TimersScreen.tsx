@@ -4,18 +4,21 @@ import { useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SteadySlot } from '@/components/common/SteadySlot';
+import { useStartHold } from '@/components/common/useHold';
 import { useSteadyKeys } from '@/components/common/useSteadyKeys';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { AlertNotice } from '@/components/timers/AlertNotice';
+import { useIsCramped } from '@/components/layout/useIsCramped';
+import { AlertNotice, useAlertNotice } from '@/components/timers/AlertNotice';
 import { RingingBar } from '@/components/timers/RingingBar';
 import { isRinging, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openAddTimer, openBoil } from '@/navigation/actions';
-import { layout, size } from '@/theme';
+import { layout, spacing } from '@/theme';
 import { TimerCard } from './TimerCard';
 
 const SCROLL_CHECK_MS = 16;
+const NOTICE = { id: 'notice' };
 
 /** Soonest first, but sorted only when a timer comes, goes or rings, so that no card moves at a Pause. */
 function useSortedTimers() {
@@ -29,7 +32,12 @@ function useSortedTimers() {
 
 export function TimersScreen() {
   const timers = useSortedTimers();
-  const slots = useSteadyKeys(timers).map((id) => ({
+  const startHold = useStartHold();
+  const rows: { id: string }[] = [...timers];
+  // As high as it can be without pushing a Stop, or a small screen's only countdown, out of view.
+  const noticeIndex = Math.max(timers.filter(isRinging).length, useIsCramped() ? 1 : 0);
+  if (useAlertNotice()) rows.splice(noticeIndex, 0, NOTICE);
+  const slots = useSteadyKeys(rows).map((id) => ({
     id,
     timer: timers.find((each) => each.id === id),
   }));
@@ -43,8 +51,12 @@ export function TimersScreen() {
   return (
     <Screen showsTimer staysAwake={timers.length > 0} tab="Timers" title={t('tabs.Timers')}>
       <Page
+        onTouchStart={startHold}
         scrollEventThrottle={SCROLL_CHECK_MS}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > size.target)}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          // A browser says that a covered list is at its top, and later shows it where it was.
+          if (layoutMeasurement.height > 0) setScrolled(contentOffset.y > spacing.lg);
+        }}
       >
         {slots.length === 0 ? (
           <EmptyState
@@ -58,19 +70,21 @@ export function TimersScreen() {
         ) : (
           <View style={layout.stack}>
             {slots.map(({ id, timer }) => (
-              <SteadySlot key={id} revision={timer?.state}>
+              <SteadySlot key={id}>
+                {id === NOTICE.id && <AlertNotice />}
                 {timer && <TimerCard timer={timer} />}
               </SteadySlot>
             ))}
-            <AlertNotice />
             {add}
           </View>
         )}
       </Page>
-      {/* Laid over the list, so that its coming and going moves no card. */}
+      {/* Laid over the list and the toasts, so that its coming and going moves no card. */}
       <View style={styles.overlay}>{!isStopInView && <RingingBar />}</View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ overlay: { position: 'absolute', top: 0, left: 0, right: 0 } });
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+});

@@ -88,6 +88,18 @@ test('a pot’s eggs and badges are announced once, when it is over, across a re
   expect(messages(phone)).toEqual(['+4 eggs. New badge: On the boil']);
 });
 
+test('an egg that Undo brings back to a pot that is over announces only itself', async () => {
+  const phone = await launchedPhone();
+  const first = phone.app.timers.startPot(pot(2, 6));
+  await phone.clock.advance(375_000);
+  phone.app.timers.move(first.id, 'stop');
+  phone.app.timers.move(phone.timers()[0].id, 'close');
+  phone.undoToast().undo();
+  await phone.clock.advance(300_000);
+  phone.app.timers.move(phone.timers()[0].id, 'stop');
+  expect([phone.state().progress.eggs, messages(phone)]).toEqual([4, ['+2 eggs']]);
+});
+
 describe('the time that an egg has cooked', () => {
   const egg = () => startTimer({ durationSec: 450 }, 'id', 0);
 

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { useSaved } from '@/application/kitchen';
+import { eggText } from '@/application/timers/wording';
+import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { t } from '@/i18n';
+import { sumText } from './sumText';
+import type { PotChoice } from './usePot';
+
+interface Props {
+  choice: PotChoice;
+}
+
+/** What is in the pot, and how the time of the egg that was picked last comes about. */
+export function PotSum({ choice: { eggs, picked, added } }: Props) {
+  const boil = useSaved((state) => state.boil);
+
+  function lines() {
+    if (!picked) return [t('boil.pickFirst')];
+    const sum = sumText(picked.baseSeconds, boil);
+    if (eggs.length === 1) return added.length > 0 ? [t('boil.pickAnother'), sum] : [sum];
+    return [eggs.map(eggText).join(' · '), t('boil.sum.named', { name: picked.name, sum })];
+  }
+
+  return (
+    <View>
+      {lines().map((line) => (
+        <Text key={line} variant="caption" color="text">
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export const AddToPot = ({ choice: { eggs, added, add } }: Props) => (
+  <Button
+    variant="outlined"
+    grow={1}
+    title={t('boil.addToPot')}
+    disabled={added.length === eggs.length}
+    onPress={add}
+  />
+);

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { kitchen } from '@/application/kitchen';
+import { followTimer } from '@/domain/timers/follow';
+
+const findTimer = (id: string) => kitchen.saved.getState().timers.find((timer) => timer.id === id);
+
+/** The timer with this id, then the rest of its pot, and at last the one that ended, as last seen. */
+export function useShownTimer(id: string) {
+  const [{ askedFor, timer }, setShown] = useState(() => ({ askedFor: id, timer: findTimer(id) }));
+  if (id !== askedFor) setShown({ askedFor: id, timer: id === timer?.id ? timer : findTimer(id) });
+
+  // A covered screen is not drawn, and an alert's Stop can ring and end a timer between two drawings.
+  useEffect(
+    () =>
+      kitchen.saved.subscribe(({ timers }, before) =>
+        setShown((shown) => {
+          const next = shown.timer && followTimer(shown.timer, before.timers, timers);
+          return next === shown.timer ? shown : { ...shown, timer: next };
+        }),
+      ),
+    [],
+  );
+  return timer;
+}
