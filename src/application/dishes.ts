@@ -32,20 +32,24 @@ export const touchDish = (state: SavedState, recipeId: string | null, now: numbe
   recipeId && state.dishes[recipeId] ? changeDish(recipeId, now, () => ({}))(state) : state;
 
 /** An alarm must not send the cook back to a step that is already behind. */
-function noteCookAt(timer: Timer, link: StepLink): Timer {
+function noteCookAt(timer: Timer, link: StepLink, round: number): Timer {
   const { step } = timer;
   if (!step?.next) return timer;
-  const cookAt = step.next.round === null && link.order > step.next.order ? link : null;
+  const isBeyond = step.next.round ? round >= step.next.round : link.order > step.next.order;
+  const cookAt = isBeyond ? { ...link, round: null } : null;
   return cookAt?.order === step.cookAt?.order ? timer : { ...timer, step: { ...step, cookAt } };
 }
 
 export const moveToStep =
   (recipeId: string, link: StepLink, now: number): Change =>
   (state) => {
+    const round = Math.max(state.dishes[recipeId]?.round ?? 1, link.round ?? 1);
     const timers = state.timers.map((timer) =>
-      timer.recipeId === recipeId ? noteCookAt(timer, { ...link, round: null }) : timer,
+      timer.recipeId === recipeId ? noteCookAt(timer, link, round) : timer,
     );
-    const moved = changeDish(recipeId, now, () => ({ step: link.order, upNext: null }))(state);
+    const moved = changeDish(recipeId, now, () => ({ step: link.order, round, upNext: null }))(
+      state,
+    );
     return timers.every((timer) => state.timers.includes(timer)) ? moved : { ...moved, timers };
   };
 

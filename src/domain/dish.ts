@@ -15,6 +15,8 @@ export interface Dish {
   ticked: Record<string, number>;
   /** The current step. Null until cooking starts. */
   step: number | null;
+  /** The round that the cook was last led to. Timers that were started may be further on. */
+  round: number;
   /** A step's order, once for each time that its timer has rung and been ended. */
   timed: number[];
   /** Where the alarm that was stopped last leads, until the cook moves on. */
@@ -22,7 +24,12 @@ export interface Dish {
   touchedAt: string;
 }
 
-export const NOT_COOKING = { step: null, timed: [], upNext: null } satisfies Partial<Dish>;
+export const NOT_COOKING = {
+  step: null,
+  round: 1,
+  timed: [],
+  upNext: null,
+} satisfies Partial<Dish>;
 
 const HOUR_MS = 60 * 60 * 1000;
 const STEP_LAPSES_MS = 12 * HOUR_MS;
@@ -36,8 +43,21 @@ export function afterIdling(dish: Dish, now: number): Dish | null {
   return idleMs >= STEP_LAPSES_MS && dish.step !== null ? { ...dish, ...NOT_COOKING } : dish;
 }
 
-export const timesTimed = (dish: Dish | undefined, order: number) =>
+const timesTimed = (dish: Dish | undefined, order: number) =>
   dish?.timed.filter((each) => each === order).length ?? 0;
+
+/** The round that a step's next timer is for, with `active` of them under way. */
+export const roundToTime = (dish: Dish | undefined, order: number, active = 0) =>
+  Math.max(dish?.round ?? 1, timesTimed(dish, order) + active + 1);
+
+/** The round that a step is in. `timing` has a step's order for each of the dish's active timers. */
+export function roundAt(dish: Dish, { order, rounds }: Steps[number], timing: number[]) {
+  const begun = [...dish.timed, ...timing].filter(
+    (each) => each >= rounds.firstStep && each <= order,
+  );
+  const counts = begun.map((step) => begun.filter((each) => each === step).length);
+  return Math.min(rounds.count, Math.max(dish.round, ...counts));
+}
 
 type Steps = Pick<ScaledStep, 'order' | 'action' | 'rounds'>[];
 
@@ -52,4 +72,11 @@ export function linkAfter(steps: Steps, order: number, round: number) {
   return rounds?.lastStep === order && round < rounds.count
     ? linkTo(steps, rounds.firstStep, round + 1)
     : linkTo(steps, order + 1);
+}
+
+/** Where Next step leads: where the last alarm does, unless the cook is there already. */
+export function nextLink(steps: Steps, { step, upNext }: Pick<Dish, 'step' | 'upNext'>) {
+  return upNext && (upNext.round || upNext.order !== step)
+    ? upNext
+    : linkTo(steps, (step ?? 0) + 1);
 }

@@ -1,4 +1,5 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import type { StepLink } from '@/domain/dish';
@@ -25,8 +26,19 @@ function open<Name extends keyof RootRoutes>(
   const kept = state.routes.filter((route, index) => !passesOver(route, index, state.routes));
   const top = kept.at(-1);
   const shown = top && isCopy(top) ? { ...top, params } : { name, params };
-  const routes = [...kept.filter((route) => !isCopy(route)), shown];
-  navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 } as never));
+  const under = kept.filter((route) => !isCopy(route));
+  const reset = (routes: object[]) =>
+    navigation.dispatch(
+      CommonActions.reset({ ...state, routes, index: routes.length - 1 } as never),
+    );
+  if (Platform.OS !== 'web' || !kept.slice(0, -1).some(isCopy)) return reset([...under, shown]);
+
+  // The browser's history gains an entry only when the stack grows, so it must see the copy go first.
+  const stopListening = navigation.addListener('state', () => {
+    stopListening();
+    queueMicrotask(() => reset([...under, shown]));
+  });
+  reset(under);
 }
 
 export const openTab = (screen: keyof TabRoutes, params?: TabRoutes['Recipes']) =>

@@ -13,6 +13,7 @@ export const size = {
   smallThumbnail: 48,
   icon: 20,
   largeIcon: 24,
+  fullHeader: 375,
   sheet: 520,
   column: 720,
   sidePane: 400,

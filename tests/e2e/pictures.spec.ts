@@ -138,3 +138,26 @@ test('leaving a recipe frees its pictures', async ({ page, host }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await expect.poll(isHeld).toBe(false);
 });
+
+test('after reconnecting, the open recipe’s pictures in view are asked for first', async ({
+  page,
+  host,
+}) => {
+  host.faultFor = () => 'a stall';
+  await page.goto(host.url);
+  await untilKeptOffline(page);
+  await host.setOffline(true);
+  await page.goto(`${host.url}/recipes/tea-eggs?step=4`);
+  const { steps } = recipes.find(({ id }) => id === 'tea-eggs')!;
+  const inView = steps.slice(3, 5).map(({ imageKey }) => imageKey);
+  await expect(page.getByTestId('step-5')).toBeInViewport();
+  await expect(page.getByTestId('step-6')).not.toBeInViewport();
+
+  // The stalls fill every slot of the queue, so these are all that it chose first.
+  const before = host.pictureRequests.length;
+  await host.setOffline(false);
+  await expect.poll(() => host.pictureRequests.length - before).toBe(3);
+  const asked = host.pictureRequests.slice(before).map((path) => path.split(/[/.]/)[2]);
+  expect(asked).toEqual(expect.arrayContaining(inView));
+  expect(asked).not.toContain('tea-eggs');
+});

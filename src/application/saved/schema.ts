@@ -90,6 +90,7 @@ const dish = v.object({
     {},
   ),
   step: orNull(between(1)),
+  round: v.fallback(between(1), 1),
   timed: v.fallback(listOf(between(1)), []),
   upNext: stepLink,
   touchedAt: moment,

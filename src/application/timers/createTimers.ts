@@ -1,6 +1,6 @@
 import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import { firstFree, potKey, type Pot } from '@/domain/boil/pot';
-import { linkAfter, linkTo, timesTimed } from '@/domain/dish';
+import { linkAfter, linkTo, roundToTime } from '@/domain/dish';
 import { withLatest } from '@/domain/recent';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { advanceTimer, setTimeLeft, type Move } from '@/domain/timers/moves';
@@ -116,7 +116,7 @@ export function createTimers(
 
       let batch = 1;
       while (siblings.some(({ label }) => label === numbered(timer.label, batch))) batch++;
-      const round = timesTimed(state.dishes[recipeId], order) + siblings.length + 1;
+      const round = roundToTime(state.dishes[recipeId], order, siblings.length);
       const next = linkAfter(steps, order, round);
       const step = { order, servings: servingsOf(state, recipe), next, cookAt: null };
       const plan = {

@@ -14,9 +14,11 @@ export function Dock({ details, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[layout.column, styles.dock, { paddingBottom: Math.max(bottom, spacing.ms) }]}>
-      {details}
-      <View style={layout.wrap}>{children}</View>
+    <View style={[styles.dock, { paddingBottom: Math.max(bottom, spacing.ms) }]}>
+      <View style={[layout.column, layout.stack, styles.content]}>
+        {details}
+        <View style={layout.wrap}>{children}</View>
+      </View>
     </View>
   );
 }
@@ -26,11 +28,10 @@ const useStyles = makeStyles((colors) => ({
     // The page shows behind the rounded corners.
     marginTop: -radius.bar,
     paddingTop: spacing.ms,
-    paddingHorizontal: spacing.lg,
-    gap: spacing.sm,
     backgroundColor: colors.sheet,
     borderTopLeftRadius: radius.bar,
     borderTopRightRadius: radius.bar,
     boxShadow: shadows.bar,
   },
+  content: { paddingHorizontal: spacing.lg },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { goBack, navigation } from '@/navigation/actions';
@@ -20,6 +20,7 @@ export interface Props {
 export function Header({ title, tab, action }: Props) {
   const surfaces = useSurfaces();
   const { top } = useSafeAreaInsets();
+  const isCrowded = useWindowDimensions().width < size.fullHeader && !!action && !tab;
   return (
     <View
       style={[
@@ -39,7 +40,12 @@ export function Header({ title, tab, action }: Props) {
           style={styles.back}
         />
       )}
-      <Text variant="bar" role="heading" aria-level={1} style={styles.title}>
+      <Text
+        variant={isCrowded ? 'barLabel' : 'bar'}
+        role="heading"
+        aria-level={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {action}

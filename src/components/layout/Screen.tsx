@@ -11,6 +11,8 @@ import { DocumentTitle } from './DocumentTitle';
 import { ToastStack } from './ToastStack';
 
 interface Props extends HeaderProps {
+  /** Stands above the alarms, so that their coming and going never moves it. */
+  bar?: ReactNode;
   dock?: ReactNode;
   staysAwake?: boolean;
   /** A timer that the screen lets the cook stop by itself, or `true` for all of them. */
@@ -23,10 +25,19 @@ interface Props extends HeaderProps {
 /** Screens stay mounted under others, but only the one in view should ring or speak. */
 const WhileFocused = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
 
-export function Screen({ dock, staysAwake, showsTimer, showsDish, children, ...header }: Props) {
+export function Screen({
+  bar,
+  dock,
+  staysAwake,
+  showsTimer,
+  showsDish,
+  children,
+  ...header
+}: Props) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
       <Header {...header} />
+      {bar}
       <WhileFocused>
         <DocumentTitle title={header.title} />
         {staysAwake && <StayAwake />}

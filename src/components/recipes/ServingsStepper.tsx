@@ -1,7 +1,7 @@
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { t } from '@/i18n';
-import { layout, radius, spacing, useSurfaces } from '@/theme';
+import { layout, radius, size, spacing, useSurfaces } from '@/theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
@@ -14,6 +14,7 @@ interface Props {
 
 export function ServingsStepper({ servings, onChange, inBar }: Props) {
   const surfaces = useSurfaces();
+  const isNarrow = useWindowDimensions().width < size.fullHeader && inBar;
   function change(count: number) {
     onChange(count);
     // iOS has no live regions.
@@ -22,7 +23,7 @@ export function ServingsStepper({ servings, onChange, inBar }: Props) {
   }
 
   return (
-    <View style={[surfaces.card, styles.stepper, inBar && styles.inBar]}>
+    <View style={[surfaces.card, styles.stepper, inBar && styles.inBar, isNarrow && styles.narrow]}>
       <IconButton
         repeatable
         icon="remove"
@@ -32,7 +33,7 @@ export function ServingsStepper({ servings, onChange, inBar }: Props) {
       />
       {/* A phone's Text cannot be a live region, and a view that is flattened away is none either. */}
       <View aria-live="polite" collapsable={false} style={styles.count}>
-        <Text variant={inBar ? 'barLabel' : 'label'} style={layout.centredText}>
+        <Text variant={isNarrow ? 'tab' : inBar ? 'barLabel' : 'label'} style={layout.centredText}>
           {t('recipe.servings', { count: servings })}
         </Text>
       </View>
@@ -52,9 +53,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.control,
-    borderWidth: 0,
   },
-  inBar: { width: 152, marginRight: -spacing.ms },
+  inBar: { width: 154, marginRight: -spacing.ms },
+  // The count goes above its word, which leaves the title room for its longest one.
+  narrow: { width: 128 },
   // The words may reach over the buttons' empty margins.
   count: { flex: 1, marginHorizontal: -spacing.sm, pointerEvents: 'none' },
 });

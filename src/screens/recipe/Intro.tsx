@@ -9,7 +9,13 @@ import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { layout, radius } from '@/theme';
 
-export function Intro({ recipe, scaled }: { recipe: Recipe; scaled: ScaledRecipe }) {
+interface Props {
+  recipe: Recipe;
+  scaled: ScaledRecipe;
+  inView: boolean;
+}
+
+export function Intro({ recipe, scaled, inView }: Props) {
   const { totalMinutes, handsOnMinutes, makes, summary } = scaled;
   const facts = [
     recipeFacts({ totalMinutes, difficulty: recipe.difficulty }),
@@ -18,7 +24,11 @@ export function Intro({ recipe, scaled }: { recipe: Recipe; scaled: ScaledRecipe
   ];
   return (
     <View style={layout.stack}>
-      <Picture imageKey={recipe.imageKey} style={[pictureStyles.wide, styles.picture]} />
+      <Picture
+        imageKey={recipe.imageKey}
+        inView={inView}
+        style={[pictureStyles.wide, styles.picture]}
+      />
       <Text variant="label">{facts.filter(Boolean).join(' · ')}</Text>
       <Text>{summary}</Text>
       {recipe.softEgg && <Text variant="caption">{t('recipe.softEgg')}</Text>}

@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { Dock } from '@/components/layout/Dock';
 import { useIsCramped } from '@/components/layout/useIsCramped';
-import { linkTo, type StepLink } from '@/domain/dish';
+import { nextLink, NOT_COOKING, type StepLink } from '@/domain/dish';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
-import { spacing } from '@/theme';
+import { layout, spacing } from '@/theme';
 import { SoonestTimers } from './SoonestTimers';
 
 interface Props {
@@ -18,35 +20,41 @@ interface Props {
 }
 
 export function RecipeDock({ recipeId, steps, showsTimers, onGoTo }: Props) {
-  const current = useSaved(({ dishes }) => dishes[recipeId]?.step ?? 0);
-  const upNext = useSaved(({ dishes }) => dishes[recipeId]?.upNext);
-  const mostTimers = useIsCramped() ? 1 : 2;
-  const next = upNext ?? linkTo(steps, current + 1);
+  const dish = useSaved(({ dishes }) => dishes[recipeId]) ?? NOT_COOKING;
+  const isCramped = useIsCramped();
+  const next = nextLink(steps, dish);
+  const logIt = () => openLogEntry(recipeId);
   const nextTitle = next?.round
     ? t('recipe.nextRound', { round: next.round })
     : t('recipe.nextStep');
 
   return (
-    <Dock details={showsTimers && <SoonestTimers most={mostTimers} />}>
-      <Button
-        variant={next ? 'plain' : 'filled'}
-        grow={1}
-        title={t('recipe.madeThis')}
-        onPress={() => openLogEntry(recipeId)}
-      />
-      {next && (
-        <Button
-          // Start cooking is another button, so that a double tap on it does not skip step 1.
-          key={current ? 'next' : 'start'}
-          grow={9}
-          repeatable={current > 0}
-          title={current ? nextTitle : t('recipe.startCooking')}
-          onPress={() => onGoTo(next)}
-          style={styles.main}
-        />
+    <Dock details={showsTimers && <SoonestTimers most={isCramped ? 1 : 2} />}>
+      {next ? (
+        <>
+          {/* Its words keep one size, so that large text leaves the dock a single row. */}
+          <Touchable onPress={logIt} style={[layout.centred, styles.aside]}>
+            <Text variant="barLabel" color="textAction">
+              {t('recipe.madeThis')}
+            </Text>
+          </Touchable>
+          <Button
+            // Start cooking is another button, so that a double tap on it does not skip step 1.
+            key={dish.step ? 'next' : 'start'}
+            repeatable={!!dish.step}
+            title={dish.step ? nextTitle : t('recipe.startCooking')}
+            onPress={() => onGoTo(next)}
+            style={styles.main}
+          />
+        </>
+      ) : (
+        <Button grow={1} title={t('recipe.madeThis')} onPress={logIt} />
       )}
     </Dock>
   );
 }
 
-const styles = StyleSheet.create({ main: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  aside: { paddingHorizontal: spacing.sm },
+  main: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
@@ -8,7 +8,7 @@ import type { StepLink } from '@/domain/dish';
 import type { Recipe } from '@/domain/recipe';
 import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
-import { layout, spacing, useSurfaces } from '@/theme';
+import { layout, size, spacing, useSurfaces } from '@/theme';
 import { Intro } from './Intro';
 import { RichText } from './RichText';
 import { stepName, type ScrollTracker } from './scrollTracker';
@@ -20,8 +20,6 @@ interface Props {
   recipe: Recipe;
   scaled: ScaledRecipe;
   scroll: ScrollTracker;
-  /** The step to bring to the top. */
-  landing: { order?: number | null };
   onGoTo: (link: StepLink | null) => void;
   /** What stands between the introduction and the steps. */
   children: ReactNode;
@@ -29,38 +27,49 @@ interface Props {
 
 const SCROLL_CHECK_MS = 100;
 
-/** At the foot of the page, far from the thumb that taps Next step. */
-function StopCooking({ recipeId }: { recipeId: string }) {
-  const isCooking = useSaved(
-    ({ dishes, timers }) =>
-      !!dishes[recipeId]?.step || timers.some((timer) => timer.recipeId === recipeId),
-  );
-  if (!isCooking) return null;
-  const onPress = () => kitchen.timers.stopCooking(recipeId);
-  return (
-    <Button variant="plain" title={t('recipe.stopCooking')} onPress={onPress} style={styles.stop} />
-  );
-}
-
-export function RecipePage({ recipe, scaled, scroll, landing, onGoTo, children }: Props) {
+export function RecipePage({ recipe, scaled, scroll, onGoTo, children }: Props) {
   const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
   const viewMode = useSaved(({ settings }) => settings.viewMode);
-  const [stepsInView, setStepsInView] = useState<number[]>([]);
+  const isCooking = useSaved(
+    ({ dishes, timers }) =>
+      !!dishes[recipe.id]?.step || timers.some(({ recipeId }) => recipeId === recipe.id),
+  );
+  const { height } = useWindowDimensions();
+  const [inView, setInView] = useState(['intro']);
   const { steps } = scaled;
 
   useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode]);
-  useLayoutEffect(() => {
-    if (landing.order) return scroll.scrollTo(stepName(landing.order));
-  }, [scroll, landing]);
 
   function onMoved() {
-    const inView = steps
-      .map(({ order }) => order)
-      .filter((order) => scroll.isInView(stepName(order)));
-    if (inView.join() !== stepsInView.join()) setStepsInView(inView);
+    const names = scroll.look();
+    if (names.join() !== inView.join()) setInView(names);
     if (scroll.hasReached(stepName(steps.length))) kitchen.rewards.markRead(recipe.id);
   }
+
+  function onScrolled() {
+    scroll.release();
+    onMoved();
+  }
+
+  function onResized() {
+    scroll.restore();
+    onMoved();
+  }
+
+  const cards = steps.map((step) => (
+    <TrackedView key={step.order} scroll={scroll} name={stepName(step.order)}>
+      <StepCard
+        recipeId={recipe.id}
+        steps={steps}
+        step={step}
+        viewMode={viewMode}
+        inView={inView.includes(stepName(step.order))}
+        onGoTo={onGoTo}
+        onShow={() => scroll.showStep(step.order)}
+      />
+    </TrackedView>
+  ));
 
   return (
     <TrackedView scroll={scroll} name="viewport" style={layout.fill}>
@@ -68,16 +77,16 @@ export function RecipePage({ recipe, scaled, scroll, landing, onGoTo, children }
         {...page}
         ref={(view) => scroll.setScroller(view)}
         scrollEventThrottle={SCROLL_CHECK_MS}
-        onScroll={onMoved}
+        onScroll={onScrolled}
         // A throttled onScroll can drop the last event.
-        onScrollEndDrag={onMoved}
-        onMomentumScrollEnd={onMoved}
+        onScrollEndDrag={onScrolled}
+        onMomentumScrollEnd={onScrolled}
         onLayout={onMoved}
-        onContentSizeChange={onMoved}
+        onContentSizeChange={onResized}
       >
         <TrackedView scroll={scroll} name="content" style={contentContainerStyle}>
           <TrackedView scroll={scroll} name="intro">
-            <Intro recipe={recipe} scaled={scaled} />
+            <Intro recipe={recipe} scaled={scaled} inView={inView.includes('intro')} />
           </TrackedView>
           {children && (
             <TrackedView scroll={scroll} name="ingredients">
@@ -86,31 +95,34 @@ export function RecipePage({ recipe, scaled, scroll, landing, onGoTo, children }
           )}
           <Section title={t('recipe.steps')}>
             <ViewModeSwitch />
-            {steps.map((step) => (
-              <TrackedView key={step.order} scroll={scroll} name={stepName(step.order)}>
-                <StepCard
-                  recipeId={recipe.id}
-                  steps={steps}
-                  step={step}
-                  viewMode={viewMode}
-                  inView={stepsInView.includes(step.order)}
-                  onGoTo={onGoTo}
-                />
+            {cards.slice(0, -1)}
+            {/* Tall enough for the last step to come to the top. */}
+            <View style={[layout.stack, isCooking && { minHeight: height - size.header * 2 }]}>
+              {cards.at(-1)}
+              <TrackedView scroll={scroll} name="tip">
+                <Section title={t('recipe.tip')}>
+                  <View style={[surfaces.card, layout.padded]}>
+                    <RichText spans={scaled.finishTip} />
+                  </View>
+                </Section>
               </TrackedView>
-            ))}
+              {isCooking && (
+                <Button
+                  variant="plain"
+                  title={t('recipe.stopCooking')}
+                  onPress={() => kitchen.timers.stopCooking(recipe.id)}
+                  style={styles.stop}
+                />
+              )}
+            </View>
           </Section>
-          <TrackedView scroll={scroll} name="tip">
-            <Section title={t('recipe.tip')}>
-              <View style={[surfaces.card, layout.padded]}>
-                <RichText spans={scaled.finishTip} />
-              </View>
-            </Section>
-          </TrackedView>
-          <StopCooking recipeId={recipe.id} />
         </TrackedView>
       </ScrollView>
     </TrackedView>
   );
 }
 
-const styles = StyleSheet.create({ stop: { alignSelf: 'center', marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  // At the foot of the page, far from the thumb that taps Next step.
+  stop: { alignSelf: 'flex-start', marginBottom: spacing.md },
+});

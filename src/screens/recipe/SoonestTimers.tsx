@@ -15,7 +15,7 @@ export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most
   );
   const [showsAll, setShowsAll] = useState(false);
   const others = timers.length - most;
-  if (timers.length === 0) return null;
+  if (timers.length === 0 && !showsAll) return null;
 
   return (
     <View testID="soonest-timers" style={[layout.tightRow, style]}>

@@ -4,7 +4,7 @@ import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChip } from '@/components/timers/TimerChip';
-import { linkTo, timesTimed, type StepLink } from '@/domain/dish';
+import { linkTo, roundToTime, type StepLink } from '@/domain/dish';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { clockText } from '@/domain/timers/clockText';
 import { isForStep } from '@/domain/timers/timer';
@@ -20,33 +20,23 @@ export interface Props {
   onGoTo: (link: StepLink | null) => void;
 }
 
-function StepTimers({
-  recipeId,
-  steps,
-  step,
-  status,
-  onGoTo,
-  seconds,
-}: Props & { seconds: number }) {
+function StepTimers({ recipeId, steps, step, status, seconds }: Props & { seconds: number }) {
   const { order, rounds } = step;
   const timers = useSaved(
     useShallow((state) => state.timers.filter((timer) => isForStep(timer, recipeId, order))),
   );
-  const timed = useSaved(({ dishes }) => timesTimed(dishes[recipeId], order));
-
-  function start(anotherBatch: boolean) {
-    const started = kitchen.timers.startStep(recipeId, steps, order, anotherBatch);
-    if (started && status !== 'current') onGoTo(linkTo(steps, order));
-  }
+  const round = useSaved(({ dishes }) => roundToTime(dishes[recipeId], order));
+  const start = (anotherBatch: boolean) =>
+    kitchen.timers.startStep(recipeId, steps, order, anotherBatch);
 
   if (timers.length === 0) {
-    const isOver = status === 'done' || timed >= rounds.count;
-    const kind = isOver ? 'again' : timed > 0 ? 'round' : 'first';
+    const isOver = status === 'done' || round > rounds.count;
+    const kind = isOver ? 'again' : round > 1 ? 'round' : 'first';
     return (
       <Button
         variant={isOver ? 'plain' : 'outlined'}
         icon="timer-outline"
-        title={t(`recipe.startTimer.${kind}`, { time: clockText(seconds), round: timed + 1 })}
+        title={t(`recipe.startTimer.${kind}`, { time: clockText(seconds), round })}
         onPress={() => start(false)}
       />
     );
@@ -67,7 +57,7 @@ function StepTimers({
   );
 }
 
-export function StepActions(props: Props) {
+export function StepActions({ round, ...props }: Props & { round: number }) {
   const { steps, step, status, onGoTo } = props;
   const { order, timer, choosesDoneness, rounds } = step;
   const leadsBack =
@@ -89,9 +79,9 @@ export function StepActions(props: Props) {
       )}
       {leadsBack && (
         <Button
-          variant="plain"
+          variant={round < rounds.count ? 'outlined' : 'plain'}
           title={t('recipe.anotherRound', { order: rounds.firstStep })}
-          onPress={() => onGoTo(linkTo(steps, rounds.firstStep))}
+          onPress={() => onGoTo(linkTo(steps, rounds.firstStep, round + 1))}
         />
       )}
     </View>

@@ -1,25 +1,32 @@
 import { Platform, View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { linkTo } from '@/domain/dish';
+import { useIsCramped } from '@/components/layout/useIsCramped';
+import { linkTo, roundAt } from '@/domain/dish';
 import type { ViewMode } from '@/domain/scaling/options';
 import { t } from '@/i18n';
-import { layout, makeStyles, spacing, useSurfaces } from '@/theme';
+import { layout, makeStyles, spacing, useFontScale, useSurfaces } from '@/theme';
 import { RichText } from './RichText';
 import { StepActions, type Props as ActionProps } from './StepActions';
 
 /** A phone gives a view one role, so there the heading itself takes the tap. */
 const HEADING_TAP_ROLE = Platform.OS === 'web' ? 'button' : 'heading';
 
+/** From this text size on, body text reads from a metre as it is. */
+const LARGE_ENOUGH = 22 / 16;
+
 interface Props extends Omit<ActionProps, 'status'> {
   viewMode: ViewMode;
   inView: boolean;
+  /** Brings the step to the top. */
+  onShow: () => void;
 }
 
-export function StepCard({ viewMode, inView, ...props }: Props) {
+export function StepCard({ viewMode, inView, onShow, ...props }: Props) {
   const { recipeId, steps, step, onGoTo } = props;
   const { order, imageKey, rounds } = step;
   const surfaces = useSurfaces();
@@ -29,7 +36,26 @@ export function StepCard({ viewMode, inView, ...props }: Props) {
     return order < current ? 'done' : order === current ? 'current' : 'ahead';
   });
   const isCurrent = status === 'current';
+  const round = useSaved(({ dishes, timers }) => {
+    const dish = dishes[recipeId];
+    const timing = timers.flatMap((each) => (each.recipeId === recipeId && each.step?.order) || []);
+    return dish && isCurrent ? roundAt(dish, step, timing) : 1;
+  });
   const isCompact = viewMode === 'compact';
+  const isEnlarged = useFontScale() < LARGE_ENOUGH && isCurrent;
+  const isCramped = useIsCramped();
+
+  // The switch above step 1 is far away by now.
+  const modeButton = isCurrent && (
+    <Button
+      variant="plain"
+      title={t(`recipe.leaveMode.${viewMode}`)}
+      onPress={() => {
+        onShow();
+        kitchen.setSettings({ viewMode: isCompact ? 'detailed' : 'compact' });
+      }}
+    />
+  );
 
   return (
     <View
@@ -38,8 +64,8 @@ export function StepCard({ viewMode, inView, ...props }: Props) {
       style={[surfaces.card, styles.card, isCurrent && styles.current]}
     >
       <View style={styles.body}>
-        <View style={layout.tightRow}>
-          <View role="heading" aria-level={3} style={layout.fill}>
+        <View style={[layout.tightRow, styles.top]}>
+          <View role="heading" aria-level={3} style={styles.title}>
             <Touchable
               role={HEADING_TAP_ROLE}
               accessibilityHint={t(isCurrent ? 'recipe.currentStep' : 'recipe.goToStep')}
@@ -58,14 +84,19 @@ export function StepCard({ viewMode, inView, ...props }: Props) {
             </>
           ) : (
             rounds.count > 1 && (
-              <Text variant="caption">{t('recipe.rounds', { count: rounds.count })}</Text>
+              <Text variant="caption">
+                {isCurrent
+                  ? t('recipe.roundOf', { round, total: rounds.count })
+                  : t('recipe.rounds', { count: rounds.count })}
+              </Text>
             )
           )}
+          {!isCramped && modeButton}
         </View>
         <View style={styles.beside}>
           <RichText
             spans={step[viewMode]}
-            variant={isCurrent ? 'largeBody' : 'body'}
+            variant={isEnlarged ? 'largeBody' : 'body'}
             color={status === 'done' ? 'textSecondary' : 'text'}
             style={layout.fill}
           />
@@ -73,7 +104,8 @@ export function StepCard({ viewMode, inView, ...props }: Props) {
             <Picture imageKey={imageKey} inView={inView} style={pictureStyles.thumbnail} />
           )}
         </View>
-        <StepActions {...props} status={status} />
+        <StepActions {...props} status={status} round={round} />
+        {isCramped && modeButton}
       </View>
       {!isCompact && <Picture imageKey={imageKey} inView={inView} style={pictureStyles.wide} />}
     </View>
@@ -84,6 +116,8 @@ const useStyles = makeStyles((colors) => ({
   card: { overflow: 'hidden' },
   current: { borderColor: colors.accent, borderWidth: 2 },
   body: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  top: { flexWrap: 'wrap', rowGap: 0 },
+  title: { flexGrow: 1 },
   heading: { justifyContent: 'center' },
   beside: { flexDirection: 'row', gap: spacing.ms },
 }));

@@ -5,6 +5,7 @@ import { spacing } from '@/theme';
 const READING_LINE = 0.35;
 /** A block is in view once this much of it shows above the dock. */
 const IN_VIEW_MARGIN = 64;
+const TOP_LINE = spacing.sm;
 
 export const stepName = (order: number) => `step-${order}`;
 
@@ -15,8 +16,21 @@ export function createScrollTracker() {
   const blocks = new Map<string, View>();
   let scroller: ScrollView | null = null;
   let anchor: { name: string; share: number; line: number } | null = null;
+  let held: string | null = null;
+  let lastRead: string | undefined;
+  let secondTry = 0;
 
   const rect = (name: string) => blocks.get(name)?.getBoundingClientRect();
+
+  /** The page's blocks, from the top down. */
+  const placed = () =>
+    [...blocks]
+      .filter(([name]) => name !== 'viewport' && name !== 'content')
+      .map(([name, view]) => {
+        const { top, bottom, height } = view.getBoundingClientRect();
+        return { name, top, bottom, height };
+      })
+      .sort((a, b) => a.top - b.top);
 
   /** Scrolls so that the point at `share` of a block's height is `line` below the top. */
   function bring(name: string, share: number, line: number) {
@@ -24,6 +38,15 @@ export function createScrollTracker() {
     if (!block || !content) return;
     const y = block.top - content.top + block.height * share - line;
     scroller?.scrollTo({ y: Math.max(0, y), animated: false });
+  }
+
+  function scrollTo(name: string) {
+    if (!blocks.has(name)) return;
+    held = name;
+    bring(name, 0, TOP_LINE);
+    // A phone has mounted a new layout only by the next frame.
+    cancelAnimationFrame(secondTry);
+    if (Platform.OS !== 'web') secondTry = requestAnimationFrame(() => bring(name, 0, TOP_LINE));
   }
 
   return {
@@ -35,17 +58,27 @@ export function createScrollTracker() {
       else blocks.delete(name);
     },
 
-    /** Returns a function that cancels its second try. */
-    scrollTo(name: string) {
-      bring(name, 0, spacing.sm);
-      // A phone has mounted a new layout only by the next frame.
-      const frame = requestAnimationFrame(() => bring(name, 0, spacing.sm));
-      return () => cancelAnimationFrame(frame);
+    scrollTo,
+    showStep: (order: number) => scrollTo(stepName(order)),
+    showLastRead: () => void (lastRead && scrollTo(lastRead)),
+
+    /** Call when the page has scrolled. Returns the names of the blocks in view. */
+    look() {
+      const viewport = rect('viewport');
+      // A browser gives a covered screen no size.
+      if (!viewport?.height) return [];
+      const inView = placed().filter(
+        ({ top, bottom }) => top < viewport.bottom && bottom > viewport.top,
+      );
+      lastRead = inView.find(({ bottom }) => bottom > viewport.top + IN_VIEW_MARGIN)?.name;
+      return inView.map(({ name }) => name);
     },
 
-    isInView(name: string) {
-      const [block, viewport] = [rect(name), rect('viewport')];
-      return !!block && !!viewport && block.top < viewport.bottom && block.bottom > viewport.top;
+    /** Call when the cook may have scrolled, which lets go of a block that was brought to the top. */
+    release() {
+      const [block, viewport] = [held && rect(held), rect('viewport')];
+      if (block && viewport?.height && Math.abs(block.top - viewport.top - TOP_LINE) > 2)
+        held = null;
     },
 
     hasReached(name: string) {
@@ -57,20 +90,16 @@ export function createScrollTracker() {
     remember() {
       const [viewport, content] = [rect('viewport'), rect('content')];
       anchor = null;
-      if (!viewport || !content || content.top >= viewport.top) return;
+      if (held || !viewport || !content || content.top >= viewport.top) return;
       const line = viewport.height * READING_LINE;
       const y = viewport.top + line;
-      const [nearest] = [...blocks.keys()]
-        .filter((name) => name !== 'viewport' && name !== 'content')
-        .flatMap((name) => {
-          const block = rect(name);
-          return block && block.bottom > y ? [{ name, top: block.top, height: block.height }] : [];
-        })
-        .sort((a, b) => a.top - b.top);
+      const nearest = placed().find(({ bottom }) => bottom > y);
       if (nearest) anchor = { name: nearest.name, share: (y - nearest.top) / nearest.height, line };
     },
 
+    /** Call when the page has changed its size, as it also does when a font arrives late. */
     restore() {
+      if (held) bring(held, 0, TOP_LINE);
       if (!anchor) return;
       const { name, share, line } = anchor;
       anchor = null;

@@ -1,0 +1,336 @@
+import { expect, test as base } from './support/cook';
+import { hobOn } from './support/hob';
+
+const test = base.extend({
+  async hob({ page, cook }, provide) {
+    await cook.holdClock();
+    await provide(hobOn(page, cook));
+  },
+});
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+const TABLET = { width: 1180, height: 820 };
+
+test('three dishes and a pot cook at once, through a relaunch, with no scrolling', async ({
+  page,
+  cook,
+  hob,
+}) => {
+  test.slow();
+  await page.goto('/boil');
+  await cook.radio('Soft').click();
+  await hob.tap('Start');
+  await hob.cookTo('shakshuka', 3, 4);
+  await hob.startTimer();
+  await hob.cookTo('eggs-benedict', 2, 4);
+  await hob.startTimer();
+  await hob.cookTo('french-toast', 2, 4);
+  await hob.startTimer();
+  await expect(hob.soonest()).toHaveText(/Soak the bread.*Thicken the yolks.*\+2/);
+
+  await page.goto('/');
+  await hob.tap('Eggs Benedict · step 2');
+  await hob.expectAt('Eggs Benedict', 2);
+  await hob.tap('Shakshuka · step 3');
+  await page.reload();
+  await hob.expectAt('Shakshuka', 3);
+
+  await cook.wait(120);
+  await expect(cook.button('Soak the bread · French toast')).toContainText(
+    'Next: Fry the first side',
+  );
+  await hob.expectAt('Shakshuka', 3);
+  await hob.tap('Stop Soak the bread');
+  await hob.press(cook.button('Next step').first());
+  await hob.expectAt('French toast', 3);
+  await hob.startTimer();
+
+  await cook.wait(120);
+  await hob.tap('Stop Thicken the yolks', 'Eggs Benedict · step 2', 'Next step');
+  await hob.expectAt('Eggs Benedict', 3);
+  await expect(hob.step(2)).toContainText(/Done.*Start timer again/);
+
+  await cook.wait(130);
+  await hob.tap('Stop Fry', 'Stop Soft egg', 'Shakshuka · step 3');
+  await hob.expectAt('Shakshuka', 3);
+  await expect(cook.text('6 servings')).toBeVisible();
+  await expect(hob.soonest().getByRole('timer')).toHaveCount(1);
+});
+
+test('a slip onto Stop cooking is undone, place and all', async ({ page, cook, hob }) => {
+  const tick = page.getByRole('checkbox').first();
+  await hob.cookTo('quiche-lorraine', 1, 2);
+  await tick.click();
+  for (const order of [1, 2, 3])
+    await hob
+      .step(order)
+      .getByRole('button', { name: /^Start timer/ })
+      .click();
+  await hob.expectAt('Quiche Lorraine', 3);
+  await expect(cook.button('Stop cooking')).not.toBeInViewport();
+
+  await cook.tap('Stop cooking');
+  await expect(cook.text('Stopped cooking: Quiche Lorraine')).toBeVisible();
+  await expect(cook.text('4 servings')).toBeVisible();
+  await expect(cook.countdowns()).toHaveCount(0);
+  await hob.tap('Undo');
+  await hob.expectAt('Quiche Lorraine', 3);
+  await expect(cook.text('6 servings')).toBeVisible();
+  await expect(tick).toBeChecked();
+  await expect(hob.chip('1 more timer')).toBeVisible();
+});
+
+for (const [whose, goBack] of [
+  ['the app’s', (_page, cook) => cook.tap('Back')],
+  ['the browser’s', (page) => page.goBack()],
+]) {
+  test(`${whose} Back returns from another dish to where the cook was`, async ({
+    page,
+    cook,
+    hob,
+  }) => {
+    await hob.cookTo('shakshuka', 3);
+    await hob.startTimer();
+    await hob.cookTo('quiche-lorraine', 2);
+    await hob.startTimer();
+    await page.goto('/');
+    await hob.tap('Shakshuka · step 3');
+    await hob.step(5).evaluate((card) => card.scrollIntoView());
+    await hob.press(hob.soonest().getByRole('button').first());
+    await hob.tap('Quiche Lorraine, step 2');
+    await hob.expectAt('Quiche Lorraine', 2);
+    await goBack(page, cook);
+    await expect(page).toHaveURL('/recipes/shakshuka');
+    await hob.expectAtTop(5);
+
+    // To and fro, by chip and by timer.
+    await hob.tap('Quiche Lorraine · step 2', 'Shakshuka · step 3');
+    await hob.expectAt('Shakshuka', 3);
+    await hob.press(hob.soonest().getByRole('button').first());
+    await hob.tap('Quiche Lorraine, step 2');
+    await hob.expectAt('Quiche Lorraine', 2);
+    await expect(page).toHaveURL('/recipes/quiche-lorraine');
+    await goBack(page, cook);
+    await expect(page).toHaveURL('/recipes/shakshuka');
+    await hob.expectAt('Shakshuka', 3);
+  });
+}
+
+test('going to and fro leaves Home two Backs away', async ({ page, cook, hob }) => {
+  await hob.cookTo('shakshuka', 1);
+  await hob.cookTo('crepes', 1);
+  for (let trips = 0; trips < 3; trips++) await hob.tap('Shakshuka · step', 'Crêpes · step');
+  await hob.tap('Back', 'Back');
+  await expect(cook.button('Boil an egg')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('servings and ticks are there next day, when the step has lapsed', async ({
+  page,
+  cook,
+  hob,
+}) => {
+  const eggs = page.getByRole('checkbox', { name: '6 eggs' });
+  await hob.cookTo('french-toast', 2, 4);
+  await eggs.click();
+  await cook.wait(24 * 3600);
+  await page.reload();
+  await expect(eggs).toBeChecked();
+  await expect(cook.button('Start cooking')).toBeVisible();
+});
+
+test('a tick is cleared when its amount grows', async ({ page, hob }) => {
+  await page.goto('/recipes/shakshuka');
+  await hob.tap('More servings');
+  await page.getByRole('checkbox', { name: '6 eggs' }).click();
+  await hob.tap(...Array(5).fill('More servings'));
+  await expect(page.getByRole('checkbox', { name: '16 eggs' })).not.toBeChecked();
+});
+
+for (const viewport of [{ width: 390, height: 844 }, TABLET]) {
+  test(`"I have 5 eggs" gives way to the stepper at ${viewport.width} wide`, async ({
+    page,
+    cook,
+    hob,
+  }) => {
+    const field = cook.field('Eggs I have');
+    await page.setViewportSize(viewport);
+    await page.goto('/recipes/shakshuka');
+    await hob.tap('I have');
+    await field.fill('5');
+    await expect(cook.text('Enough for 2 servings.')).toBeInViewport();
+    await hob.tap(...Array(4).fill('More servings'));
+    await expect(cook.text('Enough for')).toHaveCount(0);
+    await field.clear();
+    await expect(page.getByRole('checkbox', { name: '12 eggs' })).toBeInViewport();
+  });
+}
+
+test('a timer that brings back its servings names its dish', async ({ page, cook, hob }) => {
+  for (const [id, more] of [
+    ['shakshuka', 4],
+    ['quiche-lorraine', 1],
+  ]) {
+    await hob.cookTo(id, 1, more);
+    await hob.startTimer();
+    await hob.tap('Fewer servings');
+  }
+  for (const [index, origin] of ['Shakshuka, step 1', 'Quiche Lorraine, step 1'].entries()) {
+    await hob.press(hob.soonest().getByRole('button').nth(index));
+    await hob.tap(origin);
+  }
+  await expect(page.getByRole('alert')).toHaveText([
+    /^Quiche Lorraine is back at 5 /,
+    /^Shakshuka is back at 6 /,
+  ]);
+  await expect(cook.text(/^5 servings$/)).toBeVisible();
+});
+
+for (const [size, width, height, standard] of [
+  ['at 150% text', 320, 568, 24],
+  ['at 200% text', 320, 568, 32],
+  ['on a short screen', 667, 375, 16],
+  ['on a short, wide screen', 844, 390, 16],
+]) {
+  test(`the soonest timer and the number of others show ${size}`, async ({
+    page,
+    context,
+    cook,
+    hob,
+  }) => {
+    await (
+      await context.newCDPSession(page)
+    ).send('Page.setFontSizes', { fontSizes: { standard } });
+    await page.setViewportSize({ width, height });
+    await page.goto('/recipes/french-toast');
+    for (const order of [4, 2, 3])
+      await hob
+        .step(order)
+        .getByRole('button', { name: /^Start timer/ })
+        .click();
+    await expect(hob.soonest().getByRole('timer')).toHaveText(['2:00']);
+    const inView = [
+      hob.chip('Soak'),
+      hob.chip('2 more timers'),
+      cook.button('Next step'),
+      cook.button('I made this'),
+    ];
+    for (const each of inView) await expect(each).toBeInViewport({ ratio: 1 });
+    await hob.expectAt('French toast', 3);
+  });
+}
+
+test('a boiled egg’s timer leads to the boiling step', async ({ page, hob }) => {
+  await page.goto('/boil');
+  await hob.tap('Start', 'Boiled eggs');
+  await expect(hob.step(3)).toContainText('Choose the yolk and boil');
+  await hob.expectAtTop(3);
+});
+
+test('a link’s step is shown once, and a reload lands on the current one', async ({
+  page,
+  hob,
+}) => {
+  await hob.cookTo('shakshuka', 2);
+  await page.goto('/recipes/shakshuka?step=4');
+  await hob.expectAtTop(4);
+  await expect(page).toHaveURL('/recipes/shakshuka');
+  await page.reload();
+  await hob.expectAt('Shakshuka', 2);
+  for (const step of ['99', 'two', '-1']) {
+    await page.goto(`/recipes/shakshuka?step=${step}`);
+    await hob.expectAt('Shakshuka', 2);
+  }
+});
+
+test('every step comes to the top in both modes, the last one too', async ({ page, cook, hob }) => {
+  await hob.cookTo('shakshuka', 2);
+  await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+  await hob.tap('Less detail');
+  await expect(cook.radio('Compact')).toBeChecked();
+  for (const order of [2, 3, 4, 5]) {
+    await hob.expectAt('Shakshuka', order);
+    await hob.tap('Next step');
+  }
+  await hob.expectAt('Shakshuka', 6);
+  await expect(cook.button('Next step')).toHaveCount(0);
+  await hob.tap('More detail', 'More servings');
+  await hob.expectAt('Shakshuka', 6);
+});
+
+test('a tablet keeps the place when it turns, also under another screen', async ({ page, hob }) => {
+  const upright = { width: TABLET.height, height: TABLET.width };
+  await page.setViewportSize(upright);
+  await hob.cookTo('shakshuka', 3);
+  await hob.startTimer();
+  await page.setViewportSize(TABLET);
+  await expect(page.getByRole('checkbox', { name: '4 eggs' })).toBeInViewport();
+  await hob.expectAt('Shakshuka', 3);
+  await hob.press(hob.soonest().getByRole('button'));
+  await page.setViewportSize(upright);
+  await hob.tap('Back');
+  await hob.expectAt('Shakshuka', 3);
+
+  await page.goto('/recipes/crepes?step=4');
+  await hob.expectAtTop(4);
+  await page.setViewportSize(TABLET);
+  await expect(page.getByRole('checkbox').first()).toBeInViewport();
+  await hob.expectAtTop(4);
+});
+
+test('Next step moves on after an alarm that leads to the step that the cook is on', async ({
+  cook,
+  hob,
+}) => {
+  await hob.cookTo('shakshuka', 2);
+  await hob.startTimer();
+  await hob.tap('Next step');
+  await cook.wait(60);
+  await hob.tap('Stop Fry', 'Next step');
+  await hob.expectAt('Shakshuka', 4);
+});
+
+test('a step that repeats by itself says its round', async ({ cook, hob }) => {
+  await hob.cookTo('eggs-benedict', 6, 4);
+  await hob.tap('Less detail');
+  for (const [round, next] of [
+    [1, 'Next step · round 2'],
+    [2, 'Next step'],
+  ]) {
+    await expect(hob.current()).toContainText(`Round ${round} of 2`);
+    await hob.startTimer();
+    await cook.wait(240);
+    await hob.tap('Stop Poach', next);
+  }
+  await hob.expectAt('Eggs Benedict', 7);
+});
+
+test('32 crêpes are counted with or without timers, and can be left at any round', async ({
+  cook,
+  hob,
+}) => {
+  await hob.cookTo('crepes', 5, 6);
+  await hob.tap('Another round');
+  await hob.expectAt('Crêpes', 4);
+  await expect(hob.current()).toContainText('Round 2 of 32');
+  await hob.tap('Next step');
+  await hob.startTimer();
+  await cook.wait(30);
+  await hob.tap('Stop Second side', 'Next step · round 3');
+  await expect(hob.current()).toContainText('Round 3 of 32');
+  await hob.tap('Next step', 'Next step');
+  await hob.expectAt('Crêpes', 6);
+});
+
+test('an alarm moves neither the dish chips nor the dock’s buttons', async ({ cook, hob }) => {
+  const boxes = () =>
+    Promise.all(['Crêpes · step', 'Next step'].map((words) => cook.button(words).boundingBox()));
+  await hob.cookTo('crepes', 1);
+  await hob.cookTo('shakshuka', 2);
+  await hob.startTimer();
+  const before = await boxes();
+  await cook.wait(60);
+  await expect(cook.button('Stop Fry')).toBeVisible();
+  expect(await boxes()).toEqual(before);
+});
