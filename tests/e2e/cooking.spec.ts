@@ -52,7 +52,7 @@ test('three dishes and a pot cook at once, through a relaunch, with no scrolling
   await expect(hob.step(2)).toContainText(/Done.*Start timer again/);
 
   await cook.wait(130);
-  await hob.tap('Stop Fry', 'Stop Soft egg', 'Shakshuka · step 3');
+  await hob.tap('Stop First side', 'Stop Soft egg', 'Shakshuka · step 3');
   await hob.expectAt('Shakshuka', 3);
   await expect(cook.text('6 servings')).toBeVisible();
   await expect(hob.soonest().getByRole('timer')).toHaveCount(1);
@@ -97,7 +97,7 @@ for (const [whose, goBack] of [
     await page.goto('/');
     await hob.tap('Shakshuka · step 3');
     await hob.step(5).evaluate((card) => card.scrollIntoView());
-    await hob.press(hob.soonest().getByRole('button').first());
+    await hob.press(hob.chip('Bake blind'));
     await hob.tap('Quiche Lorraine, step 2');
     await hob.expectAt('Quiche Lorraine', 2);
     await goBack(page, cook);
@@ -107,7 +107,7 @@ for (const [whose, goBack] of [
     // To and fro, by chip and by timer.
     await hob.tap('Quiche Lorraine · step 2', 'Shakshuka · step 3');
     await hob.expectAt('Shakshuka', 3);
-    await hob.press(hob.soonest().getByRole('button').first());
+    await hob.press(hob.chip('Bake blind'));
     await hob.tap('Quiche Lorraine, step 2');
     await hob.expectAt('Quiche Lorraine', 2);
     await expect(page).toHaveURL('/recipes/quiche-lorraine');
@@ -221,8 +221,9 @@ for (const [size, width, height, standard] of [
   });
 }
 
-test('a boiled egg’s timer leads to the boiling step', async ({ page, hob }) => {
+test('a boiled egg’s timer leads to the boiling step', async ({ page, cook, hob }) => {
   await page.goto('/boil');
+  await cook.radio('Jammy').click();
   await hob.tap('Start', 'Boiled eggs');
   await expect(hob.step(3)).toContainText('Choose the yolk and boil');
   await hob.expectAtTop(3);
@@ -333,4 +334,27 @@ test('an alarm moves neither the dish chips nor the dock’s buttons', async ({ 
   await cook.wait(60);
   await expect(cook.button('Stop Fry')).toBeVisible();
   expect(await boxes()).toEqual(before);
+});
+
+test('at 200% text one dish’s next step never covers another’s Stop', async ({
+  page,
+  context,
+  cook,
+  hob,
+}) => {
+  await (
+    await context.newCDPSession(page)
+  ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const id of ['french-toast', 'eggs-benedict']) {
+    await hob.cookTo(id, 2);
+    await hob
+      .current()
+      .getByRole('button', { name: /^Start timer/ })
+      .click();
+    await cook.wait(1);
+  }
+  await cook.wait(240);
+  await hob.tap('Stop Soak', 'Stop Thicken');
+  await expect(cook.countdowns()).toHaveCount(0);
 });

@@ -24,6 +24,7 @@ const toFormat2: Migration = [
     Array.isArray(keys) ? Object.fromEntries(keys.map((key) => [key, servings])) : keys,
   ),
   add('dishes.*.step', () => null),
+  add('dishes.*.round', () => 1),
   add('dishes.*.timed', () => []),
   add('dishes.*.upNext', () => null),
 ];

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { layout } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
 import { Header, type Props as HeaderProps } from './Header';
@@ -45,7 +45,7 @@ export function Screen({
         <StorageNotice />
       </WhileFocused>
       <CoveredBy value={header.tab ? 'tabBar' : dock ? 'dock' : 'nothing'}>
-        <View style={layout.fill}>
+        <View style={styles.content}>
           {children}
           <WhileFocused>
             <ToastStack exceptDish={showsDish} />
@@ -56,3 +56,8 @@ export function Screen({
     </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  // A tall toast must never reach up over an alarm's Stop.
+  content: { flex: 1, overflow: 'hidden' },
+});

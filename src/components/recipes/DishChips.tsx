@@ -1,8 +1,12 @@
+import { StyleSheet } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { recipeTitle } from '@/content/recipeIndex';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
-import { Chip } from '../common/Chip';
+import { useSurfaces } from '@/theme';
+import { chipStyles } from '../common/Chip';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 /** The dishes that are being cooked, in the order in which they were begun. */
 export const useCookingDishes = (exceptId?: string) =>
@@ -10,11 +14,25 @@ export const useCookingDishes = (exceptId?: string) =>
     step && id !== exceptId ? [{ id, step }] : [],
   );
 
-export const DishChips = ({ dishes }: { dishes: ReturnType<typeof useCookingDishes> }) =>
-  dishes.map(({ id, step }) => (
-    <Chip
+interface Props {
+  dishes: ReturnType<typeof useCookingDishes>;
+  /** Keeps its text at one size, so that large text leaves the next dish in view. */
+  inBar?: boolean;
+}
+
+export function DishChips({ dishes, inBar }: Props) {
+  const surfaces = useSurfaces();
+  return dishes.map(({ id, step }) => (
+    <Touchable
       key={id}
-      title={t('recipe.atStep', { title: recipeTitle(id), step })}
       onPress={() => openRecipe(id)}
-    />
+      style={[surfaces.card, chipStyles.pill, chipStyles.centred, styles.chip]}
+    >
+      <Text variant={inBar ? 'barLabel' : 'label'}>
+        {t('recipe.atStep', { title: recipeTitle(id), step })}
+      </Text>
+    </Touchable>
   ));
+}
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1 } });

@@ -46,7 +46,7 @@ export function TimerChip({ timer, brief, onLeave, style }: Props) {
       <StateMark timer={timer} />
       <View style={brief ? (hasLargeText ? styles.line : styles.stacked) : styles.wrapping}>
         <Text
-          variant={brief ? 'caption' : 'label'}
+          variant={brief ? (hasLargeText ? 'barLabel' : 'caption') : 'label'}
           color={color}
           numberOfLines={brief ? 1 : undefined}
           style={layout.shrink}

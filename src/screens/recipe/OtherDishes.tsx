@@ -10,7 +10,7 @@ export function OtherDishes({ exceptId }: { exceptId: string }) {
   return (
     <View style={surfaces.bar}>
       <ScrollRow>
-        <DishChips dishes={dishes} />
+        <DishChips inBar dishes={dishes} />
       </ScrollRow>
     </View>
   );

@@ -72,6 +72,8 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
       (role ? cook.all(role) : paragraphs()).map((node) => textOf(node).replace(/\s/g, ' ')),
     /** The heading of the screen or sheet. */
     title: () => cook.reads('heading')[0],
+    liveRegions: () =>
+      inView().UNSAFE_queryAllByProps({ 'aria-live': 'polite', collapsable: false }).map(textOf),
     countdowns: () => cook.reads('timer'),
 
     /**
@@ -90,12 +92,12 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
     openTab: (name) => cook.tap(name, { role: 'tab' }),
     type: (label, text) =>
       app.act(() => app.testing.fireEvent.changeText(cook.labelled(label), text)),
-    scrollToEnd: () =>
+    scrollToEnd: (handlers = ['onScroll', 'onScrollEndDrag']) =>
       app.act(() =>
         inView()
           .UNSAFE_getAllByType(app.native.ScrollView)
           .filter((view) => isShown(view) && !view.props.horizontal)
-          .forEach(app.layout.scrollToEnd),
+          .forEach((view) => app.layout.scrollToEnd(view, handlers)),
       ),
     /** Android's own Back, which goes to an open sheet first. */
     pressSystemBack: () => app.act(topSheet()?.props.onRequestClose ?? app.system.pressBack),

@@ -21,7 +21,7 @@ export function fakeLayout({ display }) {
   };
 
   return {
-    scrollToEnd({ instance, props }) {
+    scrollToEnd({ instance, props }, handlers) {
       const { width, height } = display;
       const nativeEvent = {
         contentOffset: { x: 0, y: height },
@@ -32,7 +32,7 @@ export function fakeLayout({ display }) {
       props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width, height } } });
       props.onContentSizeChange?.(width, height * 2);
       scrolled.add(instance);
-      for (const handler of ['onScroll', 'onScrollEndDrag']) {
+      for (const handler of handlers) {
         props[handler]?.({ nativeEvent, timeStamp: performance.now() });
       }
     },

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findRecipe } from '@/content/cookbook';
-import { linkTo } from '@/domain/dish';
+import { linkTo, roundAt } from '@/domain/dish';
 import { coversAmount } from '@/domain/scaling/quantity';
 import { settle } from '../../doubles/manualClock';
 import { startStep, stepsOf } from '../../doubles/steps';
@@ -88,6 +88,17 @@ describe('a step’s alarm', () => {
       [firstStep, 3],
       [lastStep + 1, null],
     ]);
+  });
+
+  test('does not lead back to a round that the cook has begun', async () => {
+    const phone = await cooking(6);
+    const { firstStep, lastStep } = stepsOf(TOAST, 6)[1].rounds;
+    startStep(phone.app, TOAST, lastStep);
+    phone.app.dishes.goToStep(TOAST, linkTo(steps, firstStep, 2));
+    phone.app.dishes.goToStep(TOAST, linkTo(steps, firstStep + 1));
+    expect(await alertBodies(phone)).toEqual([`Next: ${steps[firstStep].action}`]);
+    await phone.relaunch();
+    expect(roundAt(phone.dish(), stepsOf(TOAST, 6)[firstStep], [lastStep])).toBe(2);
   });
 
   test('counts another batch as a round', async () => {
