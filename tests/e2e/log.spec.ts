@@ -133,7 +133,7 @@ test('an entry opens its recipe, which shows the latest note that is left', asyn
 }) => {
   await cook.store(storedKitchen({ logs: 26 }));
   await page.goto('/progress');
-  await cook.tap('Shakshuka');
+  await cook.text('Dish 26.').click();
   await expect(page).toHaveURL('/recipes/shakshuka');
   await expect(page.getByTestId('latest-note')).toContainText('Dish 26.');
   for (const words of ['Back', 'Delete entry: Shakshuka']) await cook.tap(words);

@@ -45,6 +45,6 @@ export const errors = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Your timers are still running, and your saved data is safe.',
   loadTitle: 'This screen could not be loaded',
-  loadMessage: 'Check your connection and try again. Your timers are running, and nothing is lost.',
+  loadMessage: 'Check your connection and try again. Nothing is lost.',
   tryAgain: 'Try again',
 } as const;

@@ -1,6 +1,6 @@
 import { CameraView, type CameraMountError } from 'expo-camera';
 import { useEffect, type Ref } from 'react';
-import { useCameraRelease } from './cameraAccess';
+import { useCameraReady, useCameraRelease } from './cameraAccess';
 import type { CameraFault } from './CameraFaultPage';
 import { framedStyles } from './Framed';
 
@@ -17,12 +17,13 @@ const faultOf = (error: CameraMountError) =>
 /** Holds the camera for exactly as long as it is mounted. */
 export function Viewfinder({ ref, onReadyChange, onFault }: Props) {
   useCameraRelease();
+  const onCameraReady = useCameraReady(() => onReadyChange(true));
   useEffect(() => () => onReadyChange(false), [onReadyChange]);
   return (
     <CameraView
       ref={ref}
       facing="back"
-      onCameraReady={() => onReadyChange(true)}
+      onCameraReady={onCameraReady}
       onMountError={(error) => onFault(faultOf(error))}
       style={framedStyles.layer}
     />

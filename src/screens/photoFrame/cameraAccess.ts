@@ -16,3 +16,6 @@ export function useIsCameraAllowed(): boolean | null {
 
 /** On a phone the preview itself lets go of the camera when it is unmounted. */
 export function useCameraRelease() {}
+
+/** Gives the preview's `onCameraReady`. */
+export const useCameraReady = (onReady: () => void): (() => void) | undefined => onReady;

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 /** The preview asks by itself here. expo-camera's own request takes a busy camera for a refusal. */
 export const useIsCameraAllowed = (): boolean | null => true;
@@ -24,4 +24,14 @@ export function useCameraRelease() {
       }
     };
   }, []);
+}
+
+/** expo-camera says that it is ready before the first frame, when a shot would still fail. */
+export function useCameraReady(onReady: () => void): (() => void) | undefined {
+  useEffect(() => {
+    const listener = ({ target }: Event) => target instanceof HTMLVideoElement && onReady();
+    document.addEventListener('canplaythrough', listener, true);
+    return () => document.removeEventListener('canplaythrough', listener, true);
+  }, [onReady]);
+  return undefined;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
 import { Photo } from '@/components/common/Photo';
@@ -12,7 +12,7 @@ import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
 import { openRecipe } from '@/navigation/actions';
-import { layout, useSurfaces } from '@/theme';
+import { layout, size, spacing, useSurfaces } from '@/theme';
 
 export function LogCard({ entry }: { entry: CookLog }) {
   const surfaces = useSurfaces();
@@ -25,23 +25,24 @@ export function LogCard({ entry }: { entry: CookLog }) {
   }
 
   return (
-    <View testID="log-entry" style={[surfaces.card, layout.padded]}>
-      <View style={layout.row}>
-        <Touchable onPress={() => openRecipe(entry.recipeId)} style={[layout.row, layout.fill]}>
+    <View testID="log-entry">
+      <Touchable onPress={() => openRecipe(entry.recipeId)} style={[surfaces.card, layout.padded]}>
+        <View style={[layout.row, styles.besideDelete]}>
           <Picture imageKey={`${imageKey}-thumb`} style={pictureStyles.small} />
           <View style={layout.fill}>
             <Text variant="label">{title}</Text>
             <Text variant="caption">{`${dayText(entry.createdAt)} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
           </View>
-        </Touchable>
-        <IconButton
-          icon="trash-outline"
-          label={t('log.delete', { title })}
-          onPress={() => setAsking(true)}
-        />
-      </View>
-      {entry.note !== '' && <Text>{entry.note}</Text>}
-      {entry.photoPath && <Photo name={entry.photoPath} />}
+        </View>
+        {entry.note !== '' && <Text>{entry.note}</Text>}
+        {entry.photoPath && <Photo name={entry.photoPath} />}
+      </Touchable>
+      <IconButton
+        icon="trash-outline"
+        label={t('log.delete', { title })}
+        onPress={() => setAsking(true)}
+        style={styles.delete}
+      />
       {isAsking && (
         <ConfirmDialog
           title={t('log.deleteTitle')}
@@ -54,3 +55,9 @@ export function LogCard({ entry }: { entry: CookLog }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // It lies over the card, as one button cannot hold another.
+  delete: { position: 'absolute', top: spacing.md, right: spacing.sm },
+  besideDelete: { paddingRight: size.target - spacing.sm },
+});
