@@ -63,6 +63,10 @@ test('the dial follows a pot to its ice bath, with a reload at each stage', asyn
   await expect(cook.button('Just right')).toBeVisible();
   await cook.tap('Ice bath');
   await expect(cook.countdowns()).toHaveText(['5:00']);
+  await cook.wait(300);
+  await cook.tap('Stop');
+  await cook.tap('Just right');
+  await expect(cook.text('Fudgy stays at 8:50.')).toBeVisible();
 });
 
 test('a dial that was covered while its eggs were stopped has moved on', async ({

@@ -13,6 +13,7 @@ import { useSteadyKeys } from '../common/useSteadyKeys';
 import { useIsCramped } from '../layout/useIsCramped';
 import { Countdown } from './Countdown';
 import { MoveButton } from './MoveButton';
+import { useIsTextHuge } from './useIsTextHuge';
 
 interface Props {
   /** A timer that the screen shows itself. */
@@ -21,6 +22,7 @@ interface Props {
 }
 
 function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | null }) {
+  const isTextHuge = useIsTextHuge();
   function open() {
     onLeave?.();
     if (navigation.isReady()) openTimer(timer.id);
@@ -28,13 +30,13 @@ function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | 
   return (
     <View style={[layout.tightRow, styles.alarm]}>
       <Touchable onPress={open} style={styles.summary}>
-        <Text variant="label" color="onAccent">
+        <Text variant={isTextHuge ? 'bar' : 'label'} color="onAccent">
           {alarmText(timer).title}
         </Text>
         <View style={[layout.wrap, styles.facts]}>
           <Countdown timer={timer} variant="smallFigure" color="onAccent" />
           {note && (
-            <Text variant="caption" color="onAccent">
+            <Text variant={isTextHuge ? 'barLabel' : 'caption'} color="onAccent">
               {note}
             </Text>
           )}

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Dock } from '@/components/layout/Dock';
 import { TasteQuestion } from '@/components/timers/TasteQuestion';
 import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
-import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
+import { BOILED_EGGS_ID, ICE_BATH_SEC } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
@@ -38,7 +38,7 @@ export function Finished({ timer, isPot }: Props) {
         title={t(isPot ? 'timers.potEnded' : 'timers.ended')}
         message={message}
       />
-      {isPot && <TasteQuestion style={surfaces.card} />}
+      {(isPot || timer?.recipeId === BOILED_EGGS_ID) && <TasteQuestion style={surfaces.card} />}
     </>
   );
 }

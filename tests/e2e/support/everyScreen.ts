@@ -33,6 +33,7 @@ export const EVERY_SCREEN = {
   'add timer': ['/add-timer', 'Start'],
   'egg timer': ['/timers/egg'],
   'edit timer': ['/timers/egg', 'Edit timer'],
+  'finished pot': ['/timers/gone?ended=pot'],
   'long timer': ['/timers/long'],
   'paused timer': ['/timers/unbroken'],
   progress: ['/progress'],
