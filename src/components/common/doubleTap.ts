@@ -6,7 +6,8 @@ const SURPRISE = { ms: 1000, points: 20 };
 /** A phone's touch or a browser's click. A screen reader's tap has no position, a key a `detail` of 0. */
 interface Press {
   timeStamp: number;
-  nativeEvent: { pageX?: number; pageY?: number; detail?: number };
+  /** Missing for Enter on a radio or a tab in a browser. */
+  nativeEvent?: { pageX?: number; pageY?: number; detail?: number };
 }
 
 let isMouse = false;
@@ -17,7 +18,7 @@ export function notePointer({ nativeEvent }: { nativeEvent: { pointerType: strin
   isMouse = nativeEvent.pointerType === 'mouse';
 }
 
-function isSecondTap({ timeStamp, nativeEvent }: Press, control: string) {
+function isSecondTap({ timeStamp, nativeEvent = {} }: Press, control: string) {
   const { pageX = NaN, pageY = NaN, detail } = nativeEvent;
   // A browser counts a mouse's clicks by the system's own setting.
   if (isMouse || detail === 0) return (detail ?? 0) > 1;
@@ -35,7 +36,7 @@ function isSecondTap({ timeStamp, nativeEvent }: Press, control: string) {
  */
 export function acceptsPress(press: Press, control: string, repeatable = false) {
   if (isSecondTap(press, control) && !(repeatable && control === last.control)) return false;
-  const { pageX: x = NaN, pageY: y = NaN } = press.nativeEvent;
+  const { pageX: x = NaN, pageY: y = NaN } = press.nativeEvent ?? {};
   last = { x, y, time: isMouse ? NaN : press.timeStamp, control };
   return true;
 }

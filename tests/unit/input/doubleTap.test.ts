@@ -35,6 +35,10 @@ test('a second tap counts only on the repeatable control that took the first', (
   expect(counted(['more', 0, { repeatable }], ['more', 100, { repeatable }])).toEqual([true, true]);
 });
 
+test('Enter on a radio, which comes with no native event, counts', () => {
+  expect(acceptsPress({ timeStamp: start }, 'soft')).toBe(true);
+});
+
 test('a cook who keeps jabbing at the next alarm gets through', () => {
   const jabs = [400, 800, 1200].map((ms) => ['stop tea', ms]);
   expect(counted(['stop rice', 0], ...jabs)).toEqual([true, false, false, true]);
