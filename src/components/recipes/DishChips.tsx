@@ -3,8 +3,9 @@ import { useSaved } from '@/application/kitchen';
 import { recipeTitle } from '@/content/recipeIndex';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
-import { useSurfaces } from '@/theme';
+import { layout, useSurfaces } from '@/theme';
 import { chipStyles } from '../common/Chip';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
@@ -26,13 +27,14 @@ export function DishChips({ dishes, inBar }: Props) {
     <Touchable
       key={id}
       onPress={() => openRecipe(id)}
-      style={[surfaces.card, chipStyles.pill, chipStyles.centred, styles.chip]}
+      style={[surfaces.card, chipStyles.pill, layout.tightRow, styles.chip]}
     >
-      <Text variant={inBar ? 'barLabel' : 'label'}>
+      <Text variant={inBar ? 'barLabel' : 'label'} style={layout.shrink}>
         {t('recipe.atStep', { title: recipeTitle(id), step })}
       </Text>
+      {!inBar && <Icon name="chevron-forward" />}
     </Touchable>
   ));
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1 } });
+const styles = StyleSheet.create({ chip: { flexGrow: 1, justifyContent: 'space-between' } });

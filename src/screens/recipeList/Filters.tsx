@@ -4,7 +4,7 @@ import { useInputStyles } from '@/components/common/TextField';
 import { Icon } from '@/components/common/Icon';
 import { MAX_QUERY_LENGTH, type RecipeFilters } from '@/domain/search/filters';
 import { t } from '@/i18n';
-import { makeStyles, size, spacing, useColors } from '@/theme';
+import { layout, makeStyles, size, spacing, useColors } from '@/theme';
 import { FilterChips } from './FilterChips';
 
 interface Props {
@@ -16,32 +16,35 @@ export function Filters({ filters: { query, ...chosen }, onChange }: Props) {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <View style={styles.filters}>
-      <View style={styles.search}>
-        <TextInput
-          aria-label={t('recipes.search')}
-          placeholder={t('recipes.searchHint')}
-          placeholderTextColor={colors.textSecondary}
-          inputMode="search"
-          autoCorrect={false}
-          autoCapitalize="none"
-          clearButtonMode="while-editing"
-          maxLength={MAX_QUERY_LENGTH}
-          value={query}
-          onChangeText={(text) => onChange((filters) => ({ ...filters, query: text }))}
-          style={[useInputStyles().input, styles.input]}
-        />
-        <View style={styles.icon}>
-          <Icon name="search" />
+    <View style={styles.bar}>
+      <View style={[layout.column, styles.filters]}>
+        <View style={styles.search}>
+          <TextInput
+            aria-label={t('recipes.search')}
+            placeholder={t('recipes.searchHint')}
+            placeholderTextColor={colors.textSecondary}
+            inputMode="search"
+            autoCorrect={false}
+            autoCapitalize="none"
+            clearButtonMode="while-editing"
+            maxLength={MAX_QUERY_LENGTH}
+            value={query}
+            onChangeText={(text) => onChange((filters) => ({ ...filters, query: text }))}
+            style={[useInputStyles().input, styles.input]}
+          />
+          <View style={styles.icon}>
+            <Icon name="search" />
+          </View>
         </View>
+        <FilterChips {...chosen} onChange={onChange} />
       </View>
-      <FilterChips {...chosen} onChange={onChange} />
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  filters: { paddingBottom: spacing.xs, gap: spacing.xs, backgroundColor: colors.bar },
+  bar: { backgroundColor: colors.bar },
+  filters: { paddingBottom: spacing.xs, gap: spacing.xs },
   search: { marginHorizontal: spacing.lg, justifyContent: 'center' },
   input: { paddingLeft: size.target },
   icon: { position: 'absolute', left: spacing.ms, pointerEvents: 'none' },
