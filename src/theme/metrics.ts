@@ -15,6 +15,7 @@ export const size = {
   largeIcon: 24,
   fullHeader: 375,
   sheet: 520,
+  oneRowDock: 560,
   column: 720,
   sidePane: 400,
   twoPanes: 840,

@@ -86,6 +86,31 @@ test('a recipe scales in its list and its steps, and stays so after a reload', a
   await expectFourEggs();
 });
 
+test('a dish keeps its step at the top through a reload, and under another screen', async ({
+  tab,
+}) => {
+  const expectStepThree = () =>
+    expect
+      .poll(() =>
+        tab.evaluate(
+          () =>
+            document
+              .querySelector('[aria-current="step"][data-testid="step-3"]')
+              ?.getBoundingClientRect().top,
+        ),
+      )
+      .toBeCloseTo(68, -1);
+  await tab.goto(`${HOST}/recipes/shakshuka`);
+  await tap(tab, 'button', 'Step 3 of');
+  await expectStepThree();
+  await tap(tab, 'button', 'I made this');
+  await find(tab, 'button', 'Save');
+  await tab.goBack();
+  await expectStepThree();
+  await tab.reload();
+  await expectStepThree();
+});
+
 test('every tab keeps its header when the fonts come 600 ms late', async ({ tab }) => {
   const answer = answerFromFolder(process.env.E2E_DIST);
   let lateFonts = 0;

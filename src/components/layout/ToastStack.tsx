@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { nextText } from '@/application/timers/wording';
@@ -15,6 +15,8 @@ const ICONS = { info: 'information-circle-outline', reward: 'egg', error: 'alert
 
 /** At the usual text size. Older toasts come into view as these go. */
 const MOST_SHOWN = 4;
+/** A shorter window shows fewer. */
+const FULL_HEIGHT = 800;
 
 type Item = ToastProps & { id: string | number };
 
@@ -46,7 +48,12 @@ const useNextSteps = (exceptId?: string) =>
 
 /** The newest goes on top, so that it moves none of the others. */
 export function ToastStack({ exceptDish }: { exceptDish?: string }) {
-  const most = Math.max(1, Math.round(MOST_SHOWN / useFontScale() ** 2));
+  const most = Math.max(
+    1,
+    Math.round(
+      (MOST_SHOWN * Math.min(1, useWindowDimensions().height / FULL_HEIGHT)) / useFontScale() ** 2,
+    ),
+  );
   const toasts = [...useNextSteps(exceptDish), ...useMessages()].slice(-most).reverse();
   const bottom = useCoveredHeight() + spacing.sm;
 

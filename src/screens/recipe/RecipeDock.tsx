@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
@@ -9,7 +9,7 @@ import { nextLink, NOT_COOKING, type StepLink } from '@/domain/dish';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
-import { layout, spacing } from '@/theme';
+import { layout, size, spacing, useFontScale } from '@/theme';
 import { SoonestTimers } from './SoonestTimers';
 
 interface Props {
@@ -22,6 +22,11 @@ interface Props {
 export function RecipeDock({ recipeId, steps, showsTimers, onGoTo }: Props) {
   const dish = useSaved(({ dishes }) => dishes[recipeId]) ?? NOT_COOKING;
   const isCramped = useIsCramped();
+  // On a short screen the timers stand beside the buttons, if there is width for it.
+  const fitsOneRow = useWindowDimensions().width / useFontScale() >= size.oneRowDock && isCramped;
+  const timers = showsTimers && (
+    <SoonestTimers most={isCramped ? 1 : 2} style={fitsOneRow && layout.fill} />
+  );
   const next = nextLink(steps, dish);
   const logIt = () => openLogEntry(recipeId);
   const nextTitle = next?.round
@@ -29,7 +34,8 @@ export function RecipeDock({ recipeId, steps, showsTimers, onGoTo }: Props) {
     : t('recipe.nextStep');
 
   return (
-    <Dock details={showsTimers && <SoonestTimers most={isCramped ? 1 : 2} />}>
+    <Dock details={!fitsOneRow && timers}>
+      {fitsOneRow && timers}
       {next ? (
         <>
           {/* Its words keep one size, so that large text leaves the dock a single row. */}
