@@ -5,7 +5,12 @@ import { MEASURES, type Measures } from '@/domain/scaling/options';
 import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { plainText, type Span } from '@/domain/scaling/spans';
 
-export const SEA_LEVEL: BoilConditions = { size: 'M', start: 'fridge', altitudeMetres: 0, tasteSec: 0 };
+export const SEA_LEVEL: BoilConditions = {
+  size: 'M',
+  start: 'fridge',
+  altitudeMetres: 0,
+  tasteSec: 0,
+};
 
 /** A recipe as one cook sees it. */
 export interface Page extends ScaledRecipe {

@@ -27,6 +27,7 @@ export function memoryStorage(entries = new Map()) {
     /** As when the process that holds the lock dies. */
     releaseLock: () => void locks.delete(entries),
     onOutsideChange: () => () => {},
+    onClosing() {},
   };
   return storage;
 }

@@ -96,8 +96,7 @@ test('acceptance 9: Progress and badge', async ({ page, cook }) => {
   await expect(cook.text('+5 eggs')).toBeHidden();
   await page.getByTestId('step-5').scrollIntoViewIfNeeded();
   await expect(cook.text('+5 eggs. New badge: First crack')).toBeVisible();
-  await cook.tap('Back');
-  await cook.openTab('Progress');
+  await page.goto('/progress');
   await expect(cook.text(/^5 eggs$/)).toBeVisible();
   await expect(cook.text('1 of 41 recipes read')).toBeVisible();
   await expect(cook.button('First crack, Read a recipe, unlocked')).toBeVisible();

@@ -35,6 +35,25 @@ test('two tabs that write at the same moment lose nothing', async ({ page, conte
     .toBe(60 + 2 * taps * 60);
 });
 
+test('a change that is still waiting for the lock outlasts a reload', async ({ page, cook }) => {
+  await page.goto('/timers');
+  await page.evaluate(() => void navigator.locks.request('storage', () => new Promise(() => {})));
+  await cook.addTimer('Rice', '10');
+  expect(await storedState(page)).toBeNull();
+  await page.reload();
+  await expect(cook.button('Close Rice')).toBeVisible();
+});
+
+test('a page on plain HTTP, which has no Web Locks, still saves', async ({ page, cook }) => {
+  await page.addInitScript(() => {
+    delete Navigator.prototype.locks;
+    Object.defineProperty(window, 'isSecureContext', { value: false });
+  });
+  await page.goto('/timers');
+  await cook.addTimer('Rice', '10');
+  await expect.poll(() => storedState(page)).toMatchObject({ timers: [{ label: 'Rice' }] });
+});
+
 test('entries saved in two tabs at once are both kept, and a delete shows in both', async ({
   page,
   context,

@@ -117,6 +117,13 @@ export function createSaved(services: KitchenServices, session: Session) {
     void sync();
   }
 
+  storage.onClosing(() => {
+    if (isDirty())
+      read()
+        .then(flush)
+        .catch(() => {});
+  });
+
   return {
     store,
     sync,

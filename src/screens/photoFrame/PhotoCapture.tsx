@@ -1,6 +1,6 @@
 import type { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Dock } from '@/components/layout/Dock';
@@ -20,8 +20,12 @@ import { ShotActions } from './ShotActions';
 import { useIsInView } from './useIsInView';
 import { Viewfinder } from './Viewfinder';
 
+/** Leaves the frames in view on a wide screen. */
+const PREVIEW_SHARE_OF_HEIGHT = 0.5;
+
 export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFrame'>) {
   const { id } = route.params;
+  const { height } = useWindowDimensions();
   const camera = useRef<CameraView>(null);
   const [frame, setFrame] = useState(frames[0]);
   const [isReady, setReady] = useState(false);
@@ -83,7 +87,10 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
     <Screen title={t('photo.title')} dock={<Dock>{actions}</Dock>}>
       {shot && stage === 'saving' && <Compositor shot={shot} frame={frame} onDone={attach} />}
       <Page>
-        <Framed frame={frame} style={styles.preview}>
+        <Framed
+          frame={frame}
+          style={[styles.preview, { maxWidth: height * PREVIEW_SHARE_OF_HEIGHT }]}
+        >
           {/* The camera runs on under a shot, so that a retake never starts on a dark first frame. */}
           {isAllowed && !fault && isInView && (
             <Viewfinder ref={camera} onReadyChange={setReady} onFault={setStartFault} />
@@ -97,4 +104,6 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
   );
 }
 
-const styles = StyleSheet.create({ preview: { borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  preview: { width: '100%', alignSelf: 'center', borderRadius: radius.card },
+});

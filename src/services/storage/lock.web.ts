@@ -43,7 +43,7 @@ async function announce(revision: number) {
   });
 }
 
-export const lock: KeyValueStorage['lock'] = async (task) =>
+const acrossTabs: KeyValueStorage['lock'] = (task) =>
   navigator.locks.request('storage', async () => {
     const latest = await announcedRevision();
     if (latest > ownRevision) await arrivalOf(latest);
@@ -54,3 +54,7 @@ export const lock: KeyValueStorage['lock'] = async (task) =>
       await announce(Math.max(latest, storedRevision()) + 1).catch(() => {});
     }
   });
+
+/** Plain HTTP has no Web Locks, and a page that is served that way must still save. */
+export const lock: KeyValueStorage['lock'] = (task) =>
+  isSecureContext ? acrossTabs(task) : task();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { lock } from './lock';
-import { onOutsideChange } from './outsideChanges';
+import { onClosing, onOutsideChange } from './pageEvents';
 import type { KeyValueStorage } from './types';
 
 export const storage: KeyValueStorage = {
@@ -10,4 +10,5 @@ export const storage: KeyValueStorage = {
   keys: () => AsyncStorage.getAllKeys(),
   lock,
   onOutsideChange,
+  onClosing,
 };

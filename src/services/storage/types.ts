@@ -8,4 +8,6 @@ export interface KeyValueStorage {
   lock<Value>(task: () => Promise<Value>): Promise<Value>;
   /** Reports writes by another browser tab. Returns a function that unsubscribes. */
   onOutsideChange(listener: (key: string) => void): () => void;
+  /** The page is being left: reads and writes still finish, but the lock will never come. */
+  onClosing(listener: () => void): void;
 }

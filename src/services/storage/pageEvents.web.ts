@@ -5,3 +5,6 @@ export const onOutsideChange: KeyValueStorage['onOutsideChange'] = (listener) =>
   window.addEventListener('storage', report);
   return () => window.removeEventListener('storage', report);
 };
+
+export const onClosing: KeyValueStorage['onClosing'] = (listener) =>
+  window.addEventListener('pagehide', listener);
