@@ -5,6 +5,8 @@ import icons from '@/theme/icons.json';
 
 const VECTOR_ICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const WEIGHTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'];
+/** For the phones and for the browser. */
+const FORMATS = { ttf: 'sfnt', woff2: 'woff2' };
 
 const range = (from: number, to: number) =>
   String.fromCodePoint(...Array.from({ length: to - from + 1 }, (_, index) => from + index));
@@ -13,8 +15,11 @@ const range = (from: number, to: number) =>
 const LATIN = `${range(0x20, 0x7e)}${range(0xa0, 0xff)}ıŒœ‘’“”–—…›−⅛⅓⅔`;
 
 async function cut(source: string, text: string, name: string) {
-  const options = { targetFormat: 'sfnt', keepFeatures: ['kern', 'tnum'], noHinting: true };
-  writeFileSync(`assets/fonts/${name}.ttf`, await subsetFont(readFileSync(source), text, options));
+  for (const [extension, targetFormat] of Object.entries(FORMATS)) {
+    const options = { targetFormat, keepFeatures: ['kern', 'tnum'], noHinting: true };
+    const font = await subsetFont(readFileSync(source), text, options);
+    writeFileSync(`assets/fonts/${name}.${extension}`, font);
+  }
 }
 
 async function makeFonts() {

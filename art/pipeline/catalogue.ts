@@ -59,7 +59,9 @@ async function recipePictures(id: string, file: string): Promise<Picture[]> {
   return [
     { key: id, part: dish, seed: id, format: FORMATS.dish, bundled },
     { ...crop, key: `${id}-thumb`, bundled },
-    ...(category ? [{ ...crop, key: `category-${category}`, bundled: true }] : []),
+    ...(category
+      ? [{ ...crop, key: `category-${category}`, format: FORMATS.category, bundled: true }]
+      : []),
     ...steps.map((part, index) => {
       const key = `${id}-${index + 1}`;
       return { key, part, seed: key, format: FORMATS.step, bundled };

@@ -16,7 +16,10 @@ export const FORMATS = {
   dish: { width: 960, height: 720, view: 960, budget: 42_000 },
   step: { width: 800, height: 600, view: 960, budget: 22_000 },
   thumb: { width: 192, height: 192, view: 600, budget: 7_000 },
-  hero: { width: 960, height: 540, view: 960, budget: MAX_BYTES },
+  /** Drawn at 48 points, on the first screen. */
+  category: { width: 144, height: 144, view: 600, budget: 4_200 },
+  /** No taller than the card on Home shows it. */
+  hero: { width: 960, height: 440, view: 960, budget: 28_000 },
   yolk: { width: 320, height: 320, view: 184, budget: 16_000 },
   frame: { width: 1080, height: 1080, view: 1080, budget: MAX_BYTES },
 } satisfies Record<string, Format>;

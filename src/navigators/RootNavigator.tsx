@@ -8,14 +8,17 @@ import { linking } from '@/navigation/linking';
 import type { RootRoutes } from '@/navigation/routes';
 import { BoilScreen } from '@/screens/boil/BoilScreen';
 import { NotFoundScreen } from '@/screens/errors/NotFoundScreen';
-import { LogEntryScreen } from '@/screens/logEntry/LogEntryScreen';
 import { PhotoFrameScreen } from '@/screens/photoFrame/PhotoFrameScreen';
-import { RecipeScreen } from '@/screens/recipe/RecipeScreen';
-import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TimerScreen } from '@/screens/timer/TimerScreen';
 import { AddTimerScreen } from '@/screens/timers/AddTimerScreen';
 import { useColors, useIsDark } from '@/theme';
+import {
+  LogEntryScreen,
+  PrivacyScreen,
+  RecipeScreen,
+  SettingsScreen,
+  useFetchLateScreens,
+} from './lateScreens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -27,6 +30,7 @@ export function RootNavigator() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const animation = useReducedMotion() ? 'none' : 'default';
   useEffect(() => (isReady ? kitchen.onAlertTap(openTimer) : undefined), [isReady]);
+  useFetchLateScreens();
 
   return (
     <NavigationContainer

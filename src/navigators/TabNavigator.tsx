@@ -2,9 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { enableScreens } from 'react-native-screens';
 import type { TabRoutes } from '@/navigation/routes';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { ProgressScreen } from '@/screens/progress/ProgressScreen';
-import { RecipeListScreen } from '@/screens/recipeList/RecipeListScreen';
 import { TimersScreen } from '@/screens/timers/TimersScreen';
+import { ProgressScreen, RecipeListScreen } from './lateScreens';
 import { TabBar } from './TabBar';
 
 // Without this a browser only stacks the tabs, and the keyboard reaches those underneath.

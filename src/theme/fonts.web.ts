@@ -1,4 +1,10 @@
-import { FONT_FILES } from './fontFiles';
+const FONT_FILES = {
+  Inter400: require('../../assets/fonts/inter-400.woff2'),
+  Inter500: require('../../assets/fonts/inter-500.woff2'),
+  Inter600: require('../../assets/fonts/inter-600.woff2'),
+  Inter700: require('../../assets/fonts/inter-700.woff2'),
+  Icons: require('../../assets/fonts/icons.woff2'),
+};
 
 /** A browser redraws text when its font arrives, so nothing waits for these. */
 export async function loadFonts() {

@@ -7,7 +7,7 @@ import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
-import { findRecipeEntry } from '@/content/recipeIndex';
+import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
@@ -17,8 +17,8 @@ import { layout, size, spacing, useSurfaces } from '@/theme';
 export function LogCard({ entry }: { entry: CookLog }) {
   const surfaces = useSurfaces();
   const [isAsking, setAsking] = useState(false);
-  const { title = entry.recipeId, imageKey = entry.recipeId } =
-    findRecipeEntry(entry.recipeId) ?? {};
+  const title = recipeTitle(entry.recipeId);
+  const imageKey = findRecipeEntry(entry.recipeId)?.imageKey ?? entry.recipeId;
 
   async function remove() {
     if (!(await kitchen.log.remove(entry))) kitchen.toasts.show(t('log.deleteFailed'), 'error');

@@ -8,7 +8,7 @@ import { Countdown, useCountdownLength } from '@/components/timers/Countdown';
 import { TimeRing } from '@/components/timers/TimeRing';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { timeOfDayText } from '@/i18n/dates';
+import { timeOfDayText } from '@/i18n/timeOfDay';
 import { layout, makeStyles, radius, size as sizes, spacing } from '@/theme';
 import { YolkPreview } from './YolkPreview';
 

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { timeOfDayText } from '@/i18n/dates';
+import { timeOfDayText } from '@/i18n/timeOfDay';
 import { device } from '../../device/device';
 
 export const endsAtText = (endsAt: number) =>
