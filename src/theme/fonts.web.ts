@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo's list of assets lacks WOFF2 */
 const FONT_FILES = {
   Inter400: require('../../assets/fonts/inter-400.woff2'),
   Inter500: require('../../assets/fonts/inter-500.woff2'),
