@@ -47,8 +47,8 @@ const timesTimed = (dish: Dish | undefined, order: number) =>
   dish?.timed.filter((each) => each === order).length ?? 0;
 
 /** The round that a step's next timer is for, with `active` of them under way. */
-export const roundToTime = (dish: Dish | undefined, order: number, active = 0) =>
-  Math.max(dish?.round ?? 1, timesTimed(dish, order) + active + 1);
+export const roundToTime = (dish: Dish | undefined, { order, rounds }: Steps[number], active = 0) =>
+  Math.max(rounds.count > 1 ? (dish?.round ?? 1) : 1, timesTimed(dish, order) + active + 1);
 
 /** The round that a step is in. `timing` has a step's order for each of the dish's active timers. */
 export function roundAt(dish: Dish, { order, rounds }: Steps[number], timing: number[]) {

@@ -358,3 +358,15 @@ test('at 200% text one dish’s next step never covers another’s Stop', async 
   await hob.tap('Stop Soak', 'Stop Thicken');
   await expect(cook.countdowns()).toHaveCount(0);
 });
+
+test('a single repeated step moves on to its next round without an alarm', async ({
+  page,
+  cook,
+}) => {
+  await page.goto('/recipes/eggs-benedict');
+  for (let taps = 0; taps < 4; taps++) await cook.tap('More servings');
+  await cook.tap('Step 6 of');
+  await expect(cook.text('Round 1 of 2')).toBeVisible();
+  await cook.tap('Another round');
+  await expect(cook.text('Round 2 of 2')).toBeVisible();
+});

@@ -163,3 +163,13 @@ test.describe('without permission', () => {
     await cook.expectSounding(true);
   });
 });
+
+test('a sheet does not outlive its screen’s turn', async ({ page, cook }) => {
+  await page.goto('/');
+  await cook.openTab('Recipes');
+  await cook.tap('Filters');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await cook.tap('Boil an egg');
+  await expect(page).toHaveURL('/boil');
+});

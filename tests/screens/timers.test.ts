@@ -130,3 +130,15 @@ test('a new label and time reach the alert, and Add timer offers the first ones 
   await cook.tap('Dismiss');
   expect(cook.all('button', 'Undo')).toHaveLength(0);
 });
+
+test('a tap on an alert puts away an open sheet, so that its Stop works', async () => {
+  const cook = await launch({ path: '/timers' });
+  await cook.addTimer('Tea', '1');
+  await cook.tap('Quick actions');
+  await cook.wait(60);
+  const [{ timerId }] = cook.phone.system.alerts.values();
+  await cook.meanwhile(() => cook.phone.system.tap(timerId, 'open'));
+  expect(cook.title()).toBe('Tea');
+  await cook.tap('Stop');
+  expect(cook.phone.sound.sounding).toBe(false);
+});

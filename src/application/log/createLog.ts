@@ -1,9 +1,9 @@
 import type { CookLog } from '@/domain/cookLog';
 import { NO_PROGRESS } from '@/domain/progress/progress';
 import type { Activity } from '@/domain/progress/rewards';
+import { createBackoff } from '../backoff';
 import { isoTime, type Context } from '../context';
 import { withRewards, type Rewards } from '../rewards';
-import { createBackoff } from '../saved/backoff';
 import { NewerFormatError } from '../saved/format';
 import type { Draft, SavedState } from '../saved/state';
 import { finishDish } from '../timers/changes';

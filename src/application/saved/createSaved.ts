@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { KitchenServices } from '@/services/types';
+import { createBackoff } from '../backoff';
 import { isoTime } from '../context';
 import type { Session, StorageFault } from '../session';
-import { createBackoff } from './backoff';
 import { rebuildCounts } from './counts';
 import { decode, encode, NewerFormatError } from './format';
 import { kitchenLosses, withLosses } from './losses';

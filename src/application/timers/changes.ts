@@ -34,15 +34,14 @@ function completeEgg(state: SavedState, { size, start, level, pot, boiledAt }: E
   return boiledAt.length > 0 ? marked : { ...marked, eggToRate: { size, start, level } };
 }
 
-/** Counts the round, and keeps where its alarm leads unless the timer has begun again. */
+/** Counts the round, and keeps where its alarm leads. A Restart only cooks the same round longer. */
 function completeStep(state: SavedState, timer: Timer, now: number) {
   const { recipeId, step } = timer;
-  if (!recipeId || !step) return state;
-  const link = isActive(timer) ? null : nextStepOf(timer);
+  if (!recipeId || !step || isActive(timer)) return state;
   return changeDish(recipeId, now, (dish) => ({
     step: dish.step ?? step.order,
     timed: [...dish.timed, step.order],
-    upNext: link,
+    upNext: nextStepOf(timer),
   }))(state);
 }
 

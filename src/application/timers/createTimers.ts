@@ -1,6 +1,6 @@
 import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import { firstFree, potKey, type Pot } from '@/domain/boil/pot';
-import { linkAfter, linkTo, roundToTime } from '@/domain/dish';
+import { linkAfter, roundToTime } from '@/domain/dish';
 import { withLatest } from '@/domain/recent';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { advanceTimer, setTimeLeft, type Move } from '@/domain/timers/moves';
@@ -107,16 +107,14 @@ export function createTimers(
       const state = saved.store.getState();
       const isSibling = (timer: Timer) => isForStep(timer, recipeId, order);
       const siblings = state.timers.filter(isSibling);
-      const [recipe, timer, link] = [
-        findRecipeEntry(recipeId),
-        steps[order - 1]?.timer,
-        linkTo(steps, order),
-      ];
-      if (!recipe || !timer || !link || (siblings.length > 0 && !anotherBatch)) return undefined;
+      const recipe = findRecipeEntry(recipeId);
+      const scaled = steps[order - 1];
+      if (!recipe || !scaled?.timer || (siblings.length > 0 && !anotherBatch)) return undefined;
+      const { timer, action } = scaled;
 
       let batch = 1;
       while (siblings.some(({ label }) => label === numbered(timer.label, batch))) batch++;
-      const round = roundToTime(state.dishes[recipeId], order, siblings.length);
+      const round = roundToTime(state.dishes[recipeId], scaled, siblings.length);
       const next = linkAfter(steps, order, round);
       const step = { order, servings: servingsOf(state, recipe), next, cookAt: null };
       const plan = {
@@ -130,7 +128,7 @@ export function createTimers(
       const shareNext = mapTimers((each) =>
         each.step && isSibling(each) ? { ...each, step: { ...each.step, next } } : each,
       );
-      const moveHere = moveToStep(recipeId, link, clock.now());
+      const moveHere = moveToStep(recipeId, { order, action, round: null }, clock.now());
       const started = start([plan], (after) => moveHere(shareNext(after)));
       if (started) withdrawUndo(isSibling);
       return started;

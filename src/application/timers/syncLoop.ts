@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/clock/types';
+import { createBackoff } from '../backoff';
 
-const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 16_000;
 
 /**
@@ -15,18 +15,15 @@ export function createSyncLoop(
   let running: Promise<boolean> | null = null;
   let isWanted = false;
   let failures = 0;
-  let cancelRetry = () => {};
+  const backoff = createBackoff(clock, request, LONGEST_RETRY_MS);
 
   async function drain() {
     while (isWanted) {
       isWanted = false;
-      cancelRetry();
       failures = (await run().catch(() => false)) ? 0 : failures + 1;
       onRun(failures);
-      if (failures > 0) {
-        const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
-        cancelRetry = clock.after(wait, request);
-      }
+      if (failures > 0) backoff.failed();
+      else backoff.succeeded();
     }
     running = null;
     return failures === 0;

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
@@ -20,6 +21,10 @@ interface Props {
 export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const screen = use(NavigationContext);
+  // A tap on an alert can open another screen, which the sheet would go on covering.
+  useEffect(() => screen?.addListener('blur', onDismiss), [screen, onDismiss]);
+
   return (
     <Modal
       transparent

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { Platform } from 'react-native';
 import { needsHomeScreen } from '@/application/device';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
 import type { SessionState } from '@/application/session';
@@ -25,7 +26,9 @@ export function useAlertNotice(): ComponentProps<typeof Notice> | null {
   if (permission !== 'granted' && permission !== 'ringerOnly') {
     const action = permissionAction(permission);
     const inBrowser = needsHomeScreen() ? 'needsHomeScreen' : 'blockedInBrowser';
-    const off = action ? 'off' : inBrowser;
+    // An iPhone asks two questions, and one of them may have had its yes.
+    const isHalfAsked = permission === 'unasked' && Platform.OS === 'ios';
+    const off = isHalfAsked ? 'unaskedOnIos' : action ? 'off' : inBrowser;
     const cause = permission === 'inexact' || permission === 'muted' ? permission : off;
     return { icon: 'notifications-off-outline', message: t(`timers.notice.${cause}`), action };
   }

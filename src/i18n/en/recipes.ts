@@ -63,7 +63,8 @@ export const recipe = {
   startCooking: 'Start cooking',
   nextStep: 'Next step',
   nextRound: 'Next step · round {{round}}',
-  anotherRound: 'Another round, from step {{order}}',
+  anotherRound: 'Another round',
+  anotherRoundFrom: 'Another round, from step {{order}}',
   startTimer: {
     first: 'Start timer · {{time}}',
     round: 'Start timer · {{time}} · round {{round}}',

@@ -71,6 +71,7 @@ export const timers = {
   allowAlerts: 'Allow',
   notice: {
     off: 'Notifications are off, so no alert will fire in the background.',
+    unaskedOnIos: 'Allow alarms and notifications, or a locked iPhone may not ring.',
     blockedInBrowser:
       'No alert will fire in the background. Keep this tab open for the sound, or allow notifications in the site settings.',
     needsHomeScreen:

@@ -25,7 +25,7 @@ function StepTimers({ recipeId, steps, step, status, seconds }: Props & { second
   const timers = useSaved(
     useShallow((state) => state.timers.filter((timer) => isForStep(timer, recipeId, order))),
   );
-  const round = useSaved(({ dishes }) => roundToTime(dishes[recipeId], order));
+  const round = useSaved(({ dishes }) => roundToTime(dishes[recipeId], step));
   const start = (anotherBatch: boolean) =>
     kitchen.timers.startStep(recipeId, steps, order, anotherBatch);
 
@@ -60,11 +60,7 @@ function StepTimers({ recipeId, steps, step, status, seconds }: Props & { second
 export function StepActions({ round, ...props }: Props & { round: number }) {
   const { steps, step, status, onGoTo } = props;
   const { order, timer, choosesDoneness, rounds } = step;
-  const leadsBack =
-    status === 'current' &&
-    rounds.count > 1 &&
-    order === rounds.lastStep &&
-    order > rounds.firstStep;
+  const leadsBack = status === 'current' && rounds.count > 1 && order === rounds.lastStep;
   if (!timer && !choosesDoneness && !leadsBack) return null;
   return (
     <View style={[layout.stack, styles.actions]}>
@@ -80,7 +76,11 @@ export function StepActions({ round, ...props }: Props & { round: number }) {
       {leadsBack && (
         <Button
           variant={round < rounds.count ? 'outlined' : 'plain'}
-          title={t('recipe.anotherRound', { order: rounds.firstStep })}
+          title={
+            order > rounds.firstStep
+              ? t('recipe.anotherRoundFrom', { order: rounds.firstStep })
+              : t('recipe.anotherRound')
+          }
           onPress={() => onGoTo(linkTo(steps, rounds.firstStep, round + 1))}
         />
       )}

@@ -53,6 +53,18 @@ describe("the system's Stop", () => {
     expect([responses, vi.getTimerCount()]).toEqual([STOP, 0]);
   });
 
+  test('is noticed in front when the backstop is not listed, or has been swiped away', async () => {
+    const { alerts, alarmKit, notifications, responses, comeToFront } = await scheduled();
+    comeToFront();
+    notifications.module.getPresentedNotificationsAsync.mockResolvedValue([]);
+    await advanceTo(ENDS_AT + 1000);
+    await alerts.list();
+    await advanceTo(ENDS_AT + 10_000);
+    alarmKit.stop(EGGS);
+    await advanceTo(ENDS_AT + 11_000);
+    expect([responses, vi.getTimerCount()]).toEqual([STOP, 0]);
+  });
+
   test.each([
     ['the backstop', 'stop'],
     ['+1 min', 'extend'],

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findRecipe } from '@/content/cookbook';
-import { linkTo, roundAt } from '@/domain/dish';
+import { linkTo, roundAt, roundToTime } from '@/domain/dish';
 import { coversAmount } from '@/domain/scaling/quantity';
 import { settle } from '../../doubles/manualClock';
 import { startStep, stepsOf } from '../../doubles/steps';
@@ -101,6 +101,17 @@ describe('a step’s alarm', () => {
     expect(roundAt(phone.dish(), stepsOf(TOAST, 6)[firstStep], [lastStep])).toBe(2);
   });
 
+  test('does not count a Restart as a round', async () => {
+    const phone = await cooking(6);
+    const { lastStep } = stepsOf(TOAST, 6)[1].rounds;
+    const { id } = startStep(phone.app, TOAST, lastStep);
+    for (const move of ['restart', 'stop']) {
+      await phone.clock.advance(600_000);
+      phone.app.timers.move(id, move);
+    }
+    expect(startStep(phone.app, TOAST, lastStep).step.next.round).toBe(3);
+  });
+
   test('counts another batch as a round', async () => {
     const phone = await cooking(4);
     const { lastStep } = stepsOf(TOAST, 4)[1].rounds;
@@ -130,6 +141,12 @@ describe('Stop cooking', () => {
     await phone.app.log.add({ recipeId: TOAST, servings: 2 });
     expect(phone.undoToast()).toBeUndefined();
   });
+});
+
+test('a step after the rounds is in none of them', () => {
+  const [, soak, ...rest] = stepsOf(TOAST, 6);
+  const dish = { round: 3, timed: [] };
+  expect([roundToTime(dish, soak), roundToTime(dish, rest.at(-1))]).toEqual([3, 1]);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import { reportResponse } from '../../responses';
-import { type AlarmPart, isWithdrawn, partId, partTimes } from '../alarmParts';
+import { type AlarmPart, askedSinceLaunch, isWithdrawn, partId, partTimes } from '../alarmParts';
 import { setUpAlarms } from '../alarmSetup';
 import { pendingParts, postNotification, shownParts } from '../notificationAlarms';
 import { mayNotify } from '../permission';
@@ -9,10 +9,14 @@ import { alarmKit } from './alarmKit';
 
 /** AlarmKit's own Stop tells the app nothing, so a ringing alarm is looked at this often. */
 const POLL_MS = 1000;
+/** After a longer gap the app has slept, and a backstop that is gone may mean +1 min, not Stop. */
+const LOOK_HOLDS_MS = 3 * POLL_MS;
 
 /** A backstop records its alarm across launches. These alarms could not be given one. */
 const withoutBackstop = new Map<string, AlarmPart>();
 const reportedStops = new Set<string>();
+/** The alarms that the last look found ringing. Their backstops can be swiped away meanwhile. */
+let lastLook = { at: 0, ringing: [] as AlarmPart[] };
 let poll: ReturnType<typeof setTimeout> | undefined;
 
 /** An alarm that was set, and has left the list after its time, was stopped by the cook. */
@@ -46,11 +50,18 @@ async function list() {
   const hasAlarm = ({ timerId }: AlarmPart) => alarmIds?.includes(timerId);
   const isDue = ({ fireAt }: AlarmPart) => fireAt <= Date.now();
 
-  records.filter((record) => isStopped(record, alarmIds)).forEach(reportStop);
+  const wereRinging = Date.now() - lastLook.at < LOOK_HOLDS_MS ? lastLook.ringing : [];
+  [...records, ...wereRinging].filter((record) => isStopped(record, alarmIds)).forEach(reportStop);
+
+  const asked = [...askedSinceLaunch].flatMap(([timerId, fireAt]) =>
+    fireAt && !records.some((record) => record.timerId === timerId)
+      ? [{ timerId, fireAt, alarmAt: fireAt }]
+      : [],
+  );
+  const ringing = [...records, ...asked].filter((record) => isDue(record) && hasAlarm(record));
+  lastLook = { at: Date.now(), ringing };
   clearTimeout(poll);
-  if (records.some((record) => isDue(record) && hasAlarm(record))) {
-    poll = setTimeout(() => list().catch(() => {}), POLL_MS);
-  }
+  if (ringing.length > 0) poll = setTimeout(() => list().catch(() => {}), POLL_MS);
 
   const unrecorded = alarmIds?.filter((id) => !records.some(({ timerId }) => timerId === id));
   return [
