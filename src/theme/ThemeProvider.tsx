@@ -19,9 +19,13 @@ export const useIsDark = () => useColors() === darkColors;
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ) {
-  const light = StyleSheet.create<Styles>(build(lightColors));
-  const dark = StyleSheet.create<Styles>(build(darkColors));
+  const made = new Map<Colors, Styles>();
+  function stylesFor(colors: Colors) {
+    const styles = made.get(colors) ?? StyleSheet.create<Styles>(build(colors));
+    made.set(colors, styles);
+    return styles;
+  }
   return function useStyles() {
-    return useIsDark() ? dark : light;
+    return stylesFor(useColors());
   };
 }
