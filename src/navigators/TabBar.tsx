@@ -66,13 +66,10 @@ function Tab({ route, index, active, navigation }: TabProps) {
 
 export function TabBar({ state, insets, navigation }: BottomTabBarProps) {
   const styles = useStyles();
+  const isDark = useIsDark();
   return (
     <View role="navigation" style={[layout.column, styles.bar]}>
-      <BlurView
-        intensity={20}
-        tint={useIsDark() ? 'dark' : 'light'}
-        style={StyleSheet.absoluteFill}
-      />
+      <BlurView intensity={20} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => (
           <Tab

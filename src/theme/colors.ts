@@ -40,6 +40,8 @@ export type Colors = typeof lightColors;
 export type SurfaceColor = keyof typeof lightSurfaces;
 export type TextColor = keyof typeof lightText;
 
+export const TEXT_COLORS = Object.keys(lightText) as TextColor[];
+
 export const darkColors: Colors = {
   background: '#1C130E',
   card: '#2E2118',

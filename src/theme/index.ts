@@ -1,5 +1,5 @@
 export { shadows, type SurfaceColor, type TextColor } from './colors';
-export { layout, useSurfaces } from './layout';
+export { layout, useSurfaces, useTextColors } from './layout';
 export { motion, radius, size, spacing } from './metrics';
 export { fontScaled, useFontScale } from './textScale';
 export { makeStyles, ThemeProvider, useColors, useIsDark } from './ThemeProvider';

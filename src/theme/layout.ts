@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TEXT_COLORS, type TextColor } from './colors';
 import { radius, size, spacing } from './metrics';
 import { makeStyles } from './ThemeProvider';
 
@@ -30,3 +31,12 @@ export const useSurfaces = makeStyles((colors) => ({
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   ringing: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));
+
+/** A browser gives these a class each, which is quicker than a style on every text. */
+export const useTextColors = makeStyles(
+  (colors) =>
+    Object.fromEntries(TEXT_COLORS.map((name) => [name, { color: colors[name] }])) as Record<
+      TextColor,
+      { color: string }
+    >,
+);

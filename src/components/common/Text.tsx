@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { FIXED_SIZE, typography, useColors, type TextColor } from '@/theme';
+import { FIXED_SIZE, typography, useTextColors, type TextColor } from '@/theme';
 
 export interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -7,13 +7,13 @@ export interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color, style, ...props }: Props) {
-  const colors = useColors();
+  const colors = useTextColors();
   const usual = variant === 'caption' || variant === 'section' ? 'textSecondary' : 'text';
   return (
     <NativeText
       allowFontScaling={!FIXED_SIZE.includes(variant)}
       {...props}
-      style={[variants[variant], { color: colors[color ?? usual] }, style]}
+      style={[variants[variant], colors[color ?? usual], style]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
+import { useIsPastFirstFrame } from '@/components/common/useIsPastFirstFrame';
 import { usePageProps } from '@/components/layout/Page';
 import type { StepLink } from '@/domain/dish';
 import type { Recipe } from '@/domain/recipe';
@@ -20,6 +21,8 @@ interface Props {
   recipe: Recipe;
   scaled: ScaledRecipe;
   scroll: ScrollTracker;
+  /** False while the steps are below the fold, where they can wait a frame. */
+  needsSteps: boolean;
   onGoTo: (link: StepLink | null) => void;
   /** What stands between the introduction and the steps. */
   children: ReactNode;
@@ -27,7 +30,7 @@ interface Props {
 
 const SCROLL_CHECK_MS = 100;
 
-export function RecipePage({ recipe, scaled, scroll, onGoTo, children }: Props) {
+export function RecipePage({ recipe, scaled, scroll, needsSteps, onGoTo, children }: Props) {
   const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
   const viewMode = useSaved(({ settings }) => settings.viewMode);
@@ -37,6 +40,7 @@ export function RecipePage({ recipe, scaled, scroll, onGoTo, children }: Props) 
   );
   const { height } = useWindowDimensions();
   const [inView, setInView] = useState(['intro']);
+  const hasSteps = useIsPastFirstFrame() || needsSteps;
   const { steps } = scaled;
 
   useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode]);
@@ -93,29 +97,31 @@ export function RecipePage({ recipe, scaled, scroll, onGoTo, children }: Props) 
               {children}
             </TrackedView>
           )}
-          <Section title={t('recipe.steps')}>
-            <ViewModeSwitch />
-            {cards.slice(0, -1)}
-            {/* Tall enough for the last step to come to the top. */}
-            <View style={[layout.stack, isCooking && { minHeight: height - size.header * 2 }]}>
-              {cards.at(-1)}
-              <TrackedView scroll={scroll} name="tip">
-                <Section title={t('recipe.tip')}>
-                  <View style={[surfaces.card, layout.padded]}>
-                    <RichText spans={scaled.finishTip} />
-                  </View>
-                </Section>
-              </TrackedView>
-              {isCooking && (
-                <Button
-                  variant="plain"
-                  title={t('recipe.stopCooking')}
-                  onPress={() => kitchen.timers.stopCooking(recipe.id)}
-                  style={styles.stop}
-                />
-              )}
-            </View>
-          </Section>
+          {hasSteps && (
+            <Section title={t('recipe.steps')}>
+              <ViewModeSwitch />
+              {cards.slice(0, -1)}
+              {/* Tall enough for the last step to come to the top. */}
+              <View style={[layout.stack, isCooking && { minHeight: height - size.header * 2 }]}>
+                {cards.at(-1)}
+                <TrackedView scroll={scroll} name="tip">
+                  <Section title={t('recipe.tip')}>
+                    <View style={[surfaces.card, layout.padded]}>
+                      <RichText spans={scaled.finishTip} />
+                    </View>
+                  </Section>
+                </TrackedView>
+                {isCooking && (
+                  <Button
+                    variant="plain"
+                    title={t('recipe.stopCooking')}
+                    onPress={() => kitchen.timers.stopCooking(recipe.id)}
+                    style={styles.stop}
+                  />
+                )}
+              </View>
+            </Section>
+          )}
         </TrackedView>
       </ScrollView>
     </TrackedView>

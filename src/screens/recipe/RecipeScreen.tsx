@@ -19,7 +19,7 @@ import { usePlace } from './usePlace';
 
 function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: Recipe }) {
   const { id } = recipe;
-  const { scroll, goTo } = usePlace(recipe, screen);
+  const { scroll, goTo, isOnStep } = usePlace(recipe, screen);
   const isWide = useWindowDimensions().width >= size.twoPanes;
   const servings = useSaved((state) => servingsOf(state, recipe));
   const measures = useSaved(({ settings }) => settings.measures);
@@ -53,7 +53,13 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
     >
       <View style={styles.panes}>
         {isWide && <SidePane>{ingredients}</SidePane>}
-        <RecipePage recipe={recipe} scaled={scaled} scroll={scroll} onGoTo={goTo}>
+        <RecipePage
+          recipe={recipe}
+          scaled={scaled}
+          scroll={scroll}
+          needsSteps={isOnStep || isWide}
+          onGoTo={goTo}
+        >
           {!isWide && ingredients}
         </RecipePage>
       </View>

@@ -17,6 +17,7 @@ export function usePlace({ id, steps }: Recipe, { route, navigation }: ScreenPro
   const linked = steps.find(({ order }) => order === route.params.step)?.order;
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const [opensOnStep] = useState(!!linked);
   const shown = useRef<{ current: typeof current; width: number }>(null);
 
   useLayoutEffect(() => {
@@ -40,5 +41,5 @@ export function usePlace({ id, steps }: Recipe, { route, navigation }: ScreenPro
     if (link.order === current) scroll.showStep(current);
   }
 
-  return { scroll, goTo };
+  return { scroll, goTo, isOnStep: opensOnStep || !!linked || !!current };
 }

@@ -40,6 +40,7 @@ export function Results({ onChange, ...filters }: Props) {
         <RecipeRow recipe={item} inView={viewable.some(({ key }) => key === item.id)} />
       )}
       initialNumToRender={FIRST_SCREENFUL}
+      maxToRenderPerBatch={4}
       onViewableItemsChanged={({ viewableItems }) => setViewable(viewableItems)}
       ListEmptyComponent={
         <EmptyState

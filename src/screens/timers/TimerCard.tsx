@@ -49,6 +49,7 @@ function Mark({ timer }: { timer: Timer }) {
 /** Every button keeps its place from ringing to running, so that a second tap finds it again. */
 export function TimerCard({ timer }: { timer: Timer }) {
   const surfaces = useSurfaces();
+  const isCramped = useIsCramped();
   const isLong = useCountdownLength(timer) > LONGEST_LARGE;
   const ringing = isRinging(timer);
   const color = ringing ? 'onAccent' : undefined;
@@ -58,7 +59,7 @@ export function TimerCard({ timer }: { timer: Timer }) {
 
   return (
     <View style={[surfaces.card, styles.card, ringing && surfaces.ringing]}>
-      <View style={[styles.top, !useIsCramped() && styles.beside]}>
+      <View style={[styles.top, !isCramped && styles.beside]}>
         <Touchable onPress={() => openTimer(timer.id)} style={[layout.row, styles.summary]}>
           <Mark timer={timer} />
           <View style={layout.fill}>
