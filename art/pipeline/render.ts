@@ -20,7 +20,7 @@ export const FORMATS = {
   category: { width: 144, height: 144, view: 600, budget: 4_200 },
   /** No taller than the card on Home shows it. */
   hero: { width: 960, height: 440, view: 960, budget: 28_000 },
-  yolk: { width: 320, height: 320, view: 184, budget: 16_000 },
+  yolk: { width: 320, height: 320, view: 184, budget: 10_000 },
   frame: { width: 1080, height: 1080, view: 1080, budget: MAX_BYTES },
 } satisfies Record<string, Format>;
 

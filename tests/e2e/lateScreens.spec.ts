@@ -1,3 +1,4 @@
+import shakshuka from '../../src/content/recipes/shakshuka.json';
 import { storedKitchen, storedTimer } from '../fixtures/kitchens';
 import { cookOn, expect, test } from './support/cook';
 
@@ -5,6 +6,15 @@ const LATE_CODE = /\/screens-\w+\.js/;
 
 // Requests then reach the routes below, and nothing comes from the offline copy.
 test.use({ serviceWorkers: 'block' });
+
+test('the page loads one script, which holds no recipe', async ({ request }) => {
+  const html = await (await request.get('/')).text();
+  const scripts = [...html.matchAll(/<script src="(.+?)"/g)].map(([, path]) => path);
+  expect(scripts).toHaveLength(1);
+  expect(await (await request.get(scripts[0]!)).text()).not.toContain(
+    shakshuka.finishTip.slice(0, 30),
+  );
+});
 
 test('a recipe opens offline in the first visit, before the app is kept for offline use', async ({
   page,

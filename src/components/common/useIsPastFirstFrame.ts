@@ -7,7 +7,10 @@ import { useEffect, useState } from 'react';
 export function useIsPastFirstFrame() {
   const [isPast, setPast] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setPast(true));
+    // The first callback comes before the first frame is drawn.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setPast(true));
+    });
     return () => cancelAnimationFrame(frame);
   }, []);
   return isPast;

@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+// The camera's file uses it too, so it must be in the first.
+import '@/components/layout/ConfirmDialog';
 import { lazyCode } from '@/components/layout/lazyCode';
 import { lazyScreen } from '@/components/layout/lazyScreen';
 import { findRecipeEntry } from '@/content/recipeIndex';

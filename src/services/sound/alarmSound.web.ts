@@ -5,6 +5,7 @@ import type { AlarmSound } from './types';
 /** The events after which a browser lets a page make sound. */
 const GESTURES = ['pointerup', 'touchend', 'keydown'];
 const BUZZ_MS = 400;
+const AFTER_LAUNCH_MS = 1000;
 
 let audio: HTMLAudioElement | undefined;
 let wanted = false;
@@ -14,10 +15,21 @@ function load(): HTMLAudioElement {
   if (!audio) {
     audio = new Audio(String(loopFile));
     audio.loop = true;
-    // Capturing, because a pressed control may stop the event from bubbling.
-    for (const gesture of GESTURES) window.addEventListener(gesture, onGesture, true);
+    listen();
   }
   return audio;
+}
+
+function listen(): void {
+  // Capturing, because a pressed control may stop the event from bubbling.
+  for (const gesture of GESTURES) window.addEventListener(gesture, onGesture, true);
+}
+
+/** Starting the browser's audio would hold up the first screen. An alarm or a tap loads it sooner. */
+function prepare(): void {
+  if (navigator.userActivation?.isActive !== false) return void load();
+  listen();
+  setTimeout(load, AFTER_LAUNCH_MS);
 }
 
 function play(): void {
@@ -31,7 +43,7 @@ function onGesture(): void {
   if (wanted) play();
   else if (!unlocked && navigator.userActivation?.isActive) {
     // Safari lets an element play by itself only once a gesture has loaded or played it.
-    audio?.load();
+    load().load();
     unlocked = true;
   }
 }
@@ -42,7 +54,7 @@ function buzz(): void {
 }
 
 export const alarmSound: AlarmSound = {
-  prepare: () => void load(),
+  prepare,
   setSounding(on) {
     wanted = on;
     if (on) play();
