@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
-import { useIsPastFirstFrame } from '@/components/common/useIsPastFirstFrame';
+import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { usePageProps } from '@/components/layout/Page';
 import type { StepLink } from '@/domain/dish';
 import type { Recipe } from '@/domain/recipe';
@@ -21,7 +21,7 @@ interface Props {
   recipe: Recipe;
   scaled: ScaledRecipe;
   scroll: ScrollTracker;
-  /** False while the steps are below the fold, where they can wait a frame. */
+  /** False while the steps are below the fold, where they can come a moment later. */
   needsSteps: boolean;
   onGoTo: (link: StepLink | null) => void;
   /** What stands between the introduction and the steps. */
@@ -40,7 +40,7 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, onGoTo, childre
   );
   const { height } = useWindowDimensions();
   const [inView, setInView] = useState(['intro']);
-  const hasSteps = useIsPastFirstFrame() || needsSteps;
+  const hasSteps = useIsPastFirstRender() || needsSteps;
   const { steps } = scaled;
 
   useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode]);
