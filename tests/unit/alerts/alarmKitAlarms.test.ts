@@ -56,7 +56,7 @@ describe("the system's Stop", () => {
   test('is noticed in front when the backstop is not listed, or has been swiped away', async () => {
     const { alerts, alarmKit, notifications, responses, comeToFront } = await scheduled();
     comeToFront();
-    notifications.module.getPresentedNotificationsAsync.mockResolvedValue([]);
+    notifications.module.getPresentedNotificationsAsync = async () => [];
     await advanceTo(ENDS_AT + 1000);
     await alerts.list();
     await advanceTo(ENDS_AT + 10_000);
