@@ -5,7 +5,6 @@ import type { AlarmSound } from './types';
 /** The events after which a browser lets a page make sound. */
 const GESTURES = ['pointerup', 'touchend', 'keydown'];
 const BUZZ_MS = 400;
-const AFTER_LAUNCH_MS = 1000;
 
 let audio: HTMLAudioElement | undefined;
 let wanted = false;
@@ -15,21 +14,10 @@ function load(): HTMLAudioElement {
   if (!audio) {
     audio = new Audio(String(loopFile));
     audio.loop = true;
-    listen();
+    // Capturing, because a pressed control may stop the event from bubbling.
+    for (const gesture of GESTURES) window.addEventListener(gesture, onGesture, true);
   }
   return audio;
-}
-
-function listen(): void {
-  // Capturing, because a pressed control may stop the event from bubbling.
-  for (const gesture of GESTURES) window.addEventListener(gesture, onGesture, true);
-}
-
-/** Starting the browser's audio would hold up the first screen. An alarm or a tap loads it sooner. */
-function prepare(): void {
-  if (navigator.userActivation?.isActive !== false) return void load();
-  listen();
-  setTimeout(load, AFTER_LAUNCH_MS);
 }
 
 function play(): void {
@@ -43,7 +31,7 @@ function onGesture(): void {
   if (wanted) play();
   else if (!unlocked && navigator.userActivation?.isActive) {
     // Safari lets an element play by itself only once a gesture has loaded or played it.
-    load().load();
+    audio?.load();
     unlocked = true;
   }
 }
@@ -54,7 +42,7 @@ function buzz(): void {
 }
 
 export const alarmSound: AlarmSound = {
-  prepare,
+  prepare: () => void load(),
   setSounding(on) {
     wanted = on;
     if (on) play();
