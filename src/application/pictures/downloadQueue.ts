@@ -136,6 +136,9 @@ export function createDownloadQueue(setup: QueueSetup) {
       advance();
     },
     renewAttempts() {
+      // The tap on Retry asks for downloads, so they do not wait for it.
+      cancelGivingWay?.();
+      cancelGivingWay = null;
       for (const { key, state } of [...assets.values()].filter(isMissing)) {
         cancel(waits, key);
         assets.set(key, pendingAsset(key));

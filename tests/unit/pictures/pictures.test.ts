@@ -74,6 +74,16 @@ describe('the queue', () => {
     expect(clock.waitingCount()).toBe(0);
   });
 
+  it('does not give way to the tap on Retry', async () => {
+    const { imageSource, pictures } = await start(SIX, sourceThat('hold'));
+    await pictures.start();
+    pictures.giveWay();
+    pictures.retry();
+    imageSource.held[0]!.answer('file');
+    await settle();
+    expect(imageSource.requests).toHaveLength(4);
+  });
+
   it('runs three at a time, and gives the next free slot to a picture on screen', async () => {
     const { imageSource, pictures } = await start(SIX, sourceThat('hold'));
     await pictures.start();
