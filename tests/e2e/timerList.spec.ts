@@ -33,6 +33,17 @@ for (const [label, ...display] of [
   });
 }
 
+test('Stop is in view after a scroll that ended as the list was covered', async ({
+  cook,
+  openWith,
+}) => {
+  await openWith('/timers', { ...pans(6), Tea: 60 });
+  await cook.button('Add timer').evaluate((button) => (button.scrollIntoView(), button.click()));
+  await cook.wait(61);
+  await cook.tap('Back');
+  await expectStopInView(cook);
+});
+
 test('two Restarts undo to the time before the first', async ({ cook, openWith }) => {
   await openWith('/timers', { Stock: 1727 });
   for (const seconds of [1, 2]) {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
@@ -30,6 +31,19 @@ function useSortedTimers() {
   return order.ids.flatMap((id) => timers.filter((timer) => timer.id === id));
 }
 
+/** Measured, since a browser's scroll events say nothing true of a list that is covered. */
+function useIsScrolled() {
+  const list = useRef<View>(null);
+  const overlay = useRef<View>(null);
+  const [isScrolled, setScrolled] = useState(false);
+  const checkScroll = useCallback(() => {
+    const [cards, edge] = [list, overlay].map(({ current }) => current?.getBoundingClientRect());
+    setScrolled(!!cards && !!edge && cards.top < edge.top - spacing.sm);
+  }, []);
+  useFocusEffect(checkScroll);
+  return { list, overlay, isScrolled, checkScroll };
+}
+
 export function TimersScreen() {
   const timers = useSortedTimers();
   const startHold = useStartHold();
@@ -41,7 +55,7 @@ export function TimersScreen() {
     id,
     timer: timers.find((each) => each.id === id),
   }));
-  const [isScrolled, setScrolled] = useState(false);
+  const { list, overlay, isScrolled, checkScroll } = useIsScrolled();
   const isStopInView =
     !isScrolled && slots.slice(0, 2).some(({ timer }) => timer && isRinging(timer));
   const add = (
@@ -53,10 +67,8 @@ export function TimersScreen() {
       <Page
         onTouchStart={startHold}
         scrollEventThrottle={SCROLL_CHECK_MS}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-          // A browser says that a covered list is at its top, and later shows it where it was.
-          if (layoutMeasurement.height > 0) setScrolled(contentOffset.y > spacing.lg);
-        }}
+        onScroll={checkScroll}
+        onContentSizeChange={checkScroll}
       >
         {slots.length === 0 ? (
           <EmptyState
@@ -68,7 +80,7 @@ export function TimersScreen() {
             {add}
           </EmptyState>
         ) : (
-          <View style={layout.stack}>
+          <View ref={list} collapsable={false} style={layout.stack}>
             {slots.map(({ id, timer }) => (
               <SteadySlot key={id}>
                 {id === NOTICE.id && <AlertNotice />}
@@ -80,7 +92,9 @@ export function TimersScreen() {
         )}
       </Page>
       {/* Laid over the list and the toasts, so that its coming and going moves no card. */}
-      <View style={styles.overlay}>{!isStopInView && <RingingBar />}</View>
+      <View ref={overlay} collapsable={false} style={styles.overlay}>
+        {!isStopInView && <RingingBar />}
+      </View>
     </Screen>
   );
 }
