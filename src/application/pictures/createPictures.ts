@@ -89,14 +89,12 @@ export function createPictures(services: PictureServices, catalogue: PictureCata
     status,
     start: () => (starting ??= start()),
     retry: () => queue?.renewAttempts(),
-    giveWay: () => queue?.giveWay(),
     watch: shown.watch,
     sourceOf: shown.sourceOf,
     reportBroken: shown.reportBroken,
     /** Puts a picture first in the queue. Returns a function that undoes it. */
     prioritise(key: string) {
       onScreenCounts.set(key, onScreenCount(key) + 1);
-      queue?.cameOnScreen(key);
       return () => void onScreenCounts.set(key, onScreenCount(key) - 1);
     },
   };

@@ -12,8 +12,6 @@ import type { ImageSource } from '@/services/images/types';
 
 const DOWNLOADS_AT_ONCE = 3;
 const STALL_MILLISECONDS = 30_000;
-/** Long enough for a tap to be answered and a screen to slide in. */
-const GIVE_WAY_MILLISECONDS = 500;
 
 interface QueueSetup {
   imageSource: ImageSource;
@@ -36,7 +34,6 @@ export function createDownloadQueue(setup: QueueSetup) {
   const waits = new Map<string, () => void>();
   const lostBefore = new Set<string>();
   let paused = true;
-  let cancelGivingWay: (() => void) | null = null;
 
   const assetOf = (key: string) => assets.get(key) ?? pendingAsset(key);
   const setState = (key: string, state: ImageAsset['state']) =>
@@ -49,7 +46,7 @@ export function createDownloadQueue(setup: QueueSetup) {
 
   function nextPicture() {
     const pending = order.filter(({ key }) => assetOf(key).state === 'pending');
-    return pending.find(({ key }) => isOnScreen(key)) ?? (cancelGivingWay ? undefined : pending[0]);
+    return pending.find(({ key }) => isOnScreen(key)) ?? pending[0];
   }
 
   function advance() {
@@ -107,19 +104,7 @@ export function createDownloadQueue(setup: QueueSetup) {
 
   return {
     assets: () => [...assets.values()],
-    isBusy: () => downloads.size + waits.size > 0 || cancelGivingWay !== null,
-    /** For a moment, starts only the pictures that are on screen. */
-    giveWay() {
-      if (downloads.size === 0 && !cancelGivingWay) return;
-      cancelGivingWay?.();
-      cancelGivingWay = clock.after(GIVE_WAY_MILLISECONDS, () => {
-        cancelGivingWay = null;
-        advance();
-      });
-    },
-    cameOnScreen(key: string) {
-      if (cancelGivingWay && assetOf(key).state === 'pending') advance();
-    },
+    isBusy: () => downloads.size + waits.size > 0,
     resume() {
       paused = false;
       advance();
@@ -136,9 +121,6 @@ export function createDownloadQueue(setup: QueueSetup) {
       advance();
     },
     renewAttempts() {
-      // The tap on Retry asks for downloads, so they do not wait for it.
-      cancelGivingWay?.();
-      cancelGivingWay = null;
       for (const { key, state } of [...assets.values()].filter(isMissing)) {
         cancel(waits, key);
         assets.set(key, pendingAsset(key));

@@ -14,9 +14,6 @@ export const retryPictures = (): void => pictures.retry();
 
 export const prioritisePicture = pictures.prioritise;
 
-/** Checking and storing a download takes the time that a tap needs, so those not in view wait. */
-export const holdBackPictures = pictures.giveWay;
-
 export const usePictureStatus = (): PictureStatus => useStore(pictures.status);
 
 /** A null source means that the placeholder shows. */

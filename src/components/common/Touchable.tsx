@@ -1,7 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useId, type KeyboardEvent } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { holdBackPictures } from '@/application/pictures';
 import { motion, size } from '@/theme';
 import { acceptsPress, notePointer } from './doubleTap';
 import { useStartHold } from './useHold';
@@ -38,8 +37,6 @@ export function Touchable({
 
   function press(event: GestureResponderEvent) {
     startHold();
-    // A phone and a keyboard send no pointer events.
-    holdBackPictures();
     // A screen that is on its way out has had its tap.
     if (acceptsPress(event, control, repeatable) && screen?.isFocused() !== false) onPress();
   }
@@ -49,10 +46,7 @@ export function Touchable({
       {...props}
       {...(role !== 'button' && pressOnSpace)}
       role={role}
-      onPointerDown={(event) => {
-        notePointer(event);
-        holdBackPictures();
-      }}
+      onPointerDown={notePointer}
       onPress={press}
       style={({ pressed }) => [
         styles.target,

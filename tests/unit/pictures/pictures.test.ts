@@ -55,35 +55,6 @@ describe('the queue', () => {
     expect(clock.waitingCount()).toBe(0);
   });
 
-  it('starts only what is on screen for half a second after a tap', async () => {
-    const { imageSource, pictures, clock, status } = launch(SIX, sourceThat('file'));
-    imageSource.replyTo = () => {
-      if (imageSource.requests.length === 3) pictures.giveWay();
-      return 'file';
-    };
-    await pictures.start();
-    await settle();
-    expect(imageSource.requests).toHaveLength(3);
-
-    pictures.prioritise('pie-bake');
-    await clock.advance(499);
-    expect(imageSource.requests.slice(3)).toEqual(['pie-bake']);
-    await clock.advance(1);
-    expect(status().ready).toBe(6);
-    pictures.giveWay();
-    expect(clock.waitingCount()).toBe(0);
-  });
-
-  it('does not give way to the tap on Retry', async () => {
-    const { imageSource, pictures } = await start(SIX, sourceThat('hold'));
-    await pictures.start();
-    pictures.giveWay();
-    pictures.retry();
-    imageSource.held[0]!.answer('file');
-    await settle();
-    expect(imageSource.requests).toHaveLength(4);
-  });
-
   it('runs three at a time, and gives the next free slot to a picture on screen', async () => {
     const { imageSource, pictures } = await start(SIX, sourceThat('hold'));
     await pictures.start();
