@@ -1,30 +1,37 @@
 import { findDoneness } from '@/content/doneness';
-import { boilTime, type BoilConditions } from '@/domain/boil/boilTime';
+import type { BoiledPot } from '@/domain/boil/boiledPot';
+import { boilTime, type BoilAdjustments } from '@/domain/boil/boilTime';
 import { moveTaste, VERDICTS, type Verdict } from '@/domain/boil/taste';
 import { clockText } from '@/domain/timers/clockText';
 import { t } from '@/i18n';
 import type { Context } from './context';
 
-/** The cook's remembered choices for boiling eggs. */
-export function createBoiling({ saved, toasts }: Context) {
+/** The cook's remembered corrections to boiling times. */
+export function createBoiling({ saved }: Context) {
   return {
-    setConditions: (conditions: Partial<BoilConditions>) =>
-      saved.update((state) => ({ ...state, boil: { ...state.boil, ...conditions } })),
+    adjust: (adjustments: Partial<BoilAdjustments>) =>
+      saved.update((state) => ({ ...state, boil: { ...state.boil, ...adjustments } })),
 
-    /** Answers how the last egg came out, and says what it will take next time. */
-    rate(verdict: Verdict) {
-      const { eggToRate, boil } = saved.store.getState();
-      const doneness = eggToRate && findDoneness(eggToRate.level);
-      if (!doneness) return;
+    /** Answers how a pot's egg came out. Returns the words for what it will take next time. */
+    rate(potId: BoiledPot['id'], verdict: Verdict) {
+      const { boiledPots, boil } = saved.store.getState();
+      const egg = boiledPots.find(({ id }) => id === potId)?.toRate;
+      const doneness = egg && findDoneness(egg.level);
+      if (!doneness) return undefined;
       const tasteSec = moveTaste(boil.tasteSec, VERDICTS[verdict]);
-      saved.update((state) => ({ ...state, eggToRate: null, boil: { ...state.boil, tasteSec } }));
+      saved.update((state) => ({
+        ...state,
+        // The other pots had the same times, so a second answer would correct them twice.
+        boiledPots: state.boiledPots.map((pot) => ({ ...pot, toRate: null })),
+        boil: { ...state.boil, tasteSec },
+      }));
 
       const timeWith = (taste: number) =>
-        boilTime(doneness.baseSeconds, { ...boil, ...eggToRate, tasteSec: taste }).seconds;
+        boilTime(doneness.baseSeconds, { ...boil, ...egg, tasteSec: taste }).seconds;
       const time = timeWith(tasteSec);
       const stays = verdict === 'justRight' ? 'kept' : 'atLimit';
       const outcome = time === timeWith(boil.tasteSec) ? stays : 'moved';
-      toasts.show(t(`boil.rated.${outcome}`, { name: doneness.name, time: clockText(time) }));
+      return t(`boil.rated.${outcome}`, { name: doneness.name, time: clockText(time) });
     },
   };
 }

@@ -30,7 +30,7 @@ export function createKitchen(services: KitchenServices) {
   const ticker = createTicker(context);
   const alertSync = createAlertSync(context);
   const timers = createTimers(context, ticker, rewards, alertSync.askOnce);
-  const { drafts, ...log } = createLog(context, timers, rewards);
+  const { drafts, ...log } = createLog(context, rewards);
   const matchRinger = createRinger(context);
   const alertResponses = createAlertResponses(context, timers, alertSync);
 

@@ -1,6 +1,6 @@
 import { badges } from '@/content/badges';
-import { countOpening } from '@/domain/progress/progress';
-import { EGGS_FOR, reward, type Activity } from '@/domain/progress/rewards';
+import { countOpening, type Progress } from '@/domain/progress/progress';
+import { reward, type Activity } from '@/domain/progress/rewards';
 import { t } from '@/i18n';
 import { isoTime, type Context } from './context';
 import type { SavedState } from './saved/state';
@@ -17,27 +17,22 @@ export const withRewards = (state: SavedState, activities: Activity[], now: numb
 export type Rewards = ReturnType<typeof createRewards>;
 
 export function createRewards({ services: { clock }, saved, toasts }: Context, stats: Statistics) {
-  /** Reports what has just happened, and tells the cook of it and of the pots that are now over. */
-  function announce(activities: Activity[], boiledAt: string[], now: number) {
+  /** Reports what has just been rewarded, and tells the cook. `before` is the progress without it. */
+  function announce(activities: Activity[], before: Progress) {
     for (const activity of activities) void stats.report(activity);
-    const others = activities.filter(({ type }) => type !== 'eggBoiled');
-    const eggs = others.reduce(
-      (sum, { type }) => sum + EGGS_FOR[type],
-      boiledAt.length * EGGS_FOR.eggBoiled,
-    );
-    if (eggs === 0) return;
-
-    const moments = others.length > 0 ? [...boiledAt, isoTime(now)] : boiledAt;
-    const unlockedAt = saved.store.getState().progress.badges;
+    const { progress, dishes } = saved.store.getState();
     const titles = badges
-      .filter(({ id }) => moments.includes(unlockedAt[id] ?? ''))
+      .filter(({ id }) => progress.badges[id] && !before.badges[id])
       .map(({ title }) => title);
-    toasts.show(
-      titles.length
-        ? t('progress.earnedWithBadge', { eggs, count: titles.length, titles: titles.join(', ') })
-        : t('progress.earned', { eggs }),
-      'reward',
-    );
+    // A boiled egg's reward is on its finished card.
+    const isBoiling = activities.every(({ type }) => type === 'eggBoiled');
+    const news = [
+      !isBoiling && t('progress.earned', { eggs: progress.eggs - before.eggs }),
+      titles.length > 0 &&
+        t('progress.newBadge', { count: titles.length, titles: titles.join(', ') }),
+    ].filter(Boolean);
+    const isCooking = Object.values(dishes).some(({ step }) => step);
+    if (news.length > 0 && !isCooking) toasts.show(news.join('. '), 'reward');
   }
 
   return {
@@ -49,11 +44,12 @@ export function createRewards({ services: { clock }, saved, toasts }: Context, s
     },
 
     markRead(recipeId: string) {
-      if (saved.store.getState().progress.recipes[recipeId]?.read) return;
+      const { progress } = saved.store.getState();
+      if (progress.recipes[recipeId]?.read) return;
       const activities: Activity[] = [{ type: 'recipeRead', recipeId }];
       const now = clock.now();
       saved.update((state) => withRewards(state, activities, now));
-      announce(activities, [], now);
+      announce(activities, progress);
     },
   };
 }

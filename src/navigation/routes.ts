@@ -12,7 +12,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Boil: undefined;
   AddTimer: undefined;
-  Timer: { id: string; ended?: 'pot' | 'timer' };
+  /** Once it has ended, `ended` is its pot's id, or "timer". */
+  Timer: { id: string; ended?: string };
   Recipe: { id: string; step?: number };
   LogEntry: { id: string };
   PhotoFrame: { id: string };

@@ -29,7 +29,6 @@ export const typography = {
   bar: fixedFont(600, 20, 24),
   barLabel: { ...fixedFont(600, 15, 20), ...tabular },
   figure: { ...font(700, 20, 24), ...tabular },
-  smallFigure: { ...font(700, 16, 20), ...tabular },
   largeBody: font(400, 22, 30),
   body: font(400, 16, 24),
   largeLabel: font(600, 18, 24),

@@ -120,8 +120,12 @@ export function testPhone({
 
     state: () => phone.app.saved.getState(),
     timers: () => phone.state().timers,
-    toasts: () => phone.app.toasts.store.getState(),
-    undoToast: () => phone.toasts().findLast(({ undo }) => undo),
+    message: () => phone.app.toasts.store.getState()?.message,
+    /** The latest Undo on offer, for this timer if one is named. */
+    undoOffer: (timerId = undefined) =>
+      phone.app.timers.undo.store
+        .getState()
+        .findLast(({ timers }) => !timerId || timers.some(({ id }) => id === timerId)),
   };
   return phone;
 }

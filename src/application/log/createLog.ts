@@ -7,7 +7,6 @@ import { withRewards, type Rewards } from '../rewards';
 import { NewerFormatError } from '../saved/format';
 import type { Draft, SavedState } from '../saved/state';
 import { finishDish } from '../timers/changes';
-import type { Timers } from '../timers/createTimers';
 import { checkCounts, checkPages } from './checkLog';
 import { createDrafts, withoutDraft } from './drafts';
 import { createLatestNotes } from './latestNotes';
@@ -25,7 +24,7 @@ const succeeds = (work: Promise<unknown>) =>
   );
 
 /** Each action resolves to whether it was stored. One that was not has changed nothing. */
-export function createLog(context: Context, timers: Timers, rewards: Rewards) {
+export function createLog(context: Context, rewards: Rewards) {
   const { services, saved, session } = context;
   const { clock, device, photoStore } = services;
   const pages = createLogPages(context, (key, entries) => view.setPage(key, entries));
@@ -90,17 +89,16 @@ export function createLog(context: Context, timers: Timers, rewards: Rewards) {
 
     // This one write shows the entry, gives its eggs, closes its timers and ends its draft.
     const logged: Activity = { type: 'dishLogged', recipeId };
-    const finish = (before: SavedState) =>
-      finishDish(withoutDraft(recipeId)(before), recipeId, now);
-    const { activities, boiledAt } = finish(saved.store.getState());
+    const finish = (state: SavedState) => finishDish(withoutDraft(recipeId)(state), recipeId, now);
+    const before = saved.store.getState();
+    const { activities } = finish(before);
     await saved.commit((current) => ({
       ...outOfTrash([item])(withRewards(finish(current).state, [logged], now)),
       logLength: number,
     }));
 
     view.setNewId(id);
-    timers.withdrawUndoFor(recipeId);
-    rewards.announce([logged, ...activities], boiledAt, now);
+    rewards.announce([logged, ...activities], before.progress);
   }
 
   async function discard({ id, photoPath }: CookLog) {

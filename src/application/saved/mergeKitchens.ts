@@ -1,6 +1,6 @@
 import { readCount, type Progress, type RecipeProgress } from '@/domain/progress/progress';
 import { EGGS_FOR } from '@/domain/progress/rewards';
-import { MAX_ACTIVE_TIMERS, remainingMs } from '@/domain/timers/timer';
+import { inListOrder, remainingMs } from '@/domain/timers/timer';
 import { isoTime } from '../context';
 import { rebuildCounts } from './counts';
 import { isEqual } from './json';
@@ -49,12 +49,11 @@ export function mergeKitchens(
 ): SavedState {
   const { logBook, logLength, trash, resetTo, losses, recovered, settings } = current;
   // A timer that ended meanwhile would ring for a pan that is long gone.
-  const unfinished = earlier.timers.filter((timer) => remainingMs(timer, now) > 0);
-  const timers = unfinished.filter(({ id }) => !current.timers.some((timer) => timer.id === id));
+  const timers = earlier.timers.filter((timer) => remainingMs(timer, now) > 0);
   return {
     ...fillIn(current, earlier, defaults),
     ...{ logBook, logLength, trash, resetTo, losses, recovered },
-    timers: [...current.timers, ...timers].slice(0, MAX_ACTIVE_TIMERS),
+    timers: inListOrder([...timers, ...current.timers]),
     dishes: { ...earlier.dishes, ...current.dishes },
     drafts: { ...earlier.drafts, ...current.drafts },
     settings: {

@@ -31,5 +31,10 @@ export const edit =
 export const add = (path: string, valueFor: (parent: Fields) => unknown) =>
   edit(path, (value, parent) => (value === undefined ? valueFor(parent) : value));
 
+export const drop = (path: string) => edit(path, () => undefined);
+
+/** The objects in what should be a list. */
+export const fieldsIn = (list: unknown) => (Array.isArray(list) ? list.filter(isFields) : []);
+
 export const migrate = (stored: Fields, migrations: Migration[]) =>
   migrations.flat().reduce((fields, step) => step(fields), stored);

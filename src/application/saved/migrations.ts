@@ -1,5 +1,5 @@
-import { isFields } from './json';
-import { add, edit, type Migration } from './migrate';
+import { isFields, type Fields } from './json';
+import { add, drop, edit, fieldsIn, type Migration } from './migrate';
 
 const toFormat2: Migration = [
   add('logLength', ({ progress }) => (isFields(progress) ? progress.cookCount : undefined)),
@@ -13,9 +13,9 @@ const toFormat2: Migration = [
   add('timers.*.egg.tasteSec', () => 0),
   add('timers.*.egg.pot', () => 1),
   add('timers.*.egg.boiledAt', () => []),
-  edit('lastBoil.altitudeMetres', () => undefined),
+  drop('lastBoil.altitudeMetres'),
   add('recentPots', ({ lastBoil }) => (lastBoil ? [lastBoil] : [])),
-  edit('lastBoil', () => undefined),
+  drop('lastBoil'),
   add('recentTimers', () => []),
   add('eggToRate', () => null),
   add('timers.*.step.next', () => null),
@@ -29,4 +29,27 @@ const toFormat2: Migration = [
   add('dishes.*.upNext', () => null),
 ];
 
-export const KITCHEN_MIGRATIONS: Migration[] = [toFormat2];
+/** Format 2 noted a pot's finished eggs on its other timers, and the egg to rate apart from them. */
+function boiledPots({ timers, eggToRate: toRate }: Fields) {
+  const counts = fieldsIn(fieldsIn(timers).map(({ egg }) => egg)).flatMap(({ potId, boiledAt }) =>
+    Array.isArray(boiledAt) && boiledAt.length > 0 ? [[potId, boiledAt.length] as const] : [],
+  );
+  const pots = counts.length === 0 && toRate ? [['earlier', 1]] : [...new Map(counts)];
+  return pots.map(([id, eggCount]) => ({ id, eggCount, toRate, iceBathUntil: null }));
+}
+
+const toFormat3: Migration = [
+  add('timers.*.egg.potId', ({ pot }) => `pot-${pot}`),
+  // Whether it was paused or restarted is not known.
+  add('timers.*.egg.onSchedule', () => false),
+  add('timers.*.egg.isRewarded', () => false),
+  edit('timers', (timers) =>
+    Array.isArray(timers)
+      ? timers.map((timer, listOrder) => (isFields(timer) ? { listOrder, ...timer } : timer))
+      : timers,
+  ),
+  add('boiledPots', boiledPots),
+  ...['eggToRate', 'timers.*.egg.boiledAt', 'boil.size', 'boil.start'].map(drop),
+];
+
+export const KITCHEN_MIGRATIONS: Migration[] = [toFormat2, toFormat3];

@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 import { badges } from '@/content/badges';
 import { findRecipeEntry } from '@/content/recipeIndex';
-import { EGG_SIZES, MAX_ALTITUDE_METRES, START_STATES } from '@/domain/boil/boilTime';
+import {
+  EGG_GRADES,
+  MAX_ALTITUDE_METRES,
+  MAX_GRAMS,
+  MIN_GRAMS,
+  START_STATES,
+  USUAL_EGG,
+} from '@/domain/boil/boilTime';
 import { MAX_TASTE_SEC, MIN_TASTE_SEC, TASTE_STEP_SEC } from '@/domain/boil/taste';
 import type { CookLog } from '@/domain/cookLog';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
@@ -12,7 +19,7 @@ import type { Format } from './format';
 import { LOSS_KINDS } from './losses';
 import { KITCHEN_MIGRATIONS } from './migrations';
 import { listOf, recordOf, withDefaults } from './salvage';
-import { BLANK_STATE, type SavedState } from './state';
+import type { SavedState } from './state';
 
 /** Far beyond any cook, and small enough to count up to. */
 const MAX_COUNT = 10_000_000;
@@ -21,8 +28,9 @@ const LONG_AGO = '1970-01-01T00:00:00.000Z';
 const text = v.string();
 const flag = v.boolean();
 const textWhere = (holds: (value: string) => boolean) => v.pipe(text, v.check(holds));
-const between = (least: number, most = MAX_COUNT) =>
-  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+const numberIn = (least: number, most: number) =>
+  v.pipe(v.number(), v.minValue(least), v.maxValue(most));
+const between = (least: number, most = MAX_COUNT) => v.pipe(numberIn(least, most), v.integer());
 /** For a detail that is not worth losing its owner over. */
 const orNull = <Value>(schema: v.GenericSchema<unknown, Value>) =>
   v.fallback(v.nullable(schema), null);
@@ -40,17 +48,19 @@ const recipeId = textWhere((value) => findRecipeEntry(value) !== undefined);
 const badgeId = textWhere((value) => badges.some((badge) => badge.id === value));
 
 const eggChoices = {
-  size: v.fallback(v.picklist(EGG_SIZES), BLANK_STATE.boil.size),
-  start: v.fallback(v.picklist(START_STATES), BLANK_STATE.boil.start),
+  size: v.fallback(
+    v.union([v.picklist(EGG_GRADES), numberIn(MIN_GRAMS, MAX_GRAMS)]),
+    USUAL_EGG.size,
+  ),
+  start: v.fallback(v.picklist(START_STATES), USUAL_EGG.start),
 };
 
-const conditions = {
-  ...eggChoices,
+const adjustments = {
   tasteSec: v.fallback(
     v.pipe(between(MIN_TASTE_SEC, MAX_TASTE_SEC), v.multipleOf(TASTE_STEP_SEC)),
     0,
   ),
-  altitudeMetres: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_ALTITUDE_METRES)), 0),
+  altitudeMetres: v.fallback(numberIn(0, MAX_ALTITUDE_METRES), 0),
 };
 
 const stepLink = orNull(v.object({ order: between(1), action: text, round: orNull(between(1)) }));
@@ -59,6 +69,7 @@ const stepLink = orNull(v.object({ order: between(1), action: text, round: orNul
 const timer = v.pipe(
   v.object({
     id,
+    listOrder: v.fallback(between(0, Number.MAX_SAFE_INTEGER), 0),
     label: v.fallback(text, () => t('storage.unnamedTimer')),
     recipeId: orNull(recipeId),
     durationSec: between(1),
@@ -71,10 +82,13 @@ const timer = v.pipe(
     step: orNull(v.object({ order: between(1), servings, next: stepLink, cookAt: stepLink })),
     egg: orNull(
       v.object({
-        ...conditions,
+        ...eggChoices,
+        ...adjustments,
         level,
+        potId: v.fallback(id, 'pot'),
         pot: v.fallback(between(1), 1),
-        boiledAt: v.fallback(listOf(moment), []),
+        onSchedule: v.fallback(flag, false),
+        isRewarded: v.fallback(flag, false),
       }),
     ),
     notificationId: orNull(text),
@@ -107,6 +121,13 @@ const draft = v.object({
 
 const pot = v.object({ ...eggChoices, levels: v.pipe(levels, v.minLength(1)) });
 
+const boiledPot = v.object({
+  id,
+  eggCount: between(1),
+  toRate: orNull(v.object({ ...eggChoices, level })),
+  iceBathUntil: orNull(moment),
+});
+
 const recipeProgress = (key: string) =>
   v.pipe(
     v.object({
@@ -124,10 +145,10 @@ export const kitchenFormat = (first: SavedState): Format<SavedState> => ({
   schema: withDefaults(first, {
     timers: listOf(timer),
     dishes: recordOf(recipeId, () => dish),
-    boil: v.object(conditions),
+    boil: v.object(adjustments),
     recentPots: listOf(pot),
     recentTimers: listOf(v.object({ label: text, durationSec: between(1, MAX_DURATION_SEC) })),
-    eggToRate: v.nullable(v.object({ ...eggChoices, level })),
+    boiledPots: listOf(boiledPot),
     settings: withDefaults(first.settings, {
       statsEnabled: flag,
       statsId: v.nullable(id),

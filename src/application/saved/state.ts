@@ -1,9 +1,10 @@
-import type { BoilConditions } from '@/domain/boil/boilTime';
+import type { BoiledPot } from '@/domain/boil/boiledPot';
+import type { BoilAdjustments } from '@/domain/boil/boilTime';
 import type { Pot } from '@/domain/boil/pot';
 import type { Dish } from '@/domain/dish';
 import { NO_PROGRESS, type Progress } from '@/domain/progress/progress';
 import type { Measures, ViewMode } from '@/domain/scaling/options';
-import type { CustomTimer, Egg, Timer } from '@/domain/timers/timer';
+import type { CustomTimer, Timer } from '@/domain/timers/timer';
 import type { Device } from '@/services/device/types';
 import type { Loss } from './losses';
 
@@ -35,12 +36,11 @@ export interface SavedState {
   /** Only the active ones, oldest first. */
   timers: Timer[];
   dishes: Record<string, Dish>;
-  boil: BoilConditions;
+  boil: BoilAdjustments;
   /** Newest first, as are the timers below. */
   recentPots: Pot[];
   recentTimers: CustomTimer[];
-  /** The egg that the cook is asked about, until the answer or the next pot. */
-  eggToRate: Pick<Egg, 'size' | 'start' | 'level'> | null;
+  boiledPots: BoiledPot[];
   settings: Settings;
   progress: Progress;
   /** By recipe. */
@@ -66,10 +66,10 @@ export type Change = (state: SavedState) => SavedState;
 export const BLANK_STATE: SavedState = {
   timers: [],
   dishes: {},
-  boil: { size: 'M', start: 'fridge', altitudeMetres: 0, tasteSec: 0 },
+  boil: { altitudeMetres: 0, tasteSec: 0 },
   recentPots: [],
   recentTimers: [],
-  eggToRate: null,
+  boiledPots: [],
   settings: {
     statsEnabled: false,
     statsId: null,

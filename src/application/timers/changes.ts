@@ -1,11 +1,12 @@
+import { withBoiledEgg } from '@/domain/boil/boiledPot';
+import { potOf } from '@/domain/boil/pot';
 import type { Activity } from '@/domain/progress/rewards';
-import { potOf } from '@/domain/timers/follow';
-import { moveTimer, type Move } from '@/domain/timers/moves';
-import { isActive, nextStepOf, type Egg, type Timer } from '@/domain/timers/timer';
-import { isoTime } from '../context';
+import { addTime, advanceTimer, moveTimer, type Move } from '@/domain/timers/moves';
+import { earnsEggs, isActive, nextStepOf, shownSeconds, type Timer } from '@/domain/timers/timer';
 import { changeDish, touchDish, withoutDish } from '../dishes';
 import { withRewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
+import { customLabel, labelFor } from './wording';
 
 /** Returns the same state where no timer has changed, so that nothing is written. */
 export const mapTimers =
@@ -20,18 +21,6 @@ export interface Outcome {
   state: SavedState;
   /** What happened just now. */
   activities: Activity[];
-  /** When each egg of the pots that are now over was completed. */
-  boiledAt: string[];
-}
-
-/** The pot's other eggs carry the news, so that it is told once, when the last one is out. */
-function completeEgg(state: SavedState, { size, start, level, pot, boiledAt }: Egg, now: number) {
-  const marked = mapTimers((timer) =>
-    timer.egg?.pot === pot
-      ? { ...timer, egg: { ...timer.egg, boiledAt: [...boiledAt, isoTime(now)] } }
-      : timer,
-  )(state);
-  return boiledAt.length > 0 ? marked : { ...marked, eggToRate: { size, start, level } };
 }
 
 /** Counts the round, and keeps where its alarm leads. A Restart only cooks the same round longer. */
@@ -46,25 +35,27 @@ function completeStep(state: SavedState, timer: Timer, now: number) {
 }
 
 function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome {
-  const former = outcome.state.timers.find((timer) => timer.id === id);
-  if (!former) return outcome;
+  const stored = outcome.state.timers.find((timer) => timer.id === id);
+  if (!stored) return outcome;
+  const former = advanceTimer(stored, now);
   const { timer: moved, isCompleted } = moveTimer(former, move, now);
   if (moved === former) return outcome;
 
-  let state = mapTimers((timer) => (timer === former ? moved : timer))(outcome.state);
+  const after =
+    move === 'restart' ? { ...moved, label: labelFor(moved, moved.durationSec) } : moved;
+  let state = mapTimers((timer) => (timer === stored ? after : timer))(outcome.state);
   state = touchDish(state, former.recipeId, now);
   if (isCompleted) state = completeStep(state, moved, now);
   const { egg } = former;
-  if (!egg) return { ...outcome, state };
+  if (!egg || !isCompleted || !earnsEggs(former)) return { ...outcome, state };
 
-  const earned: Activity[] = isCompleted ? [{ type: 'eggBoiled', level: egg.level }] : [];
-  if (isCompleted) state = withRewards(completeEgg(state, egg, now), earned, now);
-  const isPotOver = potOf(state.timers, former).length === 0;
-  const boiledAt = isPotOver ? [...egg.boiledAt, ...earned.map(() => isoTime(now))] : [];
+  const boiled: Activity = { type: 'eggBoiled', level: egg.level };
+  // A restarted egg is still in the water, and so is not asked about.
+  const ended = move === 'restart' ? moved : former;
+  const boiledPots = withBoiledEgg(state.boiledPots, ended, egg, now);
   return {
-    state,
-    activities: [...outcome.activities, ...earned],
-    boiledAt: [...outcome.boiledAt, ...boiledAt],
+    state: withRewards({ ...state, boiledPots }, [boiled], now),
+    activities: [...outcome.activities, boiled],
   };
 }
 
@@ -79,8 +70,32 @@ export const applyMove = (
     .reduce<Outcome>((outcome, { id }) => moveOne(outcome, id, move, now), {
       state,
       activities: [],
-      boiledAt: [],
     });
+
+export interface TimerEdit {
+  /** Empty for the default. */
+  label: string;
+  /** Without it the countdown goes on untouched. */
+  secondsLeft?: number;
+  /** The other running eggs of its pot move by as much. */
+  wholePot?: boolean;
+}
+
+export const editTimer =
+  (id: string, { label, secondsLeft, wholePot }: TimerEdit, now: number): Change =>
+  (state) => {
+    const edited = state.timers.find((timer) => timer.id === id);
+    if (!edited) return state;
+    const addedSec = secondsLeft ? secondsLeft - shownSeconds(edited, now) : 0;
+    const shifted = (timer: Timer) => (addedSec ? addTime(timer, addedSec, now) : timer);
+    const name = label || (edited.recipeId ? edited.label : customLabel({ ...edited, label }));
+    const after = { ...shifted(edited), label: name };
+    const renamed = addedSec ? { ...after, label: labelFor(after, after.runSec) } : after;
+    const others = potOf(state.timers, edited).filter((egg) => wholePot && egg.state === 'running');
+    return mapTimers((timer) =>
+      timer === edited ? renamed : others.includes(timer) ? shifted(timer) : timer,
+    )(state);
+  };
 
 /** Closes a recipe's timers, and forgets its step, servings and ticks. */
 export function finishDish(before: SavedState, recipeId: string, now: number): Outcome {

@@ -1,11 +1,14 @@
 import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
-import { firstFree, potKey, type Pot } from '@/domain/boil/pot';
+import { beforeNextPot } from '@/domain/boil/boiledPot';
+import { potKey, type Pot } from '@/domain/boil/pot';
 import { linkAfter, roundToTime } from '@/domain/dish';
+import { firstFree } from '@/domain/firstFree';
 import { withLatest } from '@/domain/recent';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
-import { advanceTimer, setTimeLeft, type Move } from '@/domain/timers/moves';
+import type { Move } from '@/domain/timers/moves';
 import {
   isForStep,
+  isRinging,
   startTimer,
   type CustomTimer,
   type Timer,
@@ -16,15 +19,23 @@ import type { Context } from '../context';
 import { moveToStep, servingsOf } from '../dishes';
 import type { Rewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
-import { applyMove, finishDish, mapTimers, type Outcome } from './changes';
+import {
+  applyMove,
+  editTimer,
+  finishDish,
+  mapTimers,
+  type Outcome,
+  type TimerEdit,
+} from './changes';
 import { createLimit } from './limit';
 import { customPlan, iceBathPlan, potPlans } from './plans';
 import type { Ticker } from './ticker';
-import { createUndoOffers } from './undoOffers';
-import { customLabel, numbered } from './wording';
+import { createUndo } from './undo';
+import { numbered } from './wording';
 
 const RECENT_POTS = 3;
 const RECENT_TIMERS = 4;
+const ALARM_TEST_SEC = 10;
 
 const customKey = ({ label, durationSec }: CustomTimer) => `${durationSec} ${label.toLowerCase()}`;
 
@@ -39,8 +50,8 @@ export function createTimers(
 ) {
   const { services, saved } = context;
   const { clock, device } = services;
-  const updateWithinLimit = createLimit(context);
-  const undoOffers = createUndoOffers(context, ticker, updateWithinLimit);
+  const checkRoom = createLimit(context);
+  const undo = createUndo(context, ticker, checkRoom);
 
   /** The clock may have been set, or a timer have reached zero, since the last tick. */
   function current() {
@@ -50,33 +61,29 @@ export function createTimers(
 
   /** All of them start, from one instant, or none does. Returns the first. */
   function start(plans: TimerPlan[], alongside: Change = (state) => state): Timer | undefined {
-    ticker.tick();
+    const { timers } = current();
+    if (!checkRoom(plans.length)) return undefined;
     const now = clock.now();
-    const started = plans.map((plan) => startTimer(plan, device.uuid(), now));
-    const add: Change = (state) => alongside({ ...state, timers: [...state.timers, ...started] });
-    if (!updateWithinLimit(add)) return undefined;
+    // The time keeps it behind the cards of ended timers, which are no longer stored.
+    const first = Math.max(now, ...timers.map(({ listOrder }) => listOrder + 1));
+    const started = plans.map((plan, index) => startTimer(plan, device.uuid(), first + index, now));
+    saved.update((state) => alongside({ ...state, timers: [...state.timers, ...started] }));
     afterStart();
     return started[0];
   }
 
   function perform(action: (state: SavedState, now: number) => Outcome) {
     const now = clock.now();
-    const { activities, boiledAt } = action(saved.store.getState(), now);
+    const before = saved.store.getState();
     saved.update((state) => action(state, now).state);
-    rewards.announce(activities, boiledAt, now);
+    rewards.announce(action(before, now).activities, before.progress);
   }
 
-  const withdrawUndo = (matches: (timer: Timer) => boolean) =>
-    undoOffers.withdraw(({ timers }) => timers.some(matches));
-
-  const withdrawUndoFor = (recipeId: string) =>
-    undoOffers.withdraw(
-      ({ timers, dishes }) =>
-        !!dishes?.[recipeId] || timers.some((timer) => timer.recipeId === recipeId),
-    );
+  const moveAll = (matches: (timer: Timer) => boolean, move: Move) =>
+    perform((state, now) => applyMove(state, matches, move, now));
 
   return {
-    withdrawUndoFor,
+    undo,
 
     startCustom(label: string, durationSec: number) {
       const custom = { label, durationSec };
@@ -86,21 +93,32 @@ export function createTimers(
       }));
     },
 
+    tryAlarm: () =>
+      start([customPlan({ label: t('timers.alarmTest'), durationSec: ALARM_TEST_SEC })]),
+
     startPot({ size, start: from, levels }: Pot) {
       const pot = { size, start: from, levels: [...levels].sort((a, b) => a - b) };
       const { timers, boil } = saved.store.getState();
-      const number = firstFree(timers.flatMap(({ egg }) => egg?.pot ?? []));
-      const first = start(potPlans(pot, boil, number), (state) => ({
+      const number = firstFree((each) => timers.some(({ egg }) => egg?.pot === each));
+      const now = clock.now();
+      return start(potPlans(pot, boil, device.uuid(), number), (state) => ({
         ...state,
         recentPots: withLatest(state.recentPots, pot, RECENT_POTS, potKey),
-        eggToRate: null,
+        boiledPots: beforeNextPot(state.boiledPots, state.timers, now),
       }));
-      // An egg that came back now would join the wrong pot.
-      if (first) withdrawUndo(({ egg }) => egg?.pot === number);
-      return first;
     },
 
-    startIceBath: () => start([iceBathPlan()]),
+    /** Stops those of the pot's eggs that are ringing. */
+    startIceBath(potId: string) {
+      current();
+      moveAll(({ egg }) => egg?.potId === potId, 'stop');
+      return start([iceBathPlan()], (state) => ({
+        ...state,
+        boiledPots: state.boiledPots.map((pot) =>
+          pot.id === potId ? { ...pot, iceBathUntil: null } : pot,
+        ),
+      }));
+    },
 
     /** Makes it the current step. One that is being timed gets a second timer only as another batch. */
     startStep(recipeId: string, steps: ScaledStep[], order: number, anotherBatch = false) {
@@ -112,8 +130,9 @@ export function createTimers(
       if (!recipe || !scaled?.timer || (siblings.length > 0 && !anotherBatch)) return undefined;
       const { timer, action } = scaled;
 
-      let batch = 1;
-      while (siblings.some(({ label }) => label === numbered(timer.label, batch))) batch++;
+      const batch = firstFree((each) =>
+        siblings.some(({ label }) => label === numbered(timer.label, each)),
+      );
       const round = roundToTime(state.dishes[recipeId], scaled, siblings.length);
       const next = linkAfter(steps, order, round);
       const step = { order, servings: servingsOf(state, recipe), next, cookAt: null };
@@ -129,40 +148,47 @@ export function createTimers(
         each.step && isSibling(each) ? { ...each, step: { ...each.step, next } } : each,
       );
       const moveHere = moveToStep(recipeId, { order, action, round: null }, clock.now());
-      const started = start([plan], (after) => moveHere(shareNext(after)));
-      if (started) withdrawUndo(isSibling);
-      return started;
+      return start([plan], (after) => moveHere(shareNext(after)));
     },
 
     move(id: string, move: Move) {
-      const former = current().timers.find((timer) => timer.id === id);
-      if (former && (move === 'restart' || move === 'close')) {
-        const message = t(`timers.undoable.${move}`, { label: former.label });
-        undoOffers.offer(message, { timers: [former] }, move === 'restart');
-      }
-      perform((state, now) => applyMove(state, (timer) => timer.id === id, move, now));
+      const timer = current().timers.find((each) => each.id === id);
+      const act = () => moveAll((each) => each.id === id, move);
+      if (!timer || isRinging(timer) || (move !== 'restart' && move !== 'close')) return act();
+      const { recipeId, step, label } = timer;
+      const watches = ({ timers, dishes }: SavedState) => ({
+        timers: timers.filter((each) => each.id === id || isForStep(each, recipeId, step?.order)),
+        rest: recipeId !== null && recipeId in dishes,
+      });
+      undo.offer(
+        t(`timers.undoable.${move}`, { label }),
+        { action: move, timers: [timer], watches },
+        act,
+      );
     },
 
-    /** Without `secondsLeft` the countdown goes on untouched. */
-    edit(id: string, label: string, secondsLeft?: number) {
-      ticker.tick();
-      const now = clock.now();
-      const edited = (timer: Timer) => ({
-        ...(secondsLeft ? setTimeLeft(advanceTimer(timer, now), secondsLeft, now) : timer),
-        label: label || (timer.recipeId ? timer.label : customLabel({ ...timer, label })),
-      });
-      saved.update(mapTimers((timer) => (timer.id === id ? edited(timer) : timer)));
+    edit(id: string, edit: TimerEdit) {
+      current();
+      saved.update(editTimer(id, edit, clock.now()));
     },
 
     stopCooking(recipeId: string) {
-      const { timers, dishes } = current();
-      const dish = dishes[recipeId];
-      withdrawUndoFor(recipeId);
-      undoOffers.offer(t('recipe.stopped', { title: recipeTitle(recipeId) }), {
+      const watches = ({ timers, dishes, logLength }: SavedState) => ({
         timers: timers.filter((timer) => timer.recipeId === recipeId),
-        dishes: dish && { [recipeId]: dish },
+        rest: [dishes[recipeId], logLength],
       });
-      perform((state, now) => finishDish(state, recipeId, now));
+      const before = current();
+      const dish = before.dishes[recipeId];
+      undo.offer(
+        t('recipe.stopped', { title: recipeTitle(recipeId) }),
+        {
+          action: 'stopCooking',
+          timers: watches(before).timers.filter((timer) => !isRinging(timer)),
+          dishes: dish && { [recipeId]: dish },
+          watches,
+        },
+        () => perform((state, now) => finishDish(state, recipeId, now)),
+      );
     },
   };
 }

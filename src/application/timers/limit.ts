@@ -1,26 +1,23 @@
-import { MAX_ACTIVE_TIMERS } from '@/domain/timers/timer';
+import { MAX_ACTIVE_TIMERS, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Context } from '../context';
-import type { Change } from '../saved/state';
 
-export type UpdateWithinLimit = ReturnType<typeof createLimit>;
+export type CheckRoom = ReturnType<typeof createLimit>;
 
-/** Returns a `saved.update` that refuses, with a message, a change that leaves too many timers. */
+export const hasRoom = (timers: Timer[], added: number) =>
+  added === 0 || timers.length + added <= MAX_ACTIVE_TIMERS;
+
+/** Returns a function that says whether more timers fit, and tells the cook if they do not. */
 export function createLimit({ saved, toasts }: Context) {
-  let toastId = 0;
-  saved.store.subscribe((state, before) => {
-    if (state.timers.length !== before.timers.length) toasts.dismiss(toastId);
+  const message = t('timers.limit');
+  saved.store.subscribe(({ timers }, before) => {
+    const isShown = toasts.store.getState()?.message === message;
+    if (isShown && timers.length !== before.timers.length) toasts.dismiss();
   });
 
-  return function updateWithinLimit(change: Change) {
-    const before = saved.store.getState();
-    saved.update((state) => {
-      const after = change(state);
-      return after.timers.length <= MAX_ACTIVE_TIMERS ? after : state;
-    });
-    const fits = saved.store.getState() !== before;
-    if (fits) toasts.dismiss(toastId);
-    else toastId = toasts.show(t('timers.limit'), 'error');
+  return function checkRoom(added: number) {
+    const fits = hasRoom(saved.store.getState().timers, added);
+    if (!fits) toasts.show(message, 'error');
     return fits;
   };
 }

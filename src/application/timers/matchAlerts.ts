@@ -7,7 +7,7 @@ async function succeeded(calls: Promise<unknown>[]) {
   return (await Promise.allSettled(calls)).every(({ status }) => status === 'fulfilled');
 }
 
-/** Leaves one alert for each running timer. A ringing one keeps its repeats, but gets no new alert. */
+/** Leaves one alert for each running timer. A ringing one keeps the repeats that it has. */
 export function createAlertMatcher(
   alerts: TimerAlerts,
   record: (timerId: string, notificationId: string | null) => void,
@@ -35,10 +35,12 @@ export function createAlertMatcher(
       : own.find((alert) => alert.fireAt === fireAt && isCurrent(alert));
     for (const alert of own) if (alert !== kept) await cancel(alert);
     // A ringing timer's alert may belong to another browser tab, which would write its id back.
-    if (isRinging(timer)) return;
+    // Only one that an Undo or an edit has put past zero has had none for this end.
+    if (isRinging(timer) && (kept || (timer.notificationId && own.length === 0))) return;
+    if (isRinging(timer)) record(timer.id, null);
 
     let notificationId = kept?.notificationId ?? null;
-    if (!kept && timer.state === 'running') {
+    if (!kept && timer.endsAt) {
       notificationId = await alerts.schedule(timer.id, fireAt, title, body);
       if (notificationId) known.set(notificationId, { notificationId, timerId: timer.id, fireAt });
     }

@@ -3,7 +3,7 @@ import {
   BOILED_EGGS_ID,
   boilTime,
   ICE_BATH_SEC,
-  type BoilConditions,
+  type BoilAdjustments,
 } from '@/domain/boil/boilTime';
 import type { Pot } from '@/domain/boil/pot';
 import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
@@ -11,18 +11,32 @@ import { t } from '@/i18n';
 import { customLabel, numbered } from './wording';
 
 /** Each level in a pot with the time that it takes today, soonest first. */
-export const potEggs = (pot: Pot, boil: BoilConditions) =>
+export const potEggs = (pot: Pot, boil: BoilAdjustments) =>
   donenessLevels
     .filter(({ level }) => pot.levels.includes(level))
     .map((doneness) => ({ ...doneness, ...boilTime(doneness.baseSeconds, { ...boil, ...pot }) }));
 
-export const potPlans = (pot: Pot, boil: BoilConditions, number: number): TimerPlan[] =>
-  potEggs(pot, boil).map(({ level, name, seconds }) => ({
+export const potPlans = (
+  pot: Pot,
+  boil: BoilAdjustments,
+  potId: string,
+  number: number,
+): TimerPlan[] =>
+  potEggs(pot, boil).map(({ level, name, seconds, clamped }) => ({
     label: numbered(t('timers.eggLabel', { name }), number),
     durationSec: seconds,
     recipeId: BOILED_EGGS_ID,
     step: null,
-    egg: { ...boil, size: pot.size, start: pot.start, level, pot: number, boiledAt: [] },
+    egg: {
+      ...boil,
+      size: pot.size,
+      start: pot.start,
+      level,
+      potId,
+      pot: number,
+      onSchedule: !clamped,
+      isRewarded: false,
+    },
   }));
 
 export const customPlan = (custom: CustomTimer): TimerPlan => ({

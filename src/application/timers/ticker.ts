@@ -7,7 +7,7 @@ import { mapTimers } from './changes';
 
 export type Ticker = ReturnType<typeof createTicker>;
 
-/** Wakes just when some countdown's second changes, and sleeps while none is moving. */
+/** Wakes just when some countdown's second changes or an ice bath's offer ends, and else sleeps. */
 export function createTicker({ services: { clock }, saved }: Context) {
   const store = createStore(() => ({ now: clock.now() }));
   const readJump = watchClockJumps(clock.now(), clock.steady());
@@ -21,8 +21,8 @@ export function createTicker({ services: { clock }, saved }: Context) {
     return jump;
   }
 
-  function wakeAfterSoonest(waits: (timer: Timer) => number[]) {
-    const soonest = Math.min(...saved.store.getState().timers.flatMap(waits));
+  function wakeAfterSoonest(waits: (timer: Timer) => number[], others: number[] = []) {
+    const soonest = Math.min(...saved.store.getState().timers.flatMap(waits), ...others);
     return soonest === Infinity ? () => {} : clock.after(Math.max(0, soonest), tick);
   }
 
@@ -30,8 +30,12 @@ export function createTicker({ services: { clock }, saved }: Context) {
     const now = clock.now();
     store.setState({ now });
     cancelTick();
-    cancelTick = wakeAfterSoonest((timer) =>
-      timer.endsAt ? [((remainingMs(timer, now) % 1000) + 1000) % 1000 || 1000] : [],
+    const offers = saved.store
+      .getState()
+      .boiledPots.map(({ iceBathUntil }) => Date.parse(iceBathUntil ?? '') - now);
+    cancelTick = wakeAfterSoonest(
+      (timer) => (timer.endsAt ? [((remainingMs(timer, now) % 1000) + 1000) % 1000 || 1000] : []),
+      offers.filter((wait) => wait > 0),
     );
   }
 

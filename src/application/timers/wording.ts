@@ -1,13 +1,26 @@
 import { findDoneness } from '@/content/doneness';
 import { findRecipeEntry } from '@/content/recipeIndex';
+import type { EggChoice, EggSize } from '@/domain/boil/boilTime';
 import type { StepLink } from '@/domain/dish';
+import { EGGS_FOR } from '@/domain/progress/rewards';
+import type { Measures } from '@/domain/scaling/options';
 import { clockText } from '@/domain/timers/clockText';
-import { nextStepOf, type CustomTimer, type TimerPlan } from '@/domain/timers/timer';
+import {
+  isRinging,
+  nextStepOf,
+  type CustomTimer,
+  type Timer,
+  type TimerPlan,
+} from '@/domain/timers/timer';
 import { t } from '@/i18n';
 
-/** "Jammy 7:30" */
+/** "Jammy 7:30", kept on one line. */
 export const eggText = ({ name, seconds }: { name: string; seconds: number }) =>
-  `${name} ${clockText(seconds)}`;
+  `${name} ${clockText(seconds)}`.replace(/ /g, '\u00a0');
+
+/** "Start · 7:30" */
+export const withTime = (action: string, seconds: number | null) =>
+  seconds === null ? action : `${action} · ${clockText(seconds)}`;
 
 /** A second pot or batch carries its number. */
 export const numbered = (label: string, number: number) =>
@@ -15,6 +28,27 @@ export const numbered = (label: string, number: number) =>
 
 export const customLabel = ({ label, durationSec }: CustomTimer) =>
   label || t('timers.defaultLabel', { duration: clockText(durationSec) });
+
+/** A default label follows the time, so that a "5:00 timer" never shows 19:52. */
+export function labelFor({ label }: TimerPlan, durationSec: number) {
+  const isDefault =
+    label === t('timers.defaultLabel', { duration: /[\d:]+/.exec(label)?.[0] ?? '' });
+  return isDefault ? customLabel({ label: '', durationSec }) : label;
+}
+
+/** "Large", in the words of the cook's own egg cartons, or "72 g". */
+export const sizeText = (size: EggSize, measures: Measures) =>
+  typeof size === 'number' ? t('boil.grams', { grams: size }) : t(`boil.sizes.${measures}.${size}`);
+
+/** "Large, from the fridge" */
+export const choiceText = ({ size, start }: EggChoice, measures: Measures) =>
+  t(`boil.conditions.${start}`, { size: sizeText(size, measures) });
+
+/** How a timer ended, from how it was just before. */
+export const endedText = (timer: Timer) => t(isRinging(timer) ? 'timers.stopped' : 'timers.closed');
+
+export const earnedText = (eggsBoiled: number) =>
+  t('progress.earned', { eggs: eggsBoiled * EGGS_FOR.eggBoiled });
 
 /** "Shakshuka, step 3". Null for a custom timer. */
 export function originText({ recipeId, step }: TimerPlan): string | null {

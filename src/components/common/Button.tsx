@@ -8,8 +8,8 @@ const TEXT_COLORS = {
   filledOnAccent: 'onPrimary',
   danger: 'onPrimary',
   accent: 'onAccent',
-  onHero: 'onPrimary',
   outlined: 'textAction',
+  outlinedOnAccent: 'onAccent',
   plain: 'textAction',
   plainOnAccent: 'onAccent',
 } satisfies Record<string, TextColor>;
@@ -21,9 +21,23 @@ export interface Props extends TouchableProps {
   large?: boolean;
   /** Shares a wrapping row with other buttons, taking this many shares of the spare width. */
   grow?: number;
+  /** For a button of fixed height: the most lines that its title takes. */
+  lines?: number;
+  /** Keeps its text at one size, as all bars do. */
+  inBar?: boolean;
 }
 
-export function Button({ title, variant = 'filled', icon, large, grow, style, ...props }: Props) {
+export function Button({
+  title,
+  variant = 'filled',
+  icon,
+  large,
+  grow,
+  lines,
+  inBar,
+  style,
+  ...props
+}: Props) {
   const styles = useStyles();
   const color = TEXT_COLORS[variant];
   return (
@@ -33,13 +47,15 @@ export function Button({ title, variant = 'filled', icon, large, grow, style, ..
         styles.button,
         styles[variant],
         large && styles.large,
+        !!lines && styles.tight,
         !!grow && { flexGrow: grow },
         style,
       ]}
     >
       {icon && <Icon name={icon} color={color} />}
       <Text
-        variant={large ? 'largeLabel' : 'label'}
+        variant={inBar ? 'barLabel' : large ? 'largeLabel' : 'label'}
+        numberOfLines={lines}
         color={color}
         style={[layout.shrink, layout.centredText]}
       >
@@ -63,13 +79,14 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
+  tight: { paddingHorizontal: spacing.sm },
   large: { minHeight: size.largeButton },
   filled: { backgroundColor: colors.primary },
   filledOnAccent: { backgroundColor: colors.buttonOnAccent },
   danger: { backgroundColor: colors.danger },
   accent: { backgroundColor: colors.accent },
-  onHero: { backgroundColor: colors.trackOnHero },
   outlined: { borderWidth: 1, borderColor: colors.outline },
+  outlinedOnAccent: { borderWidth: 1, borderColor: colors.buttonOnAccent },
   plain,
   plainOnAccent: plain,
 }));

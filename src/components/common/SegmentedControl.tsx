@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout, makeStyles, radius, spacing } from '@/theme';
+import { useHasLargeText } from '../layout/largeText';
 import { SlidingThumb } from './SlidingThumb';
 import { Touchable } from './Touchable';
 import { Text } from './Text';
@@ -11,38 +12,44 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   title: (value: Value) => string;
   /** Small print under the title. */
-  detail?: (value: Value) => string;
-  /** Shown in place of a title that would not fit. */
-  short?: (value: Value) => string;
+  detail?: (value: Value) => string | false;
   style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>(props: Props<Value>) {
   const styles = useStyles();
-  const { label, values, value, onChange, title, detail, short = title, style } = props;
+  const { label, values, value, onChange, title, detail, style } = props;
+  // Past two options, large text leaves no room for one row.
+  const wraps = useHasLargeText() && values.length > 2;
+  const width = `${100 / values.length}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      <SlidingThumb
-        index={values.indexOf(value)}
-        style={[styles.lane, { width: `${100 / values.length}%` }]}
-      />
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, wraps && styles.wrapping, style]}
+    >
+      {!wraps && <SlidingThumb index={values.indexOf(value)} style={[styles.lane, { width }]} />}
       {values.map((option) => {
         const color = option === value ? 'onPrimary' : 'textSecondary';
+        const small = detail?.(option);
         return (
           <Touchable
             key={option}
             role="radio"
             aria-checked={option === value}
-            aria-label={detail ? `${title(option)}, ${detail(option)}` : title(option)}
+            aria-label={small ? `${title(option)}, ${small}` : title(option)}
             onPress={() => onChange(option)}
-            style={styles.option}
+            style={[
+              styles.option,
+              wraps ? [styles.cell, option === value && styles.chosen] : layout.fill,
+            ]}
           >
-            <Text variant="label" color={color}>
-              {short(option)}
+            <Text variant="label" color={color} style={layout.centredText}>
+              {title(option)}
             </Text>
-            {detail && (
+            {!!small && (
               <Text variant="caption" color={color} style={layout.centredText}>
-                {detail(option)}
+                {small}
               </Text>
             )}
           </Touchable>
@@ -54,6 +61,9 @@ export function SegmentedControl<Value extends string>(props: Props<Value>) {
 
 const useStyles = makeStyles((colors) => ({
   track: { flexDirection: 'row', backgroundColor: colors.track, borderRadius: radius.control },
+  wrapping: { flexWrap: 'wrap' },
+  cell: { flexGrow: 1, flexBasis: '50%' },
+  chosen: { backgroundColor: colors.primary },
   lane: {
     position: 'absolute',
     top: 0,
@@ -64,13 +74,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control,
   },
   option: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },

@@ -2,8 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useId, type KeyboardEvent } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { motion, size } from '@/theme';
-import { acceptsPress, notePointer } from './doubleTap';
-import { useStartHold } from './useHold';
+import { acceptsPress, notePointer } from './touchGuards';
 
 export interface TouchableProps extends ViewProps {
   onPress: () => void;
@@ -31,14 +30,10 @@ export function Touchable({
 }: TouchableProps) {
   const id = useId();
   const screen = use(NavigationContext);
-  const startHold = useStartHold();
-  // Known by its name: Pause that has become Resume is another control, and every Back the same.
-  const control = repeatable ? id : (props['aria-label'] ?? id);
 
   function press(event: GestureResponderEvent) {
-    startHold();
     // A screen that is on its way out has had its tap.
-    if (acceptsPress(event, control, repeatable) && screen?.isFocused() !== false) onPress();
+    if (acceptsPress(event, id, repeatable) && screen?.isFocused() !== false) onPress();
   }
 
   return (

@@ -9,6 +9,7 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useReducedMotion } from '../common/useReducedMotion';
 import { RingingBar } from '../timers/RingingBar';
+import { useAlarmRows } from '../timers/useAlarmRows';
 import { SwipeDown } from './SwipeDown';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
 export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const alarms = useAlarmRows();
   const screen = use(NavigationContext);
   // A tap on an alert can open another screen, which the sheet would go on covering.
   useEffect(() => screen?.addListener('blur', onDismiss), [screen, onDismiss]);
@@ -40,7 +42,7 @@ export function BottomSheet({ title, dismissTitle, onDismiss, children }: Props)
       >
         <Backdrop onPress={onDismiss} />
         <View style={styles.sheet}>
-          <RingingBar onLeave={onDismiss} />
+          <RingingBar rows={alarms} onLeave={onDismiss} />
           <SwipeDown onSwipe={onDismiss}>
             <View collapsable={false} style={styles.top}>
               <Text variant="title" role="heading" aria-level={2}>

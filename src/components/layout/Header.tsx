@@ -15,9 +15,11 @@ export interface Props {
   /** Marks a tab, which has Settings where other screens have Back. */
   tab?: keyof TabRoutes;
   action?: ReactNode;
+  /** Something lies over the title. A screen reader still finds it. */
+  isTitleCovered?: boolean;
 }
 
-export function Header({ title, tab, action }: Props) {
+export function Header({ title, tab, action, isTitleCovered }: Props) {
   const surfaces = useSurfaces();
   const { top } = useSafeAreaInsets();
   const isCrowded = useWindowDimensions().width < size.fullHeader && !!action && !tab;
@@ -44,7 +46,7 @@ export function Header({ title, tab, action }: Props) {
         variant={isCrowded ? 'barLabel' : 'bar'}
         role="heading"
         aria-level={1}
-        style={styles.title}
+        style={[styles.title, isTitleCovered && styles.covered]}
       >
         {title}
       </Text>
@@ -64,5 +66,6 @@ export function Header({ title, tab, action }: Props) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
   back: { marginLeft: -spacing.ms, marginRight: -spacing.sm },
+  covered: { opacity: 0 },
   title: { flex: 1, paddingVertical: spacing.xxs },
 });

@@ -3,37 +3,50 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { layout } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
+import { useAlarmRows } from '../timers/useAlarmRows';
+import { DocumentTitle } from './DocumentTitle';
 import { Header, type Props as HeaderProps } from './Header';
-import { CoveredBy } from './Page';
+import { CoveredBy, useCoveredHeight } from './Page';
 import { StayAwake } from './StayAwake';
 import { StorageNotice } from './StorageNotice';
-import { DocumentTitle } from './DocumentTitle';
-import { ToastStack } from './ToastStack';
+import { Toast } from './Toast';
 
 interface Props extends HeaderProps {
-  /** Stands above the alarms, so that their coming and going never moves it. */
+  /** Stands under the header, and does not scroll. */
   bar?: ReactNode;
   dock?: ReactNode;
   staysAwake?: boolean;
   /** A timer that the screen lets the cook stop by itself, or `true` for all of them. */
   showsTimer?: string | true;
-  /** A dish whose next step the screen offers by itself. */
-  showsDish?: string;
   children: ReactNode;
 }
 
 /** Screens stay mounted under others, but only the one in view should ring or speak. */
 const WhileFocused = ({ children }: { children: ReactNode }) => (useIsFocused() ? children : null);
 
-export function Screen({
-  bar,
-  dock,
-  staysAwake,
-  showsTimer,
-  showsDish,
-  children,
-  ...header
-}: Props) {
+/** The ringing bar takes its room from the foot of the page, so nothing on the page moves for it. */
+function Content({ exceptId, children }: { exceptId?: string; children: ReactNode }) {
+  const rows = useAlarmRows(exceptId);
+  const covered = useCoveredHeight();
+  return (
+    <>
+      <View style={styles.content}>
+        {children}
+        <WhileFocused>
+          <Toast alarmsBelow={rows.length} />
+        </WhileFocused>
+      </View>
+      <WhileFocused>
+        <RingingBar
+          rows={rows}
+          style={rows.length > 0 && { marginTop: -covered, paddingBottom: covered }}
+        />
+      </WhileFocused>
+    </>
+  );
+}
+
+export function Screen({ bar, dock, staysAwake, showsTimer, children, ...header }: Props) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={layout.fill}>
       <Header {...header} />
@@ -41,23 +54,14 @@ export function Screen({
       <WhileFocused>
         <DocumentTitle title={header.title} />
         {staysAwake && <StayAwake />}
-        {showsTimer !== true && <RingingBar exceptId={showsTimer} />}
         <StorageNotice />
       </WhileFocused>
       <CoveredBy value={header.tab ? 'tabBar' : dock ? 'dock' : 'nothing'}>
-        <View style={styles.content}>
-          {children}
-          <WhileFocused>
-            <ToastStack exceptDish={showsDish} />
-          </WhileFocused>
-        </View>
+        {showsTimer === true ? children : <Content exceptId={showsTimer}>{children}</Content>}
       </CoveredBy>
       {dock}
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({
-  // A tall toast must never reach up over an alarm's Stop.
-  content: { flex: 1, overflow: 'hidden' },
-});
+const styles = StyleSheet.create({ content: { flex: 1, overflow: 'hidden' } });

@@ -1,42 +1,65 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { kitchen } from '@/application/kitchen';
 import { t } from '@/i18n';
-import { fontScaled, layout, makeStyles, radius, shadows, spacing } from '@/theme';
+import { fontScaled, layout, makeStyles, radius, shadows, size, spacing } from '@/theme';
 import { AlertText } from '../common/AlertText';
 import { Backdrop } from '../common/Backdrop';
-import { Button, type Props as ButtonProps } from '../common/Button';
-import { Icon, type IconName } from '../common/Icon';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { MoveGuard } from '../common/MoveGuard';
 import { Touchable } from '../common/Touchable';
+import { useCoveredHeight } from './Page';
 
-export interface Props {
-  message: string;
-  icon: IconName;
-  isError?: boolean;
-  action?: Pick<ButtonProps, 'title' | 'onPress'>;
-  onDismiss: () => void;
-}
+const ICONS = { info: 'information-circle-outline', reward: 'egg', error: 'alert-circle' } as const;
 
-/** Takes every tap on it, so that none reaches what it hides. */
-export function Toast({ message, icon, isError, action, onDismiss }: Props) {
+/** The one message. It takes every tap on it, so that none reaches what it hides. */
+export function Toast({ alarmsBelow }: { alarmsBelow: number }) {
   const styles = useStyles();
+  const toast = useStore(kitchen.toasts.store);
+  const bottom = useCoveredHeight() + spacing.sm;
+  const { dismiss } = kitchen.toasts;
   return (
-    <View style={[styles.toast, isError && styles.error]}>
-      <Backdrop onPress={onDismiss} />
-      <Touchable
-        aria-label={t('common.dismiss', { message })}
-        onPress={onDismiss}
-        style={[layout.tightRow, styles.message]}
-      >
-        <Icon name={icon} color="onPrimary" />
-        <AlertText variant="label" color="onPrimary" style={layout.fill}>
-          {message}
-        </AlertText>
-      </Touchable>
-      {action && <Button variant="accent" {...action} style={styles.action} />}
-    </View>
+    <MoveGuard
+      movesWith={toast && `${alarmsBelow} ${toast.message}`}
+      style={[styles.place, { bottom }]}
+    >
+      {toast && (
+        <View style={[styles.toast, toast.tone === 'error' && styles.error]}>
+          <Backdrop onPress={dismiss} />
+          <Touchable
+            aria-label={t('common.dismiss', { message: toast.message })}
+            onPress={dismiss}
+            style={[layout.tightRow, styles.message]}
+          >
+            <Icon name={ICONS[toast.tone]} color="onPrimary" />
+            <AlertText variant="label" color="onPrimary" style={layout.fill}>
+              {toast.message}
+            </AlertText>
+          </Touchable>
+          {toast.undo && (
+            <Button
+              variant="accent"
+              title={t('common.undo')}
+              onPress={toast.undo}
+              style={styles.undo}
+            />
+          )}
+        </View>
+      )}
+    </MoveGuard>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  place: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.sheet,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -48,5 +71,5 @@ const useStyles = makeStyles((colors) => ({
   },
   error: { backgroundColor: colors.danger },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(150), padding: spacing.ms },
-  action: { alignSelf: 'center', margin: spacing.xs },
+  undo: { alignSelf: 'center', margin: spacing.xs },
 }));

@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { useSaved } from '@/application/kitchen';
 import { alarmText } from '@/application/timers/wording';
-import { isRinging } from '@/domain/timers/timer';
 import { AlertText } from '../common/AlertText';
+import { useRingingTimers } from './useAlarmRows';
 
 /** Tells a screen reader of each alarm once, whichever screen is open. */
 export function AlarmAnnouncer() {
-  const ringing = useSaved(useShallow(({ timers }) => timers.filter(isRinging)));
+  const ringing = useRingingTimers();
   return ringing.map((timer) => {
     const { title, body } = alarmText(timer);
     return <AlertText key={timer.id} style={styles.unseen}>{`${title}. ${body}`}</AlertText>;

@@ -16,8 +16,7 @@ export function permissionAction(
 }
 
 /** Says what will not happen while timers run, and leads to the setting. */
-export function useAlertNotice(): ComponentProps<typeof Notice> | null {
-  const hasTimers = useSaved(({ timers }) => timers.length > 0);
+export function useAlertNotice(hasTimers: boolean): ComponentProps<typeof Notice> | null {
   const explained = useSaved(({ settings }) => settings.silentSwitchExplained);
   const permission = useSession((session) => session.permission);
   const failing = useSession((session) => session.alertsFailing);
@@ -42,6 +41,7 @@ export function useAlertNotice(): ComponentProps<typeof Notice> | null {
 }
 
 export function AlertNotice() {
-  const notice = useAlertNotice();
+  const hasTimers = useSaved(({ timers }) => timers.length > 0);
+  const notice = useAlertNotice(hasTimers);
   return notice && <Notice {...notice} />;
 }

@@ -1,86 +1,43 @@
-import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { useSaved } from '@/application/kitchen';
-import { alarmText } from '@/application/timers/wording';
-import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
-import { t } from '@/i18n';
-import { navigation, openTimer } from '@/navigation/actions';
-import { layout, size, spacing, useSurfaces } from '@/theme';
-import { SteadySlot } from '../common/SteadySlot';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { useSteadyKeys } from '../common/useSteadyKeys';
-import { useIsCramped } from '../layout/useIsCramped';
-import { Countdown } from './Countdown';
-import { MoveButton } from './MoveButton';
-import { useIsTextHuge } from './useIsTextHuge';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { Timer } from '@/domain/timers/timer';
+import { layout, radius, spacing, useSurfaces } from '@/theme';
+import { MoveGuard } from '../common/MoveGuard';
+import { AlarmRow } from './AlarmRow';
+import { MOST_ALARM_ROWS, useRingingTimers } from './useAlarmRows';
 
-interface Props {
-  /** A timer that the screen shows itself. */
-  exceptId?: string;
+interface Props extends Pick<ViewProps, 'style'> {
+  rows: Timer[];
+  /** Called before another screen is opened. */
   onLeave?: () => void;
 }
 
-function Alarm({ timer, note, onLeave }: Props & { timer: Timer; note: string | null }) {
-  const isTextHuge = useIsTextHuge();
-  function open() {
-    onLeave?.();
-    if (navigation.isReady()) openTimer(timer.id);
-  }
-  return (
-    <View style={[layout.tightRow, styles.alarm]}>
-      <Touchable onPress={open} style={styles.summary}>
-        <Text variant={isTextHuge ? 'bar' : 'label'} color="onAccent">
-          {alarmText(timer).title}
-        </Text>
-        <View style={[layout.wrap, styles.facts]}>
-          <Countdown timer={timer} variant="smallFigure" color="onAccent" />
-          {note && (
-            <Text variant={isTextHuge ? 'barLabel' : 'caption'} color="onAccent">
-              {note}
-            </Text>
-          )}
-        </View>
-      </Touchable>
-      <MoveButton timer={timer} move="stop" variant="filledOnAccent" style={styles.stop} />
-    </View>
-  );
-}
-
-/** Lets ringing timers be stopped from wherever the cook is, the first to ring on top. */
-export function RingingBar({ exceptId, onLeave }: Props) {
+/** Lets ringing timers be stopped from wherever the cook is. It grows upwards, so no row moves. */
+export function RingingBar({ rows, onLeave, style }: Props) {
   const surfaces = useSurfaces();
-  const isCramped = useIsCramped();
-  const timers = useSaved(
-    useShallow((state) =>
-      soonestFirst(state.timers.filter((each) => isRinging(each) && each.id !== exceptId)),
-    ),
-  );
-  const keys = useSteadyKeys(timers).slice(0, isCramped ? 1 : 2);
-  const unshown = timers.filter(({ id }) => !keys.includes(id)).length;
-
-  function noteFor(timer: Timer) {
-    if (unshown > 0 && timer.id === keys.at(-1)) return t('timers.moreRinging', { count: unshown });
-    return isCramped && !timer.step ? null : alarmText(timer).body;
-  }
-
+  const waiting = useRingingTimers().filter(({ id }) => !rows.some((row) => row.id === id));
   return (
-    <View style={timers.length > 0 ? surfaces.ringing : surfaces.bar}>
-      {keys.map((id) => {
-        const timer = timers.find((each) => each.id === id);
-        return (
-          <SteadySlot key={id}>
-            {timer && <Alarm timer={timer} note={noteFor(timer)} onLeave={onLeave} />}
-          </SteadySlot>
-        );
-      })}
+    <View style={[surfaces.ringing, styles.bar, style]}>
+      {Array.from({ length: MOST_ALARM_ROWS }, (_, index) => (
+        <MoveGuard key={index} movesWith={rows[index]?.id} style={layout.column}>
+          {rows[index] && (
+            <AlarmRow
+              timer={rows[index]}
+              more={index === rows.length - 1 ? waiting.length : 0}
+              onLeave={onLeave}
+              style={styles.row}
+            />
+          )}
+        </MoveGuard>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  alarm: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  summary: { flex: 1, justifyContent: 'center' },
-  facts: { alignItems: 'baseline', rowGap: 0 },
-  stop: { minWidth: size.target * 2 },
+  bar: {
+    flexDirection: 'column-reverse',
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+  },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

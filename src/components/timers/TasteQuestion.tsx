@@ -1,26 +1,44 @@
+import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { kitchen } from '@/application/kitchen';
 import { findDoneness } from '@/content/doneness';
+import type { BoiledPot } from '@/domain/boil/boiledPot';
 import { VERDICTS, type Verdict } from '@/domain/boil/taste';
 import { t } from '@/i18n';
-import { layout, spacing } from '@/theme';
+import { layout, size, spacing } from '@/theme';
+import { AlertText } from '../common/AlertText';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+import { useHasLargeText } from '../layout/largeText';
 
-export function TasteQuestion({ style }: Pick<ViewProps, 'style'>) {
-  const name = useSaved(({ eggToRate }) => eggToRate && findDoneness(eggToRate.level)?.name);
+/** The answer takes the question's place and keeps its height, so that nothing comes under the thumb. */
+export function TasteQuestion({ pot, style }: { pot: BoiledPot } & Pick<ViewProps, 'style'>) {
+  const [answer, setAnswer] = useState<string>();
+  const [height, setHeight] = useState(0);
+  const isStacked = useHasLargeText();
+  const name = pot.toRate && findDoneness(pot.toRate.level)?.name;
+  if (answer) {
+    return (
+      <View style={[layout.centred, style, { minHeight: height }]}>
+        <AlertText variant="label">{answer}</AlertText>
+      </View>
+    );
+  }
   if (!name) return null;
   return (
-    <View style={[layout.padded, style]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.question, style]}
+    >
       <Text variant="label">{t('boil.howWasIt', { name })}</Text>
-      <View style={layout.wrap}>
+      <View style={[styles.answers, !isStacked && styles.inRow]}>
         {(Object.keys(VERDICTS) as Verdict[]).map((verdict) => (
           <Button
             key={verdict}
             variant="outlined"
             grow={1}
             title={t(`boil.verdicts.${verdict}`)}
-            onPress={() => kitchen.boiling.rate(verdict)}
+            onPress={() => setAnswer(kitchen.boiling.rate(pot.id, verdict))}
             style={styles.answer}
           />
         ))}
@@ -29,4 +47,9 @@ export function TasteQuestion({ style }: Pick<ViewProps, 'style'>) {
   );
 }
 
-const styles = StyleSheet.create({ answer: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  question: { gap: spacing.xs },
+  answers: { gap: spacing.xs },
+  inRow: { flexDirection: 'row' },
+  answer: { flexShrink: 1, minHeight: size.target, paddingHorizontal: spacing.xs },
+});

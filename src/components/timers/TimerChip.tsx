@@ -1,16 +1,19 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { endedText } from '@/application/timers/wording';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { openTimer } from '@/navigation/actions';
-import { layout, size, spacing, useFontScale, useSurfaces } from '@/theme';
+import { layout, size, spacing, typography, useFontScale, useSurfaces } from '@/theme';
 import { chipStyles } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Countdown } from './Countdown';
+import { Countdown, useCountdownLength } from './Countdown';
 import { TimeRing } from './TimeRing';
 
 /** Tight enough for two eggs to share a row. */
 const GAP = 6;
+/** Up to "+59:59". A longer time is set smaller, on a line of the same height. */
+const LONGEST_LARGE = 6;
 
 function StateMark({ timer }: { timer: Timer }) {
   if (timer.state === 'running') return <TimeRing timer={timer} size={size.icon} thickness={4} />;
@@ -19,57 +22,70 @@ function StateMark({ timer }: { timer: Timer }) {
 
 interface Props extends Pick<ViewProps, 'style'> {
   timer: Timer;
-  /** For a bar, which must stay low: the time leads, and a long label is cut short. */
+  hasEnded?: boolean;
+  /** For a bar, which must stay low with large text too. */
   brief?: boolean;
   onLeave?: () => void;
 }
 
-export function TimerChip({ timer, brief, onLeave, style }: Props) {
+/** A long label is cut short, so that the chip's size never follows its words or its time. */
+export function TimerChip({ timer, hasEnded, brief, onLeave, style }: Props) {
   const surfaces = useSurfaces();
-  const hasLargeText = useFontScale() > 1;
-  const color = isRinging(timer) ? 'onAccent' : 'text';
+  const isOneLine = useFontScale() > 1 && brief;
+  const isLong = useCountdownLength(timer) > LONGEST_LARGE;
+  const ringing = isRinging(timer) && !hasEnded;
+  const color = ringing ? 'onAccent' : 'text';
+  const chip = [surfaces.card, layout.tightRow, chipStyles.pill, styles.chip, style];
+  const label = (
+    <Text
+      variant={isOneLine ? 'barLabel' : 'caption'}
+      color={color}
+      numberOfLines={1}
+      style={layout.shrink}
+    >
+      {timer.label}
+    </Text>
+  );
+
+  if (hasEnded) {
+    return (
+      <View style={[chip, styles.ended]}>
+        <Icon name="checkmark-circle" color="textSecondary" />
+        <View style={styles.stacked}>
+          {label}
+          <Text variant="figure" color="textSecondary" numberOfLines={1}>
+            {endedText(timer)}
+          </Text>
+        </View>
+      </View>
+    );
+  }
   return (
     <Touchable
       onPress={() => {
         onLeave?.();
         openTimer(timer.id);
       }}
-      style={[
-        surfaces.card,
-        layout.tightRow,
-        chipStyles.pill,
-        styles.chip,
-        isRinging(timer) && surfaces.ringing,
-        style,
-      ]}
+      style={[chip, ringing && surfaces.ringing]}
     >
       <StateMark timer={timer} />
-      <View style={brief ? (hasLargeText ? styles.line : styles.stacked) : styles.wrapping}>
-        <Text
-          variant={brief ? (hasLargeText ? 'barLabel' : 'caption') : 'label'}
+      <View style={isOneLine ? styles.line : styles.stacked}>
+        {label}
+        <Countdown
+          timer={timer}
+          variant="figure"
           color={color}
-          numberOfLines={brief ? 1 : undefined}
-          style={layout.shrink}
-        >
-          {timer.label}
-        </Text>
-        <Countdown timer={timer} variant="figure" color={color} style={styles.time} />
+          numberOfLines={1}
+          style={[styles.time, isLong && styles.long]}
+        />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, gap: GAP, paddingLeft: spacing.sm, paddingVertical: spacing.xxs },
-  wrapping: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: GAP,
-  },
+  chip: { gap: GAP, paddingLeft: spacing.sm, paddingVertical: spacing.xxs },
+  ended: { backgroundColor: 'transparent' },
   stacked: { flex: 1, flexDirection: 'column-reverse' },
   line: {
     flex: 1,
@@ -78,5 +94,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     gap: GAP,
   },
+  long: { fontSize: typography.label.fontSize },
   time: { flexShrink: 0 },
 });

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { useSaved } from '@/application/kitchen';
-import { soonestFirst } from '@/domain/timers/timer';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/theme';
 import { Section } from '../common/Section';
+import { useHasLargeText } from '../layout/largeText';
 import { TimerChip } from './TimerChip';
+import { useListedTimers } from './useListedTimers';
 
 interface Props {
   title: string;
@@ -12,15 +11,22 @@ interface Props {
 }
 
 export function TimerChips({ title, exceptId }: Props) {
-  const timers = useSaved(useShallow((state) => state.timers.filter(({ id }) => id !== exceptId)));
-  if (timers.length === 0) return null;
+  const rows = useListedTimers().filter(({ timer }) => timer.id !== exceptId);
+  const isOnePerRow = useHasLargeText();
+  if (rows.length === 0) return null;
   return (
     <Section title={title}>
-      <View style={layout.wrap}>
-        {soonestFirst(timers).map((timer) => (
-          <TimerChip key={timer.id} timer={timer} />
+      <View style={[layout.wrap, styles.row]}>
+        {rows.map((row) => (
+          <TimerChip key={row.timer.id} {...row} style={isOnePerRow ? styles.whole : styles.half} />
         ))}
       </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: 0, justifyContent: 'space-between' },
+  half: { width: '48.75%' },
+  whole: { width: '100%' },
+});

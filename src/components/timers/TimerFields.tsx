@@ -10,6 +10,7 @@ export function TimerFields({ form }: { form: TimerForm }) {
     value: form.values[name],
     error: form.errors[name],
     onChangeText: (text: string) => form.change({ [name]: text }),
+    selectTextOnFocus: true,
     onSubmitEditing: form.submit,
   });
   return (

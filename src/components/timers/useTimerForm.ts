@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { parseDuration, type DurationFault } from '@/domain/input/duration';
 import { MAX_LABEL_LENGTH, textLength, tidyLine } from '@/domain/input/text';
+import { clockText } from '@/domain/timers/clockText';
 import type { CustomTimer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { lengthError } from '@/i18n/lengthError';
@@ -8,30 +9,34 @@ import { lengthError } from '@/i18n/lengthError';
 export type TimerFormValues = Record<'label' | 'minutes' | 'seconds', string>;
 export type TimerForm = ReturnType<typeof useTimerForm>;
 
-const faultText = ({ field, cause }: DurationFault) =>
-  cause === 'tooShort' || cause === 'tooLong'
+function faultText(fault: DurationFault) {
+  const { field, cause } = fault;
+  if (cause === 'twoReadings') {
+    return t('timers.form.twoReadings', {
+      asClock: clockText(fault.asClockSec),
+      asDecimal: clockText(fault.asDecimalSec),
+    });
+  }
+  return cause === 'tooShort' || cause === 'tooLong'
     ? t(`timers.form.${cause}`)
     : t(`input.${cause}`, { field: t(`timers.form.${field}`), example: '8' });
+}
 
 /** A label and a duration as typed. `onValid` gets them once both can be read. */
-export function useTimerForm(
-  initialLabel: string,
-  onValid: (timer: CustomTimer) => void,
-  isTimeOptional = false,
-) {
-  const [values, setValues] = useState({ label: initialLabel, minutes: '', seconds: '' });
+export function useTimerForm(initial: TimerFormValues, onValid: (timer: CustomTimer) => void) {
+  const [values, setValues] = useState(initial);
   const [hasTried, setTried] = useState(false);
 
   const label = tidyLine(values.label);
-  const isLeftOut = isTimeOptional && (values.minutes + values.seconds).trim() === '';
   const duration = parseDuration(values.minutes, values.seconds);
-  const fault = duration.ok || isLeftOut ? null : duration.fault;
+  const fault = duration.ok ? null : duration.fault;
   const labelError = lengthError(t('timers.form.label'), textLength(label), MAX_LABEL_LENGTH);
   // Half-typed input is no error yet, but no more typing can mend a pasted page of digits.
   const showsFault = fault && (hasTried || fault.cause === 'overlong');
 
   return {
     values,
+    seconds: duration.ok ? duration.value : null,
     errors: {
       label: labelError,
       ...(showsFault && { [fault.field]: faultText(fault) }),
@@ -39,7 +44,7 @@ export function useTimerForm(
     change: (change: Partial<TimerFormValues>) => setValues({ ...values, ...change }),
     submit() {
       setTried(true);
-      if (!fault && !labelError) onValid({ label, durationSec: duration.ok ? duration.value : 0 });
+      if (duration.ok && !labelError) onValid({ label, durationSec: duration.value });
     },
   };
 }

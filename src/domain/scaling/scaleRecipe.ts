@@ -1,4 +1,4 @@
-import { boilTime, type BoilConditions, type Doneness } from '../boil/boilTime';
+import { boilTime, USUAL_EGG, type BoilAdjustments, type Doneness } from '../boil/boilTime';
 import type { Food } from '../food';
 import type { EggPart, Recipe, Step } from '../recipe';
 import { scaleIngredient, type IngredientLine } from './ingredientLine';
@@ -14,7 +14,7 @@ import { capitalise, type Reword } from './wording';
 export interface ScaleChoice {
   servings: number;
   measures: Measures;
-  boil: BoilConditions;
+  boil: BoilAdjustments;
 }
 
 /** The bundled tables that recipes point into. */
@@ -68,7 +68,7 @@ export function spareEggParts({ ingredients, baseServings }: Recipe, servings: n
 function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLevels }: Tables) {
   const doneness = donenessLevels.find(({ level }) => level === step.boilLevel);
   if (!doneness) return forCount(step.timerByCount, servings)?.seconds ?? step.timerSeconds;
-  return boilTime(doneness.baseSeconds, { ...boil, size: 'M', start: 'fridge' }).seconds;
+  return boilTime(doneness.baseSeconds, { ...boil, ...USUAL_EGG }).seconds;
 }
 
 /** Each ingredient is scaled once, from the base, and every text reads that one result. */

@@ -5,6 +5,7 @@ import {
   isRinging,
   remainingMs,
   shownSeconds,
+  type Egg,
   type Timer,
 } from './timer';
 
@@ -28,36 +29,59 @@ export const shiftEnd = (timer: Timer, milliseconds: number): Timer =>
     ? { ...timer, endsAt: new Date(Date.parse(timer.endsAt) + milliseconds).toISOString() }
     : timer;
 
-/** Less time means that Start came late, so the food has cooked for longer. More time adds to the run. */
-export function setTimeLeft(timer: Timer, seconds: number, now: number): Timer {
-  const endsAt = endsAtIn(seconds, now);
-  if (isRinging(timer)) {
-    const earlierSec = cookedSeconds(timer, now);
-    return { ...timer, state: 'running', endsAt, runSec: seconds, earlierSec };
-  }
-  const runSec = timer.runSec + Math.max(0, seconds - shownSeconds(timer, now));
-  return timer.endsAt ? { ...timer, runSec, endsAt } : { ...timer, runSec, remainingSec: seconds };
+/**
+ * An edit says when the food went in, so the run keeps its length unless more than that is left.
+ * A timer that it takes past zero rings.
+ */
+export function addTime(timer: Timer, seconds: number, now: number): Timer {
+  const left = shownSeconds(timer, now) + seconds;
+  // Starting from the egg's own time lets a mistyped 70:00 be put right.
+  const runSec = Math.max(left, timer.egg?.onSchedule ? timer.durationSec : timer.runSec);
+  if (!timer.endsAt) return { ...timer, runSec, remainingSec: left };
+  return advanceTimer({ ...shiftEnd(timer, seconds * 1000), state: 'running', runSec }, now);
 }
 
 function extend(timer: Timer, now: number): Timer {
-  if (timer.state === 'running') {
-    return { ...shiftEnd(timer, EXTRA_SEC * 1000), runSec: timer.runSec + EXTRA_SEC };
+  if (isRinging(timer)) {
+    const earlierSec = cookedSeconds(timer, now);
+    return { ...timer, ...freshRun(EXTRA_SEC, now), earlierSec, rang: true };
   }
-  return setTimeLeft(timer, (isRinging(timer) ? 0 : timer.remainingSec) + EXTRA_SEC, now);
+  const longer = { ...shiftEnd(timer, EXTRA_SEC * 1000), runSec: timer.runSec + EXTRA_SEC };
+  return timer.endsAt ? longer : { ...longer, remainingSec: timer.remainingSec + EXTRA_SEC };
 }
+
+const withEgg = (timer: Timer, change: Partial<Egg>): Timer => ({
+  ...timer,
+  egg: timer.egg && { ...timer.egg, ...change },
+});
+
+const offSchedule = (timer: Timer) => withEgg(timer, { onSchedule: false });
+
+/** A timer as Undo brings it back, after a move that may have given its eggs. */
+export const restored = (timer: Timer, now: number) =>
+  advanceTimer(withEgg(timer, { isRewarded: timer.rang }), now);
 
 /** A move that does not fit the timer's state leaves it as it is. */
 const MOVES = {
   pause: (timer, now) =>
     timer.state === 'running'
-      ? { ...timer, state: 'paused', endsAt: null, remainingSec: shownSeconds(timer, now) }
+      ? offSchedule({
+          ...timer,
+          state: 'paused',
+          endsAt: null,
+          remainingSec: shownSeconds(timer, now),
+        })
       : timer,
   resume: (timer, now) =>
     timer.state === 'paused'
       ? { ...timer, state: 'running', endsAt: endsAtIn(timer.remainingSec, now) }
       : timer,
-  restart: (timer, now) => ({ ...timer, ...freshRun(timer.durationSec, now) }),
-  extend,
+  restart: (timer, now) =>
+    withEgg(
+      { ...timer, ...freshRun(timer.durationSec, now) },
+      { onSchedule: false, isRewarded: false },
+    ),
+  extend: (timer, now) => offSchedule(extend(timer, now)),
   stop: (timer) => (isRinging(timer) ? { ...timer, state: 'done', endsAt: null } : timer),
   close: (timer) => ({ ...timer, state: 'closed', endsAt: null }),
 } satisfies Record<string, (timer: Timer, now: number) => Timer>;

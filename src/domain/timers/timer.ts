@@ -11,10 +11,13 @@ export type TimerState = (typeof TIMER_STATES)[number];
 
 export interface Egg extends BoilConditions {
   level: number;
-  /** Its pot's number, which no other active pot has. */
+  potId: string;
+  /** The number that the cook knows its pot by. */
   pot: number;
-  /** When each of its pot's eggs so far was completed. */
-  boiledAt: string[];
+  /** It was not held by the clamp, and has not been paused, restarted or given a minute. */
+  onSchedule: boolean;
+  /** This run's eggs were given before an Undo brought it back. */
+  isRewarded: boolean;
 }
 
 export interface TimedStep {
@@ -43,6 +46,8 @@ export type CustomTimer = Pick<TimerPlan, 'label' | 'durationSec'>;
 
 export interface Timer extends TimerPlan {
   id: string;
+  /** Rises with each timer that is started, and so gives it its place in every list. */
+  listOrder: number;
   state: TimerState;
   endsAt: string | null;
   /** Counts only while paused. */
@@ -69,10 +74,11 @@ export const freshRun = (durationSec: number, now: number) =>
     rang: false,
   }) as const;
 
-export const startTimer = (plan: TimerPlan, id: string, now: number): Timer => ({
+export const startTimer = (plan: TimerPlan, id: string, listOrder: number, now: number): Timer => ({
   ...plan,
   ...freshRun(plan.durationSec, now),
   id,
+  listOrder,
   notificationId: null,
   liveActivityId: null,
 });
@@ -90,6 +96,15 @@ export const shownSeconds = (timer: Timer, now: number) =>
 
 export const cookedSeconds = (timer: Timer, now: number) =>
   timer.earlierSec + timer.runSec - shownSeconds(timer, now);
+
+/** Ending this run now would give its eggs. */
+export const earnsEggs = ({ egg, rang }: Timer) => !!egg && rang && !egg.isRewarded;
+
+/** In the order of starting. Of two with one id, the later is kept. */
+export const inListOrder = (timers: Timer[]) =>
+  [...new Map(timers.map((timer) => [timer.id, timer])).values()].sort(
+    (a, b) => a.listOrder - b.listOrder,
+  );
 
 /** Ringing timers first, then running ones as they will end, then paused ones. */
 export const soonestFirst = (timers: Timer[]) => {

@@ -1,7 +1,7 @@
 export const progress = {
-  earned: '+{{eggs}} eggs',
-  earnedWithBadge_one: '+{{eggs}} eggs. New badge: {{titles}}',
-  earnedWithBadge_other: '+{{eggs}} eggs. New badges: {{titles}}',
+  earned: '{{eggs}} eggs earned',
+  newBadge_one: 'New badge: {{titles}}',
+  newBadge_other: 'New badges: {{titles}}',
   eggs: '{{count}} eggs',
   level: 'Level {{level}}',
   toNextLevel: '{{eggs}} more to level {{level}}',

@@ -12,6 +12,8 @@ export const settings = {
       'A tab on an iPhone or iPad has none. Tap Share, then Add to Home Screen. The app there keeps its own timers and log.',
     unasked: 'Not asked yet. The app asks when you start your first timer.',
   },
+  tryAlarm: 'Try the alarm',
+  tryAlarmAbout: 'Starts a ten-second timer. Lock the phone, and listen.',
   pictures: 'Pictures',
   picturesReady: 'All {{total}} are on this device.',
   picturesSoFar: '{{ready}} of {{total}} downloaded.',

@@ -14,7 +14,7 @@ import { layout, spacing, useSurfaces } from '@/theme';
 import type { AltitudeField } from './useAltitudeField';
 
 const signedText = (seconds: number) => `${seconds < 0 ? '−' : '+'}${clockText(seconds)}`;
-const setTaste = (tasteSec: number) => kitchen.boiling.setConditions({ tasteSec });
+const setTaste = (tasteSec: number) => kitchen.boiling.adjust({ tasteSec });
 
 function TasteStepper({ tasteSec }: { tasteSec: number }) {
   const stepper = (steps: number) => ({
@@ -48,7 +48,7 @@ export function Adjustments({ altitude }: { altitude: AltitudeField }) {
   const tasteSec = useSaved(({ boil }) => boil.tasteSec);
   const [open, setOpen] = useState<'taste' | 'altitude' | null>(null);
   const titles = {
-    taste: t('boil.tasteIs', { change: tasteSec ? signedText(tasteSec) : t('boil.noTaste') }),
+    taste: t(tasteSec ? 'boil.tasteIs' : 'boil.taste', { change: signedText(tasteSec) }),
     altitude: t('boil.altitudeIs', { height: altitude.height }),
   };
 
@@ -59,13 +59,14 @@ export function Adjustments({ altitude }: { altitude: AltitudeField }) {
           <Touchable
             key={name}
             aria-expanded={open === name}
-            onPress={() => {
-              altitude.reset();
-              setOpen(open === name ? null : name);
-            }}
+            onPress={() => setOpen(open === name ? null : name)}
             style={styles.toggle}
           >
-            <Text variant="caption" color="textAction" style={layout.shrink}>
+            <Text
+              variant="caption"
+              color={name === 'altitude' && altitude.error ? 'textDanger' : 'textAction'}
+              style={layout.shrink}
+            >
               {titles[name]}
             </Text>
             <Icon name={open === name ? 'chevron-up' : 'chevron-down'} size={spacing.md} />

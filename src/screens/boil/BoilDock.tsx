@@ -1,8 +1,8 @@
 import { kitchen } from '@/application/kitchen';
+import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { Dock } from '@/components/layout/Dock';
-import { clockText } from '@/domain/timers/clockText';
 import { t } from '@/i18n';
 import { showStarted } from '@/navigation/actions';
 import { AddToPot, PotSum } from './PotSum';
@@ -10,17 +10,17 @@ import type { PotChoice } from './usePot';
 
 interface Props {
   choice: PotChoice;
-  /** Start has to wait for the altitude. */
-  isBlocked: boolean;
+  /** What Start is waiting for. */
+  wanting: string | null;
   /** The sum and Add to pot are on the page. */
   isBare: boolean;
 }
 
-export function BoilDock({ choice, isBlocked, isBare }: Props) {
+export function BoilDock({ choice, wanting, isBare }: Props) {
   const { pot, eggs, picked } = choice;
-  const details = isBlocked ? (
+  const details = wanting ? (
     <Text variant="caption" color="textDanger">
-      {t('boil.mendAltitude')}
+      {wanting}
     </Text>
   ) : (
     !(isBare && picked) && <PotSum choice={choice} />
@@ -35,9 +35,9 @@ export function BoilDock({ choice, isBlocked, isBare }: Props) {
           title={
             eggs.length > 1
               ? t('boil.startMany', { timers: eggs.length })
-              : t('boil.startOne', { time: clockText(picked.seconds) })
+              : withTime(t('timers.form.start'), wanting ? null : picked.seconds)
           }
-          disabled={isBlocked}
+          disabled={!!wanting}
           onPress={() => showStarted(kitchen.timers.startPot(pot))}
         />
       )}

@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
 import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -20,43 +19,36 @@ import { useAltitudeField } from './useAltitudeField';
 import { usePot } from './usePot';
 
 export function BoilScreen() {
-  const conditions = useSaved(({ boil }) => boil);
   const choice = usePot();
   const altitude = useAltitudeField();
   const isTextHuge = useIsTextHuge();
   const { levels } = choice.pot;
-  const lastSoft = levels.findLast((level) => level <= LAST_SOFT_LEVEL);
+  const wanting = choice.sizeField.wanting ?? (altitude.error && t('boil.mendAltitude'));
 
   return (
     <Screen
       staysAwake
       title={t('boil.title')}
-      dock={<BoilDock choice={choice} isBlocked={altitude.error !== null} isBare={isTextHuge} />}
+      dock={<BoilDock choice={choice} wanting={wanting} isBare={isTextHuge} />}
     >
       <Page>
         <View>
-          <EggChoices />
+          <EggChoices choice={choice} />
           <Adjustments altitude={altitude} />
           <View role="radiogroup" aria-label={t('boil.doneness')} style={styles.levels}>
             {donenessLevels.map((doneness) => (
               <Fragment key={doneness.level}>
                 <DonenessCard
                   doneness={doneness}
-                  time={boilTime(doneness.baseSeconds, conditions)}
+                  time={boilTime(doneness.baseSeconds, choice.conditions)}
                   inPot={levels.includes(doneness.level)}
                   added={choice.added.includes(doneness.level)}
                   onPress={() => choice.pick(doneness.level)}
                 />
-                {doneness.level === lastSoft && (
+                {doneness.level === LAST_SOFT_LEVEL && (
                   <Text variant="caption" style={styles.note}>
                     {t('boil.softYolk')}
                   </Text>
-                )}
-                {isTextHuge && doneness.level === choice.picked?.level && (
-                  <View style={[layout.stack, styles.sum]}>
-                    <PotSum choice={choice} />
-                    <AddToPot choice={choice} />
-                  </View>
                 )}
               </Fragment>
             ))}
@@ -64,6 +56,12 @@ export function BoilScreen() {
               {t('boil.intoBoilingWater')}
             </Text>
           </View>
+          {isTextHuge && choice.picked && (
+            <View style={[layout.stack, styles.sum]}>
+              <PotSum choice={choice} />
+              <AddToPot choice={choice} />
+            </View>
+          )}
           {choice.picked && <Checklist />}
         </View>
         <BoilTips />
@@ -74,6 +72,6 @@ export function BoilScreen() {
 
 const styles = StyleSheet.create({
   levels: { gap: spacing.xs },
-  sum: { paddingBottom: spacing.ms },
+  sum: { paddingVertical: spacing.ms },
   note: { paddingVertical: spacing.xxs },
 });

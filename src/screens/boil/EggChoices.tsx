@@ -1,29 +1,46 @@
 import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/kitchen';
+import { sizeText } from '@/application/timers/wording';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { EGG_SIZES, START_STATES } from '@/domain/boil/boilTime';
+import { TextField } from '@/components/common/TextField';
+import { START_STATES } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
 import { layout } from '@/theme';
+import type { PotChoice } from './usePot';
+import { SIZE_OPTIONS } from './useSizeField';
 
-export function EggChoices() {
-  const conditions = useSaved(({ boil }) => boil);
+export function EggChoices({ choice: { pot, sizeField, setStart } }: { choice: PotChoice }) {
   const measures = useSaved(({ settings }) => settings.measures);
   return (
     <View style={layout.stack}>
       <SegmentedControl
         label={t('boil.size')}
-        values={EGG_SIZES}
-        value={conditions.size}
-        onChange={(size) => kitchen.boiling.setConditions({ size })}
-        title={(size) => t(`boil.sizes.${size}`)}
-        short={(size) => size}
-        detail={(size) => t(`boil.sizeDetails.${measures}.${size}`)}
+        values={SIZE_OPTIONS}
+        value={sizeField.option}
+        onChange={sizeField.setOption}
+        title={(size) => (size === 'weight' ? t('boil.byWeight') : sizeText(size, measures))}
+        detail={(size) =>
+          size !== 'weight' && measures === 'metric' && t(`boil.sizeWeights.${size}`)
+        }
       />
+      {sizeField.option === 'weight' && (
+        <TextField
+          autoFocus={sizeField.grams === ''}
+          selectTextOnFocus
+          label={t('boil.gramsField')}
+          hint={t('boil.gramsHint')}
+          error={sizeField.error}
+          inputMode="decimal"
+          returnKeyType="done"
+          value={sizeField.grams}
+          onChangeText={sizeField.setGrams}
+        />
+      )}
       <SegmentedControl
         label={t('boil.start')}
         values={START_STATES}
-        value={conditions.start}
-        onChange={(start) => kitchen.boiling.setConditions({ start })}
+        value={pot.start}
+        onChange={setStart}
         title={(start) => t(`boil.starts.${start}`)}
       />
     </View>

@@ -12,12 +12,12 @@ interface Props {
 }
 
 /** What is in the pot, and how the time of the egg that was picked last comes about. */
-export function PotSum({ choice: { eggs, picked, added } }: Props) {
-  const boil = useSaved((state) => state.boil);
+export function PotSum({ choice: { eggs, picked, added, conditions } }: Props) {
+  const measures = useSaved(({ settings }) => settings.measures);
 
   function lines() {
     if (!picked) return [t('boil.pickFirst')];
-    const sum = sumText(picked.baseSeconds, boil);
+    const sum = sumText(picked.baseSeconds, conditions, measures);
     if (eggs.length === 1) return added.length > 0 ? [t('boil.pickAnother'), sum] : [sum];
     return [eggs.map(eggText).join(' · '), t('boil.sum.named', { name: picked.name, sum })];
   }

@@ -25,16 +25,19 @@ export function useAltitudeField() {
   return {
     text,
     label: t(`boil.altitudeField.${unit}`),
-    height: metres ? `${inUnit(metres)} ${unit}` : t('boil.seaLevel'),
+    height: !parsed.ok
+      ? t('boil.notRead')
+      : metres
+        ? `${inUnit(metres)} ${unit}`
+        : t('boil.seaLevel'),
     error: errorText(),
-    reset: () => setEdit(null),
 
     change(typed: string) {
       const metresBefore = edit?.metresBefore ?? metres;
       setEdit({ text: typed, metresBefore });
       const result = parseAltitude(typed, unit);
       // On the way to a refused "16000" came a valid "1600", which must not stay in force.
-      kitchen.boiling.setConditions({ altitudeMetres: result.ok ? result.value : metresBefore });
+      kitchen.boiling.adjust({ altitudeMetres: result.ok ? result.value : metresBefore });
     },
   };
 }

@@ -1,26 +1,29 @@
 import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { potEggs } from '@/application/timers/plans';
-import { eggText } from '@/application/timers/wording';
+import { choiceText, eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { TasteQuestion } from '@/components/timers/TasteQuestion';
 import { potKey, type Pot } from '@/domain/boil/pot';
 import { t } from '@/i18n';
 import { openBoil, showStarted } from '@/navigation/actions';
 import { fontScaled, layout, makeStyles, size, spacing } from '@/theme';
+import { AfterPot, useFinishedPot } from './AfterPot';
 
 const JAMMY_YOLK = 'yolk-3';
+/** What follows a pot takes the picture's place, so that nothing moves when an egg is stopped. */
+const PICTURE_HEIGHT = 148;
 
-function RecentPot({ pot, isLatest }: { pot: Pot; isLatest: boolean }) {
+function RecentPot({ pot }: { pot: Pot }) {
   const styles = useStyles();
   const boil = useSaved((state) => state.boil);
+  const measures = useSaved(({ settings }) => settings.measures);
   const eggs = potEggs(pot, boil).map(eggText).join(', ');
-  const conditions = t(`boil.conditions.${pot.start}`, { size: pot.size });
+  const conditions = choiceText(pot, measures);
   return (
     <View style={[layout.wrap, styles.pot]}>
       <View style={styles.potText}>
@@ -32,7 +35,7 @@ function RecentPot({ pot, isLatest }: { pot: Pot; isLatest: boolean }) {
         </Text>
       </View>
       <Button
-        variant={isLatest ? 'accent' : 'onHero'}
+        variant="accent"
         title={t('common.again')}
         aria-label={t('common.againWith', { what: `${eggs}. ${conditions}` })}
         onPress={() => showStarted(kitchen.timers.startPot(pot))}
@@ -45,10 +48,12 @@ function RecentPot({ pot, isLatest }: { pot: Pot; isLatest: boolean }) {
 export function BoilCard() {
   const styles = useStyles();
   const pots = useSaved((state) => state.recentPots);
+  const finished = useFinishedPot();
   return (
     <HeroCard>
+      {finished && <AfterPot key={finished.id} pot={finished} style={styles.afterPot} />}
       <Touchable onPress={openBoil}>
-        <Picture imageKey="hero" style={[styles.picture, pots.length > 1 && styles.shallow]} />
+        {!finished && <Picture imageKey="hero" style={styles.picture} />}
         <View style={[layout.tightRow, styles.title]}>
           <Picture imageKey={JAMMY_YOLK} style={pictureStyles.small} />
           <View style={layout.fill}>
@@ -64,17 +69,16 @@ export function BoilCard() {
           <Icon name="chevron-forward" color="onPrimary" />
         </View>
       </Touchable>
-      {pots.map((pot, index) => (
-        <RecentPot key={potKey(pot)} pot={pot} isLatest={index === 0} />
+      {pots.map((pot) => (
+        <RecentPot key={potKey(pot)} pot={pot} />
       ))}
-      <TasteQuestion style={styles.question} />
     </HeroCard>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  picture: { width: '100%', aspectRatio: 2.2, maxHeight: size.hugeButton * 3 },
-  shallow: { aspectRatio: 3.6 },
+  picture: { width: '100%', height: PICTURE_HEIGHT },
+  afterPot: { minHeight: PICTURE_HEIGHT, backgroundColor: colors.card },
   title: { paddingHorizontal: spacing.md, paddingVertical: spacing.ms },
   pot: {
     alignItems: 'center',
@@ -85,5 +89,4 @@ const useStyles = makeStyles((colors) => ({
   },
   potText: { flexGrow: 99, flexShrink: 1, flexBasis: fontScaled(140) },
   again: { flexGrow: 1, minHeight: size.target },
-  question: { backgroundColor: colors.card },
 }));

@@ -36,7 +36,6 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   return (
     <Screen
       staysAwake
-      showsDish={id}
       title={recipe.title}
       action={
         <ServingsStepper

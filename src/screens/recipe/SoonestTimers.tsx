@@ -8,11 +8,13 @@ import { isRinging, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { fontScaled, layout } from '@/theme';
 
-/** The timers that end first, and the number of the others. Ringing ones are in the bar above. */
+/**
+ * The timers that end first, and the number of the others. Ringing ones come last, as they have their bar, but
+ * they stay, so that the dock keeps its height under it.
+ */
 export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most: number }) {
-  const timers = soonestFirst(useSaved((state) => state.timers)).filter(
-    (timer) => !isRinging(timer),
-  );
+  const all = soonestFirst(useSaved((state) => state.timers));
+  const timers = [...all.filter((timer) => !isRinging(timer)), ...all.filter(isRinging)];
   const [showsAll, setShowsAll] = useState(false);
   const others = timers.length - most;
   if (timers.length === 0 && !showsAll) return null;
@@ -44,4 +46,6 @@ export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexShrink: 1, flexBasis: fontScaled(130) } });
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(130) },
+});

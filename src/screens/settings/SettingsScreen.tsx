@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { t } from '@/i18n';
-import { navigation } from '@/navigation/actions';
+import { navigation, showStarted } from '@/navigation/actions';
 import { Row } from './Row';
 import { StatisticsSwitch } from './StatisticsSwitch';
 import { NotificationStatus, PictureStatus } from './StatusRows';
@@ -24,6 +24,9 @@ export function SettingsScreen() {
       <Page>
         <Section title={t('settings.device')}>
           <NotificationStatus />
+          <Touchable onPress={() => showStarted(kitchen.timers.tryAlarm())}>
+            <Row icon="alarm" title={t('settings.tryAlarm')} detail={t('settings.tryAlarmAbout')} />
+          </Touchable>
           <PictureStatus />
         </Section>
         <Section title={t('settings.data')}>

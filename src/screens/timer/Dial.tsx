@@ -1,14 +1,14 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { kitchen, useTicking } from '@/application/kitchen';
-import { alarmText } from '@/application/timers/wording';
+import { useSaved } from '@/application/kitchen';
+import { alarmText, choiceText } from '@/application/timers/wording';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
+import { useLinesHeight } from '@/components/layout/largeText';
 import { Countdown, useCountdownLength } from '@/components/timers/Countdown';
 import { TimeRing } from '@/components/timers/TimeRing';
+import { clockText } from '@/domain/timers/clockText';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { timeOfDayText } from '@/i18n/timeOfDay';
 import { layout, makeStyles, radius, size as sizes, spacing } from '@/theme';
 import { YolkPreview } from './YolkPreview';
 
@@ -40,6 +40,7 @@ function Face({ timer }: { timer: Timer }) {
       {timer.egg && <YolkPreview timer={timer} egg={timer.egg} size={size * 0.34} />}
       <Countdown
         standsAlone
+        numberOfLines={1}
         timer={timer}
         variant="display"
         color={ringing ? 'onAccent' : 'onPrimary'}
@@ -49,51 +50,42 @@ function Face({ timer }: { timer: Timer }) {
   );
 }
 
-function Status({ timer: { endsAt, egg } }: { timer: Timer }) {
-  // Worked out at each tick, because the time zone can change under a running timer.
-  const when = useTicking((now) =>
-    endsAt
-      ? t(isSameDay(endsAt, now) ? 'timers.readyAt' : 'timers.readyTomorrow', {
-          time: timeOfDayText(endsAt, kitchen.uses24HourClock()),
-        })
-      : t('timers.paused'),
-  );
+/** Two lines high whatever it says, so that nothing under it moves at the alarm. */
+function Caption({ timer }: { timer: Timer }) {
+  const measures = useSaved(({ settings }) => settings.measures);
+  const height = useLinesHeight(2);
+  const { egg, label } = timer;
+  const { title, body } = alarmText(timer);
+  const waiting = egg
+    ? choiceText(egg, measures)
+    : t('timers.setFor', { time: clockText(timer.durationSec) });
+  const ringing = isRinging(timer);
   return (
-    <View>
-      <Text variant="largeLabel" color="onPrimary" style={layout.centredText}>
-        {when}
+    <View style={[layout.centred, { height }]}>
+      <Text
+        variant="label"
+        color={ringing ? 'onAccent' : 'onPrimary'}
+        numberOfLines={2}
+        style={layout.centredText}
+      >
+        {!ringing ? waiting : egg && title !== label ? title : body}
       </Text>
-      {egg && (
-        <Text variant="caption" color="onPrimary" style={layout.centredText}>
-          {t(`boil.conditions.${egg.start}`, { size: egg.size })}
-        </Text>
-      )}
     </View>
   );
 }
 
 export function Dial({ timer }: { timer: Timer }) {
   const styles = useStyles();
-  if (!isRinging(timer)) {
-    return (
-      <HeroCard style={styles.card}>
-        <Face timer={timer} />
-        <Status timer={timer} />
-      </HeroCard>
-    );
-  }
-  const { title, body } = alarmText(timer);
+  const Card = isRinging(timer) ? View : HeroCard;
   return (
-    <View style={[styles.card, styles.ringing]}>
+    <Card style={[styles.card, isRinging(timer) && styles.ringing]}>
       <Face timer={timer} />
-      <Text variant="largeLabel" color="onAccent" style={layout.centredText}>
-        {title === timer.label ? body : `${title}\n${body}`}
-      </Text>
-    </View>
+      <Caption timer={timer} />
+    </Card>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { alignItems: 'center', gap: spacing.ms, padding: spacing.md },
+  card: { alignItems: 'center', padding: spacing.md, paddingBottom: spacing.xs },
   ringing: { backgroundColor: colors.accent, borderRadius: radius.hero },
 }));

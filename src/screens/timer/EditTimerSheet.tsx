@@ -1,24 +1,83 @@
-import { kitchen } from '@/application/kitchen';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { kitchen, useSaved, useTicking } from '@/application/kitchen';
+import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
+import { Checkbox } from '@/components/common/Checkbox';
 import { Text } from '@/components/common/Text';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { TimerFields } from '@/components/timers/TimerFields';
-import { useTimerForm } from '@/components/timers/useTimerForm';
-import type { CustomTimer, Timer } from '@/domain/timers/timer';
+import { useTimerForm, type TimerFormValues } from '@/components/timers/useTimerForm';
+import { potOf } from '@/domain/boil/pot';
+import {
+  MAX_DURATION_SEC,
+  shownSeconds,
+  type CustomTimer,
+  type Timer,
+} from '@/domain/timers/timer';
 import { t } from '@/i18n';
+import { layout } from '@/theme';
 
+const NUDGE_SEC = 15;
+
+const inRange = (seconds: number) => Math.min(MAX_DURATION_SEC, Math.max(1, seconds));
+const asFields = (seconds: number) => ({
+  minutes: String(Math.floor(seconds / 60)),
+  seconds: String(seconds % 60),
+});
+
+/**
+ * The countdown goes on behind the sheet. So a nudge is added to the time that is left at Save, and
+ * only a typed time is taken as it stands.
+ */
 export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: () => void }) {
+  const left = useTicking((now) => Math.max(0, shownSeconds(timer, now)));
+  const hasCompany = useSaved(({ timers }) =>
+    potOf(timers, timer).some(({ id, state }) => id !== timer.id && state === 'running'),
+  );
+  const [wholePot, setWholePot] = useState(true);
+  /** Null once a time has been typed. */
+  const [nudgedSec, setNudgedSec] = useState<number | null>(0);
+
   function save({ label, durationSec }: CustomTimer) {
-    kitchen.timers.edit(timer.id, label, durationSec);
+    const secondsLeft = nudgedSec === null ? durationSec : nudgedSec && inRange(left + nudgedSec);
+    kitchen.timers.edit(timer.id, { label, secondsLeft, wholePot });
     onDismiss();
   }
-  const form = useTimerForm(timer.label, save, true);
+  const form = useTimerForm({ label: timer.label, ...asFields(inRange(left)) }, save);
+  const seconds = nudgedSec === null ? form.seconds : nudgedSec ? inRange(left + nudgedSec) : left;
+
+  function type(change: Partial<TimerFormValues>) {
+    if (change.label !== undefined) return form.change(change);
+    setNudgedSec(null);
+    // "7:30" and "7.5" bring their own seconds.
+    form.change(/[:.,٫/¼-¾⅐-⅞]/.test(change.minutes ?? '') ? { ...change, seconds: '' } : change);
+  }
+
+  const nudge = (by: number) => ({
+    repeatable: true,
+    title: t(by < 0 ? 'timers.form.less' : 'timers.form.more', { seconds: NUDGE_SEC }),
+    disabled: seconds === null || inRange(seconds + by) === inRange(seconds),
+    onPress() {
+      const after = inRange((seconds ?? 0) + by);
+      if (nudgedSec !== null) setNudgedSec(after - left);
+      form.change(asFields(after));
+    },
+  });
 
   return (
     <BottomSheet title={t('timers.edit')} onDismiss={onDismiss}>
-      <TimerFields form={form} />
-      <Text variant="caption">{t('timers.form.timeLeft')}</Text>
-      <Button title={t('timers.form.save')} onPress={form.submit} />
+      <TimerFields form={{ ...form, change: type }} />
+      <View style={layout.wrap}>
+        <Button variant="outlined" grow={1} {...nudge(-NUDGE_SEC)} />
+        <Button variant="outlined" grow={1} {...nudge(NUDGE_SEC)} />
+      </View>
+      {hasCompany && (
+        <Checkbox checked={wholePot} onChange={setWholePot}>
+          <Text style={layout.shrink}>{t('timers.form.wholePot')}</Text>
+        </Checkbox>
+      )}
+      <Button title={withTime(t('timers.form.save'), seconds)} onPress={form.submit} />
     </BottomSheet>
   );
 }

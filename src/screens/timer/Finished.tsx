@@ -1,72 +1,80 @@
-import { kitchen, useSaved } from '@/application/kitchen';
-import { nextText } from '@/application/timers/wording';
+import { View } from 'react-native';
+import { earnedText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { Text } from '@/components/common/Text';
 import { Dock } from '@/components/layout/Dock';
+import { useLinesHeight } from '@/components/layout/largeText';
+import { FollowUpButton, useFollowUp } from '@/components/timers/FollowUpButton';
 import { TasteQuestion } from '@/components/timers/TasteQuestion';
-import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
-import { BOILED_EGGS_ID, ICE_BATH_SEC } from '@/domain/boil/boilTime';
-import { clockText } from '@/domain/timers/clockText';
+import { useIceBathOffer } from '@/components/timers/useIceBathOffer';
+import type { BoiledPot } from '@/domain/boil/boiledPot';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { followLink, goBack, showStarted } from '@/navigation/actions';
-import { useSurfaces } from '@/theme';
-
-/** A pot's end counts as one only if some egg came out of it at its alarm. */
-export const endingOf = ({ egg, rang }: Timer) =>
-  egg && (rang || egg.boiledAt.length > 0) ? 'pot' : 'timer';
+import { goBack, showStarted } from '@/navigation/actions';
+import { layout, size, useSurfaces } from '@/theme';
+import { dockStyles } from './TimerDock';
 
 interface Props {
   /** Unknown after a reload. */
   timer?: Timer;
-  isPot: boolean;
+  pot?: BoiledPot;
+  /** The dock has only its main buttons. */
+  isBare: boolean;
 }
 
-const useUpNext = (timer?: Timer) =>
-  useSaved(({ dishes }) => (timer?.recipeId && timer.step ? dishes[timer.recipeId]?.upNext : null));
-
-export function Finished({ timer, isPot }: Props) {
+export function Finished({ pot, isBare }: Props) {
   const surfaces = useSurfaces();
-  const upNext = useUpNext(timer);
-  const message = upNext
-    ? nextText(upNext)
-    : t(isPot ? 'timers.potEndedHint' : 'timers.endedOther');
-  return (
-    <>
+  if (!pot) {
+    return (
       <EmptyState
         icon="checkmark-circle"
-        title={t(isPot ? 'timers.potEnded' : 'timers.ended')}
-        message={message}
+        title={t('timers.ended')}
+        message={t('timers.endedOther')}
       />
-      {(isPot || timer?.recipeId === BOILED_EGGS_ID) && <TasteQuestion style={surfaces.card} />}
+    );
+  }
+  return (
+    <>
+      <Text variant="title">{t('timers.potEnded')}</Text>
+      {isBare && <Text variant="label">{earnedText(pot.eggCount)}</Text>}
+      <TasteQuestion pot={pot} style={[surfaces.card, layout.compact]} />
+      <Text color="textSecondary">{t('timers.potEndedHint')}</Text>
     </>
   );
 }
 
-export function FinishedDock({ timer, isPot }: Props) {
-  const upNext = useUpNext(timer);
-  const recipeId = timer?.recipeId;
-  const large = !useIsTextHuge();
-  const variant = upNext || isPot ? 'outlined' : 'filled';
+/** As high as the dock of a running timer, so that another alarm's Stop above it stays where it is. */
+export function FinishedDock({ timer, pot, isBare }: Props) {
+  const next = useFollowUp(timer);
+  const iceBath = useIceBathOffer(pot);
+  const followUp = next?.kind === 'nextStep' ? next : iceBath;
+  const height = Math.max(size.button, useLinesHeight(1));
+  const earned = (
+    <View style={[layout.centred, { height }]}>
+      {pot && <Text variant="label">{earnedText(pot.eggCount)}</Text>}
+    </View>
+  );
   return (
-    <Dock>
-      <Button large={large} grow={1} variant={variant} title={t('common.done')} onPress={goBack} />
-      {isPot && (
+    <Dock details={!isBare && earned}>
+      <View style={dockStyles.row}>
+        {followUp && (
+          <FollowUpButton
+            inBar
+            followUp={followUp}
+            onStarted={showStarted}
+            style={dockStyles.half}
+          />
+        )}
         <Button
-          large={large}
-          grow={9}
-          title={t('timers.startIceBath', { time: clockText(ICE_BATH_SEC) })}
-          onPress={() => showStarted(kitchen.timers.startIceBath())}
+          large
+          inBar={isBare}
+          variant={followUp ? 'outlined' : 'filled'}
+          title={t('common.done')}
+          onPress={goBack}
+          style={dockStyles.half}
         />
-      )}
-      {upNext && recipeId && (
-        <Button
-          large={large}
-          grow={9}
-          title={t('recipe.nextStep')}
-          onPress={() => followLink(recipeId, upNext)}
-        />
-      )}
+      </View>
     </Dock>
   );
 }

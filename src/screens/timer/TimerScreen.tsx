@@ -1,19 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
-import { SteadySlot } from '@/components/common/SteadySlot';
+import { MoveGuard } from '@/components/common/MoveGuard';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChips } from '@/components/timers/TimerChips';
 import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
+import { isRinging } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
+import { layout } from '@/theme';
 import { NotFoundScreen } from '../errors/NotFoundScreen';
 import { Dial } from './Dial';
 import { EditTimerSheet } from './EditTimerSheet';
-import { endingOf, Finished, FinishedDock } from './Finished';
+import { Finished, FinishedDock } from './Finished';
 import { OriginCard } from './OriginCard';
 import { SideMoves, TimerDock } from './TimerDock';
 import { useShownTimer } from './useShownTimer';
@@ -22,28 +25,35 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
   const timer = useShownTimer(params.id);
   const active = useSaved(({ timers }) => timers.find(({ id }) => id === timer?.id));
   const [editedId, setEditedId] = useState<string>();
-  const isTextHuge = useIsTextHuge();
+  const isBare = useIsTextHuge();
   const isFocused = useIsFocused();
+  const page = useRef<ScrollView>(null);
   if (editedId && editedId !== active?.id) setEditedId(undefined);
 
   // An ended timer is not stored, so the address keeps what a reload needs.
   const id = timer?.id ?? params.id;
-  const ended = active ? undefined : timer ? endingOf(timer) : params.ended;
+  const ended = active ? undefined : timer ? (timer.egg?.potId ?? 'timer') : params.ended;
   useEffect(() => {
     if (isFocused && (id !== params.id || ended !== params.ended)) {
       navigation.setParams({ id, ended });
     }
   }, [ended, id, isFocused, navigation, params]);
+  const pot = useSaved(({ boiledPots }) => boiledPots.find((each) => each.id === ended));
+
+  // An alarm, and the end, bring the top of the page back into view.
+  const needsLook = active ? isRinging(active) && id : ended;
+  useEffect(() => {
+    if (needsLook) page.current?.scrollTo({ y: 0, animated: false });
+  }, [needsLook]);
 
   if (!active && !ended) return <NotFoundScreen />;
-  const finished = { timer, isPot: ended === 'pot' };
+  const finished = { timer, pot, isBare };
 
   return (
     <Screen
       staysAwake
       showsTimer={id}
-      showsDish={(ended && timer?.step && timer.recipeId) || undefined}
-      title={timer?.label ?? t('timers.untitled')}
+      title={pot ? t('timers.potTitle') : (timer?.label ?? t('timers.untitled'))}
       action={
         active && (
           <IconButton
@@ -54,27 +64,17 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
           />
         )
       }
-      dock={
-        active ? (
-          <TimerDock timer={active} withSideMoves={!isTextHuge} />
-        ) : (
-          <FinishedDock {...finished} />
-        )
-      }
+      dock={active ? <TimerDock timer={active} isBare={isBare} /> : <FinishedDock {...finished} />}
     >
-      <Page>
-        {active ? (
-          <SteadySlot>
-            <Dial timer={active} />
-          </SteadySlot>
-        ) : (
-          <Finished {...finished} />
-        )}
-        {active && isTextHuge && <SideMoves timer={active} />}
-        <AlertNotice />
-        <TimerChips title={t('timers.alsoRunning')} exceptId={id} />
-        {timer && <OriginCard timer={timer} />}
-      </Page>
+      <MoveGuard movesWith={needsLook} style={layout.fill}>
+        <Page ref={page}>
+          {active ? <Dial timer={active} /> : <Finished {...finished} />}
+          {active && isBare && <SideMoves timer={active} />}
+          <AlertNotice />
+          <TimerChips title={t('timers.alsoRunning')} exceptId={id} />
+          {timer && <OriginCard timer={timer} />}
+        </Page>
+      </MoveGuard>
       {active && editedId && (
         <EditTimerSheet timer={active} onDismiss={() => setEditedId(undefined)} />
       )}

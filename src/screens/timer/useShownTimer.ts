@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { kitchen } from '@/application/kitchen';
-import { followTimer } from '@/domain/timers/follow';
+import { followTimer } from '@/domain/boil/pot';
 
 const findTimer = (id: string) => kitchen.saved.getState().timers.find((timer) => timer.id === id);
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { customLabel } from '@/application/timers/wording';
+import { customLabel, withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Section } from '@/components/common/Section';
@@ -47,13 +47,17 @@ function RecentTimers() {
 }
 
 export function AddTimerScreen() {
-  const form = useTimerForm('', start);
+  const form = useTimerForm({ label: '', minutes: '', seconds: '' }, start);
   return (
     <Screen
       title={t('timers.add')}
       dock={
         <Dock>
-          <Button grow={1} title={t('timers.form.start')} onPress={form.submit} />
+          <Button
+            grow={1}
+            title={withTime(t('timers.form.start'), form.seconds)}
+            onPress={form.submit}
+          />
         </Dock>
       }
     >

@@ -1,124 +1,115 @@
 import { StyleSheet, View } from 'react-native';
-import { alarmText, originText } from '@/application/timers/wording';
+import { useStore } from 'zustand';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { hasRoom } from '@/application/timers/limit';
+import { closedBy } from '@/application/timers/undo';
+import { earnedText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
-import { Picture } from '@/components/common/Picture';
+import { MoveGuard } from '@/components/common/MoveGuard';
 import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import { useIsCramped } from '@/components/layout/useIsCramped';
-import { Countdown, useCountdownLength } from '@/components/timers/Countdown';
+import { useHasLargeText, useLinesHeight } from '@/components/layout/largeText';
+import { useFollowUp } from '@/components/timers/FollowUpButton';
 import { mainMove, MoveButton, SIDE_MOVES } from '@/components/timers/MoveButton';
-import { TimeRing } from '@/components/timers/TimeRing';
-import { findDoneness } from '@/content/doneness';
-import { isRinging, type Timer } from '@/domain/timers/timer';
+import { earnsEggs, isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { openOrigin, openTimer } from '@/navigation/actions';
-import { fontScaled, layout, size, spacing, typography, useSurfaces } from '@/theme';
+import { layout, size, spacing, useSurfaces } from '@/theme';
+import { CardFace } from './CardFace';
+import { CardOrigin } from './CardOrigin';
 
-const RING_SIZE = 52;
-const YOLK_SIZE = 38;
-/** Up to "+9:59" or "59:59". A longer time is set smaller, on a line of the same height. */
-const LONGEST_LARGE = 5;
-/** With large text a longer label would push Stop off a small screen. */
-const MOST_LABEL_LINES = 3;
-
-function Mark({ timer }: { timer: Timer }) {
-  const yolk = timer.egg && findDoneness(timer.egg.level);
-  const ringing = isRinging(timer);
-  return (
-    <View style={[layout.centred, styles.mark]}>
-      <View style={StyleSheet.absoluteFill}>
-        <TimeRing
-          timer={timer}
-          size={RING_SIZE}
-          thickness={4}
-          track={ringing ? 'buttonOnAccent' : 'track'}
-        />
-      </View>
-      {timer.state === 'paused' ? (
-        <Icon name="pause" size={size.largeIcon} />
-      ) : yolk ? (
-        <Picture imageKey={yolk.imageKey} style={styles.yolk} />
-      ) : (
-        ringing && <Icon name="alarm" color="onAccent" size={size.largeIcon} />
-      )}
-    </View>
-  );
+interface Props {
+  timer: Timer;
+  hasEnded: boolean;
 }
 
-/** Every button keeps its place from ringing to running, so that a second tap finds it again. */
-export function TimerCard({ timer }: { timer: Timer }) {
+const MAIN_WIDTH = 80;
+
+/** Each control has a place of its own and every row a fixed height, so nothing on it ever moves. */
+export function TimerCard({ timer, hasEnded }: Props) {
   const surfaces = useSurfaces();
-  const isCramped = useIsCramped();
-  const isLong = useCountdownLength(timer) > LONGEST_LARGE;
-  const ringing = isRinging(timer);
-  const color = ringing ? 'onAccent' : undefined;
-  const plain = ringing ? 'plainOnAccent' : 'plain';
-  const origin = originText(timer);
-  const alarm = alarmText(timer);
+  const offer = useStore(kitchen.timers.undo.store, (offers) =>
+    offers.find(({ timers }) => timers.some(({ id }) => id === timer.id)),
+  );
+  const followUp = useFollowUp(timer);
+  const isFull = useSaved(({ timers }) => {
+    const added = offer ? closedBy(offer, timers).length : Number(followUp?.kind === 'iceBath');
+    return hasEnded && !hasRoom(timers, added);
+  });
+  const ringing = isRinging(timer) && !hasEnded;
+  const isStacked = useHasLargeText();
+  const height = useLinesHeight(1);
+  const cell = { height, width: isStacked ? '50%' : '25%' } as const;
 
   return (
-    <View style={[surfaces.card, styles.card, ringing && surfaces.ringing]}>
-      <View style={[styles.top, !isCramped && styles.beside]}>
-        <Touchable onPress={() => openTimer(timer.id)} style={[layout.row, styles.summary]}>
-          <Mark timer={timer} />
-          <View style={layout.fill}>
-            <Text variant="label" color={color} numberOfLines={MOST_LABEL_LINES}>
-              {timer.label}
-            </Text>
-            <Countdown
+    <View
+      testID={`timer-${timer.id}`}
+      style={[surfaces.card, ringing && surfaces.ringing, hasEnded && styles.ended]}
+    >
+      <View style={styles.top}>
+        <CardFace timer={timer} hasEnded={hasEnded} reserved={isStacked ? 0 : MAIN_WIDTH} />
+        <MoveGuard movesWith={ringing} style={isStacked ? { height } : styles.beside}>
+          {!hasEnded && (
+            <MoveButton
+              lines={1}
               timer={timer}
-              variant="countdown"
-              color={color}
-              style={isLong && styles.long}
+              move={mainMove(timer)}
+              variant={ringing ? 'filledOnAccent' : 'outlined'}
+              style={[layout.fill, styles.move]}
             />
-            {origin && (
-              <Text variant="caption" color={color}>
-                {origin}
-              </Text>
-            )}
-          </View>
-        </Touchable>
-        <MoveButton
-          large
-          timer={timer}
-          move={mainMove(timer)}
-          variant={ringing ? 'filledOnAccent' : 'outlined'}
-          style={styles.main}
-        />
+          )}
+        </MoveGuard>
       </View>
-      <View style={styles.moves}>
-        {SIDE_MOVES.map((move) => (
-          <MoveButton key={move} timer={timer} move={move} variant={plain} grow={1} />
-        ))}
-        {origin && (
-          <Button
-            variant={plain}
-            grow={1}
-            title={t('timers.recipe')}
-            aria-label={t('timers.openOrigin', { origin })}
-            onPress={() => openOrigin(timer)}
-          />
+      <View style={[styles.moves, { height: isStacked ? 2 * height : height }]}>
+        <View style={[cell, styles.undo]}>
+          {offer && (
+            <Button
+              lines={1}
+              variant={ringing ? 'filledOnAccent' : 'filled'}
+              title={t('common.undo')}
+              aria-label={`${t('common.undo')} ${timer.label}`}
+              disabled={isFull}
+              onPress={offer.undo}
+              style={[layout.fill, styles.move]}
+            />
+          )}
+        </View>
+        {hasEnded ? (
+          <Text
+            variant={isStacked ? 'barLabel' : 'label'}
+            color="textSecondary"
+            style={styles.note}
+          >
+            {isFull ? t('timers.limit') : earnsEggs(timer) && earnedText(1)}
+          </Text>
+        ) : (
+          SIDE_MOVES.map((move) => (
+            <MoveButton
+              key={move}
+              lines={1}
+              timer={timer}
+              move={move}
+              variant={ringing ? 'plainOnAccent' : 'plain'}
+              style={[cell, styles.move]}
+            />
+          ))
         )}
       </View>
-      {ringing && (timer.egg || timer.step) && (
-        <Text variant="label" color="onAccent" style={styles.alarm}>
-          {timer.step || alarm.title === timer.label ? alarm.body : alarm.title}
-        </Text>
-      )}
+      <CardOrigin timer={timer} ringing={ringing} followUp={followUp} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xxs },
-  top: { gap: spacing.sm, paddingHorizontal: spacing.ms, paddingTop: spacing.ms },
-  beside: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flexGrow: 1, flexShrink: 1 },
-  mark: { width: RING_SIZE, height: RING_SIZE },
-  yolk: { width: YOLK_SIZE, height: YOLK_SIZE },
-  long: { fontSize: typography.display.fontSize },
-  main: { minWidth: fontScaled(84), paddingHorizontal: spacing.xs },
-  moves: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xs },
-  alarm: { paddingHorizontal: spacing.ms, paddingBottom: spacing.ms, textAlign: 'center' },
+  ended: { backgroundColor: 'transparent' },
+  top: { marginHorizontal: spacing.ms, marginTop: spacing.sm },
+  beside: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: MAIN_WIDTH,
+    height: size.largeButton,
+  },
+  moves: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: spacing.xs },
+  undo: { paddingLeft: spacing.sm },
+  move: { minHeight: size.target, paddingHorizontal: 0 },
+  note: { flex: 1, paddingHorizontal: spacing.ms },
 });

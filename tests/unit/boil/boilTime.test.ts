@@ -18,11 +18,16 @@ test.each([
   [240, egg('S', 'room'), 210, '4:00 − 0:30 small'],
   [450, egg('M', 'room', 1000), 495, '7:30 + 0:45 altitude'],
   [450, egg('M', 'room', 1600), 530, '7:30 + 1:20 altitude'],
-  [450, egg('M', 'room', 1600, 15), 545, '7:30 + 1:20 altitude + 0:15 taste'],
-  [390, egg('M', 'fridge', 0, -60), 390, '6:30 + 1:00 fridge − 1:00 taste'],
+  [450, egg('M', 'room', 1600, 15), 545, '7:30 + 1:20 altitude + 0:15 adjusted'],
+  [390, egg('M', 'fridge', 0, -60), 390, '6:30 + 1:00 fridge − 1:00 adjusted'],
+  [390, egg(58, 'fridge'), 450, '6:30 + 1:00 fridge'],
+  [390, egg(63, 'fridge'), 465, '6:30 + 0:15 for 63 g + 1:00 fridge'],
+  [390, egg(68, 'fridge'), 480, '6:30 + 0:30 for 68 g + 1:00 fridge'],
+  [390, egg(80, 'fridge'), 535, '6:30 + 1:25 for 80 g + 1:00 fridge'],
+  [390, egg(40, 'room'), 320, '6:30 − 1:10 for 40 g'],
 ])('%i s with %j takes %i s', (base, conditions, seconds, sum) => {
   expect(boilTime(base, conditions)).toMatchObject({ seconds, clamped: false });
-  expect(sumText(base, conditions)).toBe(sum);
+  expect(sumText(base, conditions, 'metric')).toBe(sum);
 });
 
 test('the time is clamped at both ends, and says so', () => {
@@ -30,9 +35,31 @@ test('the time is clamped at both ends, and says so', () => {
   expect(boilTime(190, egg('S', 'room'))).toMatchObject({ seconds: 180, clamped: true });
 });
 
+test('a 100 g egg is held at 15:00', () => {
+  expect(sumText(660, egg(100, 'fridge'), 'metric')).toBe(
+    '11:00 + 4:10 for 100 g + 1:00 fridge, held at 15:00',
+  );
+});
+
+test('with US measures the sum uses the carton’s words', () => {
+  const sums = ['S', 'L'].map((size) => sumText(390, egg(size, 'room'), 'us'));
+  expect(sums).toEqual(['6:30 − 0:30 medium', '6:30 + 0:30 extra-large']);
+});
+
+test('a heavier egg never takes less time, nor leaps by more than 15 s a gram', () => {
+  for (const { baseSeconds } of donenessLevels) {
+    for (let grams = 35; grams < 100; grams++) {
+      const [less, more] = [grams, grams + 1].map(
+        (size) => boilTime(baseSeconds, egg(size, 'fridge')).seconds,
+      );
+      expect([0, 5, 10, 15]).toContain(more - less);
+    }
+  }
+});
+
 test('taste comes before the clamp, and the sum says where it was held', () => {
-  expect(sumText(240, egg('S', 'room', 0, -60))).toBe(
-    '4:00 − 0:30 small − 1:00 taste, held at 3:00',
+  expect(sumText(240, egg('S', 'room', 0, -60), 'metric')).toBe(
+    '4:00 − 0:30 small − 1:00 adjusted, held at 3:00',
   );
 });
 

@@ -1,17 +1,28 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { moveTimer, setTimeLeft } from '@/domain/timers/moves';
-import { cookedSeconds, startTimer } from '@/domain/timers/timer';
+import { followUpOf } from '@/application/timers/followUp';
+import { donenessLevels } from '@/content/doneness';
+import { offersIceBath } from '@/domain/boil/boiledPot';
+import { yolkStage } from '@/domain/boil/yolkStage';
+import { moveTimer } from '@/domain/timers/moves';
+import { cookedSeconds, shownSeconds, startTimer } from '@/domain/timers/timer';
 import { settle } from '../../doubles/manualClock';
 import { launchedPhone } from '../../doubles/testPhone';
 
 const pot = (...levels) => ({ size: 'M', start: 'fridge', levels });
-const messages = (phone) => phone.toasts().map(({ message }) => message);
+const asked = (phone) => phone.state().boiledPots.flatMap(({ toRate }) => toRate?.level ?? []);
+const left = (phone) => phone.timers().map((timer) => shownSeconds(timer, phone.clock.now()));
+
+/** Waits for the soonest alarm and `lateSec` more, and stops it. */
+async function stopNext(phone, lateSec = 0) {
+  await phone.clock.advance((left(phone)[0] + lateSec) * 1000);
+  phone.app.timers.move(phone.timers()[0].id, 'stop');
+}
 
 async function boil(phone, ...levels) {
-  phone.app.timers.startPot(pot(...levels));
-  await phone.relaunch(900_000);
-  for (const { id } of phone.timers()) phone.app.timers.move(id, 'stop');
+  const { egg } = phone.app.timers.startPot(pot(...levels));
+  while (phone.timers().length > 0) await stopNext(phone);
+  return egg.potId;
 }
 
 describe('taste', () => {
@@ -21,39 +32,113 @@ describe('taste', () => {
     ['tooFirm', 435, 'Jammy now takes 7:15.'],
   ])('%s gives tomorrow’s egg %i s, once', async (verdict, seconds, answer) => {
     const phone = await launchedPhone();
-    await boil(phone, 3);
+    const potId = await boil(phone, 3);
     await phone.relaunch(86_400_000);
-    phone.app.boiling.rate(verdict);
-    phone.app.boiling.rate(verdict);
-    expect(messages(phone)).toEqual([answer]);
+    expect(phone.app.boiling.rate(potId, verdict)).toBe(answer);
+    expect(phone.app.boiling.rate(potId, verdict)).toBeUndefined();
     expect(phone.app.timers.startPot(phone.state().recentPots[0]).durationSec).toBe(seconds);
   });
 
   test('stops at its limit, and says so', async () => {
     const phone = await launchedPhone();
-    phone.app.boiling.setConditions({ tasteSec: 120 });
-    await boil(phone, 3);
-    phone.app.boiling.rate('tooSoft');
+    phone.app.boiling.adjust({ tasteSec: 120 });
+    const answer = phone.app.boiling.rate(await boil(phone, 3), 'tooSoft');
     expect(phone.state().boil.tasteSec).toBe(120);
-    expect(messages(phone).at(-1)).toMatch(/stays at 9:30, which is its limit/);
+    expect(answer).toMatch(/stays at 9:30, which is its limit/);
   });
 
-  test('is asked once a pot, not for an egg closed early, and not after the next start', async () => {
+  test('is asked about a pot’s first egg that had its own time, until the next pot starts', async () => {
     const phone = await launchedPhone();
-    phone.app.timers.move(phone.app.timers.startPot(pot(3)).id, 'close');
-    expect(phone.state().eggToRate).toBeNull();
-
-    phone.app.timers.startPot(pot(2, 6));
-    await phone.clock.advance(900_000);
-    for (const { id } of phone.timers()) {
-      phone.app.timers.move(id, 'stop');
-      phone.app.boiling.rate('tooSoft');
-    }
-    expect(phone.state().boil.tasteSec).toBe(15);
-
-    await boil(phone, 3);
+    phone.app.timers.startPot(pot(1, 3, 6));
+    for (const lateSec of [61, 60, 0]) await stopNext(phone, lateSec);
+    expect(asked(phone)).toEqual([3]);
     phone.app.timers.startPot(pot(3));
-    expect(phone.state().eggToRate).toBeNull();
+    expect(asked(phone)).toEqual([]);
+  });
+
+  const moves =
+    (...all) =>
+    (timers, id) =>
+      all.forEach((move) => timers.move(id, move));
+  const edits =
+    (...all) =>
+    (timers, id) =>
+      all.forEach((secondsLeft) => timers.edit(id, { label: '', secondsLeft }));
+
+  test.each([
+    ['was given a minute', moves('extend'), []],
+    ['was paused', moves('pause', 'resume'), []],
+    ['was restarted', moves('restart'), []],
+    ['was edited to more than its time', edits(600), []],
+    ['went in before Start', edits(400), [3]],
+    ['had a mistyped time put right', edits(4200, 420), [3]],
+  ])('about an egg that %s', async (_, act, levels) => {
+    const phone = await launchedPhone();
+    act(phone.app.timers, phone.app.timers.startPot(pot(3)).id);
+    await stopNext(phone);
+    expect(asked(phone)).toEqual(levels);
+  });
+
+  test('is not asked about an egg that the clamp held, or that was closed early', async () => {
+    const phone = await launchedPhone();
+    phone.app.timers.startPot({ size: 100, start: 'fridge', levels: [7] });
+    await stopNext(phone);
+    expect(asked(phone)).toEqual([]);
+    phone.app.timers.move(phone.app.timers.startPot(pot(3)).id, 'close');
+    expect(asked(phone)).toEqual([]);
+  });
+});
+
+describe('a late start', () => {
+  test.each([
+    [true, [335, 410, 590]],
+    [false, [335, 450, 630]],
+  ])('takes 40 s off the whole pot: %s', async (wholePot, times) => {
+    const phone = await launchedPhone();
+    const { id } = phone.app.timers.startPot(pot(2, 3, 6));
+    phone.app.timers.startPot(pot(2));
+    phone.app.timers.edit(id, { label: '', secondsLeft: 335, wholePot });
+    expect(left(phone)).toEqual([...times, 375]);
+  });
+
+  test('leaves a paused egg, and rings one that it takes past zero, on a locked phone too', async () => {
+    const phone = await launchedPhone();
+    phone.app.timers.startPot(pot(2, 3, 6));
+    const [soft, jammy, firm] = phone.timers();
+    phone.app.timers.move(jammy.id, 'pause');
+    await settle();
+    phone.app.timers.edit(firm.id, { label: '', secondsLeft: 250, wholePot: true });
+    await settle();
+    expect(left(phone)).toEqual([-5, 450, 250]);
+    expect(phone.sound.sounding).toBe(true);
+    expect([...phone.system.alerts.values()]).toContainEqual(
+      expect.objectContaining({ timerId: soft.id, fireAt: phone.clock.now() - 5000 }),
+    );
+  });
+});
+
+describe('the ice bath', () => {
+  test('is offered by the last egg’s alarm, and stops every egg of that pot', async () => {
+    const phone = await launchedPhone();
+    const { egg } = phone.app.timers.startPot(pot(2, 6));
+    await phone.clock.advance(630_000);
+    const offers = phone.timers().map((timer) => followUpOf(phone.state(), timer));
+    expect(offers).toEqual([null, { kind: 'iceBath', potId: egg.potId }]);
+    phone.app.timers.startIceBath(egg.potId);
+    expect(phone.timers()).toMatchObject([{ label: 'Ice bath', durationSec: 300 }]);
+    expect(phone.state().boiledPots).toMatchObject([{ eggCount: 2, iceBathUntil: null }]);
+  });
+
+  test('stays on offer for ten minutes after a plain Stop, though another pot starts', async () => {
+    const phone = await launchedPhone();
+    const isOffered = () =>
+      offersIceBath(phone.state().boiledPots[0], phone.app.ticks.getState().now);
+    await boil(phone, 3);
+    phone.app.timers.move(phone.app.timers.startPot(pot(1)).id, 'close');
+    await phone.relaunch(599_000);
+    expect(isOffered()).toBe(true);
+    await phone.clock.advance(1000);
+    expect(isOffered()).toBe(false);
   });
 });
 
@@ -77,52 +162,40 @@ test('a second pot is numbered, on its alert too', async () => {
   expect(phone.system.scheduled()[1].label).toBe('Take out the Soft eggs from pot 2');
 });
 
-test('a pot’s eggs and badges are announced once, when it is over, across a relaunch', async () => {
+test('a pot counts its eggs across a relaunch, and only a badge makes a message', async () => {
   const phone = await launchedPhone();
-  const first = phone.app.timers.startPot(pot(2, 6));
-  await phone.clock.advance(375_000);
-  phone.app.timers.move(first.id, 'stop');
-  expect([phone.state().progress.eggs, messages(phone)]).toEqual([2, []]);
-  await phone.relaunch(300_000);
-  phone.app.timers.move(phone.timers()[0].id, 'stop');
-  expect(messages(phone)).toEqual(['+4 eggs. New badge: On the boil']);
+  phone.app.timers.startPot(pot(2, 6));
+  await stopNext(phone);
+  expect(phone.message()).toBe('New badge: On the boil');
+  await phone.relaunch();
+  await stopNext(phone);
+  expect(phone.message()).toBeUndefined();
+  expect(phone.state()).toMatchObject({ progress: { eggs: 4 }, boiledPots: [{ eggCount: 2 }] });
 });
 
-test('an egg that Undo brings back to a pot that is over announces only itself', async () => {
-  const phone = await launchedPhone();
-  const first = phone.app.timers.startPot(pot(2, 6));
-  await phone.clock.advance(375_000);
-  phone.app.timers.move(first.id, 'stop');
-  phone.app.timers.move(phone.timers()[0].id, 'close');
-  phone.undoToast().undo();
-  await phone.clock.advance(300_000);
-  phone.app.timers.move(phone.timers()[0].id, 'stop');
-  expect([phone.state().progress.eggs, messages(phone)]).toEqual([4, ['+2 eggs']]);
-});
-
-describe('the time that an egg has cooked', () => {
-  const egg = () => startTimer({ durationSec: 450 }, 'id', 0);
-
-  test('keeps its overtime at +1 min, and takes in a Start that came late', () => {
-    expect(cookedSeconds(moveTimer(egg(), 'extend', 690_000).timer, 690_000)).toBe(690);
-    expect(cookedSeconds(setTimeLeft(egg(), 390, 0), 0)).toBe(60);
+describe('the yolk on the dial', () => {
+  test('of a Jammy 8:00 that is edited to 0:20 and then 7:15 is raw, and Jammy at the alarm', async () => {
+    const phone = await launchedPhone();
+    const { id, egg } = phone.app.timers.startPot({ size: 'L', start: 'fridge', levels: [3] });
+    const level = () =>
+      yolkStage(donenessLevels, egg, cookedSeconds(phone.timers()[0], phone.clock.now())).level;
+    phone.app.timers.edit(id, { label: '', secondsLeft: 20 });
+    expect(level()).toBe(2);
+    phone.app.timers.edit(id, { label: '', secondsLeft: 435 });
+    expect(level()).toBe(0);
+    await phone.clock.advance(435_000);
+    expect([phone.timers()[0].state, level()]).toEqual(['ringing', 3]);
   });
 
-  test('never goes back, short of a Restart', () => {
-    const move = fc.oneof(
-      fc.constantFrom('pause', 'resume', 'extend'),
-      fc.integer({ min: 1, max: 900 }),
-    );
-    const property = fc.property(fc.array(fc.tuple(fc.nat(400_000), move)), (moves) => {
-      let [timer, now, cooked] = [egg(), 0, 0];
+  test('follows the time in the water through any pauses and added minutes, overtime included', () => {
+    const move = fc.constantFrom('pause', 'resume', 'extend');
+    const property = fc.property(fc.array(fc.tuple(fc.nat(400), move)), (moves) => {
+      let [timer, now, cooked] = [startTimer({ durationSec: 450 }, 'id', 0, 0), 0, 0];
       for (const [wait, each] of moves) {
-        now += wait;
-        timer =
-          typeof each === 'string'
-            ? moveTimer(timer, each, now).timer
-            : setTimeLeft(moveTimer(timer, 'resume', now).timer, each, now);
-        expect(cookedSeconds(timer, now)).toBeGreaterThanOrEqual(cooked);
-        cooked = cookedSeconds(timer, now);
+        now += wait * 1000;
+        if (timer.state !== 'paused') cooked += wait;
+        timer = moveTimer(timer, each, now).timer;
+        expect(cookedSeconds(timer, now)).toBe(cooked);
       }
     });
     fc.assert(property, { seed: 13 });

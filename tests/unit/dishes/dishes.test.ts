@@ -130,7 +130,7 @@ describe('Stop cooking', () => {
     phone.app.timers.stopCooking(TOAST);
     await phone.clock.advance(9000);
     expect([phone.timers(), phone.dish(), phone.system.alerts.size]).toEqual([[], undefined, 0]);
-    phone.undoToast().undo();
+    phone.undoOffer().undo();
     expect([ends(), phone.dish()]).toEqual(before);
     expect(await alertBodies(phone)).toHaveLength(3);
   });
@@ -139,7 +139,7 @@ describe('Stop cooking', () => {
     const phone = await cooking();
     phone.app.timers.stopCooking(TOAST);
     await phone.app.log.add({ recipeId: TOAST, servings: 2 });
-    expect(phone.undoToast()).toBeUndefined();
+    expect(phone.undoOffer()).toBeUndefined();
   });
 });
 

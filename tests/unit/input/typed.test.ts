@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { parseAltitude } from '@/domain/input/altitude';
 import { parseDuration } from '@/domain/input/duration';
 import { textLength } from '@/domain/input/text';
+import { parseWeight } from '@/domain/input/weight';
 import { clockText } from '@/domain/timers/clockText';
 import { t } from '@/i18n';
 
@@ -23,6 +24,9 @@ test.each([
   ['7½', '', 450],
   ['7 1/2 min', '', 450],
   ['¾', '', 45],
+  ['7.25', '', 435],
+  ['7,75', '', 465],
+  ['7.00', '', 420],
   ['1440', '0', 86_400],
 ])('%j minutes and %j seconds are %i s', (minutes, seconds, value) => {
   expect(parseDuration(minutes, seconds)).toEqual({ ok: true, value });
@@ -44,6 +48,32 @@ test.each([
   ['1,000', '', 'minutes', 'ambiguous'],
 ])('%j minutes and %j seconds are refused', (minutes, seconds, field, cause) => {
   expect(parseDuration(minutes, seconds)).toEqual({ ok: false, fault: { field, cause } });
+});
+
+test.each([
+  ['7.30', 450, 438],
+  [' 7,20 min', 440, 432],
+  ['7.50', 470, 450],
+  ['٧٫٠٥', 425, 423],
+])('%j minutes could be %i s or %i s', (minutes, asClockSec, asDecimalSec) => {
+  expect(parseDuration(minutes, '').fault).toEqual({
+    field: 'minutes',
+    cause: 'twoReadings',
+    asClockSec,
+    asDecimalSec,
+  });
+});
+
+test.each([
+  ['72,5', { value: 72.5 }],
+  [' 72 G ', { value: 72 }],
+  ['35', { value: 35 }],
+  ['100 grams', { value: 100 }],
+  ['11', { fault: 'tooLight' }],
+  ['140', { fault: 'tooHeavy' }],
+  ['2 oz', { fault: 'notANumber' }],
+])('a weight of %j gives %j', (typed, result) => {
+  expect(parseWeight(typed)).toMatchObject(result);
 });
 
 test.each([

@@ -78,6 +78,6 @@ test.each([
   phone.stats.send = send;
   phone.app.statistics.setEnabled(true);
   expect(await phone.app.log.add({ recipeId: 'crepes', servings: 2 })).toBe(true);
-  expect(phone.toasts().map(({ tone }) => tone)).toEqual(['reward']);
+  expect(phone.app.toasts.store.getState().tone).toBe('reward');
   expect(phone.state().settings.lastSyncAt).toBeNull();
 });

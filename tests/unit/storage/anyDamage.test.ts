@@ -44,6 +44,12 @@ function extentOf([field, ...rest]: string[]) {
 
 const visible = ({ logBook: _book, logLength: _length, losses: _losses, ...state }) => state;
 
+/** Leaves out what a migration works out from several fields, and so loses with any of them. */
+const asStored = ({ boiledPots: _pots, timers, ...state }) => ({
+  ...state,
+  timers: timers.map(({ listOrder: _order, ...timer }) => timer),
+});
+
 describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
   async function forAnyDamage(paths, check) {
     const whole = await openQuietly(fullKitchen(sample));
@@ -85,7 +91,10 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
         // An older format's field may have moved, and is then checked under its new name.
         if (path[0] === 'version') expect(after.state).toEqual(before.state);
         else if (sample === LATEST || path[0] in LATEST.kitchen) {
-          expectSurvivors(before.state, after.state, extentOf(path));
+          const [was, is] = [before, after].map(({ state }) =>
+            sample === LATEST ? state : asStored(state),
+          );
+          expectSurvivors(was, is, extentOf(path));
         }
       },
     ));

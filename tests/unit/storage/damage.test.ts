@@ -68,11 +68,12 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
       boil.altitudeMetres = timers[0].egg.altitudeMetres = 20000;
       progress.recipes.haggis = { ...progress.recipes['french-toast'], recipeId: 'haggis' };
     });
-    expect(phone.state().boil).toMatchObject({ ...sample.kitchen.boil, altitudeMetres: 0 });
-    expect(phone.timers()[0].egg).toMatchObject({
-      ...sample.kitchen.timers[0].egg,
+    expect(phone.state().boil).toEqual({
+      tasteSec: sample.kitchen.boil.tasteSec ?? 0,
       altitudeMetres: 0,
     });
+    const { size, start, level } = sample.kitchen.timers[0].egg;
+    expect(phone.timers()[0].egg).toMatchObject({ size, start, level, altitudeMetres: 0 });
     expect(phone.state().progress.recipes).toEqual(sample.kitchen.progress.recipes);
   });
 
@@ -237,7 +238,7 @@ describe('what 1.0.0 set aside', () => {
         ...since,
         logBook: 'second',
         timers: [],
-        boil: { size: 'S', start: 'room', altitudeMetres: 0 },
+        boil: { size: 'S', start: 'room', altitudeMetres: 300 },
         settings: { ...since.settings, statsEnabled: false },
       },
       'log/second/0': SAMPLES[0][pageKey(0)],
@@ -245,7 +246,7 @@ describe('what 1.0.0 set aside', () => {
     // French toast was read in both, and is paid for once.
     expect(phone.state()).toMatchObject({
       progress: { eggs: earlier.progress.eggs + since.progress.eggs - 5, cookCount: 63 },
-      boil: { size: 'S' },
+      boil: { altitudeMetres: 300 },
       settings: { statsEnabled: false, viewMode: 'compact' },
       losses: [],
     });

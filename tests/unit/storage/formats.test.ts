@@ -26,10 +26,11 @@ test('the latest sample is the state, field for field', async () => {
 });
 
 test('format 1 keeps all that it held, and is written as the latest format', async () => {
-  const { version: _, lastBoil, dishes, ...held } = SAMPLES[0].kitchen;
+  const { version: _, lastBoil, dishes, boil, ...held } = SAMPLES[0].kitchen;
   const phone = await openQuietly(SAMPLES[0]);
   expect(phone.state()).toMatchObject({
     ...held,
+    boil: { altitudeMetres: boil.altitudeMetres },
     recentPots: [{ size: lastBoil.size, start: lastBoil.start, levels: lastBoil.levels }],
     dishes: { 'french-toast': { ...dishes['french-toast'], ticked: { eggs: 4, milk: 4 } } },
     logLength: 3,

@@ -1,8 +1,9 @@
 import { testPhone } from '../../doubles/testPhone';
 import formatOne from '../../fixtures/format-1.json';
 import formatTwo from '../../fixtures/format-2.json';
+import formatThree from '../../fixtures/format-3.json';
 
-export const SAMPLES = [formatOne, formatTwo];
+export const SAMPLES = [formatOne, formatTwo, formatThree];
 export const LATEST = SAMPLES.at(-1);
 export const BOOK = LATEST.kitchen.logBook;
 export const pageKey = (index) => `log/${BOOK}/${index}`;

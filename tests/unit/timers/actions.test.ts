@@ -31,7 +31,7 @@ describe('starting', () => {
     fill(phone, 9);
     expect(phone.app.timers.startPot(pot(1, 2))).toBeUndefined();
     expect([phone.timers().length, phone.state().recentPots]).toEqual([9, []]);
-    expect(phone.toasts()).toMatchObject([{ message: 'Close a timer to add another.' }]);
+    expect(phone.message()).toBe('Close a timer to add another.');
   });
 
   test('the limit’s message goes with the next start that works', async () => {
@@ -39,7 +39,24 @@ describe('starting', () => {
     fill(phone, 9);
     phone.app.timers.startPot(pot(1, 2));
     fill(phone, 1);
-    expect(phone.toasts()).toEqual([]);
+    expect(phone.message()).toBeUndefined();
+  });
+
+  test('a timer that has started is kept, though another tab filled the list meanwhile', async () => {
+    const phone = await launchedPhone();
+    fill(phone, 9);
+    await settle();
+    const stored = JSON.parse(phone.storage.entries.get('kitchen'));
+    stored.timers.push({ ...stored.timers[0], id: 'from-the-other-tab' });
+    phone.storage.entries.set('kitchen', JSON.stringify(stored));
+    const [{ id }] = fill(phone, 1);
+    await phone.relaunch();
+    expect(
+      phone
+        .timers()
+        .slice(9)
+        .map((timer) => timer.id),
+    ).toEqual(['from-the-other-tab', id]);
   });
 
   test('the last four different timers are offered again', async () => {
@@ -115,24 +132,57 @@ describe('Undo', () => {
       await phone.clock.advance(wait);
       phone.app.timers.move(id, 'restart');
     }
-    phone.undoToast().undo();
+    phone.undoOffer().undo();
     expect(phone.timers()).toMatchObject([{ id, endsAt }]);
   });
 
-  test('is offered for each of several closes, for ten seconds', async () => {
+  test('in a message is for the latest move, for ten seconds', async () => {
     const phone = await launchedPhone();
-    const before = fill(phone, 4).map(({ id }) => id);
-    for (const id of before) phone.app.timers.move(id, 'close');
+    const [first, second] = fill(phone, 2);
+    for (const { id } of [first, second]) phone.app.timers.move(id, 'close');
     await phone.clock.advance(9999);
-    for (const { undo } of phone.toasts().toReversed()) undo();
-    expect(phone.timers().map(({ id }) => id)).toEqual(before);
+    expect(phone.message()).toBe(`Closed: ${second.label}`);
+    expect([phone.undoOffer(first.id), !!phone.undoOffer(second.id)]).toEqual([undefined, true]);
+    await phone.clock.advance(1);
+    expect(phone.undoOffer()).toBeUndefined();
+  });
+
+  test('on the cards stays for each close until the cook leaves, and keeps the order', async () => {
+    const phone = await launchedPhone();
+    const ids = fill(phone, 4).map(({ id }) => id);
+    const leave = phone.app.timers.undo.showOnCards();
+    for (const id of ids) phone.app.timers.move(id, 'close');
+    await phone.clock.advance(60_000);
+    expect(phone.message()).toBeUndefined();
+    for (const index of [0, 2, 1]) phone.undoOffer(ids[index]).undo();
+    expect(phone.timers().map(({ id }) => id)).toEqual(ids.slice(0, 3));
+    leave();
+    expect(phone.undoOffer()).toBeUndefined();
+  });
+
+  test.each([
+    ['an edit', (timers, id) => timers.edit(id, { label: '', secondsLeft: 1200 })],
+    ['a new label', (timers, id) => timers.edit(id, { label: 'Rice' })],
+    ['+1 min', (timers, id) => timers.move(id, 'extend')],
+    [
+      'Pause and Resume',
+      (timers, id) => ['pause', 'resume'].forEach((move) => timers.move(id, move)),
+    ],
+  ])('of a Restart is withdrawn by %s', async (_, act) => {
+    const phone = await launchedPhone();
+    const [{ id }] = fill(phone, 1);
+    await phone.clock.advance(5000);
+    phone.app.timers.move(id, 'restart');
+    act(phone.app.timers, id);
+    expect([phone.undoOffer(), phone.message()]).toEqual([undefined, undefined]);
   });
 
   test('obeys the limit, and stays on offer until there is room', async () => {
     const phone = await launchedPhone();
     const [{ id }] = fill(phone, 10);
+    phone.app.timers.undo.showOnCards();
     phone.app.timers.move(id, 'close');
-    const { undo } = phone.undoToast();
+    const { undo } = phone.undoOffer();
     const [extra] = fill(phone, 1);
     undo();
     expect(phone.timers().map((timer) => timer.id)).not.toContain(id);
@@ -141,12 +191,12 @@ describe('Undo', () => {
     expect(phone.timers()[0].id).toBe(id);
   });
 
-  test('is not offered for a timer that had rung', async () => {
+  test('is not offered for a timer that was ringing', async () => {
     const phone = await launchedPhone();
     const [{ id }] = fill(phone, 1);
     await phone.clock.advance(100_000);
     phone.app.timers.move(id, 'close');
-    expect(phone.undoToast()).toBeUndefined();
+    expect(phone.undoOffer()).toBeUndefined();
   });
 
   test.each([
@@ -156,10 +206,10 @@ describe('Undo', () => {
     const phone = await launchedPhone();
     const { id } = startStep(phone.app, toast.id, 2);
     phone.app.timers.move(id, 'close');
-    const { undo } = phone.undoToast();
+    const { undo } = phone.undoOffer();
     await act(phone.app);
     undo();
-    expect(phone.undoToast()).toBeUndefined();
+    expect(phone.undoOffer()).toBeUndefined();
     expect(phone.timers().map((timer) => timer.id)).not.toContain(id);
   });
 });
@@ -171,12 +221,16 @@ test.each([
   [['ring', 'extend', 'ring', 'stop'], 2],
   [['ring', 'extend', 'close'], 2],
   [['ring', 'restart', 'close'], 2],
+  [['ring', 'extend', 'close', 'undo', 'ring', 'stop'], 2],
+  [['ring', 'extend', 'restart', 'undo', 'ring', 'stop'], 2],
+  [['close', 'undo', 'ring', 'stop'], 2],
   [['ring', 'restart', 'ring', 'stop', 'stop'], 4],
 ])('a boiled egg after %j has earned %i eggs', async (moves, eggs) => {
   const phone = await launchedPhone();
   const { id } = phone.app.timers.startPot(pot(1));
   for (const move of moves) {
     if (move === 'ring') await phone.relaunch(240_000);
+    else if (move === 'undo') phone.undoOffer().undo();
     else phone.app.timers.move(id, move);
   }
   expect(phone.state().progress).toMatchObject({ eggs, boiledLevels: eggs ? [1] : [] });

@@ -255,7 +255,7 @@ test('Close, the clock set back, Undo: the time that was left', async () => {
   await phone.clock.advance(5 * MINUTE);
   await move('close');
   phone.clock.shift(-60 * MINUTE);
-  phone.undoToast().undo();
+  phone.undoOffer().undo();
   await settle();
   expect(left()).toBe(180);
   expectOneAlert();
@@ -268,16 +268,48 @@ test('Restart at 28:47 of 30:00, Restart again, Undo: 28:44', async () => {
     await move('restart');
   }
   await phone.clock.advance(1000);
-  phone.undoToast().undo();
+  phone.undoOffer().undo();
   expect(left()).toBe(1724);
+});
+
+test('a timer rings, is set to 30:00 and is closed: Undo brings it back', async () => {
+  const { phone, id, left, move, expectOneAlert } = await running(60);
+  await phone.clock.advance(2 * MINUTE);
+  phone.app.timers.edit(id, { label: 'Rice', secondsLeft: 1800 });
+  await move('close');
+  phone.undoOffer().undo();
+  await settle();
+  expect(left()).toBe(1800);
+  expectOneAlert();
+});
+
+test('Close with 3 s left, and Undo 5 s later: it rings, and has an alert for a locked phone', async () => {
+  const { phone, timer, move, expectOneAlert } = await running(60);
+  await phone.clock.advance(57_000);
+  await move('close');
+  await phone.clock.advance(5000);
+  phone.undoOffer().undo();
+  await settle();
+  expect([timer().state, phone.sound.sounding]).toEqual(['ringing', true]);
+  await phone.setInFront(false);
+  expectOneAlert();
+});
+
+test('a default label follows an edited time, and goes back at Restart', async () => {
+  const phone = await launchedPhone();
+  const { id, label } = phone.app.timers.startCustom('', 300);
+  phone.app.timers.edit(id, { label, secondsLeft: 1200 });
+  expect(phone.timers()[0].label).toBe('20:00 timer');
+  phone.app.timers.move(id, 'restart');
+  expect(phone.timers()[0].label).toBe('5:00 timer');
 });
 
 test('a new label reaches the alert, and a new time leaves Restart its original', async () => {
   const { phone, id, left, move, expectOneAlert } = await running(480);
-  phone.app.timers.edit(id, 'Basmati');
+  phone.app.timers.edit(id, { label: 'Basmati' });
   await settle();
   expect([left(), ...phone.system.scheduled()]).toMatchObject([480, { label: 'Basmati' }]);
-  phone.app.timers.edit(id, 'Basmati', 900);
+  phone.app.timers.edit(id, { label: 'Basmati', secondsLeft: 900 });
   await phone.relaunch();
   expect(left()).toBe(900);
   expectOneAlert();

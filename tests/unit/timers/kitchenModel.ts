@@ -20,10 +20,11 @@ export function kitchenModel(now) {
     const { state, end, left } = timer;
     const change = (fields) => timers.set(id, { ...timer, ...fields });
     const ends = move === 'close' || (move === 'stop' && state === 'ringing');
-    if ((ends || move === 'restart') && timer.rang && timer.isEgg) model.boiledRuns++;
+    if ((ends || move === 'restart') && timer.rang && timer.isEgg && !timer.paid)
+      model.boiledRuns++;
 
     if (ends) timers.delete(id);
-    else if (move === 'restart') change({ ...run(timer.seconds), rang: false });
+    else if (move === 'restart') change({ ...run(timer.seconds), rang: false, paid: false });
     else if (move === 'pause' && state === 'running')
       change({ state: 'paused', end: null, left: Math.ceil((end - now()) / 1000) });
     else if (move === 'resume' && state === 'paused') change(run(left));
@@ -34,7 +35,12 @@ export function kitchenModel(now) {
 
   model.setTime = (id, seconds) => {
     const timer = timers.get(id);
-    timers.set(id, { ...timer, ...(timer.state === 'paused' ? { left: seconds } : run(seconds)) });
+    // A countdown moves by whole seconds, so that a pot's eggs stay as far apart as they were.
+    const end = timer.end + (seconds - Math.ceil((timer.end - now()) / 1000)) * 1000;
+    timers.set(id, {
+      ...timer,
+      ...(timer.state === 'paused' ? { left: seconds } : { state: 'running', end }),
+    });
   };
 
   model.finish = (recipeId) => {

@@ -28,7 +28,7 @@ async function openWorld(dice) {
     carrier,
     omitted,
     model: kitchenModel(phone.clock.now),
-    formerByToast: new Map(),
+    formerByOffer: new WeakMap(),
     logged: 0,
   };
 }
@@ -43,11 +43,10 @@ function start({ phone, model }, lengths, recipeId, act, isEgg = recipeId === 'b
 }
 
 /** A list may omit only what the app can know of, and a kill loses what it had not yet stored. */
-async function kill({ phone, carrier, omitted, formerByToast }) {
+async function kill({ phone, carrier, omitted }) {
   await phone.kill();
   carrier.cutOff();
   omitted.clear();
-  formerByToast.clear();
 }
 
 const ACTIONS = {
@@ -72,66 +71,62 @@ const ACTIONS = {
   ...Object.fromEntries(
     ['pause', 'resume', 'restart', 'extend', 'stop', 'close'].map((move) => [
       move,
-      ({ phone, model, formerByToast }, n) => {
+      ({ phone, model, formerByOffer }, n) => {
         const [id, former] = pick([...model.timers], n) ?? [];
         if (!id) return;
-        const standing = phone
-          .toasts()
-          .find((each) => formerByToast.get(each.id)?.timers[0]?.[0] === id);
+        const earlier = formerByOffer.get(phone.undoOffer(id));
         phone.app.timers.move(id, move);
         model.move(id, move);
-        const offer = phone.undoToast();
-        if (!offer || formerByToast.has(offer.id)) return;
-        assert.ok(!former.rang && (move === 'restart' || move === 'close'));
-        const earlier = formerByToast.get(standing?.id);
+        const offer = phone.undoOffer(id);
+        const isUndoable = former.state !== 'ringing' && (move === 'restart' || move === 'close');
+        assert.equal(!!offer && !formerByOffer.has(offer), isUndoable);
         const isAnotherRestart = move === 'restart' && earlier?.move === 'restart';
-        formerByToast.set(offer.id, isAnotherRestart ? earlier : { move, timers: [[id, former]] });
+        if (isUndoable)
+          formerByOffer.set(offer, isAnotherRestart ? earlier : { move, timers: [[id, former]] });
       },
     ]),
   ),
 
-  undo({ phone, model, formerByToast }, n) {
-    const offer = pick(
-      phone.toasts().filter(({ undo }) => undo),
-      n,
-    );
+  undo({ phone, model, formerByOffer }, n) {
+    const offer = pick(phone.app.timers.undo.store.getState(), n);
     if (!offer) return;
-    const restored = new Map([...model.timers, ...formerByToast.get(offer.id).timers]);
+    const { timers } = formerByOffer.get(offer);
     offer.undo();
-    if (restored.size <= 10) restored.forEach((timer, id) => model.timers.set(id, timer));
+    if (new Map([...model.timers, ...timers]).size > 10) return;
+    for (const [id, timer] of timers) model.timers.set(id, { ...timer, paid: timer.rang });
+  },
+
+  /** Opens the Timers tab, where each Undo stays, or leaves it. */
+  cards({ phone }, n) {
+    const leave = phone.app.timers.undo.showOnCards();
+    if (n % 3 === 0) leave();
   },
 
   setTime({ phone, model }, n) {
     const [id] = pick([...model.timers], n) ?? [];
     if (!id) return;
-    phone.app.timers.edit(id, `Pan ${n}`, 1 + (n % 300));
+    phone.app.timers.edit(id, { label: `Pan ${n}`, secondsLeft: 1 + (n % 300) });
     model.setTime(id, 1 + (n % 300));
   },
 
   rename({ phone }, n) {
     const timer = pick(phone.timers(), n);
-    if (timer) phone.app.timers.edit(timer.id, `Pan ${n}`);
+    if (timer) phone.app.timers.edit(timer.id, { label: `Pan ${n}` });
   },
 
   iceBath: (world) =>
-    start(world, [300], 'boiled-eggs', world.phone.app.timers.startIceBath, false),
+    start(world, [300], 'boiled-eggs', () => world.phone.app.timers.startIceBath('gone'), false),
 
   async finish(world, n) {
-    const { phone, model, formerByToast } = world;
+    const { phone, model, formerByOffer } = world;
     const recipeId = pick([toast.id, 'boiled-eggs'], n);
-    const timers = [...model.timers].filter(([, each]) => each.recipeId === recipeId && !each.rang);
+    const timers = [...model.timers].filter(
+      ([, each]) => each.recipeId === recipeId && each.state !== 'ringing',
+    );
     if (n % 3) phone.app.timers.stopCooking(recipeId);
     else world.logged += Number(await phone.app.log.add({ recipeId, servings: 2 }));
     model.finish(recipeId);
-    assert.ok(
-      phone
-        .toasts()
-        .every(
-          ({ id }) => !formerByToast.get(id)?.timers.some(([, each]) => each.recipeId === recipeId),
-        ),
-    );
-    const offer = phone.undoToast();
-    if (offer && !formerByToast.has(offer.id)) formerByToast.set(offer.id, { timers });
+    if (n % 3) formerByOffer.set(phone.undoOffer(), { timers });
   },
 
   blink: ({ phone }, n) => phone.clock.advance(n % 400),

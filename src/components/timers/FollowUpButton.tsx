@@ -1,0 +1,52 @@
+import { useShallow } from 'zustand/react/shallow';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { followUpOf, type FollowUp } from '@/application/timers/followUp';
+import { nextText } from '@/application/timers/wording';
+import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
+import { clockText } from '@/domain/timers/clockText';
+import type { Timer } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { followLink } from '@/navigation/actions';
+import { Button, type Props as ButtonProps } from '../common/Button';
+
+/** What comes after a timer that is ringing or was stopped. */
+export function useFollowUp(timer?: Timer) {
+  return useSaved(useShallow((state) => (timer ? followUpOf(state, timer) : null)));
+}
+
+interface Props extends Omit<ButtonProps, 'title' | 'onPress'> {
+  followUp: FollowUp;
+  /** Shows only its first words. */
+  brief?: boolean;
+  /** Called before another screen is opened. */
+  onLeave?: () => void;
+  onStarted?: (timer: Timer | undefined) => void;
+}
+
+/** Stops the alarm, and goes on to the ice bath or the dish's next step. */
+export function FollowUpButton({ followUp, brief, onLeave, onStarted, ...props }: Props) {
+  const title =
+    followUp.kind === 'iceBath'
+      ? t('timers.startIceBath', { time: clockText(ICE_BATH_SEC) })
+      : nextText(followUp);
+
+  function follow() {
+    if (followUp.kind === 'iceBath') {
+      const started = kitchen.timers.startIceBath(followUp.potId);
+      return onStarted?.(started);
+    }
+    onLeave?.();
+    kitchen.timers.move(followUp.timerId, 'stop');
+    followLink(followUp.recipeId, followUp);
+  }
+
+  return (
+    <Button
+      {...props}
+      lines={2}
+      title={brief ? t(`timers.followUp.${followUp.kind}`) : title}
+      aria-label={title}
+      onPress={follow}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { useShallow } from 'zustand/react/shallow';
+import { useSaved } from '@/application/kitchen';
+import { nextAlarmRows } from '@/domain/timers/alarmRows';
+import { isRinging, type Timer } from '@/domain/timers/timer';
+import { useIsCramped } from '../layout/useIsCramped';
+
+export const MOST_ALARM_ROWS = 2;
+
+export const useRingingTimers = () =>
+  useSaved(useShallow(({ timers }) => timers.filter(isRinging)));
+
+/** The timers that have a row in the ringing bar, each as it was when it last rang. */
+export function useAlarmRows(exceptId?: string, most = MOST_ALARM_ROWS) {
+  const isCramped = useIsCramped();
+  const ringing = useRingingTimers();
+  const [shown, setShown] = useState<Timer[]>([]);
+  const rows = nextAlarmRows(shown, ringing, isCramped ? 1 : most, exceptId);
+  if (!shallow(rows, shown)) setShown(rows);
+  return shown;
+}

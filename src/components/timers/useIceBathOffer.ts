@@ -1,0 +1,9 @@
+import { useSaved, useTicking } from '@/application/kitchen';
+import type { FollowUp } from '@/application/timers/followUp';
+import { isOver, offersIceBath, type BoiledPot } from '@/domain/boil/boiledPot';
+
+export function useIceBathOffer(pot?: BoiledPot): FollowUp | null {
+  const isInTime = useTicking((now) => !!pot && offersIceBath(pot, now));
+  const isOut = useSaved(({ timers }) => !!pot && isOver(pot, timers));
+  return pot && isInTime && isOut ? { kind: 'iceBath', potId: pot.id } : null;
+}

@@ -1,0 +1,33 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { kitchen, useSaved } from '@/application/kitchen';
+import { inListOrder, type Timer } from '@/domain/timers/timer';
+
+/**
+ * The active timers in the order of starting. Until the cook leaves the screen, those that have
+ * ended stay among them as they last were, as do those that an Undo could bring back.
+ */
+export function useListedTimers() {
+  const timers = useSaved((state) => state.timers);
+  const [seen, setSeen] = useState<Timer[]>([]);
+
+  useFocusEffect(
+    useCallback(() => {
+      setSeen(kitchen.timers.undo.store.getState().flatMap((offer) => offer.timers));
+      // Not at each drawing, since an alert's Stop can ring and end a timer between two.
+      const unsubscribe = kitchen.saved.subscribe((state, before) => {
+        if (state.timers !== before.timers)
+          setSeen((all) => inListOrder([...all, ...before.timers]));
+      });
+      return () => {
+        unsubscribe();
+        setSeen([]);
+      };
+    }, []),
+  );
+
+  return inListOrder([...seen, ...timers]).map((timer) => ({
+    timer,
+    hasEnded: !timers.includes(timer),
+  }));
+}

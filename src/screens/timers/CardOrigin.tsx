@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import type { FollowUp } from '@/application/timers/followUp';
+import { alarmText, originText } from '@/application/timers/wording';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useHasLargeText, useLinesHeight } from '@/components/layout/largeText';
+import { FollowUpButton } from '@/components/timers/FollowUpButton';
+import type { Timer } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import { openOrigin } from '@/navigation/actions';
+import { layout, spacing } from '@/theme';
+
+interface Props {
+  timer: Timer;
+  ringing: boolean;
+  followUp: FollowUp | null;
+}
+
+/** The foot of a recipe's timer: the way back to it, and after the alarm the way on. */
+export function CardOrigin({ timer, ringing, followUp }: Props) {
+  const origin = originText(timer);
+  const isStacked = useHasLargeText();
+  const height = useLinesHeight(2);
+  if (!origin) return null;
+  const color = ringing ? 'onAccent' : 'textAction';
+  return (
+    <View style={[!isStacked && layout.tightRow, styles.row]}>
+      <Touchable
+        aria-label={t('timers.openOrigin', { origin })}
+        onPress={() => openOrigin(timer)}
+        style={[styles.place, { height }, !isStacked && styles.link]}
+      >
+        <Text variant="caption" color={color} numberOfLines={2}>
+          {`${origin}\u00a0›`}
+        </Text>
+      </Touchable>
+      <View style={[styles.place, { height }, !isStacked && styles.next]}>
+        {followUp ? (
+          <FollowUpButton followUp={followUp} variant={ringing ? 'outlinedOnAccent' : 'outlined'} />
+        ) : (
+          ringing &&
+          timer.egg && (
+            <Text variant="label" color={color} numberOfLines={2}>
+              {alarmText(timer).title}
+            </Text>
+          )
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: spacing.ms, marginBottom: spacing.sm },
+  place: { justifyContent: 'center' },
+  link: { flex: 2 },
+  next: { flex: 3 },
+});
