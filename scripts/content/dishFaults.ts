@@ -10,14 +10,14 @@ const MINUTES_FOR_EIGHT: Record<string, number> = {
   'egg-in-a-hole': 25,
   'eggs-benedict': 60,
   'french-omelette': 30,
-  'french-toast': 25,
+  'french-toast': 40,
   'fried-eggs': 15,
   'huevos-rancheros': 55,
   'over-easy-eggs': 20,
   pancakes: 40,
   'poached-eggs': 35,
   'scotch-eggs': 85,
-  tamagoyaki: 55,
+  tamagoyaki: 70,
 };
 
 /** The least minutes for the step whose timer has this label, from a count upwards. */
@@ -53,8 +53,8 @@ export function* dishFieldFaults({ id, steps, rounds, makes }: Recipe) {
   }
 }
 
-export function* dishFaults({ id }: Recipe, { servings, steps, totalMinutes }: Page) {
-  const texts = steps.map(({ detailed }) => read(detailed));
+export function* dishFaults({ id }: Recipe, { servings, stops, totalMinutes }: Page) {
+  const texts = stops.map(({ detailed }) => read(detailed));
   const usual = MINUTES_FOR_EIGHT[id] ?? 0;
   if (servings === MAX_SERVINGS && totalMinutes < usual * 0.8) {
     yield `the total is ${totalMinutes} minutes, where about ${usual} are needed`;
@@ -62,7 +62,7 @@ export function* dishFaults({ id }: Recipe, { servings, steps, totalMinutes }: P
   for (const [dish, label, fromServings, minutes] of LEAST_MINUTES) {
     if (dish !== id || servings < fromServings) continue;
     if (
-      !steps.some(({ timer }) => timer && label.test(timer.label) && timer.seconds >= minutes * 60)
+      !stops.some(({ timer }) => timer && label.test(timer.label) && timer.seconds >= minutes * 60)
     ) {
       yield `the timer labelled "${label.source}" needs at least ${minutes} minutes`;
     }

@@ -1,17 +1,16 @@
 import { listLine } from '@/domain/scaling/listLine';
 import type { ViewMode } from '@/domain/scaling/options';
-import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { clockText } from '@/domain/timers/clockText';
-import { read, type Page } from './pages';
+import { read, type Page, type Stop } from './pages';
 
 const factsOf = (...facts: (string | number | false | null)[]) => facts.filter(Boolean).join(' · ');
 
-function stepLine(step: ScaledStep, mode: ViewMode): string {
-  const { order, action, timer, rounds } = step;
+function stepLine(step: Stop, mode: ViewMode): string {
+  const { order, action, timer, round, rounds } = step;
   const facts = factsOf(
     action,
     timer && `timer "${timer.label}" ${clockText(timer.seconds)}`,
-    rounds.count > 1 && `${rounds.count} rounds of steps ${rounds.firstStep}–${rounds.lastStep}`,
+    rounds.count > 1 && `round ${round} of ${rounds.count}`,
   );
   return `${order}. [${facts}] ${read(step[mode])}`;
 }
@@ -29,7 +28,10 @@ export function printPage(title: string, page: Page, mode: ViewMode): string {
     ),
     page.ingredients.map(listLine).join(' | '),
     `Tools: ${page.tools.join(' | ')}`,
-    ...page.steps.map((step) => stepLine(step, mode)),
+    // The rounds between the second and the last read like the second.
+    ...page.stops
+      .filter(({ round, rounds }) => round <= 2 || round === rounds.count)
+      .map((step) => stepLine(step, mode)),
     `Tip: ${read(page.finishTip)}`,
   ].join('\n');
 }

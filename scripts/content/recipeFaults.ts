@@ -24,7 +24,7 @@ function* leftoverFaults(recipe: Recipe) {
 function* pageFaults(recipe: Recipe, page: Page) {
   yield* listFaults(recipe, page);
   yield* shareFaults(recipe, page);
-  yield* timeFaults(recipe, page);
+  yield* timeFaults(page);
   yield* wordFaults(page);
   yield* dishFaults(recipe, page);
 }

@@ -24,7 +24,7 @@ const ingredient = v.strictObject({
   key: v.pipe(
     v.string(),
     v.regex(/^[a-z][a-zA-Z]*$/),
-    v.notValues(['time', 'rounds', 'servings', 'measures']),
+    v.notValues(['time', 'rounds', 'laterRound', 'moreRounds', 'servings', 'measures']),
   ),
   food: v.picklist(Object.keys(foods), ({ received }) => `${received} is not in foods.json`),
   name: text,
@@ -52,7 +52,6 @@ const step = v.strictObject({
   timerByCount: v.optional(byCount(v.strictObject({ upTo: servings, seconds }))),
   boilLevel: v.optional(upTo(donenessLevels.length)),
   waiting: flag,
-  overlaps: flag,
   choosesDoneness: flag,
 });
 

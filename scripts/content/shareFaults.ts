@@ -2,8 +2,9 @@
 import { foods } from '@/content/foods';
 import type { Ingredient, Recipe } from '@/domain/recipe';
 import { VIEW_MODES, type ViewMode } from '@/domain/scaling/options';
-import { scaleQuantity } from '@/domain/scaling/quantity';
+import { EPSILON, scaleQuantity } from '@/domain/scaling/quantity';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
+import type { Span } from '@/domain/scaling/spans';
 import { isNearEnough } from './ingredientFaults';
 import { read, type Page } from './pages';
 import { isForbiddenSum, readAmount } from './readAmount';
@@ -37,53 +38,50 @@ function* divisionFaults(
   if (share) yield `"${share[0]}" leaves a division to the cook`;
 }
 
-function* partFaults(
-  ingredient: Ingredient,
-  part: string,
-  share: number,
-  recipe: Recipe,
-  page: Page,
-) {
+/** The last round takes what the others leave, so it may be further off than other parts. */
+const ROUND_TOLERANCE = 0.2;
+
+function* partFaults(ingredient: Ingredient, parts: Span[], recipe: Recipe, page: Page) {
   const { key, unit, food, egg } = ingredient;
   const exact = scaleQuantity(ingredient, recipe.baseServings, page.servings)?.exact ?? 0;
   const listed = page.ingredients.find((line) => line.key === key)?.amount ?? '';
-  const [each, all] = [part, listed].map((text) =>
-    readAmount(text, unit, foods[food]?.gramsPerCup),
-  );
-  if (isForbiddenSum(part)) yield `"${part}" is a sum that no cook would write`;
-  if (egg && !Number.isInteger(each)) yield `"${part}" splits an egg`;
-  // Every part but the last is as printed, and something must be left for the last.
-  const runsOut = each && all && each * (Math.ceil(1 / share - 1e-6) - 1) >= all;
-  if (runsOut || !isNearEnough(ingredient, part, exact * share, page)) {
-    yield `parts of "${part}" do not add up to the list's ${listed}`;
+  const amountOf = (text: string) => readAmount(text, unit, foods[food]?.gramsPerCup) ?? 0;
+  const all = amountOf(listed);
+  const addsUp = page.measures === 'metric' && parts.some(({ source }) => source?.perRound);
+  const sum = parts.reduce((total, { text }) => total + amountOf(text), 0);
+  if (addsUp && Math.abs(sum - all) > EPSILON) {
+    yield `the rounds of {${key}} do not add up to the list's ${listed}`;
   }
-}
-
-function* stepFaults(step: ScaledStep, mode: ViewMode, recipe: Recipe, page: Page) {
-  yield* divisionFaults(step, mode, page);
-  for (const { text, source } of step[mode]) {
-    const ingredient = recipe.ingredients.find(({ key }) => key === source?.key);
-    if (!source || !ingredient?.scalable) continue;
-    const givesPart = step[mode].some(
-      (other) => other.source?.key === source.key && other.source.share < 1,
-    );
-    if (source.share < 1) yield* partFaults(ingredient, text, source.share, recipe, page);
-    else if (step.rounds.count > 1 && !givesPart) {
-      yield `it is repeated, but gives all of {${source.key}} and no amount for a round`;
+  for (const { text, source } of parts) {
+    const [each, share] = [amountOf(text), source?.share ?? 1];
+    if (isForbiddenSum(text)) yield `"${text}" is a sum that no cook would write`;
+    if (egg && !Number.isInteger(each)) yield `"${text}" splits an egg`;
+    // Every part but the last is as printed, and something must be left for the last.
+    const runsOut = each && all && each * (Math.ceil(1 / share - EPSILON) - 1) >= all;
+    if (addsUp) {
+      const off = Math.abs(each / (exact * share) - 1);
+      if (off > ROUND_TOLERANCE + EPSILON) yield `"${text}" is over a fifth off its round's share`;
+    } else if (runsOut || !isNearEnough(ingredient, text, exact * share, page)) {
+      yield `parts of "${text}" do not add up to the list's ${listed}`;
     }
   }
 }
 
 export function* shareFaults(recipe: Recipe, page: Page) {
   for (const mode of VIEW_MODES) {
-    for (const step of page.steps) {
-      for (const fault of stepFaults(step, mode, recipe, page))
-        yield `step ${step.order}: ${fault}`;
+    for (const stop of page.stops) {
+      for (const fault of divisionFaults(stop, mode, page)) yield `step ${stop.order}: ${fault}`;
     }
-    const spans = page.steps.flatMap((step) => step[mode]);
-    for (const { key } of page.ingredients.filter(({ amount }) => amount)) {
-      const { length } = spans.filter(({ source }) => source?.key === key && source.share === 1);
-      if (length !== 1) yield `the ${mode} steps give all of {${key}} ${length} times, not once`;
+    for (const ingredient of recipe.ingredients.filter(({ qtyPerBase }) => qtyPerBase)) {
+      const { key, scalable } = ingredient;
+      // A pinch goes into every round, so it is counted in the first.
+      const spans = (scalable ? page.stops : page.steps)
+        .flatMap((stop) => stop[mode])
+        .filter(({ source }) => source?.key === key);
+      const parts = spans.filter(({ source }) => source?.share !== 1);
+      const wholes = spans.length - parts.length;
+      if (wholes !== 1) yield `the ${mode} steps give all of {${key}} ${wholes} times, not once`;
+      if (scalable) yield* partFaults(ingredient, parts, recipe, page);
     }
   }
 }

@@ -37,13 +37,13 @@ function* textFaults(text: string, { timer }: ScaledStep) {
 }
 
 function* fieldFaults(step: Step, atBase: ScaledStep | undefined) {
-  const { timerSeconds, timerLabel, timerByCount, boilLevel, waiting, overlaps } = step;
+  const { timerSeconds, timerLabel, timerByCount, boilLevel, waiting } = step;
   const seconds = atBase?.timer?.seconds ?? null;
   if (timerSeconds !== seconds) yield `timerSeconds should be the base's ${seconds}`;
   if ((timerSeconds === null) !== (timerLabel === undefined)) {
     yield 'timerLabel goes with timerSeconds';
   }
-  if ((waiting || overlaps) && timerSeconds === null) yield 'waiting and overlaps go with a timer';
+  if (waiting && timerSeconds === null) yield 'waiting goes with a timer';
   if (!waiting && (timerSeconds ?? 0) >= LONGEST_ATTENDED_SEC) yield 'so long a timer is waiting';
   if (boilLevel && timerByCount) yield 'the boil rule leaves no room for timerByCount';
   if (boilLevel && ![step.detailText, step.compactText].every((text) => text.includes('{time}'))) {
@@ -63,14 +63,14 @@ export function* timerFieldFaults(recipe: Recipe) {
   }
   const timed = steps
     .slice(rounds.firstStep - 1, rounds.lastStep)
-    .reduce((sum, step) => sum + (step.overlaps ? 0 : (step.timerSeconds ?? 0)), 0);
+    .reduce((sum, step) => sum + (step.timerSeconds ?? 0), 0);
   if (timed > rounds.minutes * 60) yield `rounds: minutes does not cover a round's ${timed} s`;
 }
 
-export function* timeFaults(recipe: Recipe, page: Page) {
+export function* timeFaults(page: Page) {
   let timed = 0;
-  for (const [index, step] of page.steps.entries()) {
-    timed += (step.timer?.seconds ?? 0) * (recipe.steps[index]?.overlaps ? 1 : step.rounds.count);
+  for (const step of page.stops) {
+    timed += step.timer?.seconds ?? 0;
     for (const mode of VIEW_MODES) {
       for (const fault of textFaults(read(step[mode]), step)) yield `step ${step.order}: ${fault}`;
     }

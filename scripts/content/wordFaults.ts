@@ -4,7 +4,7 @@ import type { Recipe } from '@/domain/recipe';
 import { listLine } from '@/domain/scaling/listLine';
 import { read, type Page } from './pages';
 
-const LONGEST_ACTION = 32;
+const LONGEST_ACTION = 30;
 const LONGEST_LABEL = 24;
 
 type Rule = [pattern: RegExp, fault: string];
@@ -41,7 +41,7 @@ function* textsOf(page: Page): Generator<[place: string, text: string]> {
   yield ['makes', page.makes ?? ''];
   for (const line of page.ingredients) yield [`ingredient "${line.key}"`, listLine(line)];
   for (const tool of page.tools) yield ['tools', tool];
-  for (const { order, detailed, compact, action, timer } of page.steps) {
+  for (const { order, detailed, compact, action, timer } of page.stops) {
     for (const text of [read(detailed), read(compact), action, timer?.label ?? '']) {
       yield [`step ${order}`, text];
     }
@@ -50,17 +50,17 @@ function* textsOf(page: Page): Generator<[place: string, text: string]> {
 }
 
 /** The first word of an oven has to be that it is switched on. */
-function* ovenFaults({ steps }: Page) {
-  const first = steps.find(({ detailed }) => /\boven\b(?! gloves)|\bBake\b/.test(read(detailed)));
+function* ovenFaults({ stops }: Page) {
+  const first = stops.find(({ detailed }) => /\boven\b(?! gloves)|\bBake\b/.test(read(detailed)));
   if (first && !/heat(?:ing)? the oven to \d|oven heats to \d/i.test(read(first.detailed))) {
     yield `step ${first.order}: it uses an oven before any step says "Heat the oven to"`;
   }
 }
 
 /** Without a thermometer among the tools, a food's temperature is an aside to a cue. */
-function* thermometerFaults({ steps, tools }: Page) {
+function* thermometerFaults({ stops, tools }: Page) {
   if (tools.some((tool) => /thermometer/i.test(tool))) return;
-  for (const { order, detailed } of steps) {
+  for (const { order, detailed } of stops) {
     const outsideBrackets = read(detailed).replace(/\d+ °C \(\d+ °C fan\)|\([^()]*\)/g, '');
     const [figure] = /\d+ °C/.exec(outsideBrackets) ?? [];
     if (figure) yield `step ${order}: give a cue first, and "${figure}" in brackets after it`;

@@ -52,8 +52,6 @@ export interface Step {
   boilLevel?: number;
   /** The cook is free while the timer runs. */
   waiting?: boolean;
-  /** The timer runs during the round before or after, so only one run of it takes time. */
-  overlaps?: boolean;
   /** The time depends on the doneness, so the step leads to the boiled-egg timer. */
   choosesDoneness?: boolean;
 }
@@ -101,6 +99,9 @@ export interface Recipe {
   finishTip: string;
 }
 
+/** A step's action: one text, or one for each run of counts, with `us` where that differs. */
+export type ActionWording = string | (Variant & { us?: string })[];
+
 /** What lists, timers and the log know of a recipe without loading it. */
 export interface RecipeEntry extends Pick<
   Recipe,
@@ -110,4 +111,7 @@ export interface RecipeEntry extends Pick<
   meatFree: boolean;
   /** The order of the step that leads to the boiled-egg timer. */
   boilingStep: number | null;
+  rounds?: Omit<Rounds, 'minutes'>;
+  /** In the steps' order. `actionOf` reads them. */
+  actions: ActionWording[];
 }

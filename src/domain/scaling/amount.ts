@@ -11,10 +11,10 @@ const TEASPOONS_IN = { ml: 1 / ML_PER_TSP, tsp: 1, tbsp: TSP_PER_TBSP };
 
 type Measured = 'g' | keyof typeof TEASPOONS_IN;
 
-function metricAmount(unit: Measured, food: Food, rounded: number): string {
+function metricAmount(unit: Measured, food: Food, rounded: number, keepsSpoons?: boolean): string {
   if (unit === 'g') return formatGrams(rounded);
   if (unit === 'ml') return formatMetricVolume(rounded);
-  return formatMetricSpoons(rounded * TEASPOONS_IN[unit], food);
+  return formatMetricSpoons(rounded * TEASPOONS_IN[unit], food, keepsSpoons);
 }
 
 function usAmount(unit: Measured, food: Food, exact: number, tolerance: number): string {
@@ -34,10 +34,11 @@ export function formatAmount(
   food: Food,
   { exact, rounded }: Quantity,
   measures: Measures,
+  keepsSpoons?: boolean,
 ): string {
   if (unit === 'pinch') return isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of';
   if (unit === 'piece' || unit === 'none') return formatFraction(rounded);
   return measures === 'us'
     ? usAmount(unit, food, exact, garnish ? GARNISH_TOLERANCE : TOLERANCE)
-    : metricAmount(unit, food, rounded);
+    : metricAmount(unit, food, rounded, keepsSpoons);
 }

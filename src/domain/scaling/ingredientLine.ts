@@ -27,6 +27,15 @@ export interface LineContext {
   servings: number;
   measures: Measures;
   reword: Reword;
+  /** What the repeated steps measure out. It stays in spoons, or the rounds would not add up to it. */
+  repeated?: Ingredient[];
+}
+
+/** What one round or one dish takes of an ingredient. */
+export interface Part {
+  share: number;
+  /** For the last round, the shares of those before it. It takes what they leave. */
+  earlier?: number[];
 }
 
 /** The same egg is one size up on a US carton. */
@@ -39,23 +48,28 @@ function eggRounding({ exact, rounded }: Quantity): IngredientLine['eggRounded']
 }
 
 /** A part comes from the unrounded amount, and may be finer than the list's `roundTo`. */
-function partOf({ unit }: Ingredient, whole: Quantity, share: number): Quantity {
+function partOf(ingredient: Ingredient, whole: Quantity, { share, earlier }: Part): Quantity {
   const exact = whole.exact * share;
-  return { exact, rounded: unit === 'g' || unit === 'ml' ? roundFigure(exact) : exact };
+  const taken = earlier?.reduce(
+    (sum, each) => sum + partOf(ingredient, whole, { share: each }).rounded,
+    0,
+  );
+  if (taken) return { exact, rounded: whole.rounded - taken };
+  return { exact, rounded: ['g', 'ml'].includes(ingredient.unit) ? roundFigure(exact) : exact };
 }
 
-/** `share` is less than 1 for what one round or one dish takes. */
 export function scaleIngredient(
   ingredient: Ingredient,
-  { foods, baseServings, servings, measures, reword }: LineContext,
-  share = 1,
+  { foods, baseServings, servings, measures, reword, repeated }: LineContext,
+  part: Part = { share: 1 },
 ): IngredientLine {
   const { key, unit, egg, note } = ingredient;
   const food = foods[ingredient.food];
   if (!food) throw new Error(`"${ingredient.food}" is not in the table of foods`);
   const whole = scaleQuantity(ingredient, baseServings, servings);
-  const quantity = whole && share < 1 ? partOf(ingredient, whole, share) : whole;
-  const amount = quantity ? formatAmount(ingredient, food, quantity, measures) : '';
+  const quantity = whole && part.share < 1 ? partOf(ingredient, whole, part) : whole;
+  const keepsSpoons = repeated?.includes(ingredient);
+  const amount = quantity ? formatAmount(ingredient, food, quantity, measures, keepsSpoons) : '';
   const plural = unit === 'piece' && isPlural(quantity?.rounded ?? 0);
   const name = reword(plural ? (ingredient.plural ?? ingredient.name) : ingredient.name);
   return {

@@ -42,9 +42,14 @@ export function formatMetricVolume(millilitres: number): string {
   return formatTrace(teaspoons, true) ?? formatSpoons(teaspoons);
 }
 
-export function formatMetricSpoons(teaspoons: number, { liquid, gramsPerCup }: Food): string {
+export function formatMetricSpoons(
+  teaspoons: number,
+  { liquid, gramsPerCup }: Food,
+  keepsSpoons = false,
+): string {
   const isMuch =
-    teaspoons >= MANY_TEASPOONS || (teaspoons > FEW_TEASPOONS && !isOneMeasure(teaspoons));
+    !keepsSpoons &&
+    (teaspoons >= MANY_TEASPOONS || (teaspoons > FEW_TEASPOONS && !isOneMeasure(teaspoons)));
   if (isMuch && liquid) {
     return formatMillilitres(roundFigure(roundToStep(teaspoons * ML_PER_TSP, 5)));
   }

@@ -17,6 +17,8 @@ export interface TextContext extends LineContext {
   recipe: Recipe;
   lines: IngredientLine[];
   mode: ViewMode;
+  /** From 1, and never past the last. */
+  round: number;
   /** The timer of the step that the text belongs to. */
   seconds: number | null;
   /** The text says what the recipe makes, which nobody has to measure. */
@@ -28,22 +30,28 @@ export function unresolved(reference: string): never {
 }
 
 /** A reference is `name:argument/divisor/divisor`, where all but the name may be left out. */
-function parse(reference: string, { recipe, servings }: TextContext) {
+function parse(reference: string, { recipe, servings, round }: TextContext) {
   const [subject = '', ...divisors] = reference.split('/');
   const [name = '', argument] = subject.split(':');
+  const plan = planRounds(recipe, servings);
+  const isLast = round === plan.count;
   const named: Record<string, number> = {
     serving: servings,
-    round: servings / planRounds(recipe, servings).servings,
+    round: servings / (isLast ? plan.lastServings : plan.servings),
   };
   const divisor = divisors.reduce((product, by) => product * (named[by] ?? Number(by)), 1);
   if (!(divisor > 1 - EPSILON)) unresolved(reference);
-  return { name, argument, share: 1 / divisor };
+  const isRound = String(divisors) === 'round';
+  const earlier = Array<number>(isRound && isLast ? round - 1 : 0).fill(plan.servings / servings);
+  return { name, argument, share: 1 / divisor, earlier, isRound, divisors };
 }
 
-function lineOf(key: string, share: number, context: TextContext): IngredientLine | undefined {
-  if (share === 1) return context.lines.find((line) => line.key === key);
-  const ingredient = context.recipe.ingredients.find((each) => each.key === key);
-  return ingredient && scaleIngredient(ingredient, context, share);
+type Reference = ReturnType<typeof parse>;
+
+function lineOf({ name, share, earlier }: Reference, context: TextContext) {
+  if (share === 1) return context.lines.find(({ key }) => key === name);
+  const ingredient = context.recipe.ingredients.find(({ key }) => key === name);
+  return ingredient && scaleIngredient(ingredient, context, { share, earlier });
 }
 
 /** "2 tbsp chopped parsley" is measured once cut, and "½ small onion (sliced)" before. */
@@ -58,18 +66,21 @@ function partText(part: IngredientLine, name: string): string {
   return `${part.amount.replace(/ of$/, '')} of the ${name}`;
 }
 
-function ingredientSpan(key: string, cut: string | undefined, share: number, context: TextContext) {
-  const { recipe, reword } = context;
+function ingredientSpan(reference: Reference, context: TextContext): Span | undefined {
+  const { recipe, lines, reword } = context;
+  const { name: key, argument: cut, share, isRound, divisors } = reference;
   const ingredient = recipe.ingredients.find((each) => each.key === key);
-  const whole = lineOf(key, 1, context);
-  const part = lineOf(key, share, context);
+  const whole = lines.find((line) => line.key === key);
+  const part = lineOf(reference, context);
   if (!ingredient || !whole || !part) return undefined;
+  // A round's amount stands by itself, "2 eggs", and any other part is "2 of the eggs".
+  const standsAlone = share === 1 || isRound;
   const { shortName } = ingredient;
-  const uncut = share < 1 && shortName ? reword(shortName) : whole.name;
+  const uncut = standsAlone ? part.name : shortName ? reword(shortName) : whole.name;
   const name = withCut(uncut, cut && reword(cut), ingredient);
   if (!whole.amount) return { text: name };
-  const text = share < 1 ? partText(part, name) : amountAndName({ ...whole, name });
-  return { text, kind: 'amount', source: { key, share } } satisfies Span;
+  const text = standsAlone ? amountAndName({ ...part, name }) : partText(part, name);
+  return { text, kind: 'amount', source: { key, share, perRound: divisors.includes('round') } };
 }
 
 function volumeSpan(millilitres: number, { measures, isYield }: TextContext): Span {
@@ -83,7 +94,8 @@ function volumeSpan(millilitres: number, { measures, isYield }: TextContext): Sp
 /** What a reference without forms reads as. Only amounts come back marked. */
 export function resolve(reference: string, context: TextContext): Span {
   const { recipe, servings, measures, seconds, mode, isYield } = context;
-  const { name, argument, share } = parse(reference, context);
+  const parsed = parse(reference, context);
+  const { name, argument, share } = parsed;
   if (name === 'rounds') {
     const { count } = planRounds(recipe, servings);
     return { text: isYield ? String(count) : inWords(count) };
@@ -94,7 +106,7 @@ export function resolve(reference: string, context: TextContext): Span {
   }
   const [first = NaN, ...others] = argument?.split('x').map(Number) ?? [];
   if ([first, ...others].some(Number.isNaN)) {
-    return ingredientSpan(name, argument, share, context) ?? unresolved(reference);
+    return ingredientSpan(parsed, context) ?? unresolved(reference);
   }
   const scaled = first * servings * share;
   if (name === 'each') return { text: formatFraction(scaled) };
@@ -105,12 +117,15 @@ export function resolve(reference: string, context: TextContext): Span {
 
 /** Whether `{reference|first|second}` reads as its second form. */
 export function takesSecondForm(reference: string, context: TextContext): boolean {
-  const { recipe, servings, measures } = context;
-  const { name, argument, share } = parse(reference, context);
+  const { recipe, servings, measures, round } = context;
+  const parsed = parse(reference, context);
+  const { name, argument, share } = parsed;
   if (name === 'servings') return isPlural(servings * share);
   if (name === 'rounds') return planRounds(recipe, servings).count > 1;
+  if (name === 'laterRound') return round > 1;
+  if (name === 'moreRounds') return round < planRounds(recipe, servings).count;
   if (name === 'measures') return measures === 'us';
   if (name === 'from' && argument) return servings >= Number(argument);
   if (name === 'each' && argument) return isPlural(Number(argument) * servings * share);
-  return (lineOf(name, share, context) ?? unresolved(reference)).plural;
+  return (lineOf(parsed, context) ?? unresolved(reference)).plural;
 }

@@ -7,12 +7,14 @@ import { scaleQuantity } from './quantity';
 import type { TextContext } from './references';
 import { stepRounds, type StepRounds } from './rounds';
 import { plainText, type Span } from './spans';
-import { renderRepeatedText, renderText } from './template';
+import { renderText } from './template';
 import { forCount, totalTimes } from './times';
 import { capitalise, type Reword } from './wording';
 
 export interface ScaleChoice {
   servings: number;
+  /** The round whose amounts the repeated steps give, from 1. Past the last it is the last. */
+  round?: number;
   measures: Measures;
   boil: BoilAdjustments;
 }
@@ -65,6 +67,11 @@ export function spareEggParts({ ingredients, baseServings }: Recipe, servings: n
   return { count: Math.abs(whites), part: whites > 0 ? 'white' : 'yolk' } as const;
 }
 
+const repeatedIngredients = (recipe: Recipe, servings: number) =>
+  recipe.steps
+    .filter(({ order }) => stepRounds(recipe, order, servings).count > 1)
+    .flatMap(({ amountRefs }) => amountRefs.flatMap((index) => recipe.ingredients[index] ?? []));
+
 function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLevels }: Tables) {
   const doneness = donenessLevels.find(({ level }) => level === step.boilLevel);
   if (!doneness) return forCount(step.timerByCount, servings)?.seconds ?? step.timerSeconds;
@@ -73,12 +80,20 @@ function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLeve
 
 /** Each ingredient is scaled once, from the base, and every text reads that one result. */
 export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): ScaledRecipe {
-  const { servings, measures } = choice;
+  const { servings, measures, round = 1 } = choice;
   const reword: Reword = measures === 'us' ? tables.inUsWords : (text) => text;
   const { baseServings, leftoverRecipeId } = recipe;
-  const forLines = { foods: tables.foods, baseServings, servings, measures, reword };
+  const repeated = repeatedIngredients(recipe, servings);
+  const forLines = { foods: tables.foods, baseServings, servings, measures, reword, repeated };
   const lines = recipe.ingredients.map((ingredient) => scaleIngredient(ingredient, forLines));
-  const context: TextContext = { ...forLines, recipe, lines, mode: 'detailed', seconds: null };
+  const context: TextContext = {
+    ...forLines,
+    recipe,
+    lines,
+    mode: 'detailed',
+    round: 1,
+    seconds: null,
+  };
   const plain = (template: string) => plainText(renderText(template, context));
   const secondsOf = (step: Step) => stepSeconds(step, choice, tables);
   const spare = spareEggParts(recipe, servings);
@@ -86,13 +101,13 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
   function scaleStep(step: Step): ScaledStep {
     const seconds = secondsOf(step);
     const rounds = stepRounds(recipe, step.order, servings);
-    const render = rounds.count > 1 ? renderRepeatedText : renderText;
+    const forStep = { ...context, seconds, round: Math.min(round, rounds.count) };
     return {
       order: step.order,
       imageKey: step.imageKey,
       action: plain(step.action),
-      detailed: render(step.detailText, { ...context, seconds }),
-      compact: render(step.compactText, { ...context, seconds, mode: 'compact' }),
+      detailed: renderText(step.detailText, forStep),
+      compact: renderText(step.compactText, { ...forStep, mode: 'compact' }),
       timer: seconds === null ? null : { seconds, label: plain(step.timerLabel ?? step.action) },
       choosesDoneness: step.choosesDoneness ?? false,
       rounds,

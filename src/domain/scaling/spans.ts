@@ -4,7 +4,7 @@ export interface Span {
   text: string;
   kind?: 'amount' | 'time' | 'heat';
   /** The ingredient whose amount this is, and how much of the list's: 1 for all of it. */
-  source?: { key: string; share: number };
+  source?: { key: string; share: number; perRound: boolean };
 }
 
 const DURATION = String.raw`\d+\s(?:hours?|min(?:utes?)?|sec(?:onds?)?)\b`;

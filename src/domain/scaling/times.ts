@@ -38,7 +38,7 @@ export function totalTimes(
   let added = moreRounds * (rounds?.minutes ?? 0) + (servings - baseServings) * minutesPerServing;
   let waiting = 0;
   for (const step of recipe.steps) {
-    const runs = step.overlaps ? 1 : stepRounds(recipe, step.order, servings).count;
+    const runs = stepRounds(recipe, step.order, servings).count;
     const seconds = secondsOf(step) ?? 0;
     added += (runs * (seconds - (step.timerSeconds ?? 0))) / 60;
     if (step.waiting) waiting += (runs * seconds) / 60;

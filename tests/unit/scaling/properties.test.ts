@@ -105,12 +105,11 @@ test('rounds are as few as the pan allows, never overfull, and the last is not e
     const {
       count,
       servings: each,
-      lastIsSmaller,
+      lastServings: last,
     } = planRounds({ rounds: { holds: most } }, servings);
-    const last = servings - each * (count - 1);
     expect(most * (count - 1)).toBeLessThan(servings);
     expect(each).toBeLessThanOrEqual(most);
     expect(last).toBeGreaterThan(0);
     expect(last).toBeLessThanOrEqual(each);
-    expect(lastIsSmaller).toBe(last < each);
+    expect(each * (count - 1) + last).toBe(servings);
   }));

@@ -17,10 +17,10 @@ export const of = (qtyPerBase, unit, name, roundTo, more = {}) => ({
 export const eggs = (count) =>
   of(count, 'piece', 'egg', 1, { key: 'eggs', plural: 'eggs', egg: 'whole' });
 
-export const scale = (fields, servings, measures) =>
+export const scale = (fields, servings, measures, round) =>
   scaleRecipe(
     { baseServings: 1, summary: '', finishTip: '', tools: [], steps: [], ...fields },
-    { servings, measures, boil: SEA_LEVEL },
+    { servings, measures, boil: SEA_LEVEL, round },
   );
 
 export const lineOf = (ingredient, baseServings, servings, measures) =>

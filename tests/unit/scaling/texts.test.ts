@@ -18,9 +18,11 @@ const sample = {
   ],
 };
 
-function spansOf(detailText, servings, measures) {
-  const steps = [{ order: 1, action: 'Go', detailText, compactText: '', timerSeconds: 450 }];
-  return scale({ ...sample, steps }, servings, measures).steps[0].detailed;
+function spansOf(detailText, servings, measures, round) {
+  const steps = [
+    { order: 1, action: 'Go', detailText, compactText: '', amountRefs: [], timerSeconds: 450 },
+  ];
+  return scale({ ...sample, steps }, servings, measures, round).steps[0].detailed;
 }
 
 test.each([
@@ -40,25 +42,7 @@ test.each([
   ['{butter:cubed}', 2, 'metric', '20 g cubed butter'],
   ['{cream}, {cream/2}', 4, 'us', '1 cup heavy cream, ½ cup of the cream'],
   ['Melt {butter/round}.', 2, 'metric', 'Melt 20 g butter.'],
-  ['Melt {butter/round}.', 8, 'metric', 'Melt 20 g of the butter.'],
-  [
-    'Take {butter}. Melt {butter/round}. Wait.',
-    7,
-    'metric',
-    'Take 70 g butter. Melt 20 g of the butter (in the last round, the rest). Wait.',
-  ],
-  [
-    'Add {volume:60/round} of the mix now.',
-    7,
-    'metric',
-    'Add 120 ml of the mix (in the last round, the rest) now.',
-  ],
-  [
-    'Fry {eggs/round} in {butter/round}. Wait.',
-    7,
-    'metric',
-    'Fry 2 of the eggs in 20 g of the butter. In the last round, use the rest of each. Wait.',
-  ],
+  ['Melt {butter/round}.', 8, 'metric', 'Melt 20 g butter.'],
   ['Fill {number:2/round} cups.', 7, 'metric', 'Fill four cups.'],
   ['{volume:15}, {volume:25}', 7, 'metric', '100 ml, 175 ml'],
   ['{length:4}, {length:6}, {size:9}, {size:23}', 1, 'us', '1½ inches, 2½ inches, 3½-inch, 9-inch'],
@@ -73,6 +57,22 @@ test.each([
   ['a {measures|tin|can}', 1, 'us', 'a can'],
 ])('%s for %i in %s', (template, servings, measures, expected) => {
   expect(read(spansOf(template, servings, measures))).toBe(expected);
+});
+
+test.each([
+  ['{butter}: {butter/round}', 'metric', '70 g butter: 20 g butter', '70 g butter: 10 g butter'],
+  ['{butter/round}', 'us', '1½ tbsp butter', '2 tsp butter'],
+  ['{butter/round/2}', 'metric', '10 g of the butter', '5 g of the butter'],
+  ['{eggs/round}; beat {eggs/round|it|them}', 'metric', '2 eggs; beat them', '1 egg; beat it'],
+  ['{onion:sliced/round}', 'metric', '2 small onions (sliced)', '1 small onion (sliced)'],
+  ['{volume:60/round}', 'metric', '120 ml', '60 ml'],
+  ['{volume:60/round}', 'us', '½ cup', '¼ cup'],
+  ['{number:1/round} {servings/round|cup|cups}', 'metric', 'two cups', 'one cup'],
+  ['{each:3/round|roll|rolls}', 'metric', '6 rolls', '3 rolls'],
+  ['{laterRound|Heat|Reheat}, {moreRounds|serve|wipe}', 'metric', 'Heat, wipe', 'Reheat, serve'],
+])('%s for 7 in %s, in the first round and the last', (template, measures, first, last) => {
+  const inRound = (round) => read(spansOf(template, 7, measures, round));
+  expect([undefined, 1, 4, 5].map(inRound)).toEqual([first, first, last, last]);
 });
 
 test('amounts, times and heat are marked, each joined to its unit', () => {
