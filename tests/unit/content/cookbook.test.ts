@@ -7,8 +7,13 @@ import { donenessLevels } from '@/content/doneness';
 import { foods } from '@/content/foods';
 import remote from '@/content/pictures/remote.json';
 import { findRecipeEntry, recipeIndex } from '@/content/recipeIndex';
+import { scaleRecipe } from '@/content/scaleRecipe';
+import { SERVING_COUNTS } from '@/domain/recipe';
+import { MEASURES } from '@/domain/scaling/options';
+import { actionOf } from '@/domain/stepAction';
 import icons from '@/theme/icons.json';
 import { entryOf } from '../../../scripts/content/derived';
+import { SEA_LEVEL } from '../../../scripts/content/pages';
 import { recipeFaults } from '../../../scripts/content/recipeFaults';
 import { readRecipeFile, recipeIds } from '../../../scripts/content/recipeFiles';
 import { foodSchema } from '../../../scripts/content/schema';
@@ -25,6 +30,18 @@ test.each(recipeIds())('%s.json has no fault', (id) => {
 
 test('the index says what the files say', () => {
   expect(recipeIndex, 'run: npm run recipe -- --write').toEqual(recipes.map(entryOf));
+});
+
+test.each(MEASURES)('the index names every step as its recipe does, in %s', (measures) => {
+  for (const recipe of recipes) {
+    const entry = findRecipeEntry(recipe.id);
+    for (const servings of SERVING_COUNTS) {
+      const { steps } = scaleRecipe(recipe, { servings, measures, boil: SEA_LEVEL });
+      expect(steps.map(({ order }) => actionOf(entry, order, servings, measures))).toEqual(
+        steps.map(({ action }) => action),
+      );
+    }
+  }
 });
 
 test('meat, fish and their stock keep a dish off the meat-free list', () => {
