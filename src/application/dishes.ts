@@ -1,15 +1,13 @@
 import { findRecipeEntry } from '@/content/recipeIndex';
-import { afterIdling, NOT_COOKING, type Dish, type StepLink } from '@/domain/dish';
-import { MAX_SERVINGS, MIN_SERVINGS, type RecipeEntry } from '@/domain/recipe';
-import type { Timer } from '@/domain/timers/timer';
-import { t } from '@/i18n';
+import { afterIdling, lapsesAt, type Dish } from '@/domain/dish';
+import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
+import { isSameStop, type Stop } from '@/domain/route';
 import { isoTime, type Context } from './context';
+import { dishRoute } from './dishRoute';
 import type { Change, SavedState } from './saved/state';
 
-export const servingsOf = (
-  { dishes }: SavedState,
-  { id, baseServings }: Pick<RecipeEntry, 'id' | 'baseServings'>,
-) => dishes[id]?.servings ?? baseServings;
+/** A timeout stands still while the device sleeps, so a long one would be late by as much. */
+const LONGEST_WAIT_MS = 60 * 60 * 1000;
 
 export const withoutDish = (state: SavedState, recipeId: string): SavedState => ({
   ...state,
@@ -23,7 +21,7 @@ export const changeDish =
     const servings = findRecipeEntry(recipeId)?.baseServings;
     if (!servings) return state;
     const touchedAt = isoTime(now);
-    const dish = state.dishes[recipeId] ?? { ...NOT_COOKING, servings, ticked: {}, touchedAt };
+    const dish = state.dishes[recipeId] ?? { servings, ticked: {}, place: null, touchedAt };
     const changed = { ...dish, ...change(dish), touchedAt };
     return { ...state, dishes: { ...state.dishes, [recipeId]: changed } };
   };
@@ -31,45 +29,47 @@ export const changeDish =
 export const touchDish = (state: SavedState, recipeId: string | null, now: number) =>
   recipeId && state.dishes[recipeId] ? changeDish(recipeId, now, () => ({}))(state) : state;
 
-/** An alarm must not send the cook back to a step that is already behind. */
-function noteCookAt(timer: Timer, link: StepLink, round: number): Timer {
-  const { step } = timer;
-  if (!step?.next) return timer;
-  const isBeyond = step.next.round ? round >= step.next.round : link.order > step.next.order;
-  const cookAt = isBeyond ? { ...link, round: null } : null;
-  return cookAt?.order === step.cookAt?.order ? timer : { ...timer, step: { ...step, cookAt } };
-}
+export const moveTo =
+  (recipeId: string, { step, round }: Stop, now: number): Change =>
+  (state) =>
+    isSameStop(dishRoute(state, recipeId).place, { step, round })
+      ? touchDish(state, recipeId, now)
+      : changeDish(recipeId, now, () => ({ place: { step, round, rang: false } }))(state);
 
-export const moveToStep =
-  (recipeId: string, link: StepLink, now: number): Change =>
-  (state) => {
-    const round = Math.max(state.dishes[recipeId]?.round ?? 1, link.round ?? 1);
-    const timers = state.timers.map((timer) =>
-      timer.recipeId === recipeId ? noteCookAt(timer, link, round) : timer,
-    );
-    const moved = changeDish(recipeId, now, () => ({ step: link.order, round, upNext: null }))(
-      state,
-    );
-    return timers.every((timer) => state.timers.includes(timer)) ? moved : { ...moved, timers };
-  };
+/** A dish with an active timer is never idle, however long it marinates. */
+const isTimed = ({ timers }: SavedState, id: string) =>
+  timers.some(({ recipeId }) => recipeId === id);
 
-export function createDishes({ services: { clock }, saved, toasts }: Context) {
+export function createDishes({ services: { clock }, saved }: Context) {
   const change = (recipeId: string, changes: (dish: Dish) => Partial<Dish>) =>
     saved.update(changeDish(recipeId, clock.now(), changes));
+  let cancelWake = () => {};
 
-  /** A dish with an active timer is never idle, however long it marinates. */
+  function wakeAtNextLapse(state: SavedState) {
+    const times = Object.entries(state.dishes).flatMap(([id, dish]) =>
+      isTimed(state, id) ? [] : lapsesAt(dish),
+    );
+    cancelWake();
+    if (times.length === 0) return;
+    cancelWake = clock.after(
+      Math.min(Math.min(...times) - clock.now(), LONGEST_WAIT_MS),
+      forgetIdle,
+    );
+  }
+  saved.store.subscribe(wakeAtNextLapse);
+
   function forgetIdle() {
     const now = clock.now();
     saved.update((state) => {
       const before = Object.entries(state.dishes);
       const after = before.flatMap(([id, dish]) => {
-        const isTimed = state.timers.some(({ recipeId }) => recipeId === id);
-        const left = isTimed ? dish : afterIdling(dish, now);
+        const left = isTimed(state, id) ? dish : afterIdling(dish, now);
         return left ? [[id, left] as const] : [];
       });
       const isSame = before.every(([, dish], index) => dish === after[index]?.[1]);
       return isSame ? state : { ...state, dishes: Object.fromEntries(after) };
     });
+    wakeAtNextLapse(saved.store.getState());
   }
 
   return {
@@ -79,14 +79,6 @@ export function createDishes({ services: { clock }, saved, toasts }: Context) {
       forgetIdle();
       const now = clock.now();
       saved.update((state) => touchDish(state, recipeId, now));
-    },
-
-    /** Says so if this changes the amounts that the cook saw last. */
-    returnTo(recipeId: string, servings: number) {
-      const recipe = findRecipeEntry(recipeId);
-      if (!recipe || servingsOf(saved.store.getState(), recipe) === servings) return;
-      change(recipeId, () => ({ servings }));
-      toasts.show(t('recipe.backAtServings', { title: recipe.title, count: servings }));
     },
 
     setServings: (recipeId: string, servings: number) =>
@@ -99,9 +91,6 @@ export function createDishes({ services: { clock }, saved, toasts }: Context) {
         ticked: isTicked ? { ...others, [key]: servings } : others,
       })),
 
-    goToStep: (recipeId: string, link: StepLink) =>
-      saved.update(moveToStep(recipeId, link, clock.now())),
-
-    dismissUpNext: (recipeId: string) => change(recipeId, () => ({ upNext: null })),
+    goTo: (recipeId: string, stop: Stop) => saved.update(moveTo(recipeId, stop, clock.now())),
   };
 }

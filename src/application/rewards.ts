@@ -31,7 +31,7 @@ export function createRewards({ services: { clock }, saved, toasts }: Context, s
       titles.length > 0 &&
         t('progress.newBadge', { count: titles.length, titles: titles.join(', ') }),
     ].filter(Boolean);
-    const isCooking = Object.values(dishes).some(({ step }) => step);
+    const isCooking = Object.values(dishes).some(({ place }) => place);
     if (news.length > 0 && !isCooking) toasts.show(news.join('. '), 'reward');
   }
 

@@ -2,7 +2,7 @@ import { CommonActions, createNavigationContainerRef } from '@react-navigation/n
 import { Platform } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { findRecipeEntry } from '@/content/recipeIndex';
-import type { StepLink } from '@/domain/dish';
+import type { Stop } from '@/domain/route';
 import type { Timer } from '@/domain/timers/timer';
 import type { RootRoutes, TabRoutes } from './routes';
 
@@ -48,6 +48,8 @@ export const goBack = () => (navigation.canGoBack() ? navigation.goBack() : open
 
 export const openBoil = () => open('Boil', undefined);
 
+export const openBoilForDish = () => open('Boil', { forDish: true });
+
 export const openAddTimer = () => open('AddTimer', undefined);
 
 export const openTimer = (id: string) => open('Timer', { id });
@@ -66,18 +68,17 @@ const isTimerOverRecipe = ({ name }: Route, index: number, routes: Route[]) =>
 /** Lands on the dish's current step, unless another is named. */
 export function openRecipe(id: string, step?: number) {
   kitchen.dishes.forgetIdle();
-  const current = kitchen.saved.getState().dishes[id]?.step ?? undefined;
+  const current = kitchen.saved.getState().dishes[id]?.place?.step;
   open('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
 }
 
-export function followLink(recipeId: string, link: StepLink) {
-  kitchen.dishes.goToStep(recipeId, link);
+export function goToStop(recipeId: string, stop: Stop) {
+  kitchen.dishes.goTo(recipeId, stop);
   openRecipe(recipeId);
 }
 
-/** A step timer leads to its step, at the servings that it was started for. */
-export function openOrigin({ recipeId, step }: Timer) {
-  if (!recipeId) return;
-  if (step) kitchen.dishes.returnTo(recipeId, step.servings);
-  openRecipe(recipeId, step?.order ?? findRecipeEntry(recipeId)?.boilingStep ?? undefined);
+/** A timer leads back to its step, and changes nothing. */
+export function openOrigin({ recipeId, stop }: Timer) {
+  if (recipeId)
+    openRecipe(recipeId, stop?.step ?? findRecipeEntry(recipeId)?.boilingStep ?? undefined);
 }

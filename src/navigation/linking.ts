@@ -8,7 +8,7 @@ export const linking: LinkingOptions<RootRoutes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Home: '', Recipes: 'recipes', Timers: 'timers', Progress: 'progress' } },
-      Boil: 'boil',
+      Boil: { path: 'boil', parse: { forDish: (text: string) => text === 'true' } },
       AddTimer: 'add-timer',
       Timer: 'timers/:id',
       Recipe: { path: 'recipes/:id', parse: { step: Number } },

@@ -10,7 +10,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
-  Boil: undefined;
+  Boil: { forDish?: boolean } | undefined;
   AddTimer: undefined;
   /** Once it has ended, `ended` is its pot's id, or "timer". */
   Timer: { id: string; ended?: string };

@@ -30,6 +30,7 @@ export const typography = {
   barLabel: { ...fixedFont(600, 15, 20), ...tabular },
   figure: { ...font(700, 20, 24), ...tabular },
   largeBody: font(400, 22, 30),
+  mediumBody: font(400, 19, 26),
   body: font(400, 16, 24),
   largeLabel: font(600, 18, 24),
   label: font(600, 15, 20),

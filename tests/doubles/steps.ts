@@ -1,13 +1,17 @@
+import { dishRoute } from '@/application/dishRoute';
 import { findRecipe } from '@/content/cookbook';
 import { scaleRecipe } from '@/content/scaleRecipe';
+import { stopToTime } from '@/domain/route';
 
-const boil = { size: 'M', start: 'fridge', altitudeMetres: 0, tasteSec: 0 };
+const boil = { altitudeMetres: 0, tasteSec: 0 };
 
-export const stepsOf = (recipeId, servings = findRecipe(recipeId).baseServings) =>
-  scaleRecipe(findRecipe(recipeId), { servings, measures: 'metric', boil }).steps;
-
-/** Starts a step's timer as the recipe's page does, at the servings that the dish has. */
-export function startStep(app, recipeId, order, anotherBatch = false) {
-  const servings = app.saved.getState().dishes[recipeId]?.servings;
-  return app.timers.startStep(recipeId, stepsOf(recipeId, servings), order, anotherBatch);
+/** Taps a step's Start timer as the recipe's page does, or its Another batch for `round`. */
+export function startStep(app, recipeId, order, round = undefined) {
+  const state = app.saved.getState();
+  const recipe = findRecipe(recipeId);
+  const servings = state.dishes[recipeId]?.servings ?? recipe.baseServings;
+  const { timer } = scaleRecipe(recipe, { servings, measures: 'metric', boil }).steps[order - 1];
+  const { route, place } = dishRoute(state, recipeId);
+  const stop = round ? { step: order, round } : stopToTime(route, place, order);
+  return app.timers.startStep(recipeId, stop, timer);
 }

@@ -93,9 +93,9 @@ test('acceptance 9: Progress and badge', async ({ page, cook }) => {
   await expect(cook.button('First crack, Read a recipe, locked')).toBeVisible();
   await page.goto('/recipes/french-toast');
   await page.getByTestId('step-2').scrollIntoViewIfNeeded();
-  await expect(cook.text('+5 eggs')).toBeHidden();
+  await expect(cook.text('5 eggs earned')).toBeHidden();
   await page.getByTestId('step-5').scrollIntoViewIfNeeded();
-  await expect(cook.text('+5 eggs. New badge: First crack')).toBeVisible();
+  await expect(cook.text('5 eggs earned. New badge: First crack')).toBeVisible();
   await page.goto('/progress');
   await expect(cook.text(/^5 eggs$/)).toBeVisible();
   await expect(cook.text('1 of 41 recipes read')).toBeVisible();
@@ -152,7 +152,7 @@ test('acceptance 11: Statistics opt-in', async ({ page, cook }) => {
     await page.goto(`${host.url}/recipes/${id}/log`);
     await cook.field('Note').fill('Private words');
     await cook.tap('Save');
-    await expect(cook.text('+10 eggs')).toBeVisible();
+    await expect(cook.text('10 eggs earned')).toBeVisible();
     await cook.tap('Settings');
   }
   const toggle = page.getByRole('switch', { name: /^Help improve/ });

@@ -3,7 +3,7 @@ import { expect, test } from './support/cook';
 test('a recipe that is read is marked, and shows under recently opened', async ({ page, cook }) => {
   await page.setViewportSize({ width: 390, height: 4000 });
   await page.goto('/recipes/fried-eggs');
-  await expect(cook.text('+5 eggs')).toBeVisible();
+  await expect(cook.text('5 eggs earned')).toBeVisible();
   await cook.tap('Back');
   await expect(cook.button('Fried eggs')).toHaveAccessibleName(/, read$/);
   await cook.openTab('Recipes');

@@ -54,7 +54,10 @@ test('two Restarts undo to the time before the first', async ({ cook, openWith }
   await expect(cook.countdowns()).toHaveText(['28:44']);
 });
 
-test('four quick closes get four Undos', async ({ cook, openWith }) => {
+test('four quick closes get four Undos, which bring them back in their order', async ({
+  cook,
+  openWith,
+}) => {
   await openWith('/timers', pans(4));
   for (const index of [3, 2, 1, 0]) await cook.tap(`Close Pan ${index}`);
   await cook.wait(9);
@@ -83,8 +86,13 @@ test('minutes are taken as they are typed, and the last four timers are offered 
 }) => {
   await openWith('/timers');
   for (const minutes of ['1', '١٠', '5:49', '7½', '2']) await cook.addTimer('', minutes);
-  await expect(cook.countdowns()).toHaveText(['1:00', '2:00', '5:49', '7:30', '10:00']);
+  await expect(cook.countdowns()).toHaveText(['1:00', '10:00', '5:49', '7:30', '2:00']);
   await cook.tap('Add timer');
+  await cook.field('Minutes').fill('7.5');
+  await expect(cook.button('Start')).toHaveText('Start · 7:30');
+  await cook.field('Minutes').fill('7.30');
+  await cook.tap('Start');
+  await expect(page.getByRole('alert')).toContainText('7:30 or 7:18');
   await cook.field('Minutes').fill('9'.repeat(100_000));
   await expect(page.getByRole('alert')).toHaveText(/^Minutes .*too long/);
   await expect(cook.button('Again')).toHaveText([/^2:00/, /^7:30/, /^5:49/, /^10:00/]);
@@ -106,11 +114,53 @@ test('a timer is renamed and its time set, though another rings meanwhile', asyn
   await expect(page.getByRole('heading', { name: 'Brown rice' })).toBeVisible();
   await expect(cook.countdowns()).toHaveText(['9:30']);
   await cook.tap('Edit timer');
-  await cook.field('Minutes').fill('15');
+  await expect(cook.field('Minutes')).toHaveValue('9');
+  await expect(cook.field('Seconds')).toHaveValue('30');
+  await cook.field('Minutes').fill('15:00');
   await cook.tap('Save');
   await expect(cook.countdowns()).toHaveText(['15:00']);
   await cook.tap('Restart');
   await expect(cook.countdowns()).toHaveText(['11:00']);
+});
+
+test('a nudge is taken off the time that is left at Save, for the whole pot', async ({
+  page,
+  cook,
+  openWith,
+  boil,
+}) => {
+  await openWith('/boil');
+  await boil('Soft', 'Jammy', 'Firm');
+  await cook.tap('Edit timer');
+  for (let count = 0; count < 3; count++) await cook.tap('−15 s');
+  await cook.wait(10);
+  await cook.tap('Save · 5:20');
+  await expect(cook.countdowns()).toHaveText(['5:20', '6:35', '9:35']);
+  await cook.tap('Edit timer');
+  await cook.tap('+15 s');
+  await page.getByRole('checkbox', { name: /other eggs/ }).click();
+  await cook.tap('Save');
+  await expect(cook.countdowns()).toHaveText(['5:35', '6:35', '9:35']);
+});
+
+test('a timer that is closed on its own screen has its Undo on its card', async ({
+  cook,
+  openWith,
+}) => {
+  await openWith('/timers', pans(3));
+  await cook.tap('Pan 1');
+  await cook.tap('Close');
+  await cook.wait(30);
+  await cook.tap('Undo Pan 1');
+  await expect(cook.countdowns()).toHaveText(['9:30', '9:31', '9:32']);
+});
+
+test('Try the alarm rings after ten seconds', async ({ cook, openWith }) => {
+  await openWith('/settings');
+  await cook.tap('Try the alarm');
+  await expect(cook.countdowns()).toHaveText(['0:10']);
+  await cook.wait(10);
+  await cook.expectSounding(true);
 });
 
 test('a clock that is set back an hour and put right changes nothing', async ({ page, cook }) => {
@@ -147,18 +197,15 @@ test.describe('on a journey', () => {
 test.describe('without permission', () => {
   test.use({ permissions: [] });
 
-  test('a long list still shows the banner, and a timer that rings goes above it', async ({
+  test('a long list still shows the banner, which stays when the last timer is closed', async ({
     cook,
     openWith,
   }) => {
     const banner = cook.text(/no alert will fire in the background/i);
     await openWith('/timers', { ...pans(7), Tea: 60 });
     expect(await isUncovered(banner)).toBe(true);
-    await cook.wait(60);
-    await cook.expectSounding(true);
-    await expect(cook.button('Stop')).toHaveCount(1);
-    expect((await cook.button('Stop').boundingBox()).y).toBeLessThan(
-      (await banner.boundingBox()).y,
-    );
+    for (let count = 0; count < 8; count++) await cook.tap('Close');
+    await expect(cook.countdowns()).toHaveCount(0);
+    await expect(banner).toBeVisible();
   });
 });

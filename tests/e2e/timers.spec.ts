@@ -58,7 +58,7 @@ for (const path of [
       storedKitchen({ timers: [storedTimer('other', 'Rice', 600), storedTimer('tea', 'Tea', -5)] }),
     );
     await page.goto(path);
-    await expect(cook.button('Stop Tea')).toBeInViewport();
+    await expect(cook.button('Stop Tea').last()).toBeInViewport();
     await cook.tap('Stop Tea');
     await expect(cook.button('Stop Tea')).toHaveCount(0);
   });
@@ -75,7 +75,7 @@ test('a timer that rings under a dialog can be stopped in it', async ({ page, co
   await cook.expectSounding(false);
 });
 
-test('a step timer leads back to its step and servings, and Stop cooking closes it', async ({
+test('a step timer leads back to its step and changes nothing, and Stop cooking closes it', async ({
   page,
   cook,
 }) => {
@@ -90,7 +90,7 @@ test('a step timer leads back to its step and servings, and Stop cooking closes 
   await page.goto('/timers');
   await cook.tap('Open recipe: French toast, step 4');
   await expect(step).toBeInViewport({ ratio: 0.7 });
-  await expect(cook.text(/^3 servings$/)).toBeVisible();
+  await expect(cook.text(/^4 servings$/)).toBeVisible();
   await cook.tap('Stop cooking');
   await expect(cook.countdowns()).toHaveCount(0);
   await expect(cook.text(/^2 servings$/)).toBeVisible();
@@ -105,10 +105,10 @@ test('a double tap acts once, whatever comes to lie under it', async ({ page, co
   ];
   await cook.store(storedKitchen({ timers }));
   await page.goto('/timers');
-  await cook.button('Stop Poach').dblclick();
+  await cook.button('Stop Poach').last().dblclick();
   await cook.tap('Stop Toast');
   await cook.button('Pause Tea').dblclick();
-  await expect(cook.button('(Pause|Resume)')).toHaveText([/Resume/, /Pause/]);
+  await expect(cook.button('(Pause|Resume)')).toHaveText([/Pause/, /Resume/]);
   await cook.button('Close Tea').dblclick();
   await expect(cook.countdowns()).toHaveCount(1);
 

@@ -13,10 +13,10 @@ test.each([1, 2])(
   'a pot leads to its ice bath and a better egg, at text size %d',
   async (fontScale) => {
     const cook = await startPot({ fontScale });
-    await cook.tap('Pause', { after: 900 });
+    await cook.tap('Pause', { after: 300 });
     await cook.wait(375);
     await cook.tap('Stop Soft egg');
-    await cook.tap('Pause Firm egg', { after: 600 });
+    await cook.tap('Pause Firm egg', { after: 300 });
     await cook.tap('+1 min');
     expect([cook.title(), ...cook.countdowns()]).toEqual(['Firm egg', '5:15']);
 
@@ -53,9 +53,25 @@ test('Start waits for the altitude, and the taste can be moved', async () => {
   await cook.type('Altitude in metres', '16000');
   expect(cook.get('button', 'Start')).toBeDisabled();
   await cook.type('Altitude in metres', '1600');
-  for (const name of ['Taste', 'Longer']) await cook.tap(name);
+  for (const name of ['Adjust time', 'Longer']) await cook.tap(name);
   await cook.tap('Longer', { after: 150 });
-  expect(cook.reads()).toContain('7:30 + 1:20 altitude + 0:30 taste');
+  expect(cook.reads()).toContain('7:30 + 1:20 altitude + 0:30 adjusted');
   await cook.tap('Start');
   expect(cook.countdowns()).toEqual(['9:20']);
+});
+
+test('a weighed pot that went in early is nudged whole, and its last alarm starts the ice bath on Home', async () => {
+  const cook = await launch({ path: '/boil' });
+  for (const name of ['Jammy', 'Add to pot', 'Firm', 'By weight']) await cook.tap(name);
+  expect(cook.get('button', 'Start')).toBeDisabled();
+  await cook.type('Grams', '80');
+  for (const name of ['Start', 'Edit timer', /^−15/, 'Save']) await cook.tap(name);
+  expect(cook.countdowns()).toEqual(['8:40', '12:00']);
+
+  await cook.tap('Back');
+  await cook.wait(720);
+  await cook.tap('Ice bath');
+  expect([cook.title(), ...cook.countdowns()]).toEqual(['Home', '5:00']);
+  expect(cook.reads()).toContain('4 eggs earned');
+  expect(cook.phone.sound.sounding).toBe(false);
 });

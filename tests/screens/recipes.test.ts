@@ -26,7 +26,7 @@ test('a dish is found, scaled, read, cooked and logged, all offline', async () =
   await cook.tap('Compact');
   expect(cook.reads('alert')).toEqual([]);
   await cook.scrollToEnd();
-  expect(cook.reads('alert')).toEqual(['+5 eggs. New badge: First crack']);
+  expect(cook.reads('alert')).toEqual(['5 eggs earned. New badge: First crack']);
 
   await cook.relaunch({ path: '/recipes/french-toast' });
   expect(cook.get('radio', 'Compact')).toBeChecked();

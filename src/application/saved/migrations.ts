@@ -1,5 +1,6 @@
 import { isFields, type Fields } from './json';
 import { add, drop, edit, fieldsIn, type Migration } from './migrate';
+import { toRoutes } from './routeMigration';
 
 const toFormat2: Migration = [
   add('logLength', ({ progress }) => (isFields(progress) ? progress.cookCount : undefined)),
@@ -49,6 +50,7 @@ const toFormat3: Migration = [
       : timers,
   ),
   add('boiledPots', boiledPots),
+  ...toRoutes,
   ...['eggToRate', 'timers.*.egg.boiledAt', 'boil.size', 'boil.start'].map(drop),
 ];
 

@@ -63,7 +63,7 @@ const adjustments = {
   altitudeMetres: v.fallback(numberIn(0, MAX_ALTITUDE_METRES), 0),
 };
 
-const stepLink = orNull(v.object({ order: between(1), action: text, round: orNull(between(1)) }));
+const stop = { step: between(1), round: v.fallback(between(1), 1) };
 
 /** A timer keeps its alarm as long as its times can be read. */
 const timer = v.pipe(
@@ -79,7 +79,7 @@ const timer = v.pipe(
     runSec: between(1),
     earlierSec: v.fallback(count, 0),
     rang: v.fallback(flag, false),
-    step: orNull(v.object({ order: between(1), servings, next: stepLink, cookAt: stepLink })),
+    stop: orNull(v.object(stop)),
     egg: orNull(
       v.object({
         ...eggChoices,
@@ -103,10 +103,7 @@ const dish = v.object({
     recordOf(text, () => servings),
     {},
   ),
-  step: orNull(between(1)),
-  round: v.fallback(between(1), 1),
-  timed: v.fallback(listOf(between(1)), []),
-  upNext: stepLink,
+  place: orNull(v.object({ ...stop, rang: v.fallback(flag, false) })),
   touchedAt: moment,
 });
 

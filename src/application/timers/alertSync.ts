@@ -1,19 +1,25 @@
-import type { Timer } from '@/domain/timers/timer';
 import type { AlertPermission, StandingAlert } from '@/services/alerts/types';
 import type { Context } from '../context';
+import type { SavedState } from '../saved/state';
 import { mapTimers } from './changes';
 import { createAlertMatcher } from './matchAlerts';
 import { createCountdownMatcher } from './matchCountdowns';
 import { createSyncLoop } from './syncLoop';
 import { withTimeLimit } from './timeLimit';
+import { alarmText } from './wording';
 
 const FAILURES_BEFORE_TELLING = 3;
 /** With no timer at launch, looking for stray countdowns is not worth slowing the first screen. */
 const STRAY_CHECK_DELAY_MS = 2000;
 
 /** Leaves out the ids that syncing itself writes, or each run would ask for another. */
-const fingerprint = (timers: Timer[]) =>
-  JSON.stringify(timers.map((timer) => ({ ...timer, notificationId: 0, liveActivityId: 0 })));
+const fingerprint = (state: SavedState) =>
+  JSON.stringify(
+    state.timers.map((timer) => [
+      { ...timer, notificationId: 0, liveActivityId: 0 },
+      alarmText(state, timer),
+    ]),
+  );
 
 export type AlertSync = ReturnType<typeof createAlertSync>;
 
@@ -39,7 +45,11 @@ export function createAlertSync({ services, saved, session }: Context) {
           timer.id === timerId && timer[field] !== id ? { ...timer, [field]: id } : timer,
         ),
       );
-  const alertMatcher = createAlertMatcher(alerts, recordAs('notificationId'));
+  const alertMatcher = createAlertMatcher(
+    alerts,
+    (timer) => alarmText(saved.store.getState(), timer),
+    recordAs('notificationId'),
+  );
   const countdownMatcher = createCountdownMatcher(alerts, recordAs('liveActivityId'));
 
   /** While the stored timers cannot be read, an unknown alert may well belong to one of them. */
@@ -97,10 +107,8 @@ export function createAlertSync({ services, saved, session }: Context) {
     start() {
       alertMatcher.adopt(timersNow());
       countdownMatcher.adopt(timersNow());
-      saved.store.subscribe(({ timers }, before) => {
-        if (timers !== before.timers && fingerprint(timers) !== fingerprint(before.timers)) {
-          void request();
-        }
+      saved.store.subscribe((state, before) => {
+        if (fingerprint(state) !== fingerprint(before)) void request();
       });
       if (timersNow().length > 0) return;
       clock.after(STRAY_CHECK_DELAY_MS, () => {

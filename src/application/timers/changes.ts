@@ -1,9 +1,11 @@
 import { withBoiledEgg } from '@/domain/boil/boiledPot';
 import { potOf } from '@/domain/boil/pot';
 import type { Activity } from '@/domain/progress/rewards';
+import { isSameStop, stopToTime } from '@/domain/route';
 import { addTime, advanceTimer, moveTimer, type Move } from '@/domain/timers/moves';
-import { earnsEggs, isActive, nextStepOf, shownSeconds, type Timer } from '@/domain/timers/timer';
-import { changeDish, touchDish, withoutDish } from '../dishes';
+import { earnsEggs, isActive, shownSeconds, type Timer } from '@/domain/timers/timer';
+import { changeDish, moveTo, touchDish, withoutDish } from '../dishes';
+import { belongsTo, dishRoute } from '../dishRoute';
 import { withRewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
 import { customLabel, labelFor } from './wording';
@@ -17,21 +19,44 @@ export const mapTimers =
     return changed ? { ...state, timers: timers.filter(isActive) } : state;
   };
 
+/** Starting a stop's timer moves the place there, unless the cook is doing two things at once. */
+export const addTimers =
+  (started: Timer[], now: number): Change =>
+  (state) => {
+    const added = { ...state, timers: [...state.timers, ...started] };
+    const { recipeId, stop } = started[0] ?? {};
+    if (!recipeId || !stop) return added;
+    const { route, place } = dishRoute(state, recipeId);
+    const isBusy = state.timers.some(belongsTo(state, recipeId, place));
+    const isAnotherBatch = !isSameStop(stop, stopToTime(route, place, stop.step));
+    return isBusy || isAnotherBatch
+      ? touchDish(added, recipeId, now)
+      : moveTo(recipeId, stop, now)(added);
+  };
+
+/** Withdraws the offer of one pot, or of all. */
+export const withoutIceBath =
+  (potId?: string): Change =>
+  (state) => ({
+    ...state,
+    boiledPots: state.boiledPots.map((pot) =>
+      !potId || pot.id === potId ? { ...pot, iceBathUntil: null } : pot,
+    ),
+  });
+
 export interface Outcome {
   state: SavedState;
   /** What happened just now. */
   activities: Activity[];
 }
 
-/** Counts the round, and keeps where its alarm leads. A Restart only cooks the same round longer. */
-function completeStep(state: SavedState, timer: Timer, now: number) {
-  const { recipeId, step } = timer;
-  if (!recipeId || !step || isActive(timer)) return state;
-  return changeDish(recipeId, now, (dish) => ({
-    step: dish.step ?? step.order,
-    timed: [...dish.timed, step.order],
-    upNext: nextStepOf(timer),
-  }))(state);
+function noteRang(state: SavedState, timer: Timer, now: number) {
+  const { recipeId } = timer;
+  if (!recipeId || !belongsTo(state, recipeId, dishRoute(state, recipeId).place)(timer))
+    return state;
+  return changeDish(recipeId, now, ({ place }) => ({ place: place && { ...place, rang: true } }))(
+    state,
+  );
 }
 
 function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome {
@@ -45,7 +70,7 @@ function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome
     move === 'restart' ? { ...moved, label: labelFor(moved, moved.durationSec) } : moved;
   let state = mapTimers((timer) => (timer === stored ? after : timer))(outcome.state);
   state = touchDish(state, former.recipeId, now);
-  if (isCompleted) state = completeStep(state, moved, now);
+  if (isCompleted) state = noteRang(state, moved, now);
   const { egg } = former;
   if (!egg || !isCompleted || !earnsEggs(former)) return { ...outcome, state };
 

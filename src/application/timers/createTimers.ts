@@ -1,13 +1,13 @@
-import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
+import { recipeTitle } from '@/content/recipeIndex';
 import { beforeNextPot } from '@/domain/boil/boiledPot';
+import { BOILED_EGGS_ID } from '@/domain/boil/boilTime';
 import { potKey, type Pot } from '@/domain/boil/pot';
-import { linkAfter, roundToTime } from '@/domain/dish';
 import { firstFree } from '@/domain/firstFree';
 import { withLatest } from '@/domain/recent';
-import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
+import { isSameStop, stopAfter, type Stop } from '@/domain/route';
+import type { StepTimer } from '@/domain/scaling/scaleRecipe';
 import type { Move } from '@/domain/timers/moves';
 import {
-  isForStep,
   isRinging,
   startTimer,
   type CustomTimer,
@@ -16,19 +16,21 @@ import {
 } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Context } from '../context';
-import { moveToStep, servingsOf } from '../dishes';
+import { moveTo } from '../dishes';
+import { belongsTo, dishRoute } from '../dishRoute';
 import type { Rewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
 import {
   applyMove,
   editTimer,
   finishDish,
-  mapTimers,
+  addTimers,
+  withoutIceBath,
   type Outcome,
   type TimerEdit,
 } from './changes';
 import { createLimit } from './limit';
-import { customPlan, iceBathPlan, potPlans } from './plans';
+import { BOILING_STOP, customPlan, ICE_BATH_STOP, iceBathPlan, potPlans } from './plans';
 import type { Ticker } from './ticker';
 import { createUndo } from './undo';
 import { numbered } from './wording';
@@ -67,7 +69,7 @@ export function createTimers(
     // The time keeps it behind the cards of ended timers, which are no longer stored.
     const first = Math.max(now, ...timers.map(({ listOrder }) => listOrder + 1));
     const started = plans.map((plan, index) => startTimer(plan, device.uuid(), first + index, now));
-    saved.update((state) => alongside({ ...state, timers: [...state.timers, ...started] }));
+    saved.update((state) => alongside(addTimers(started, now)(state)));
     afterStart();
     return started[0];
   }
@@ -81,6 +83,10 @@ export function createTimers(
 
   const moveAll = (matches: (timer: Timer) => boolean, move: Move) =>
     perform((state, now) => applyMove(state, matches, move, now));
+
+  /** Stops a timer, or those of a pot's eggs that are ringing. */
+  const stopAlarm = (id: string) =>
+    moveAll((timer) => [timer.id, timer.egg?.potId].includes(id), 'stop');
 
   return {
     undo,
@@ -96,68 +102,75 @@ export function createTimers(
     tryAlarm: () =>
       start([customPlan({ label: t('timers.alarmTest'), durationSec: ALARM_TEST_SEC })]),
 
-    startPot({ size, start: from, levels }: Pot) {
+    /** With `forDish` it is the boiling step of the recipe for boiled eggs. */
+    startPot({ size, start: from, levels }: Pot, forDish = false) {
       const pot = { size, start: from, levels: [...levels].sort((a, b) => a - b) };
       const { timers, boil } = saved.store.getState();
       const number = firstFree((each) => timers.some(({ egg }) => egg?.pot === each));
+      const plans = potPlans(pot, boil, device.uuid(), number);
       const now = clock.now();
-      return start(potPlans(pot, boil, device.uuid(), number), (state) => ({
-        ...state,
-        recentPots: withLatest(state.recentPots, pot, RECENT_POTS, potKey),
-        boiledPots: beforeNextPot(state.boiledPots, state.timers, now),
-      }));
-    },
-
-    /** Stops those of the pot's eggs that are ringing. */
-    startIceBath(potId: string) {
-      current();
-      moveAll(({ egg }) => egg?.potId === potId, 'stop');
-      return start([iceBathPlan()], (state) => ({
-        ...state,
-        boiledPots: state.boiledPots.map((pot) =>
-          pot.id === potId ? { ...pot, iceBathUntil: null } : pot,
-        ),
-      }));
-    },
-
-    /** Makes it the current step. One that is being timed gets a second timer only as another batch. */
-    startStep(recipeId: string, steps: ScaledStep[], order: number, anotherBatch = false) {
-      const state = saved.store.getState();
-      const isSibling = (timer: Timer) => isForStep(timer, recipeId, order);
-      const siblings = state.timers.filter(isSibling);
-      const recipe = findRecipeEntry(recipeId);
-      const scaled = steps[order - 1];
-      if (!recipe || !scaled?.timer || (siblings.length > 0 && !anotherBatch)) return undefined;
-      const { timer, action } = scaled;
-
-      const batch = firstFree((each) =>
-        siblings.some(({ label }) => label === numbered(timer.label, each)),
+      return start(
+        forDish ? plans.map((plan) => ({ ...plan, stop: BOILING_STOP })) : plans,
+        (state) => ({
+          ...state,
+          recentPots: withLatest(state.recentPots, pot, RECENT_POTS, potKey),
+          boiledPots: beforeNextPot(state.boiledPots, state.timers, now),
+        }),
       );
-      const round = roundToTime(state.dishes[recipeId], scaled, siblings.length);
-      const next = linkAfter(steps, order, round);
-      const step = { order, servings: servingsOf(state, recipe), next, cookAt: null };
+    },
+
+    stopAlarm,
+
+    startIceBath(potId: string) {
+      stopAlarm(potId);
+      const place = saved.store.getState().dishes[BOILED_EGGS_ID]?.place;
+      const isDishWaiting = place?.rang && isSameStop(place, BOILING_STOP);
+      return start(
+        [{ ...iceBathPlan(), stop: isDishWaiting ? ICE_BATH_STOP : null }],
+        withoutIceBath(potId),
+      );
+    },
+
+    /** A stop has one timer at a time. */
+    startStep(recipeId: string, stop: Stop, { label, seconds }: StepTimer) {
+      const state = saved.store.getState();
+      if (state.timers.some(belongsTo(state, recipeId, stop))) return undefined;
+      const batch = firstFree((each) =>
+        state.timers.some(
+          (timer) => timer.recipeId === recipeId && timer.label === numbered(label, each),
+        ),
+      );
       const plan = {
-        label: numbered(timer.label, batch),
-        durationSec: timer.seconds,
+        label: numbered(label, batch),
+        durationSec: seconds,
         recipeId,
-        step,
+        stop,
         egg: null,
       };
-      // An earlier batch must not announce the round that has just gone on.
-      const shareNext = mapTimers((each) =>
-        each.step && isSibling(each) ? { ...each, step: { ...each.step, next } } : each,
-      );
-      const moveHere = moveToStep(recipeId, { order, action, round: null }, clock.now());
-      return start([plan], (after) => moveHere(shareNext(after)));
+      const isIceBath = recipeId === BOILED_EGGS_ID && isSameStop(stop, ICE_BATH_STOP);
+      return start([plan], isIceBath ? withoutIceBath() : undefined);
+    },
+
+    /** Goes to the following stop, and stops the alarm of the one that is left. */
+    nextStep(recipeId: string) {
+      const state = current();
+      const { route, place } = dishRoute(state, recipeId);
+      const next = stopAfter(route, place);
+      if (!next) return;
+      moveAll(belongsTo(state, recipeId, place), 'stop');
+      saved.update(moveTo(recipeId, next, clock.now()));
     },
 
     move(id: string, move: Move) {
       const timer = current().timers.find((each) => each.id === id);
       const act = () => moveAll((each) => each.id === id, move);
       if (!timer || isRinging(timer) || (move !== 'restart' && move !== 'close')) return act();
-      const { recipeId, step, label } = timer;
+      const { recipeId, stop, egg, label } = timer;
       const watches = ({ timers, dishes }: SavedState) => ({
-        timers: timers.filter((each) => each.id === id || isForStep(each, recipeId, step?.order)),
+        timers: timers.filter(
+          (each) =>
+            each.id === id || (!egg && each.recipeId === recipeId && isSameStop(each.stop, stop)),
+        ),
         rest: recipeId !== null && recipeId in dishes,
       });
       undo.offer(

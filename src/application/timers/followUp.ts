@@ -1,22 +1,28 @@
 import { isOver } from '@/domain/boil/boiledPot';
 import { isLastEgg } from '@/domain/boil/pot';
-import type { StepLink } from '@/domain/dish';
-import { isRinging, nextStepOf, type Timer } from '@/domain/timers/timer';
+import { isRinging, type Timer } from '@/domain/timers/timer';
+import { nameStop, type NamedStop } from '../dishRoute';
 import type { SavedState } from '../saved/state';
 
-/** What an alarm leads on to. */
+/** What an alarm leads on to. An egg's `alarmId` is its pot's, as going on takes all its eggs out. */
 export type FollowUp =
-  | { kind: 'iceBath'; potId: string }
-  | ({ kind: 'nextStep'; timerId: string; recipeId: string } & StepLink);
+  { kind: 'iceBath'; potId: string } | ({ kind: 'nextStep'; alarmId: string } & NamedStop);
+
+/** Of a pot's eggs only the last leads on, until the ice bath has been started. */
+function leadsOn({ timers, boiledPots }: SavedState, timer: Timer) {
+  const pot = boiledPots.find(({ id }) => id === timer.egg?.potId);
+  return !timer.egg || isLastEgg(timers, timer) || (!!pot?.iceBathUntil && isOver(pot, timers));
+}
+
+/** The stop that follows a timer's own. */
+export const nextStopOf = (state: SavedState, timer: Timer) =>
+  leadsOn(state, timer) ? nameStop(state, timer.recipeId, timer.stop, 1) : null;
 
 /** For a timer that is ringing, or as it was when it was ended. */
-export function followUpOf({ timers, boiledPots }: SavedState, timer: Timer): FollowUp | null {
-  const { id: timerId, recipeId, egg } = timer;
-  if (!isRinging(timer)) return null;
-  const next = nextStepOf(timer);
-  if (next && recipeId) return { kind: 'nextStep', timerId, recipeId, ...next };
-  if (!egg) return null;
-  const pot = boiledPots.findLast(({ id }) => id === egg.potId);
-  const isLast = isLastEgg(timers, timer) || (pot?.iceBathUntil && isOver(pot, timers));
-  return isLast ? { kind: 'iceBath', potId: egg.potId } : null;
+export function followUpOf(state: SavedState, timer: Timer): FollowUp | null {
+  if (!isRinging(timer) || !leadsOn(state, timer)) return null;
+  const next = nextStopOf(state, timer);
+  if (next && state.dishes[next.recipeId])
+    return { kind: 'nextStep', alarmId: timer.egg?.potId ?? timer.id, ...next };
+  return timer.egg && { kind: 'iceBath', potId: timer.egg.potId };
 }

@@ -1,6 +1,5 @@
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import type { StandingAlert, TimerAlerts } from '@/services/alerts/types';
-import { alarmText } from './wording';
 
 /** Waits for every call, so that none is still under way when the next run looks. */
 async function succeeded(calls: Promise<unknown>[]) {
@@ -10,6 +9,7 @@ async function succeeded(calls: Promise<unknown>[]) {
 /** Leaves one alert for each running timer. A ringing one keeps the repeats that it has. */
 export function createAlertMatcher(
   alerts: TimerAlerts,
+  alarmText: (timer: Timer) => { title: string; body: string },
   record: (timerId: string, notificationId: string | null) => void,
 ) {
   /** Every alert not yet cancelled, since the system's list can leave out one that is sounding. */

@@ -1,4 +1,5 @@
 import { donenessLevels } from '@/content/doneness';
+import { findRecipeEntry } from '@/content/recipeIndex';
 import {
   BOILED_EGGS_ID,
   boilTime,
@@ -9,6 +10,10 @@ import type { Pot } from '@/domain/boil/pot';
 import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { customLabel, numbered } from './wording';
+
+const boilingStep = findRecipeEntry(BOILED_EGGS_ID)?.boilingStep ?? 1;
+export const BOILING_STOP = { step: boilingStep, round: 1 };
+export const ICE_BATH_STOP = { step: boilingStep + 1, round: 1 };
 
 /** Each level in a pot with the time that it takes today, soonest first. */
 export const potEggs = (pot: Pot, boil: BoilAdjustments) =>
@@ -26,7 +31,7 @@ export const potPlans = (
     label: numbered(t('timers.eggLabel', { name }), number),
     durationSec: seconds,
     recipeId: BOILED_EGGS_ID,
-    step: null,
+    stop: null,
     egg: {
       ...boil,
       size: pot.size,
@@ -43,7 +48,7 @@ export const customPlan = (custom: CustomTimer): TimerPlan => ({
   label: customLabel(custom),
   durationSec: custom.durationSec,
   recipeId: null,
-  step: null,
+  stop: null,
   egg: null,
 });
 

@@ -1,18 +1,14 @@
 import { findDoneness } from '@/content/doneness';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import type { EggChoice, EggSize } from '@/domain/boil/boilTime';
-import type { StepLink } from '@/domain/dish';
 import { EGGS_FOR } from '@/domain/progress/rewards';
 import type { Measures } from '@/domain/scaling/options';
 import { clockText } from '@/domain/timers/clockText';
-import {
-  isRinging,
-  nextStepOf,
-  type CustomTimer,
-  type Timer,
-  type TimerPlan,
-} from '@/domain/timers/timer';
+import { isRinging, type CustomTimer, type Timer, type TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
+import { nameStop, type NamedStop } from '../dishRoute';
+import type { SavedState } from '../saved/state';
+import { nextStopOf } from './followUp';
 
 /** "Jammy 7:30", kept on one line. */
 export const eggText = ({ name, seconds }: { name: string; seconds: number }) =>
@@ -50,29 +46,33 @@ export const endedText = (timer: Timer) => t(isRinging(timer) ? 'timers.stopped'
 export const earnedText = (eggsBoiled: number) =>
   t('progress.earned', { eggs: eggsBoiled * EGGS_FOR.eggBoiled });
 
+/** "step 3", or "step 3, round 2" */
+export const stopText = ({ step, round, isRepeated }: NamedStop) =>
+  t(isRepeated ? 'timers.stepInRound' : 'timers.step', { step, round });
+
 /** "Shakshuka, step 3". Null for a custom timer. */
-export function originText({ recipeId, step }: TimerPlan): string | null {
+export function originText(state: SavedState, { recipeId, stop }: TimerPlan): string | null {
   const title = findRecipeEntry(recipeId)?.title;
-  if (!title) return null;
-  return step ? t('timers.atStep', { title, order: step.order }) : title;
+  const named = nameStop(state, recipeId, stop);
+  return title && named ? `${title}, ${stopText(named)}` : (title ?? null);
 }
 
-export const nextText = ({ action, round }: StepLink) =>
-  round ? t('timers.nextRound', { action, round }) : t('timers.next', { action });
+export const nextText = ({ action, round, isRepeated }: NamedStop) =>
+  t(isRepeated ? 'timers.nextInRound' : 'timers.next', { action, round });
 
 /** What a ringing timer says, in the app and on its alert. */
-export function alarmText(timer: TimerPlan): { title: string; body: string } {
+export function alarmText(state: SavedState, timer: Timer): { title: string; body: string } {
   const { egg, label } = timer;
+  const next = nextStopOf(state, timer);
   const name = egg && findDoneness(egg.level)?.name;
   if (name) {
     const { pot } = egg;
     const takeOut = pot > 1 ? t('timers.takeOutOf', { name, pot }) : t('timers.takeOut', { name });
     return label === numbered(t('timers.eggLabel', { name }), pot)
-      ? { title: takeOut, body: t('timers.intoIceBath') }
-      : { title: label, body: takeOut };
+      ? { title: takeOut, body: next ? nextText(next) : t('timers.intoIceBath') }
+      : { title: label, body: next ? `${takeOut}. ${nextText(next)}` : takeOut };
   }
-  const dish = timer.step && findRecipeEntry(timer.recipeId)?.title;
-  const next = nextStepOf(timer);
+  const dish = timer.stop && findRecipeEntry(timer.recipeId)?.title;
   return {
     title: dish ? `${label} · ${dish}` : label,
     body: next ? nextText(next) : t('timers.timeIsUp'),

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { layout } from '@/theme';
 import { RingingBar } from '../timers/RingingBar';
-import { useAlarmRows } from '../timers/useAlarmRows';
+import { MOST_ALARM_ROWS, useAlarmRows } from '../timers/useAlarmRows';
 import { DocumentTitle } from './DocumentTitle';
 import { Header, type Props as HeaderProps } from './Header';
 import { CoveredBy, useCoveredHeight } from './Page';
@@ -26,7 +26,8 @@ const WhileFocused = ({ children }: { children: ReactNode }) => (useIsFocused() 
 
 /** The ringing bar takes its room from the foot of the page, so nothing on the page moves for it. */
 function Content({ exceptId, children }: { exceptId?: string; children: ReactNode }) {
-  const rows = useAlarmRows(exceptId);
+  // A covered screen keeps no rows, so a cook who comes back finds none that were stopped elsewhere.
+  const rows = useAlarmRows(useIsFocused() ? MOST_ALARM_ROWS : 0, exceptId);
   const covered = useCoveredHeight();
   return (
     <>

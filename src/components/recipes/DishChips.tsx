@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { nameStop } from '@/application/dishRoute';
 import { useSaved } from '@/application/kitchen';
+import type { SavedState } from '@/application/saved/state';
+import { stopText } from '@/application/timers/wording';
 import { recipeTitle } from '@/content/recipeIndex';
-import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
 import { layout, useSurfaces } from '@/theme';
 import { chipStyles } from '../common/Chip';
@@ -11,26 +14,34 @@ import { Touchable } from '../common/Touchable';
 
 /** The dishes that are being cooked, in the order in which they were begun. */
 export const useCookingDishes = (exceptId?: string) =>
-  Object.entries(useSaved((state) => state.dishes)).flatMap(([id, { step }]) =>
-    step && id !== exceptId ? [{ id, step }] : [],
+  useSaved(
+    useShallow(({ dishes }) =>
+      Object.keys(dishes).filter((id) => dishes[id]?.place && id !== exceptId),
+    ),
   );
 
+function chipText(state: SavedState, id: string) {
+  const place = nameStop(state, id, state.dishes[id]?.place ?? null);
+  return place ? `${recipeTitle(id)} · ${stopText(place)}` : recipeTitle(id);
+}
+
 interface Props {
-  dishes: ReturnType<typeof useCookingDishes>;
+  dishes: string[];
   /** Keeps its text at one size, so that large text leaves the next dish in view. */
   inBar?: boolean;
 }
 
 export function DishChips({ dishes, inBar }: Props) {
   const surfaces = useSurfaces();
-  return dishes.map(({ id, step }) => (
+  const titles = useSaved(useShallow((state) => dishes.map((id) => chipText(state, id))));
+  return dishes.map((id, index) => (
     <Touchable
       key={id}
       onPress={() => openRecipe(id)}
       style={[surfaces.card, chipStyles.pill, layout.tightRow, styles.chip]}
     >
       <Text variant={inBar ? 'barLabel' : 'label'} style={layout.shrink}>
-        {t('recipe.atStep', { title: recipeTitle(id), step })}
+        {titles[index]}
       </Text>
       {!inBar && <Icon name="chevron-forward" />}
     </Touchable>

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { alarmText } from '@/application/timers/wording';
+import type { Timer } from '@/domain/timers/timer';
 import { AlertText } from '../common/AlertText';
 import { useRingingTimers } from './useAlarmRows';
+import { useAlarmText } from './useTimerText';
+
+function Announcement({ timer }: { timer: Timer }) {
+  const { title, body } = useAlarmText(timer);
+  return <AlertText style={styles.unseen}>{`${title}. ${body}`}</AlertText>;
+}
 
 /** Tells a screen reader of each alarm once, whichever screen is open. */
 export function AlarmAnnouncer() {
-  const ringing = useRingingTimers();
-  return ringing.map((timer) => {
-    const { title, body } = alarmText(timer);
-    return <AlertText key={timer.id} style={styles.unseen}>{`${title}. ${body}`}</AlertText>;
-  });
+  return useRingingTimers().map((timer) => <Announcement key={timer.id} timer={timer} />);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSaved } from '@/application/kitchen';
-import { alarmText } from '@/application/timers/wording';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
@@ -10,6 +9,7 @@ import { Touchable } from '../common/Touchable';
 import { Countdown } from './Countdown';
 import { FollowUpButton, useFollowUp } from './FollowUpButton';
 import { MoveButton } from './MoveButton';
+import { useAlarmText } from './useTimerText';
 
 interface Props extends Pick<ViewProps, 'style'> {
   timer: Timer;
@@ -26,9 +26,10 @@ export function AlarmRow({ timer, more, brief, onLeave, style }: Props) {
   const rings = useSaved(({ timers }) =>
     timers.some((each) => each.id === timer.id && isRinging(each)),
   );
+  const { title } = useAlarmText(timer);
   const followUp = useFollowUp(timer);
   // The words of a next step need a line to themselves.
-  const isStacked = !!timer.step && !brief && !isWide;
+  const isStacked = !!timer.stop && !brief && !isWide;
 
   function open() {
     if (!rings) return;
@@ -48,7 +49,7 @@ export function AlarmRow({ timer, more, brief, onLeave, style }: Props) {
           numberOfLines={brief ? 1 : 2}
           style={isStacked && layout.fill}
         >
-          {brief ? timer.label : alarmText(timer).title}
+          {brief ? timer.label : title}
         </Text>
         <Text variant="barLabel" color="onAccent" numberOfLines={1}>
           {rings ? (

@@ -22,6 +22,8 @@ function StateMark({ timer }: { timer: Timer }) {
 
 interface Props extends Pick<ViewProps, 'style'> {
   timer: Timer;
+  /** Shown in place of the timer's own. */
+  label?: string;
   hasEnded?: boolean;
   /** For a bar, which must stay low with large text too. */
   brief?: boolean;
@@ -29,21 +31,21 @@ interface Props extends Pick<ViewProps, 'style'> {
 }
 
 /** A long label is cut short, so that the chip's size never follows its words or its time. */
-export function TimerChip({ timer, hasEnded, brief, onLeave, style }: Props) {
+export function TimerChip({ timer, label = timer.label, hasEnded, brief, onLeave, style }: Props) {
   const surfaces = useSurfaces();
   const isOneLine = useFontScale() > 1 && brief;
   const isLong = useCountdownLength(timer) > LONGEST_LARGE;
   const ringing = isRinging(timer) && !hasEnded;
   const color = ringing ? 'onAccent' : 'text';
   const chip = [surfaces.card, layout.tightRow, chipStyles.pill, styles.chip, style];
-  const label = (
+  const name = (
     <Text
       variant={isOneLine ? 'barLabel' : 'caption'}
       color={color}
       numberOfLines={1}
       style={layout.shrink}
     >
-      {timer.label}
+      {label}
     </Text>
   );
 
@@ -52,7 +54,7 @@ export function TimerChip({ timer, hasEnded, brief, onLeave, style }: Props) {
       <View style={[chip, styles.ended]}>
         <Icon name="checkmark-circle" color="textSecondary" />
         <View style={styles.stacked}>
-          {label}
+          {name}
           <Text variant="figure" color="textSecondary" numberOfLines={1}>
             {endedText(timer)}
           </Text>
@@ -70,7 +72,7 @@ export function TimerChip({ timer, hasEnded, brief, onLeave, style }: Props) {
     >
       <StateMark timer={timer} />
       <View style={isOneLine ? styles.line : styles.stacked}>
-        {label}
+        {name}
         <Countdown
           timer={timer}
           variant="figure"

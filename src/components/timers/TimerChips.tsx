@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '@/theme';
+import { spacing } from '@/theme';
 import { Section } from '../common/Section';
 import { useHasLargeText } from '../layout/largeText';
 import { TimerChip } from './TimerChip';
@@ -16,7 +16,7 @@ export function TimerChips({ title, exceptId }: Props) {
   if (rows.length === 0) return null;
   return (
     <Section title={title}>
-      <View style={[layout.wrap, styles.row]}>
+      <View style={styles.row}>
         {rows.map((row) => (
           <TimerChip key={row.timer.id} {...row} style={isOnePerRow ? styles.whole : styles.half} />
         ))}
@@ -26,7 +26,12 @@ export function TimerChips({ title, exceptId }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 0, justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    justifyContent: 'space-between',
+  },
   half: { width: '48.75%' },
   whole: { width: '100%' },
 });

@@ -12,11 +12,11 @@ export const useRingingTimers = () =>
   useSaved(useShallow(({ timers }) => timers.filter(isRinging)));
 
 /** The timers that have a row in the ringing bar, each as it was when it last rang. */
-export function useAlarmRows(exceptId?: string, most = MOST_ALARM_ROWS) {
+export function useAlarmRows(most = MOST_ALARM_ROWS, exceptId?: string) {
   const isCramped = useIsCramped();
   const ringing = useRingingTimers();
   const [shown, setShown] = useState<Timer[]>([]);
-  const rows = nextAlarmRows(shown, ringing, isCramped ? 1 : most, exceptId);
+  const rows = nextAlarmRows(shown, ringing, isCramped ? Math.min(1, most) : most, exceptId);
   if (!shallow(rows, shown)) setShown(rows);
-  return shown;
+  return rows;
 }

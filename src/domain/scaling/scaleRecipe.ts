@@ -26,11 +26,16 @@ export interface Tables {
   inUsWords: Reword;
 }
 
+export interface StepTimer {
+  seconds: number;
+  label: string;
+}
+
 export interface ScaledStep extends Record<ViewMode, Span[]> {
   order: number;
   imageKey: string;
   action: string;
-  timer: { seconds: number; label: string } | null;
+  timer: StepTimer | null;
   choosesDoneness: boolean;
   rounds: StepRounds;
 }

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { BoilConditions } from '../boil/boilTime';
-import type { StepLink } from '../dish';
+import type { Stop } from '../route';
 
 export const MAX_ACTIVE_TIMERS = 10;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
@@ -20,24 +20,13 @@ export interface Egg extends BoilConditions {
   isRewarded: boolean;
 }
 
-export interface TimedStep {
-  order: number;
-  servings: number;
-  /** Null after a recipe's last step. */
-  next: StepLink | null;
-  /** The cook's current step, while that lies beyond `next`. */
-  cookAt: StepLink | null;
-}
-
-/** Where a step timer's alarm leads. */
-export const nextStepOf = ({ step }: TimerPlan) => step?.cookAt ?? step?.next ?? null;
-
 /** What a timer is for. It stays the same through restarts. */
 export interface TimerPlan {
   label: string;
   durationSec: number;
   recipeId: string | null;
-  step: TimedStep | null;
+  /** Where on its dish's route it belongs. */
+  stop: Stop | null;
   egg: Egg | null;
 }
 
@@ -111,6 +100,3 @@ export const soonestFirst = (timers: Timer[]) => {
   const end = ({ endsAt }: Timer) => (endsAt ? Date.parse(endsAt) : Number.MAX_SAFE_INTEGER);
   return [...timers].sort((a, b) => end(a) - end(b));
 };
-
-export const isForStep = ({ recipeId, step }: TimerPlan, id: string | null, order?: number) =>
-  step !== null && recipeId === id && step.order === order;

@@ -10,13 +10,14 @@ import type { PotChoice } from './usePot';
 
 interface Props {
   choice: PotChoice;
+  forDish?: boolean;
   /** What Start is waiting for. */
   wanting: string | null;
   /** The sum and Add to pot are on the page. */
   isBare: boolean;
 }
 
-export function BoilDock({ choice, wanting, isBare }: Props) {
+export function BoilDock({ choice, forDish, wanting, isBare }: Props) {
   const { pot, eggs, picked } = choice;
   const details = wanting ? (
     <Text variant="caption" color="textDanger">
@@ -38,7 +39,7 @@ export function BoilDock({ choice, wanting, isBare }: Props) {
               : withTime(t('timers.form.start'), wanting ? null : picked.seconds)
           }
           disabled={!!wanting}
-          onPress={() => showStarted(kitchen.timers.startPot(pot))}
+          onPress={() => showStarted(kitchen.timers.startPot(pot, forDish))}
         />
       )}
     </Dock>

@@ -7,6 +7,7 @@ import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
 import { donenessLevels } from '@/content/doneness';
 import { boilTime, LAST_SOFT_LEVEL } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
 import { layout, spacing } from '@/theme';
 import { Adjustments } from './Adjustments';
 import { BoilDock } from './BoilDock';
@@ -18,7 +19,7 @@ import { AddToPot, PotSum } from './PotSum';
 import { useAltitudeField } from './useAltitudeField';
 import { usePot } from './usePot';
 
-export function BoilScreen() {
+export function BoilScreen({ route }: ScreenProps<'Boil'>) {
   const choice = usePot();
   const altitude = useAltitudeField();
   const isTextHuge = useIsTextHuge();
@@ -29,7 +30,14 @@ export function BoilScreen() {
     <Screen
       staysAwake
       title={t('boil.title')}
-      dock={<BoilDock choice={choice} wanting={wanting} isBare={isTextHuge} />}
+      dock={
+        <BoilDock
+          choice={choice}
+          forDish={route.params?.forDish}
+          wanting={wanting}
+          isBare={isTextHuge}
+        />
+      }
     >
       <Page>
         <View>

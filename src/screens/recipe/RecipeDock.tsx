@@ -1,66 +1,94 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
+import { IconButton } from '@/components/common/IconButton';
 import { Dock } from '@/components/layout/Dock';
+import { useLinesHeight } from '@/components/layout/largeText';
 import { useIsCramped } from '@/components/layout/useIsCramped';
-import { nextLink, NOT_COOKING, type StepLink } from '@/domain/dish';
+import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
+import { stopAfter } from '@/domain/route';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
-import { layout, size, spacing, useFontScale } from '@/theme';
+import { layout, radius, size, useFontScale } from '@/theme';
+import type { ScrollTracker } from './scrollTracker';
 import { SoonestTimers } from './SoonestTimers';
+import type { Cooking } from './useCooking';
 
 interface Props {
-  recipeId: string;
+  cooking: Cooking;
   steps: ScaledStep[];
   showsTimers: boolean;
-  onGoTo: (link: StepLink | null) => void;
+  scroll: ScrollTracker;
 }
 
-export function RecipeDock({ recipeId, steps, showsTimers, onGoTo }: Props) {
-  const dish = useSaved(({ dishes }) => dishes[recipeId]) ?? NOT_COOKING;
+export function RecipeDock({
+  cooking: { recipeId, route, place },
+  steps,
+  showsTimers,
+  scroll,
+}: Props) {
   const isCramped = useIsCramped();
+  const inBar = useIsTextHuge();
+  const twoLines = useLinesHeight(2);
   // On a short screen the timers stand beside the buttons, if there is width for it.
   const fitsOneRow = useWindowDimensions().width / useFontScale() >= size.oneRowDock && isCramped;
   const timers = showsTimers && (
     <SoonestTimers most={isCramped ? 1 : 2} style={fitsOneRow && layout.fill} />
   );
-  const next = nextLink(steps, dish);
-  const logIt = () => openLogEntry(recipeId);
-  const nextTitle = next?.round
-    ? t('recipe.nextRound', { round: next.round })
-    : t('recipe.nextStep');
+  const [previous, next] = [stopAfter(route, place, -1), stopAfter(route, place)];
+  const main = {
+    inBar,
+    lines: 2,
+    style: [layout.fill, { height: inBar ? size.button : twoLines }],
+  };
+  const madeThis = { title: t('recipe.madeThis'), onPress: () => openLogEntry(recipeId) };
+
+  function goOn() {
+    kitchen.timers.nextStep(recipeId);
+    // A step that repeats by itself stays the current one, and may have been scrolled away.
+    if (place && next?.step === place.step) scroll.showStep(place.step);
+  }
+
+  // Each has its own key, so that a double tap never counts on the button that takes its place.
+  const mainButton = !place ? (
+    <Button key="start" {...main} title={t('recipe.startCooking')} onPress={goOn} />
+  ) : next ? (
+    <Button
+      key="next"
+      {...main}
+      repeatable
+      title={
+        next.round > place.round
+          ? t('recipe.nextRound', { round: next.round })
+          : t('recipe.nextStep', { action: steps[next.step - 1]?.action ?? '' })
+      }
+      onPress={goOn}
+    />
+  ) : (
+    <Button key="made" {...main} {...madeThis} />
+  );
 
   return (
     <Dock details={!fitsOneRow && timers}>
       {fitsOneRow && timers}
-      {next ? (
-        <>
-          {/* Its words keep one size, so that large text leaves the dock a single row. */}
-          <Touchable onPress={logIt} style={[layout.centred, styles.aside]}>
-            <Text variant="barLabel" color="textAction">
-              {t('recipe.madeThis')}
-            </Text>
-          </Touchable>
-          <Button
-            // Start cooking is another button, so that a double tap on it does not skip step 1.
-            key={dish.step ? 'next' : 'start'}
-            repeatable={!!dish.step}
-            title={dish.step ? nextTitle : t('recipe.startCooking')}
-            onPress={() => onGoTo(next)}
-            style={styles.main}
-          />
-        </>
+      {place ? (
+        <IconButton
+          ringed
+          icon="arrow-back"
+          label={t('recipe.previousStep')}
+          disabled={!previous}
+          onPress={() => previous && kitchen.dishes.goTo(recipeId, previous)}
+          style={styles.previous}
+        />
       ) : (
-        <Button grow={1} title={t('recipe.madeThis')} onPress={logIt} />
+        <Button inBar variant="plain" {...madeThis} />
       )}
+      {mainButton}
     </Dock>
   );
 }
 
 const styles = StyleSheet.create({
-  aside: { paddingHorizontal: spacing.sm },
-  main: { flex: 1, paddingHorizontal: spacing.sm },
+  previous: { width: size.button, borderRadius: radius.control },
 });

@@ -5,16 +5,18 @@ import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { usePageProps } from '@/components/layout/Page';
-import type { StepLink } from '@/domain/dish';
 import type { Recipe } from '@/domain/recipe';
+import { stopAfter } from '@/domain/route';
 import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
+import { openLogEntry } from '@/navigation/actions';
 import { layout, size, spacing, useSurfaces } from '@/theme';
 import { Intro } from './Intro';
 import { RichText } from './RichText';
 import { stepName, type ScrollTracker } from './scrollTracker';
 import { StepCard } from './StepCard';
 import { TrackedView } from './TrackedView';
+import type { Cooking } from './useCooking';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
 interface Props {
@@ -23,21 +25,20 @@ interface Props {
   scroll: ScrollTracker;
   /** False while the steps are below the fold, where they can come a moment later. */
   needsSteps: boolean;
-  onGoTo: (link: StepLink | null) => void;
+  cooking: Cooking;
   /** What stands between the introduction and the steps. */
   children: ReactNode;
 }
 
 const SCROLL_CHECK_MS = 100;
 
-export function RecipePage({ recipe, scaled, scroll, needsSteps, onGoTo, children }: Props) {
+export function RecipePage({ recipe, scaled, scroll, needsSteps, cooking, children }: Props) {
   const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
   const viewMode = useSaved(({ settings }) => settings.viewMode);
-  const isCooking = useSaved(
-    ({ dishes, timers }) =>
-      !!dishes[recipe.id]?.step || timers.some(({ recipeId }) => recipeId === recipe.id),
-  );
+  const { route, place } = cooking;
+  const hasTimers = useSaved(({ timers }) => timers.some(({ recipeId }) => recipeId === recipe.id));
+  const isCooking = !!place || hasTimers;
   const { height } = useWindowDimensions();
   const [inView, setInView] = useState(['intro']);
   const hasSteps = useIsPastFirstRender() || needsSteps;
@@ -64,13 +65,11 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, onGoTo, childre
   const cards = steps.map((step) => (
     <TrackedView key={step.order} scroll={scroll} name={stepName(step.order)}>
       <StepCard
-        recipeId={recipe.id}
-        steps={steps}
+        cooking={cooking}
         step={step}
         viewMode={viewMode}
         inView={inView.includes(stepName(step.order))}
-        onGoTo={onGoTo}
-        onShow={() => scroll.showStep(step.order)}
+        scroll={scroll}
       />
     </TrackedView>
   ));
@@ -112,12 +111,20 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, onGoTo, childre
                   </Section>
                 </TrackedView>
                 {isCooking && (
-                  <Button
-                    variant="plain"
-                    title={t('recipe.stopCooking')}
-                    onPress={() => kitchen.timers.stopCooking(recipe.id)}
-                    style={styles.stop}
-                  />
+                  <View style={[layout.wrap, styles.ending]}>
+                    <Button
+                      variant="plain"
+                      title={t('recipe.stopCooking')}
+                      onPress={() => kitchen.timers.stopCooking(recipe.id)}
+                    />
+                    {place && stopAfter(route, place) && (
+                      <Button
+                        variant="plain"
+                        title={t('recipe.madeThis')}
+                        onPress={() => openLogEntry(recipe.id)}
+                      />
+                    )}
+                  </View>
                 )}
               </View>
             </Section>
@@ -130,5 +137,5 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, onGoTo, childre
 
 const styles = StyleSheet.create({
   // At the foot of the page, far from the thumb that taps Next step.
-  stop: { alignSelf: 'flex-start', marginBottom: spacing.md },
+  ending: { justifyContent: 'space-between', marginBottom: spacing.md },
 });

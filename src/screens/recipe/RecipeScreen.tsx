@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { servingsOf } from '@/application/dishes';
+import { servingsOf } from '@/application/dishRoute';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import { scaleRecipe } from '@/content/scaleRecipe';
 import type { Recipe } from '@/domain/recipe';
+import { nearestStop } from '@/domain/route';
 import type { ScreenProps } from '@/navigation/routes';
 import { size } from '@/theme';
 import { withRecipe } from '../errors/withRecipe';
@@ -15,16 +16,19 @@ import { OtherDishes } from './OtherDishes';
 import { RecipeDock } from './RecipeDock';
 import { RecipePage } from './RecipePage';
 import { SidePane } from './SidePane';
-import { usePlace } from './usePlace';
+import { useCooking } from './useCooking';
+import { useStepScroll } from './useStepScroll';
 
 function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: Recipe }) {
   const { id } = recipe;
-  const { scroll, goTo, isOnStep } = usePlace(recipe, screen);
+  const { scroll, isOnStep } = useStepScroll(recipe, screen);
+  const cooking = useCooking(id);
   const isWide = useWindowDimensions().width >= size.twoPanes;
   const servings = useSaved((state) => servingsOf(state, recipe));
   const measures = useSaved(({ settings }) => settings.measures);
   const boil = useSaved((state) => state.boil);
-  const scaled = scaleRecipe(recipe, { servings, measures, boil });
+  const round = nearestStop(cooking.route, cooking.place, recipe.rounds?.firstStep ?? 1)?.round;
+  const scaled = scaleRecipe(recipe, { servings, round, measures, boil });
 
   useEffect(() => kitchen.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(id), [id]));
@@ -48,7 +52,9 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
         />
       }
       bar={<OtherDishes exceptId={id} />}
-      dock={<RecipeDock recipeId={id} steps={scaled.steps} showsTimers={!isWide} onGoTo={goTo} />}
+      dock={
+        <RecipeDock cooking={cooking} steps={scaled.steps} showsTimers={!isWide} scroll={scroll} />
+      }
     >
       <View style={styles.panes}>
         {isWide && <SidePane>{ingredients}</SidePane>}
@@ -57,7 +63,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
           scaled={scaled}
           scroll={scroll}
           needsSteps={isOnStep || isWide}
-          onGoTo={goTo}
+          cooking={cooking}
         >
           {!isWide && ingredients}
         </RecipePage>

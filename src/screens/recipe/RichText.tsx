@@ -22,6 +22,6 @@ export function RichText({ spans, ...props }: TextProps & { spans: Span[] }) {
 
 const useStyles = makeStyles((colors) => ({
   amount: { fontFamily: fonts.bold, backgroundColor: colors.accentTint },
-  time: { fontFamily: fonts.bold, backgroundColor: colors.track },
-  heat: { fontFamily: fonts.bold, backgroundColor: colors.track },
+  time: { fontFamily: fonts.bold },
+  heat: { fontFamily: fonts.bold },
 }));

@@ -1,49 +1,55 @@
-import { Platform, View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useIsCramped } from '@/components/layout/useIsCramped';
-import { linkTo, roundAt } from '@/domain/dish';
+import { useHasLargeText } from '@/components/layout/largeText';
+import { AlertNotice } from '@/components/timers/AlertNotice';
+import { nearestStop, roundsOf } from '@/domain/route';
 import type { ViewMode } from '@/domain/scaling/options';
+import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { layout, makeStyles, spacing, useFontScale, useSurfaces } from '@/theme';
 import { RichText } from './RichText';
-import { StepActions, type Props as ActionProps } from './StepActions';
+import { RoundStepper } from './RoundStepper';
+import type { ScrollTracker } from './scrollTracker';
+import { StepTimers } from './StepTimers';
+import type { Cooking } from './useCooking';
 
 /** A phone gives a view one role, so there the heading itself takes the tap. */
 const HEADING_TAP_ROLE = Platform.OS === 'web' ? 'button' : 'heading';
 
 /** From this text size on, body text reads from a metre as it is. */
 const LARGE_ENOUGH = 22 / 16;
+const SMALLEST_SCREENS = 360;
 
-interface Props extends Omit<ActionProps, 'status'> {
+interface Props {
+  cooking: Cooking;
+  step: ScaledStep;
   viewMode: ViewMode;
   inView: boolean;
-  /** Brings the step to the top. */
-  onShow: () => void;
+  scroll: ScrollTracker;
 }
 
-export function StepCard({ viewMode, inView, onShow, ...props }: Props) {
-  const { recipeId, steps, step, onGoTo } = props;
-  const { order, imageKey, rounds } = step;
+export function StepCard({ cooking, step, viewMode, inView, scroll }: Props) {
+  const { recipeId, route, place } = cooking;
+  const { order, imageKey } = step;
   const surfaces = useSurfaces();
   const styles = useStyles();
-  const status = useSaved(({ dishes }) => {
-    const current = dishes[recipeId]?.step ?? 0;
-    return order < current ? 'done' : order === current ? 'current' : 'ahead';
-  });
-  const isCurrent = status === 'current';
-  const round = useSaved(({ dishes, timers }) => {
-    const dish = dishes[recipeId];
-    const timing = timers.flatMap((each) => (each.recipeId === recipeId && each.step?.order) || []);
-    return dish && isCurrent ? roundAt(dish, step, timing) : 1;
-  });
-  const isCompact = viewMode === 'compact';
+  const isSmall = useWindowDimensions().width < SMALLEST_SCREENS;
+  const hasLargeText = useHasLargeText();
+  const isCurrent = place?.step === order;
   const isEnlarged = useFontScale() < LARGE_ENOUGH && isCurrent;
-  const isCramped = useIsCramped();
+  const variant = !isEnlarged ? 'body' : isSmall ? 'mediumBody' : 'largeBody';
+  const isCompact = viewMode === 'compact';
+  const round = nearestStop(route, place, order)?.round ?? 1;
+  const rounds = roundsOf(route, order);
+  const isTimed = !!step.timer || step.choosesDoneness;
+
+  function goTo(to: number) {
+    kitchen.dishes.goTo(recipeId, { step: order, round: to });
+  }
 
   // The switch above step 1 is far away by now.
   const modeButton = isCurrent && (
@@ -51,7 +57,7 @@ export function StepCard({ viewMode, inView, onShow, ...props }: Props) {
       variant="plain"
       title={t(`recipe.leaveMode.${viewMode}`)}
       onPress={() => {
-        onShow();
+        scroll.showStep(order);
         kitchen.setSettings({ viewMode: isCompact ? 'detailed' : 'compact' });
       }}
     />
@@ -69,43 +75,39 @@ export function StepCard({ viewMode, inView, onShow, ...props }: Props) {
             <Touchable
               role={HEADING_TAP_ROLE}
               accessibilityHint={t(isCurrent ? 'recipe.currentStep' : 'recipe.goToStep')}
-              onPress={() => onGoTo(linkTo(steps, order))}
+              onPress={() => (isCurrent ? scroll.showStep(order) : goTo(round))}
               style={styles.heading}
             >
               <Text variant="label" color={isCurrent ? 'text' : 'textSecondary'}>
-                {t('recipe.stepOf', { order, total: steps.length })}
+                {t('recipe.stepOf', { order, total: route.at(-1)?.step ?? order })}
               </Text>
             </Touchable>
           </View>
-          {status === 'done' ? (
-            <>
-              <Text variant="caption">{t('common.done')}</Text>
-              <Icon name="checkmark-circle" />
-            </>
-          ) : (
-            rounds.count > 1 && (
-              <Text variant="caption">
-                {isCurrent
-                  ? t('recipe.roundOf', { round, total: rounds.count })
-                  : t('recipe.rounds', { count: rounds.count })}
-              </Text>
-            )
+          {!isCurrent && rounds > 1 && (
+            <Text variant="label">{t('recipe.roundOf', { round, total: rounds })}</Text>
           )}
-          {!isCramped && modeButton}
+          {!hasLargeText && modeButton}
         </View>
-        <View style={styles.beside}>
-          <RichText
-            spans={step[viewMode]}
-            variant={isEnlarged ? 'largeBody' : 'body'}
-            color={status === 'done' ? 'textSecondary' : 'text'}
-            style={layout.fill}
+        {isCurrent && rounds > 1 && (
+          <RoundStepper
+            round={round}
+            total={rounds}
+            variant={variant}
+            onChange={(to) => {
+              scroll.remember();
+              goTo(to);
+            }}
           />
+        )}
+        {isTimed && <StepTimers cooking={cooking} step={step} />}
+        <View style={styles.beside}>
+          <RichText spans={step[viewMode]} variant={variant} style={layout.fill} />
           {isCompact && (
             <Picture imageKey={imageKey} inView={inView} style={pictureStyles.thumbnail} />
           )}
         </View>
-        <StepActions {...props} status={status} round={round} />
-        {isCramped && modeButton}
+        {isCurrent && isTimed && <AlertNotice />}
+        {hasLargeText && modeButton}
       </View>
       {!isCompact && <Picture imageKey={imageKey} inView={inView} style={pictureStyles.wide} />}
     </View>
@@ -115,9 +117,9 @@ export function StepCard({ viewMode, inView, onShow, ...props }: Props) {
 const useStyles = makeStyles((colors) => ({
   card: { overflow: 'hidden' },
   current: { borderColor: colors.accent, borderWidth: 2 },
-  body: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  body: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   top: { flexWrap: 'wrap', rowGap: 0 },
   title: { flexGrow: 1 },
   heading: { justifyContent: 'center' },
-  beside: { flexDirection: 'row', gap: spacing.ms },
+  beside: { flexDirection: 'row', gap: spacing.ms, paddingBottom: spacing.ms },
 }));

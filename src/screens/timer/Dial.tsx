@@ -1,11 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
-import { alarmText, choiceText } from '@/application/timers/wording';
+import { choiceText } from '@/application/timers/wording';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
 import { useLinesHeight } from '@/components/layout/largeText';
 import { Countdown, useCountdownLength } from '@/components/timers/Countdown';
 import { TimeRing } from '@/components/timers/TimeRing';
+import { useAlarmText } from '@/components/timers/useTimerText';
 import { clockText } from '@/domain/timers/clockText';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
@@ -55,7 +56,7 @@ function Caption({ timer }: { timer: Timer }) {
   const measures = useSaved(({ settings }) => settings.measures);
   const height = useLinesHeight(2);
   const { egg, label } = timer;
-  const { title, body } = alarmText(timer);
+  const { title, body } = useAlarmText(timer);
   const waiting = egg
     ? choiceText(egg, measures)
     : t('timers.setFor', { time: clockText(timer.durationSec) });

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { originText } from '@/application/timers/wording';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
+import { useOriginText } from '@/components/timers/useTimerText';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
@@ -12,6 +12,7 @@ import { layout, useSurfaces } from '@/theme';
 
 export function OriginCard({ timer }: { timer: Timer }) {
   const surfaces = useSurfaces();
+  const origin = useOriginText(timer);
   const recipe = findRecipeEntry(timer.recipeId);
   if (!recipe) return null;
   return (
@@ -21,7 +22,7 @@ export function OriginCard({ timer }: { timer: Timer }) {
     >
       <Picture imageKey={`${recipe.imageKey}-thumb`} style={pictureStyles.small} />
       <View style={layout.fill}>
-        <Text variant="label">{originText(timer)}</Text>
+        <Text variant="label">{origin}</Text>
         <Text variant="caption">{t('timers.openRecipe')}</Text>
       </View>
       <Icon name="chevron-forward" />

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { FollowUp } from '@/application/timers/followUp';
-import { alarmText, originText } from '@/application/timers/wording';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useHasLargeText, useLinesHeight } from '@/components/layout/largeText';
 import { FollowUpButton } from '@/components/timers/FollowUpButton';
+import { useAlarmText, useOriginText } from '@/components/timers/useTimerText';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openOrigin } from '@/navigation/actions';
@@ -18,7 +18,8 @@ interface Props {
 
 /** The foot of a recipe's timer: the way back to it, and after the alarm the way on. */
 export function CardOrigin({ timer, ringing, followUp }: Props) {
-  const origin = originText(timer);
+  const origin = useOriginText(timer);
+  const { title } = useAlarmText(timer);
   const isStacked = useHasLargeText();
   const height = useLinesHeight(2);
   if (!origin) return null;
@@ -41,7 +42,7 @@ export function CardOrigin({ timer, ringing, followUp }: Props) {
           ringing &&
           timer.egg && (
             <Text variant="label" color={color} numberOfLines={2}>
-              {alarmText(timer).title}
+              {title}
             </Text>
           )
         )}

@@ -10,7 +10,7 @@ import { radius, size, spacing, useSurfaces } from '@/theme';
 export function HeaderAlarm() {
   const surfaces = useSurfaces();
   const { top } = useSafeAreaInsets();
-  const [timer] = useAlarmRows(undefined, 1);
+  const [timer] = useAlarmRows(1);
   const count = useRingingTimers().length;
   if (!useIsFocused()) return null;
   return (

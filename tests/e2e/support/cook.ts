@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
-const beginningWith = (words) => new RegExp(`^${words.replace(/[+.]/g, '\\$&')}`);
+const beginningWith = (words) =>
+  new RegExp(`^${words.replace(/[+.]/g, '\\$&').replaceAll(' ', '\\s')}`);
 
 /** Runs in the page: notes what it plays and which notifications it raises. */
 function listenForAlarms() {

@@ -43,7 +43,6 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
   const phone = newPhone(options);
   prepare(phone);
   let app = await startApp(phone, path);
-  let lastTapAt = performance.now();
 
   const topSheet = () =>
     app.testing.screen.UNSAFE_queryAllByType(app.native.Modal).findLast(isShown);
@@ -77,13 +76,11 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
     countdowns: () => cook.reads('timer'),
 
     /**
-     * Touches and lets go of the first control with this name, `after` milliseconds from the last
-     * tap. Every tap lands on the same spot, unless `at` gives another.
+     * Touches and lets go of the first control with this name, `after` this many
+     * milliseconds. Every tap lands on the same spot, unless `at` gives another.
      */
     async tap(name, { role = TAPPABLE, at = { x: 100, y: 100 }, after = BETWEEN_TAPS_MS } = {}) {
-      const pause = Math.max(0, lastTapAt + after - performance.now());
-      await app.testing.act(async () => jest.advanceTimersByTime(pause));
-      lastTapAt = performance.now();
+      await app.testing.act(async () => jest.advanceTimersByTime(after));
       const control = cook.get(role, name);
       if (!control.props.onStartShouldSetResponder?.()) throw new Error(`"${name}" takes no touch`);
       await app.testing.fireEventAsync(control, 'responderGrant', touchAt(at));
@@ -129,7 +126,6 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
       await killApp();
       await phone.clock.advance(afterSeconds * 1000);
       app = await startApp(phone, path);
-      lastTapAt = performance.now();
     },
   };
   return cook;

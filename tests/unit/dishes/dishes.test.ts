@@ -1,14 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { findRecipe } from '@/content/cookbook';
-import { linkTo, roundAt, roundToTime } from '@/domain/dish';
 import { coversAmount } from '@/domain/scaling/quantity';
 import { settle } from '../../doubles/manualClock';
-import { startStep, stepsOf } from '../../doubles/steps';
+import { startStep } from '../../doubles/steps';
 import { launchedPhone } from '../../doubles/testPhone';
 
 const HOUR = 3_600_000;
 const TOAST = 'french-toast';
-const steps = stepsOf(TOAST);
 
 async function cooking(servings = 2) {
   const phone = await launchedPhone();
@@ -17,24 +15,25 @@ async function cooking(servings = 2) {
   return Object.assign(phone, { dish: () => phone.state().dishes[TOAST] });
 }
 
-async function alertBodies(phone) {
-  await settle();
-  return phone.system.scheduled().map(({ body }) => body);
-}
-
 describe('an idle dish', () => {
-  test('loses its step after 12 hours, and its servings and ticks after 7 days', async () => {
-    const phone = await cooking(5);
-    phone.app.dishes.goToStep(TOAST, linkTo(steps, 3));
-    await phone.relaunch(12 * HOUR - 1);
-    expect(phone.dish().step).toBe(3);
-    await phone.relaunch(1);
-    expect(phone.dish().step).toBeNull();
-    await phone.relaunch(156 * HOUR - 1);
-    expect(phone.dish()).toMatchObject({ servings: 5, ticked: { milk: 5 } });
-    await phone.relaunch(1);
-    expect(phone.dish()).toBeUndefined();
-  });
+  test.each([
+    ['closed', (phone, ms) => phone.relaunch(ms)],
+    ['left open', (phone, ms) => phone.clock.advance(ms)],
+  ])(
+    'loses its step after 12 hours, and its servings and ticks after 7 days, with the app %s',
+    async (_, wait) => {
+      const phone = await cooking(5);
+      phone.app.dishes.goTo(TOAST, { step: 3, round: 2 });
+      await wait(phone, 12 * HOUR - 1);
+      expect(phone.dish().place).toMatchObject({ step: 3, round: 2 });
+      await wait(phone, 1);
+      expect(phone.dish().place).toBeNull();
+      await wait(phone, 156 * HOUR - 1);
+      expect(phone.dish()).toMatchObject({ servings: 5, ticked: { milk: 5 } });
+      await wait(phone, 1);
+      expect(phone.dish()).toBeUndefined();
+    },
+  );
 
   test('is not idle while its timer is active, nor right after', async () => {
     const phone = await cooking();
@@ -42,111 +41,51 @@ describe('an idle dish', () => {
     await phone.relaunch(13 * HOUR);
     phone.app.timers.move(id, 'stop');
     await phone.relaunch();
-    expect(phone.dish().step).toBe(2);
-  });
-});
-
-describe('a step’s alarm', () => {
-  test('names its dish and what comes next, and leads there after a Stop on the lock screen', async () => {
-    const phone = await cooking();
-    const { id } = startStep(phone.app, TOAST, 2);
-    await settle();
-    expect(phone.system.scheduled()).toMatchObject([
-      { label: `${steps[1].timer.label} · French toast`, body: `Next: ${steps[2].action}` },
-    ]);
-    await phone.kill();
-    await phone.clock.advance(HOUR);
-    await phone.pressWhileDead(id, 'stop');
-    await phone.relaunch();
-    expect(phone.dish()).toMatchObject({ step: 2, upNext: { order: 3, round: null } });
-  });
-
-  test('follows a cook who has gone on, and one who has come back', async () => {
-    const phone = await cooking();
-    startStep(phone.app, TOAST, 2);
-    for (const [order, next] of [
-      [4, 4],
-      [1, 3],
-    ]) {
-      phone.app.dishes.goToStep(TOAST, linkTo(steps, order));
-      expect(await alertBodies(phone)).toEqual([`Next: ${steps[next - 1].action}`]);
-    }
-  });
-
-  test('leads to another round for as long as any remain', async () => {
-    const phone = await cooking(6);
-    const { count, firstStep, lastStep } = stepsOf(TOAST, 6)[1].rounds;
-    const leads = [];
-    for (let round = 1; round <= count; round++) {
-      const { id } = startStep(phone.app, TOAST, lastStep);
-      await phone.clock.advance(600_000);
-      phone.app.timers.move(id, 'stop');
-      leads.push([phone.dish().upNext.order, phone.dish().upNext.round]);
-    }
-    expect(leads).toEqual([
-      [firstStep, 2],
-      [firstStep, 3],
-      [lastStep + 1, null],
-    ]);
-  });
-
-  test('does not lead back to a round that the cook has begun', async () => {
-    const phone = await cooking(6);
-    const { firstStep, lastStep } = stepsOf(TOAST, 6)[1].rounds;
-    startStep(phone.app, TOAST, lastStep);
-    phone.app.dishes.goToStep(TOAST, linkTo(steps, firstStep, 2));
-    phone.app.dishes.goToStep(TOAST, linkTo(steps, firstStep + 1));
-    expect(await alertBodies(phone)).toEqual([`Next: ${steps[firstStep].action}`]);
-    await phone.relaunch();
-    expect(roundAt(phone.dish(), stepsOf(TOAST, 6)[firstStep], [lastStep])).toBe(2);
-  });
-
-  test('does not count a Restart as a round', async () => {
-    const phone = await cooking(6);
-    const { lastStep } = stepsOf(TOAST, 6)[1].rounds;
-    const { id } = startStep(phone.app, TOAST, lastStep);
-    for (const move of ['restart', 'stop']) {
-      await phone.clock.advance(600_000);
-      phone.app.timers.move(id, move);
-    }
-    expect(startStep(phone.app, TOAST, lastStep).step.next.round).toBe(3);
-  });
-
-  test('counts another batch as a round', async () => {
-    const phone = await cooking(4);
-    const { lastStep } = stepsOf(TOAST, 4)[1].rounds;
-    for (const anotherBatch of [false, true]) startStep(phone.app, TOAST, lastStep, anotherBatch);
-    const body = `Next: ${steps[lastStep].action}`;
-    expect(await alertBodies(phone)).toEqual([body, body]);
+    expect(phone.dish().place).toEqual({ step: 2, round: 1, rang: true });
   });
 });
 
 describe('Stop cooking', () => {
-  test('is undone whole, with its alerts', async () => {
+  test('is undone whole, with its alerts, and with a timer that had +1 min', async () => {
     const phone = await cooking(6);
-    for (const order of [2, 3, 4]) startStep(phone.app, TOAST, order);
+    const [soak] = [2, 3, 4].map((order) => startStep(phone.app, TOAST, order));
+    await phone.clock.advance(125_000);
+    phone.app.timers.move(soak.id, 'extend');
     const ends = () => phone.timers().map(({ id, endsAt }) => [id, endsAt]);
     const before = [ends(), phone.dish()];
     phone.app.timers.stopCooking(TOAST);
     await phone.clock.advance(9000);
     expect([phone.timers(), phone.dish(), phone.system.alerts.size]).toEqual([[], undefined, 0]);
     phone.undoOffer().undo();
+    await settle();
     expect([ends(), phone.dish()]).toEqual(before);
-    expect(await alertBodies(phone)).toHaveLength(3);
+    expect(phone.system.scheduled()).toHaveLength(3);
   });
 
-  test('cannot be undone once the dish is logged', async () => {
-    const phone = await cooking();
+  test.each([
+    ['begun again', (app) => app.timers.nextStep(TOAST)],
+    ['timed again', (app) => startStep(app, TOAST, 3)],
+    ['set to other servings', (app) => app.dishes.setServings(TOAST, 3)],
+    ['logged', (app) => app.log.add({ recipeId: TOAST, servings: 2 })],
+  ])('has no Undo once the dish is %s', async (_, act) => {
+    const phone = await cooking(6);
+    phone.app.timers.nextStep('crepes');
+    startStep(phone.app, TOAST, 2);
     phone.app.timers.stopCooking(TOAST);
-    await phone.app.log.add({ recipeId: TOAST, servings: 2 });
-    expect(phone.undoOffer()).toBeUndefined();
+    const { undo } = phone.undoOffer();
+    await act(phone.app);
+    const after = phone.state();
+    undo();
+    expect([phone.undoOffer(), phone.message()]).toEqual([undefined, undefined]);
+    expect(phone.state()).toBe(after);
   });
 });
 
-test('a step after the rounds is in none of them', () => {
-  const [, soak, ...rest] = stepsOf(TOAST, 6);
-  const dish = { round: 3, timed: [] };
-  expect([roundToTime(dish, soak), roundToTime(dish, rest.at(-1))]).toEqual([3, 1]);
+test('no message about eggs or badges interrupts a dish', async () => {
+  const phone = await cooking();
+  phone.app.timers.nextStep(TOAST);
+  phone.app.rewards.markRead(TOAST);
+  expect([phone.state().progress.eggs, phone.message()]).toEqual([5, undefined]);
 });
 
 test.each([

@@ -45,9 +45,12 @@ function extentOf([field, ...rest]: string[]) {
 const visible = ({ logBook: _book, logLength: _length, losses: _losses, ...state }) => state;
 
 /** Leaves out what a migration works out from several fields, and so loses with any of them. */
-const asStored = ({ boiledPots: _pots, timers, ...state }) => ({
+const asStored = ({ boiledPots: _pots, timers, dishes, ...state }) => ({
+  dishes: Object.fromEntries(
+    Object.entries(dishes).map(([id, dish]) => [id, { ...dish, place: null }]),
+  ),
   ...state,
-  timers: timers.map(({ listOrder: _order, ...timer }) => timer),
+  timers: timers.map(({ listOrder: _order, stop: _stop, ...timer }) => timer),
 });
 
 describe.each(SAMPLES)('in format $kitchen.version', (sample) => {

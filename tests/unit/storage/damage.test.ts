@@ -213,7 +213,7 @@ describe('what 1.0.0 set aside', () => {
     expect(phone.state()).toMatchObject({
       progress: earlier.progress,
       settings: { ...earlier.settings, viewMode: 'detailed' },
-      timers: earlier.timers.slice(0, 2),
+      timers: earlier.timers.slice(0, 2).map(({ step: _step, ...timer }) => timer),
     });
     phone.app.timers.move(earlier.timers[0].id, 'close');
     await phone.relaunch();

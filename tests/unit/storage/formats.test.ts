@@ -26,13 +26,23 @@ test('the latest sample is the state, field for field', async () => {
 });
 
 test('format 1 keeps all that it held, and is written as the latest format', async () => {
-  const { version: _, lastBoil, dishes, boil, ...held } = SAMPLES[0].kitchen;
+  const { version: _, lastBoil, dishes, boil, timers, ...held } = SAMPLES[0].kitchen;
   const phone = await openQuietly(SAMPLES[0]);
   expect(phone.state()).toMatchObject({
     ...held,
+    timers: timers.map(({ step, ...timer }) => ({
+      ...timer,
+      stop: step && { step: step.order, round: 1 },
+    })),
     boil: { altitudeMetres: boil.altitudeMetres },
     recentPots: [{ size: lastBoil.size, start: lastBoil.start, levels: lastBoil.levels }],
-    dishes: { 'french-toast': { ...dishes['french-toast'], ticked: { eggs: 4, milk: 4 } } },
+    dishes: {
+      'french-toast': {
+        ...dishes['french-toast'],
+        ticked: { eggs: 4, milk: 4 },
+        place: { step: 2, round: 1 },
+      },
+    },
     logLength: 3,
   });
 
@@ -41,6 +51,78 @@ test('format 1 keeps all that it held, and is written as the latest format', asy
   await phone.relaunch();
   expect(JSON.parse(phone.storage.entries.get('kitchen')).version).toBe(LATEST.kitchen.version);
   expect(phone.state()).toEqual(before);
+});
+
+test('format 2 keeps its pot’s finished egg and its question', async () => {
+  const { timers, boiledPots } = (await openQuietly(SAMPLES[1])).state();
+  expect(boiledPots).toMatchObject([
+    { id: timers[0].egg.potId, eggCount: 1, toRate: SAMPLES[1].kitchen.eggToRate },
+  ]);
+});
+
+const link = (order, round = null) => ({ order, action: 'Go on', round });
+
+test.each([
+  ['in its first round', { step: 3 }, [[3, link(4)]], '3.1', ['3.1']],
+  ['timing its third round', { step: 3, timed: [3, 4, 3, 4] }, [[3, link(4)]], '3.3', ['3.3']],
+  ['led to round 2 with no timer', { step: 4, round: 2 }, [[4, link(3, 3)]], '4.2', ['4.2']],
+  [
+    'after a round’s last alarm',
+    { step: 4, timed: [3, 4, 3, 4], upNext: link(3, 3) },
+    [],
+    '4.2',
+    [],
+  ],
+  ['ahead of its last timer', { step: 3, round: 2, timed: [3] }, [[4, link(3, 2)]], '3.2', ['4.1']],
+  [
+    'with two batches',
+    { step: 4 },
+    [
+      [4, link(3, 3)],
+      [4, link(3, 3)],
+    ],
+    '4.2',
+    ['4.1', '4.2'],
+  ],
+  ['past its rounds', { step: 5, round: 4, timed: [3, 4] }, [], '5.1', []],
+  ['that is only shopped for', { step: null }, [], null, []],
+])(
+  'pancakes that 1.1.0 left %s open at their step and round',
+  async (_, dish, timing, place, stops) => {
+    const { kitchen } = SAMPLES[1];
+    const timers = timing.map(([order, next], index) => ({
+      ...kitchen.timers[1],
+      id: `timer-${index}`,
+      recipeId: 'pancakes',
+      step: { order, servings: 4, next, cookAt: null },
+    }));
+    const pancakes = {
+      ...kitchen.dishes['french-toast'],
+      round: 1,
+      timed: [],
+      upNext: null,
+      ...dish,
+    };
+    const phone = await openQuietly({
+      ...SAMPLES[1],
+      kitchen: { ...kitchen, timers, dishes: { pancakes } },
+    });
+    const text = (stop) => stop && `${stop.step}.${stop.round}`;
+    expect(text(phone.state().dishes.pancakes.place)).toBe(place);
+    expect(phone.timers().map(({ stop }) => text(stop))).toEqual(stops);
+    expect(phone.state().losses).toEqual([]);
+  },
+);
+
+test('a step timer of 1.0.0 that had no dish opens one at its step and servings', async () => {
+  const phone = await openQuietly({
+    ...SAMPLES[0],
+    kitchen: { ...SAMPLES[0].kitchen, dishes: {} },
+  });
+  expect(phone.state().dishes).toMatchObject({
+    'french-toast': { servings: 4, place: { step: 2, round: 1 } },
+  });
+  expect(phone.state().losses).toEqual([]);
 });
 
 test('a migration reaches into lists and records, and steps around damage', () => {

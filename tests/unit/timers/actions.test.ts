@@ -69,8 +69,8 @@ describe('starting', () => {
 
   test('a step started twice has one timer, unless it is another batch', async () => {
     const phone = await launchedPhone();
-    for (const anotherBatch of [false, false, true])
-      startStep(phone.app, toast.id, 2, anotherBatch);
+    phone.app.dishes.setServings(toast.id, 4);
+    for (const round of [undefined, undefined, 2]) startStep(phone.app, toast.id, 2, round);
     expect(phone.timers().map(({ label }) => label)).toEqual([
       soak.timerLabel,
       `${soak.timerLabel} 2`,

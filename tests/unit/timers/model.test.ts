@@ -53,10 +53,11 @@ const ACTIONS = {
   custom: (world, n) =>
     start(world, [1 + (n % 40)], null, () => world.phone.app.timers.startCustom('', 1 + (n % 40))),
 
-  step: (world) =>
-    start(world, [toast.steps[1].timerSeconds], toast.id, () =>
-      startStep(world.phone.app, toast.id, 2, true),
-    ),
+  step(world) {
+    const isTimed = [...world.model.timers.values()].some(({ recipeId }) => recipeId === toast.id);
+    const lengths = isTimed ? [] : [toast.steps[1].timerSeconds];
+    start(world, lengths, toast.id, () => startStep(world.phone.app, toast.id, 2));
+  },
 
   pot(world, n) {
     const lengths = EGG_SECONDS.slice(0, 1 + (n % 5));

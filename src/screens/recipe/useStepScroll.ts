@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
-import type { StepLink } from '@/domain/dish';
+import { useSaved } from '@/application/kitchen';
 import type { Recipe } from '@/domain/recipe';
 import type { ScreenProps } from '@/navigation/routes';
 import { createScrollTracker } from './scrollTracker';
@@ -11,9 +10,9 @@ import { createScrollTracker } from './scrollTracker';
  * Brings a step to the top: the one that a link names, or the current one when the page opens, when
  * it changes and when the screen turns. Coming back to the page moves nothing.
  */
-export function usePlace({ id, steps }: Recipe, { route, navigation }: ScreenProps<'Recipe'>) {
+export function useStepScroll({ id, steps }: Recipe, { route, navigation }: ScreenProps<'Recipe'>) {
   const [scroll] = useState(createScrollTracker);
-  const current = useSaved(({ dishes }) => dishes[id]?.step);
+  const current = useSaved(({ dishes }) => dishes[id]?.place?.step);
   const linked = steps.find(({ order }) => order === route.params.step)?.order;
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -35,11 +34,5 @@ export function usePlace({ id, steps }: Recipe, { route, navigation }: ScreenPro
     if (linked) navigation.setParams({ step: undefined });
   }, [linked, navigation]);
 
-  function goTo(link: StepLink | null) {
-    if (!link) return;
-    kitchen.dishes.goToStep(id, link);
-    if (link.order === current) scroll.showStep(current);
-  }
-
-  return { scroll, goTo, isOnStep: opensOnStep || !!linked || !!current };
+  return { scroll, isOnStep: opensOnStep || !!linked || !!current };
 }
