@@ -4,21 +4,45 @@ import { layoutFaults } from './support/layoutFaults';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-const SIZES = [
-  ['320 wide at 200% text', 320, 640, 32],
-  ['200% text', 390, 844, 32],
-  ['320 wide', 320, 568, 16],
-  ['390 wide', 390, 844, 16],
+// The service worker changes no screen, and is slow to install. Playwright's own block logs a warning.
+test.beforeEach(({ context }) =>
+  context.addInitScript(() => delete Navigator.prototype.serviceWorker),
+);
+
+/** The app reads the text size as it loads, but follows the window. Taps are made at the tightest. */
+const DISPLAYS = [
+  { standard: 32, tightest: { width: 320, height: 640 } },
+  { standard: 16, tightest: { width: 320, height: 568 } },
 ];
+const USUAL_WINDOW = { width: 390, height: 844 };
 
 const TEXT_COLORS = { light: 'rgb(30, 19, 14)', dark: 'rgb(244, 236, 227)' };
 
-async function axeViolations(page) {
-  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate(() => window.axe.run());
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-  );
+const addAxe = (page) => page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+
+/** Every rule runs. Describing the elements that pass, and sending that back, is what is left out. */
+const axeViolations = (page) =>
+  page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+  });
+
+async function resize(page, size) {
+  const dialogs = page.locator('[aria-modal="true"]');
+  const open = await dialogs.count();
+  await page.setViewportSize(size);
+  // The app hears of the size in one frame, measures in the next, and is redrawn by the third.
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  });
+  await expect(dialogs).toHaveCount(open);
+}
+
+function expectToFit(page, standard) {
+  const message = `${page.viewportSize().width} wide, with text of ${standard} px`;
+  return expect.poll(() => page.evaluate(layoutFaults), { message }).toEqual([]);
 }
 
 for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
@@ -30,15 +54,18 @@ for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
     }) => {
       await cook.store(crowdedKitchen(ringing));
       const browser = await context.newCDPSession(page);
-      for (const [size, width, height, standard] of SIZES) {
+      for (const { standard, tightest } of DISPLAYS) {
         await browser.send('Page.setFontSizes', { fontSizes: { standard } });
-        await page.setViewportSize({ width, height });
+        await page.setViewportSize(tightest);
         await page.goto(path);
         await expect(page.locator('html')).toHaveCSS('font-size', `${standard}px`);
         await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
         for (const words of taps) await cook.tap(words);
-        await expect.poll(() => page.evaluate(layoutFaults), { message: size }).toEqual([]);
+        await expectToFit(page, standard);
+        await resize(page, USUAL_WINDOW);
+        await expectToFit(page, standard);
       }
+      await addAxe(page);
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await expect(page.getByRole('heading', { level: 1, includeHidden: true }).last()).toHaveCSS(
@@ -76,6 +103,7 @@ test('the keyboard never reaches a tab that is out of view', async ({ page, cook
     );
   }
   expect([...reached]).toEqual([false]);
+  await addAxe(page);
   expect(await axeViolations(page)).toEqual([]);
 });
 
