@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
-import { serveFolder } from '../../../scripts/static-server';
+import { answerFromFolder, serveOnLoopback } from '../../../scripts/static-server';
+
+/** Unpaced, each test would spend its first seconds storing every picture in the book. */
+const PICTURE_LATENCY_MS = 400;
 
 /** Set E2E_DIST to test a build that exists already. */
 export default async function buildAndServe() {
@@ -11,7 +14,12 @@ export default async function buildAndServe() {
     const command = ['--import', 'tsx', 'scripts/build-web.ts', process.env.E2E_DIST];
     execFileSync(process.execPath, command, { env, stdio: 'inherit' });
   }
-  const server = await serveFolder(process.env.E2E_DIST);
+  const answer = answerFromFolder(process.env.E2E_DIST);
+  const server = await serveOnLoopback((request, reply) => {
+    if (request.url?.startsWith('/pictures/'))
+      setTimeout(answer, PICTURE_LATENCY_MS, request, reply);
+    else answer(request, reply);
+  });
   process.env.E2E_URL = server.url;
   return server.close;
 }
