@@ -2,6 +2,7 @@ import { t } from '@/i18n';
 import type { KitchenServices } from '@/services/types';
 import { createBoiling } from './boiling';
 import type { Context } from './context';
+import { createCooking } from './cooking';
 import { createDishes } from './dishes';
 import { createLog } from './log/createLog';
 import { createRewards } from './rewards';
@@ -14,6 +15,7 @@ import { createAlertSync } from './timers/alertSync';
 import { createTimers } from './timers/createTimers';
 import { createRinger } from './timers/ringer';
 import { createTicker } from './timers/ticker';
+import { createTimerActions } from './timers/timerActions';
 import { createToasts } from './toasts';
 
 /** Builds the app's state and actions on the given services, and keeps the two in step. */
@@ -29,7 +31,8 @@ export function createKitchen(services: KitchenServices) {
   const dishes = createDishes(context);
   const ticker = createTicker(context);
   const alertSync = createAlertSync(context);
-  const timers = createTimers(context, ticker, rewards, alertSync.askOnce);
+  const timerActions = createTimerActions(context, ticker, rewards, alertSync.askOnce);
+  const timers = createTimers(context, timerActions);
   const { drafts, ...log } = createLog(context, rewards);
   const matchRinger = createRinger(context);
   const alertResponses = createAlertResponses(context, timers, alertSync);
@@ -80,6 +83,7 @@ export function createKitchen(services: KitchenServices) {
     timers,
     alerts: alertSync,
     boiling: createBoiling(context),
+    cooking: createCooking(context, timerActions),
     dishes,
     rewards,
     statistics,

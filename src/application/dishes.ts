@@ -90,7 +90,5 @@ export function createDishes({ services: { clock }, saved }: Context) {
       change(recipeId, ({ ticked: { [key]: _, ...others }, servings }) => ({
         ticked: isTicked ? { ...others, [key]: servings } : others,
       })),
-
-    goTo: (recipeId: string, stop: Stop) => saved.update(moveTo(recipeId, stop, clock.now())),
   };
 }

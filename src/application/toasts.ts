@@ -13,7 +13,7 @@ const LONG_MS = 10_000;
 
 export type Toasts = ReturnType<typeof createToasts>;
 
-/** One message at a time: a new one takes the place of the last. */
+/** One message at a time: a new one takes the place of the last, but a reward never that of an Undo. */
 export function createToasts(clock: Clock) {
   const store = createStore<Toast | null>(() => null);
   let cancelExpiry = () => {};
@@ -24,6 +24,7 @@ export function createToasts(clock: Clock) {
   }
 
   function show(message: string, tone: Toast['tone'] = 'info', undo?: () => void) {
+    if (tone === 'reward' && store.getState()?.undo) return;
     cancelExpiry();
     cancelExpiry = clock.after(undo || tone === 'error' ? LONG_MS : BRIEF_MS, dismiss);
     store.setState({ message, tone, undo }, true);

@@ -40,9 +40,18 @@ export const roundsOf = (route: Route, step: number) =>
 export const onRoute = (route: Route, stop?: Stop | null) =>
   route.findLast(({ step, round }) => step === stop?.step && round <= stop.round);
 
+function indexOf(route: Route, stop?: Stop | null) {
+  const own = onRoute(route, stop);
+  return own ? route.indexOf(own) : -1;
+}
+
+/** What going from one stop straight to a later one passes over. */
+export const stopsBetween = (route: Route, from: Stop, to: Stop) =>
+  route.slice(indexOf(route, from) + 1, indexOf(route, to));
+
 /** The stop that many on from this one, or back. Before cooking begins, the first is one on. */
 export const stopAfter = (route: Route, stop?: Stop | null, count = 1): Stop | undefined =>
-  route[route.findIndex((each) => each === onRoute(route, stop)) + count];
+  route[indexOf(route, stop) + count];
 
 /** Where a step's heading leads from the cook's place. */
 export function nearestStop(route: Route, place: Stop | undefined, step: number) {

@@ -2,7 +2,6 @@ import { CommonActions, createNavigationContainerRef } from '@react-navigation/n
 import { Platform } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { findRecipeEntry } from '@/content/recipeIndex';
-import type { Stop } from '@/domain/route';
 import type { Timer } from '@/domain/timers/timer';
 import type { RootRoutes, TabRoutes } from './routes';
 
@@ -70,11 +69,6 @@ export function openRecipe(id: string, step?: number) {
   kitchen.dishes.forgetIdle();
   const current = kitchen.saved.getState().dishes[id]?.place?.step;
   open('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
-}
-
-export function goToStop(recipeId: string, stop: Stop) {
-  kitchen.dishes.goTo(recipeId, stop);
-  openRecipe(recipeId);
 }
 
 /** A timer leads back to its step, and changes nothing. */

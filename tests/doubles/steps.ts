@@ -13,5 +13,5 @@ export function startStep(app, recipeId, order, round = undefined) {
   const { timer } = scaleRecipe(recipe, { servings, measures: 'metric', boil }).steps[order - 1];
   const { route, place } = dishRoute(state, recipeId);
   const stop = round ? { step: order, round } : stopToTime(route, place, order);
-  return app.timers.startStep(recipeId, stop, timer);
+  return app.cooking.startStep(recipeId, stop, timer);
 }

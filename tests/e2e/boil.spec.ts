@@ -129,9 +129,9 @@ test('Home offers the last three pots, and pots that overlap are numbered', asyn
     await cook.tap('Close');
   }
   await expect(cook.button('Again')).toHaveCount(3);
-  await expect(cook.button('Again').first()).toHaveAccessibleName(/Jammy 7:30/);
+  await expect(cook.button('Again').first()).toHaveAccessibleName(/Jammy\s7:30/);
   for (const label of ['Soft egg', 'Soft egg 2']) {
-    await page.getByRole('button', { name: /^Again.*Soft 6:15/ }).click();
+    await page.getByRole('button', { name: /^Again.*Soft\s6:15/ }).click();
     await expect(heading(page)).toHaveText(label);
     await cook.wait(60);
     await cook.tap('Back');
@@ -180,7 +180,7 @@ test('an egg is timed by its weight, and a weight out of range is refused', asyn
   await cook.tap('Start');
   await expect(cook.countdowns()).toHaveText(['8:55']);
   await page.goto('/');
-  await expect(cook.button('Again')).toHaveAccessibleName(/Jammy 8:55. 80 g, from the fridge/);
+  await expect(cook.button('Again')).toHaveAccessibleName(/Jammy\s8:55. 80 g, from the fridge/);
 });
 
 for (const path of ['/', '/timers', '/recipes/crepes']) {

@@ -332,6 +332,19 @@ test('the last round of fried eggs for 7 has its own amount, and a later heading
   await hob.expectAt('Crêpes', 6);
 });
 
+test('a timer for a later round stands beside that round’s amounts', async ({ hob }) => {
+  await hob.cookTo('french-toast', 3, 1);
+  await expect(hob.step(2)).toContainText(
+    /Round 2 of 2.*Start timer · 2:00 · round\s2.*\b2\sslices/,
+  );
+  await hob.cookTo('eggs-benedict', 6, 5);
+  await hob.tap('Later round');
+  await hob.startTimer();
+  await expect(hob.current()).toContainText(
+    /6\seggs.*Another batch · round\s3.*Round 3 takes 2\seggs/,
+  );
+});
+
 test('at 320×568 a repeated step’s timer starts with no scrolling, beside another dish', async ({
   page,
   hob,

@@ -64,7 +64,7 @@ test('the browser’s Back and a reload follow the addresses', async ({ page, co
   await cook.openTab('Recipes');
   await cook.tap('Boiled eggs');
   await cook.tap('Choose the yolk');
-  await expect(page).toHaveURL('/boil');
+  await expect(page).toHaveURL('/boil?forDish=true');
   for (const [path, title] of [
     ['/recipes/boiled-eggs', 'Boiled eggs'],
     ['/recipes', 'Recipes'],

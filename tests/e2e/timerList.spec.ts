@@ -134,6 +134,7 @@ test('a nudge is taken off the time that is left at Save, for the whole pot', as
   await cook.tap('Edit timer');
   for (let count = 0; count < 3; count++) await cook.tap('−15 s');
   await cook.wait(10);
+  await expect(cook.field('Seconds')).toHaveValue('20');
   await cook.tap('Save · 5:20');
   await expect(cook.countdowns()).toHaveText(['5:20', '6:35', '9:35']);
   await cook.tap('Edit timer');

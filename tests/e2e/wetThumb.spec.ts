@@ -128,7 +128,7 @@ test.describe('with five timers', () => {
   }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await openWith('/timers/Tea', FIVE);
-    await scrollPageTo(cook.text('Also running'), 900);
+    await scrollPageTo(cook.text('Other timers'), 900);
     expect(await isUncovered(cook.countdowns().first())).toBe(false);
     await cook.wait(300);
     await expect.poll(() => isUncovered(cook.countdowns().first())).toBe(true);
@@ -206,17 +206,39 @@ for (const gap of [0.2, 0.4]) {
   });
 }
 
-test('a second Stop, however late, does not pause the pot’s next egg', async ({
+test('a second Start, Stop or Ice bath, however late, pauses nothing', async ({
+  cook,
+  openWith,
+  touch,
+}) => {
+  const nearItsLeft = ({ height }) => [4, height / 2];
+  await openWith('/boil');
+  await cook.radio('Soft').click();
+  await cook.tap('Add to pot');
+  await cook.radio('Firm').click();
+  await touch(cook.button('Start'), [0.8], nearItsLeft);
+  await cook.wait(375);
+  await touch(cook.button('Stop Soft egg'), [0.6, 2]);
+  await cook.wait(255);
+  await touch(cook.button('Ice bath'), [0.8]);
+  await expect(cook.button('Pause Ice bath')).toBeVisible();
+});
+
+test('Ice bath on a card scrolls no other timer under the thumb', async ({
+  page,
   cook,
   openWith,
   boil,
   touch,
 }) => {
   await openWith('/boil');
-  await boil('Soft', 'Firm');
+  await boil('Soft');
+  await page.goto('/timers');
+  for (const label of ['Rice', 'Tea', 'Stock', 'Beans']) await cook.addTimer(label, '20');
   await cook.wait(375);
-  await touch(cook.button('Stop Soft egg'), [0.6, 2]);
-  await expect(cook.button('Pause Firm egg')).toBeVisible();
+  await touch(cook.button('Ice bath').first(), [1]);
+  await expect(cook.text('Ice bath started')).toBeInViewport();
+  await expect(cook.countdowns()).toHaveText([...Array(4).fill('13:43'), '4:59']);
 });
 
 test('+1 min counts each time on a dial with huge text', async ({

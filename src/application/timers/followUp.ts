@@ -4,9 +4,14 @@ import { isRinging, type Timer } from '@/domain/timers/timer';
 import { nameStop, type NamedStop } from '../dishRoute';
 import type { SavedState } from '../saved/state';
 
-/** What an alarm leads on to. An egg's `alarmId` is its pot's, as going on takes all its eggs out. */
-export type FollowUp =
-  { kind: 'iceBath'; potId: string } | ({ kind: 'nextStep'; alarmId: string } & NamedStop);
+export interface NextStep extends NamedStop {
+  kind: 'nextStep';
+  /** The timer's id, or for an egg its pot's, as going on takes all of its eggs out. */
+  alarmId: string;
+}
+
+/** What an alarm leads on to. */
+export type FollowUp = NextStep | { kind: 'iceBath'; potId: string };
 
 /** Of a pot's eggs only the last leads on, until the ice bath has been started. */
 function leadsOn({ timers, boiledPots }: SavedState, timer: Timer) {

@@ -7,7 +7,10 @@ import {
   type BoilAdjustments,
 } from '@/domain/boil/boilTime';
 import type { Pot } from '@/domain/boil/pot';
-import type { CustomTimer, TimerPlan } from '@/domain/timers/timer';
+import { firstFree } from '@/domain/firstFree';
+import type { Stop } from '@/domain/route';
+import type { StepTimer } from '@/domain/scaling/scaleRecipe';
+import type { CustomTimer, Timer, TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { customLabel, numbered } from './wording';
 
@@ -52,7 +55,18 @@ export const customPlan = (custom: CustomTimer): TimerPlan => ({
   egg: null,
 });
 
-export const iceBathPlan = (): TimerPlan => ({
-  ...customPlan({ label: t('timers.iceBath'), durationSec: ICE_BATH_SEC }),
-  recipeId: BOILED_EGGS_ID,
-});
+/** A second batch is numbered. */
+export function stepPlan(
+  active: Timer[],
+  recipeId: string,
+  stop: Stop | null,
+  { label, seconds }: StepTimer,
+): TimerPlan {
+  const batch = firstFree((each) =>
+    active.some((timer) => timer.recipeId === recipeId && timer.label === numbered(label, each)),
+  );
+  return { label: numbered(label, batch), durationSec: seconds, recipeId, stop, egg: null };
+}
+
+export const iceBathPlan = (active: Timer[], stop: Stop | null) =>
+  stepPlan(active, BOILED_EGGS_ID, stop, { label: t('timers.iceBath'), seconds: ICE_BATH_SEC });

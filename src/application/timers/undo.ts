@@ -7,18 +7,18 @@ import type { SavedState } from '../saved/state';
 import type { CheckRoom } from './limit';
 import type { Ticker } from './ticker';
 
-export interface Undoable {
-  action: 'restart' | 'close' | 'stopCooking';
-  /** What it brings back. */
+interface Undoable {
+  action: 'restart' | 'close' | 'stopCooking' | 'jump';
+  /** What it brings back. Any other change to these timers withdraws it. */
   timers: Timer[];
   dishes?: Record<string, Dish>;
-  /** The part of the state that it would write over. Any change to that withdraws it. */
-  watches: (state: SavedState) => { timers: Timer[]; rest: unknown };
+  /** What else must stay as it is. */
+  watches: (state: SavedState) => unknown;
+  message: (timers: Timer[]) => string;
 }
 
 export interface UndoOffer extends Undoable {
   watched: string;
-  clockShift: number;
   undo: () => void;
 }
 
@@ -35,18 +35,16 @@ export function createUndo(
   const store = createStore<UndoOffer[]>(() => []);
   let areCardsInView = false;
 
-  /** Leaves out what changes without the cook: the alerts' ids, and a setting of the clock. */
-  function watched({ watches }: Undoable) {
-    const { timers, rest } = watches(saved.store.getState());
-    const runs = timers
-      .map((timer) => shiftEnd(timer, -ticker.totalShift()))
-      .map(({ id, label, state, endsAt, remainingSec }) => [
-        id,
-        label,
-        state,
-        endsAt ?? remainingSec,
-      ]);
-    return JSON.stringify([runs, rest]);
+  /** An offer keeps its times by the clock as it was at launch, so that setting the clock changes none. */
+  const byFirstClock = (timer: Timer) => shiftEnd(timer, -ticker.totalShift());
+
+  function watched({ timers, watches }: Undoable) {
+    const state = saved.store.getState();
+    const own = state.timers.filter(({ id }) => timers.some((timer) => timer.id === id));
+    const runs = own
+      .map(byFirstClock)
+      .map(({ label, state, endsAt, remainingSec }) => [label, state, endsAt ?? remainingSec]);
+    return JSON.stringify([runs, watches(state)]);
   }
 
   const isMessage = ({ undo }: UndoOffer) => toasts.store.getState()?.undo === undo;
@@ -71,7 +69,7 @@ export function createUndo(
     if (!store.getState().includes(offer)) return;
     const active = saved.store.getState().timers;
     if (!checkRoom(closedBy(offer, active).length)) return;
-    const shift = ticker.totalShift() - offer.clockShift;
+    const shift = ticker.totalShift();
     const timers = offer.timers.map((timer) => {
       // The alerts that stand now are the ones that must be replaced.
       const { notificationId = null, liveActivityId = null } =
@@ -87,28 +85,41 @@ export function createUndo(
     }));
   }
 
+  /**
+   * Several Restarts go back to the time from before the first. And since the dial brings a pot's
+   * next egg under the thumb, one message covers all of its eggs that are closed.
+   */
+  function isContinuedBy(earlier: UndoOffer, { action, timers: [timer] }: Undoable) {
+    const [first] = earlier.timers;
+    if (earlier.action !== action || !first) return false;
+    if (action === 'restart') return first.id === timer?.id;
+    return (
+      action === 'close' &&
+      isMessage(earlier) &&
+      !!first.egg &&
+      first.egg.potId === timer?.egg?.potId
+    );
+  }
+
   return {
     store,
 
     /** Does `act`, and offers to take it back. */
-    offer(message: string, undoable: Undoable, act: () => void) {
-      // Several Restarts go back to the time from before the first.
-      const firstRestart = store
-        .getState()
-        .find(
-          ({ action, timers }) =>
-            action === 'restart' &&
-            undoable.action === action &&
-            timers[0]?.id === undoable.timers[0]?.id,
-        );
+    offer(act: () => void, undoable: Undoable) {
+      const earlier = store.getState().find((each) => isContinuedBy(each, undoable));
+      const timers = inListOrder([
+        ...undoable.timers.map(byFirstClock),
+        ...(earlier?.timers ?? []),
+      ]);
       act();
       const offer: UndoOffer = {
-        ...(firstRestart ?? { ...undoable, clockShift: ticker.totalShift() }),
-        watched: watched(undoable),
+        ...undoable,
+        timers,
+        watched: watched({ ...undoable, timers }),
         undo: () => undo(offer),
       };
-      if (!areCardsInView) toasts.show(message, 'info', offer.undo);
-      store.setState((offers) => [...offers.filter((each) => each !== firstRestart), offer], true);
+      if (!areCardsInView) toasts.show(offer.message(timers), 'info', offer.undo);
+      store.setState((offers) => [...offers.filter((each) => each !== earlier), offer], true);
     },
 
     /** Keeps every offer until the returned function is called, for a screen that shows them all. */

@@ -1,4 +1,5 @@
 import { layout, makeStyles, radius, size, spacing, type TextColor } from '@/theme';
+import { BarText } from './BarText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -23,8 +24,10 @@ export interface Props extends TouchableProps {
   grow?: number;
   /** For a button of fixed height: the most lines that its title takes. */
   lines?: number;
-  /** Keeps its text at one size, as all bars do. */
+  /** For a bar, where large text must leave it its row. */
   inBar?: boolean;
+  /** Keeps its text at one size, as the top bar does. */
+  inHeader?: boolean;
 }
 
 export function Button({
@@ -35,10 +38,12 @@ export function Button({
   grow,
   lines,
   inBar,
+  inHeader,
   style,
   ...props
 }: Props) {
   const styles = useStyles();
+  const Title = inBar && !inHeader ? BarText : Text;
   const color = TEXT_COLORS[variant];
   return (
     <Touchable
@@ -53,14 +58,14 @@ export function Button({
       ]}
     >
       {icon && <Icon name={icon} color={color} />}
-      <Text
-        variant={inBar ? 'barLabel' : large ? 'largeLabel' : 'label'}
+      <Title
+        variant={inHeader ? 'barLabel' : large ? 'largeLabel' : 'label'}
         numberOfLines={lines}
         color={color}
         style={[layout.shrink, layout.centredText]}
       >
         {title}
-      </Text>
+      </Title>
     </Touchable>
   );
 }

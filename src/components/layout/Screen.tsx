@@ -40,6 +40,7 @@ function Content({ exceptId, children }: { exceptId?: string; children: ReactNod
       <WhileFocused>
         <RingingBar
           rows={rows}
+          exceptId={exceptId}
           style={rows.length > 0 && { marginTop: -covered, paddingBottom: covered }}
         />
       </WhileFocused>

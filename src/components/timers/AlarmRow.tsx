@@ -1,35 +1,40 @@
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { useSaved } from '@/application/kitchen';
-import { isRinging, type Timer } from '@/domain/timers/timer';
+import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
 import { layout, size, spacing } from '@/theme';
+import { BarText } from '../common/BarText';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useBarText } from '../layout/largeText';
 import { Countdown } from './Countdown';
 import { FollowUpButton, useFollowUp } from './FollowUpButton';
 import { MoveButton } from './MoveButton';
+import { useRingingTimers } from './useAlarmRows';
 import { useAlarmText } from './useTimerText';
 
 interface Props extends Pick<ViewProps, 'style'> {
   timer: Timer;
-  /** How many others ring and have no row. */
+  /** How many others ring and are not in view. */
   more: number;
-  /** One low line, for the top bar. */
-  brief?: boolean;
+  /** One low line, with text of one size. */
+  inHeader?: boolean;
   onLeave?: () => void;
 }
 
 /** Its height is fixed, so that it holds the other rows still whatever becomes of its timer. */
-export function AlarmRow({ timer, more, brief, onLeave, style }: Props) {
+export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
   const isWide = useWindowDimensions().width >= size.oneRowDock;
-  const rings = useSaved(({ timers }) =>
-    timers.some((each) => each.id === timer.id && isRinging(each)),
-  );
+  const bar = useBarText();
+  const rings = useRingingTimers().some(({ id }) => id === timer.id);
   const { title } = useAlarmText(timer);
   const followUp = useFollowUp(timer);
+  const isIceBath = followUp?.kind === 'iceBath';
   // The words of a next step need a line to themselves.
-  const isStacked = !!timer.stop && !brief && !isWide;
+  const isStacked = !!timer.stop && !inHeader && !isWide;
+  const Label = inHeader ? Text : BarText;
+  const button = { inBar: true, inHeader, style: layout.fill };
+  const height = inHeader ? size.button : bar.twoLines;
 
   function open() {
     if (!rings) return;
@@ -41,39 +46,48 @@ export function AlarmRow({ timer, more, brief, onLeave, style }: Props) {
     <View style={[!isStacked && layout.tightRow, style]}>
       <Touchable
         onPress={open}
-        style={isStacked ? layout.tightRow : [styles.summary, !brief && styles.tall]}
+        style={
+          isStacked
+            ? [layout.tightRow, { height: height - spacing.xs }]
+            : [styles.summary, !inHeader && { height: size.header * bar.scale }]
+        }
       >
-        <Text
+        <Label
           variant="barLabel"
           color="onAccent"
-          numberOfLines={brief ? 1 : 2}
+          numberOfLines={inHeader ? 1 : 2}
           style={isStacked && layout.fill}
         >
-          {brief ? timer.label : title}
-        </Text>
-        <Text variant="barLabel" color="onAccent" numberOfLines={1}>
+          {inHeader ? timer.label : title}
+        </Label>
+        <Label variant="barLabel" color="onAccent" numberOfLines={1}>
           {rings ? (
-            <Countdown timer={timer} variant="barLabel" color="onAccent" />
+            <Countdown
+              timer={timer}
+              variant="barLabel"
+              color="onAccent"
+              style={!inHeader && bar.style}
+            />
           ) : (
             t('timers.stopped')
           )}
           {more > 0 && t('timers.moreRinging', { count: more })}
-        </Text>
+        </Label>
       </Touchable>
-      <View style={[layout.tightRow, styles.buttons]}>
-        {followUp && (rings || followUp.kind === 'iceBath') && (
+      <View style={[styles.buttons, { height }]}>
+        {followUp && (rings || isIceBath) && (
           <FollowUpButton
-            inBar
+            {...button}
             followUp={followUp}
-            brief={brief || followUp.kind === 'iceBath'}
+            brief={inHeader || isIceBath}
             variant="outlinedOnAccent"
             onLeave={onLeave}
             style={isStacked ? layout.fill : styles.beside}
           />
         )}
-        <View style={brief ? styles.briefStop : styles.stop}>
+        <View style={inHeader ? styles.headerStop : styles.stop}>
           {rings && (
-            <MoveButton inBar lines={1} timer={timer} move="stop" variant="filledOnAccent" />
+            <MoveButton {...button} lines={1} timer={timer} move="stop" variant="filledOnAccent" />
           )}
         </View>
       </View>
@@ -83,9 +97,8 @@ export function AlarmRow({ timer, more, brief, onLeave, style }: Props) {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, justifyContent: 'center' },
-  tall: { height: size.header },
-  buttons: { height: size.button, justifyContent: 'flex-end', gap: spacing.xs },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.xs },
   beside: { maxWidth: size.sheet / 2 },
   stop: { width: size.target * 2 },
-  briefStop: { width: size.header },
+  headerStop: { width: size.header },
 });

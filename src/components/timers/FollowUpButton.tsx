@@ -6,7 +6,7 @@ import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { goToStop } from '@/navigation/actions';
+import { openRecipe } from '@/navigation/actions';
 import { Button, type Props as ButtonProps } from '../common/Button';
 
 /** What comes after a timer that is ringing or was stopped. */
@@ -36,8 +36,8 @@ export function FollowUpButton({ followUp, brief, onLeave, onStarted, ...props }
       return onStarted?.(started);
     }
     onLeave?.();
-    kitchen.timers.stopAlarm(followUp.alarmId);
-    goToStop(followUp.recipeId, followUp);
+    kitchen.cooking.followAlarm(followUp);
+    openRecipe(followUp.recipeId);
   }
 
   return (

@@ -7,14 +7,18 @@ import { MOST_ALARM_ROWS, useRingingTimers } from './useAlarmRows';
 
 interface Props extends Pick<ViewProps, 'style'> {
   rows: Timer[];
+  /** A timer that the screen shows itself. */
+  exceptId?: string;
   /** Called before another screen is opened. */
   onLeave?: () => void;
 }
 
 /** Lets ringing timers be stopped from wherever the cook is. It grows upwards, so no row moves. */
-export function RingingBar({ rows, onLeave, style }: Props) {
+export function RingingBar({ rows, exceptId, onLeave, style }: Props) {
   const surfaces = useSurfaces();
-  const waiting = useRingingTimers().filter(({ id }) => !rows.some((row) => row.id === id));
+  const waiting = useRingingTimers().filter(
+    ({ id }) => id !== exceptId && !rows.some((row) => row.id === id),
+  );
   return (
     <View style={[surfaces.ringing, styles.bar, style]}>
       {Array.from({ length: MOST_ALARM_ROWS }, (_, index) => (

@@ -1,10 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { t } from '@/i18n';
 import { fontScaled, layout } from '@/theme';
 import { TextField } from '../common/TextField';
 import type { TimerForm, TimerFormValues } from './useTimerForm';
 
-export function TimerFields({ form }: { form: TimerForm }) {
+interface Props {
+  form: TimerForm;
+  /** For the minutes and the seconds. */
+  timeProps?: Pick<TextInputProps, 'onFocus' | 'onBlur'>;
+}
+
+export function TimerFields({ form, timeProps }: Props) {
   const field = (name: keyof TimerFormValues) => ({
     label: t(`timers.form.${name}`),
     value: form.values[name],
@@ -17,8 +23,20 @@ export function TimerFields({ form }: { form: TimerForm }) {
     <>
       <TextField {...field('label')} placeholder={t('timers.form.labelExample')} />
       <View style={layout.wrap}>
-        <TextField {...field('minutes')} placeholder="0" inputMode="decimal" style={styles.half} />
-        <TextField {...field('seconds')} placeholder="0" inputMode="numeric" style={styles.half} />
+        <TextField
+          {...field('minutes')}
+          {...timeProps}
+          placeholder="0"
+          inputMode="decimal"
+          style={styles.half}
+        />
+        <TextField
+          {...field('seconds')}
+          {...timeProps}
+          placeholder="0"
+          inputMode="numeric"
+          style={styles.half}
+        />
       </View>
     </>
   );

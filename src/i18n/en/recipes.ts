@@ -65,6 +65,8 @@ export const recipe = {
   nextRound: 'Next step · round {{round}}',
   startTimer: 'Start timer',
   startAgain: 'Start timer again',
+  skipped: 'Skipped {{stop}}: {{action}}',
+  lastRoundTakes: 'Round {{round}} takes {{amounts}}.',
   anotherBatch: 'Another batch',
   chooseDoneness: 'Choose the yolk and boil',
   tip: 'To finish',

@@ -5,7 +5,7 @@ import { Text } from '@/components/common/Text';
 import { Dock } from '@/components/layout/Dock';
 import { t } from '@/i18n';
 import { showStarted } from '@/navigation/actions';
-import { AddToPot, PotSum } from './PotSum';
+import { PotSum } from './PotSum';
 import type { PotChoice } from './usePot';
 
 interface Props {
@@ -13,12 +13,13 @@ interface Props {
   forDish?: boolean;
   /** What Start is waiting for. */
   wanting: string | null;
-  /** The sum and Add to pot are on the page. */
+  /** The sum is on the page. */
   isBare: boolean;
 }
 
 export function BoilDock({ choice, forDish, wanting, isBare }: Props) {
-  const { pot, eggs, picked } = choice;
+  const { pot, eggs, picked, added, add } = choice;
+  const button = isBare ? { inBar: true, lines: 1 } : {};
   const details = wanting ? (
     <Text variant="caption" color="textDanger">
       {wanting}
@@ -29,9 +30,19 @@ export function BoilDock({ choice, forDish, wanting, isBare }: Props) {
 
   return (
     <Dock details={details}>
-      {picked && !isBare && <AddToPot choice={choice} />}
       {picked && (
         <Button
+          {...button}
+          variant="outlined"
+          grow={1}
+          title={t('boil.addToPot')}
+          disabled={added.length === eggs.length}
+          onPress={add}
+        />
+      )}
+      {picked && (
+        <Button
+          {...button}
           grow={9}
           title={
             eggs.length > 1

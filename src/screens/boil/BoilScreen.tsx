@@ -15,7 +15,7 @@ import { BoilTips } from './BoilTips';
 import { Checklist } from './Checklist';
 import { DonenessCard } from './DonenessCard';
 import { EggChoices } from './EggChoices';
-import { AddToPot, PotSum } from './PotSum';
+import { PotSum } from './PotSum';
 import { useAltitudeField } from './useAltitudeField';
 import { usePot } from './usePot';
 
@@ -48,7 +48,11 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
               <Fragment key={doneness.level}>
                 <DonenessCard
                   doneness={doneness}
-                  time={boilTime(doneness.baseSeconds, choice.conditions)}
+                  time={
+                    choice.sizeField.wanting
+                      ? null
+                      : boilTime(doneness.baseSeconds, choice.conditions)
+                  }
                   inPot={levels.includes(doneness.level)}
                   added={choice.added.includes(doneness.level)}
                   onPress={() => choice.pick(doneness.level)}
@@ -67,7 +71,6 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
           {isTextHuge && choice.picked && (
             <View style={[layout.stack, styles.sum]}>
               <PotSum choice={choice} />
-              <AddToPot choice={choice} />
             </View>
           )}
           {choice.picked && <Checklist />}

@@ -10,7 +10,8 @@ import { fontScaled, layout, spacing, useSurfaces } from '@/theme';
 
 interface Props {
   doneness: Doneness;
-  time: BoilTime;
+  /** Null while the egg's weight is not known. */
+  time: BoilTime | null;
   inPot: boolean;
   /** It stays in the pot when another level is picked. */
   added: boolean;
@@ -20,14 +21,15 @@ interface Props {
 export function DonenessCard({ doneness, time, inPot, added, onPress }: Props) {
   const surfaces = useSurfaces();
   const { name, note, imageKey } = doneness;
-  const { seconds, unclampedSeconds, clamped } = time;
-  const limit = clamped && t(`boil.clamped.${seconds < unclampedSeconds ? 'longest' : 'shortest'}`);
+  const limit =
+    time?.clamped &&
+    t(`boil.clamped.${time.seconds < time.unclampedSeconds ? 'longest' : 'shortest'}`);
   const color = inPot ? 'onPrimary' : undefined;
   return (
     <Touchable
       role="radio"
       aria-checked={inPot}
-      aria-label={[name, clockText(seconds), note, limit, added && t('boil.inPot')]
+      aria-label={[name, time && clockText(time.seconds), note, limit, added && t('boil.inPot')]
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
@@ -52,7 +54,7 @@ export function DonenessCard({ doneness, time, inPot, added, onPress }: Props) {
           )}
         </View>
         <Text variant="figure" color={color}>
-          {clockText(seconds)}
+          {time ? clockText(time.seconds) : '–'}
         </Text>
       </View>
     </Touchable>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { eggText } from '@/application/timers/wording';
-import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';
 import { sumText } from './sumText';
@@ -32,13 +31,3 @@ export function PotSum({ choice: { eggs, picked, added, conditions } }: Props) {
     </View>
   );
 }
-
-export const AddToPot = ({ choice: { eggs, added, add } }: Props) => (
-  <Button
-    variant="outlined"
-    grow={1}
-    title={t('boil.addToPot')}
-    disabled={added.length === eggs.length}
-    onPress={add}
-  />
-);

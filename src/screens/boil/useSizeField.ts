@@ -7,7 +7,7 @@ export const SIZE_OPTIONS = [...EGG_GRADES, 'weight'] as const;
 
 const RANGE = { least: MIN_GRAMS, most: MAX_GRAMS };
 
-/** A grade, or a weight as it is typed. Until that can be read, the times shown are the usual egg's. */
+/** A grade, or a weight as it is typed. */
 export function useSizeField(initial: EggSize) {
   const isWeight = typeof initial === 'number';
   const [option, setOption] = useState<(typeof SIZE_OPTIONS)[number]>(

@@ -4,11 +4,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { earnedText } from '@/application/timers/wording';
 import { Text } from '@/components/common/Text';
+import { useHasLargeText, useLinesHeight } from '@/components/layout/largeText';
 import { FollowUpButton } from '@/components/timers/FollowUpButton';
 import { TasteQuestion } from '@/components/timers/TasteQuestion';
 import { useIceBathOffer } from '@/components/timers/useIceBathOffer';
 import { isOver, type BoiledPot } from '@/domain/boil/boiledPot';
-import { fontScaled, layout, size, spacing } from '@/theme';
+import { layout, size, spacing } from '@/theme';
 
 /** The last pot that is over, while it has something to offer or ask, and then until the cook leaves. */
 export function useFinishedPot() {
@@ -26,13 +27,17 @@ export function useFinishedPot() {
 
 export function AfterPot({ pot, style }: { pot: BoiledPot } & Pick<ViewProps, 'style'>) {
   const iceBath = useIceBathOffer(pot);
+  const isStacked = useHasLargeText();
+  const height = Math.max(size.button, useLinesHeight(1));
   return (
     <View style={[styles.panel, style]}>
-      <View style={[layout.wrap, styles.top]}>
-        <Text variant="label" style={styles.earned}>
+      <View style={!isStacked && layout.tightRow}>
+        <Text variant="label" style={!isStacked && layout.fill}>
           {earnedText(pot.eggCount)}
         </Text>
-        {iceBath && <FollowUpButton followUp={iceBath} />}
+        <View style={{ height }}>
+          {iceBath && <FollowUpButton followUp={iceBath} style={layout.fill} />}
+        </View>
       </View>
       <TasteQuestion pot={pot} />
     </View>
@@ -46,6 +51,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.ms,
     paddingVertical: spacing.sm,
   },
-  top: { alignItems: 'center', minHeight: size.button },
-  earned: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(80) },
 });

@@ -8,11 +8,12 @@ import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import type { BoiledPot } from '@/domain/boil/boiledPot';
 import { potKey, type Pot } from '@/domain/boil/pot';
 import { t } from '@/i18n';
 import { openBoil, showStarted } from '@/navigation/actions';
 import { fontScaled, layout, makeStyles, size, spacing } from '@/theme';
-import { AfterPot, useFinishedPot } from './AfterPot';
+import { AfterPot } from './AfterPot';
 
 const JAMMY_YOLK = 'yolk-3';
 /** What follows a pot takes the picture's place, so that nothing moves when an egg is stopped. */
@@ -45,10 +46,9 @@ function RecentPot({ pot }: { pot: Pot }) {
   );
 }
 
-export function BoilCard() {
+export function BoilCard({ finished }: { finished?: BoiledPot }) {
   const styles = useStyles();
   const pots = useSaved((state) => state.recentPots);
-  const finished = useFinishedPot();
   return (
     <HeroCard>
       {finished && <AfterPot key={finished.id} pot={finished} style={styles.afterPot} />}

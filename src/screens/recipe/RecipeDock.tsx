@@ -3,9 +3,8 @@ import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Dock } from '@/components/layout/Dock';
-import { useLinesHeight } from '@/components/layout/largeText';
+import { useBarText } from '@/components/layout/largeText';
 import { useIsCramped } from '@/components/layout/useIsCramped';
-import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
 import { stopAfter } from '@/domain/route';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
@@ -29,23 +28,18 @@ export function RecipeDock({
   scroll,
 }: Props) {
   const isCramped = useIsCramped();
-  const inBar = useIsTextHuge();
-  const twoLines = useLinesHeight(2);
+  const { twoLines } = useBarText();
   // On a short screen the timers stand beside the buttons, if there is width for it.
   const fitsOneRow = useWindowDimensions().width / useFontScale() >= size.oneRowDock && isCramped;
   const timers = showsTimers && (
     <SoonestTimers most={isCramped ? 1 : 2} style={fitsOneRow && layout.fill} />
   );
   const [previous, next] = [stopAfter(route, place, -1), stopAfter(route, place)];
-  const main = {
-    inBar,
-    lines: 2,
-    style: [layout.fill, { height: inBar ? size.button : twoLines }],
-  };
+  const main = { inBar: true, lines: 2, style: [layout.fill, { height: twoLines }] };
   const madeThis = { title: t('recipe.madeThis'), onPress: () => openLogEntry(recipeId) };
 
   function goOn() {
-    kitchen.timers.nextStep(recipeId);
+    kitchen.cooking.nextStep(recipeId);
     // A step that repeats by itself stays the current one, and may have been scrolled away.
     if (place && next?.step === place.step) scroll.showStep(place.step);
   }
@@ -78,7 +72,7 @@ export function RecipeDock({
           icon="arrow-back"
           label={t('recipe.previousStep')}
           disabled={!previous}
-          onPress={() => previous && kitchen.dishes.goTo(recipeId, previous)}
+          onPress={() => previous && kitchen.cooking.goTo(recipeId, previous)}
           style={styles.previous}
         />
       ) : (

@@ -7,7 +7,7 @@ import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { usePageProps } from '@/components/layout/Page';
 import type { Recipe } from '@/domain/recipe';
 import { stopAfter } from '@/domain/route';
-import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
+import type { ScaledRecipe, ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
 import { layout, size, spacing, useSurfaces } from '@/theme';
@@ -26,13 +26,22 @@ interface Props {
   /** False while the steps are below the fold, where they can come a moment later. */
   needsSteps: boolean;
   cooking: Cooking;
+  stepsIn: (round: number) => ScaledStep[];
   /** What stands between the introduction and the steps. */
   children: ReactNode;
 }
 
 const SCROLL_CHECK_MS = 100;
 
-export function RecipePage({ recipe, scaled, scroll, needsSteps, cooking, children }: Props) {
+export function RecipePage({
+  recipe,
+  scaled,
+  scroll,
+  needsSteps,
+  cooking,
+  stepsIn,
+  children,
+}: Props) {
   const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
   const viewMode = useSaved(({ settings }) => settings.viewMode);
@@ -44,7 +53,7 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, cooking, childr
   const hasSteps = useIsPastFirstRender() || needsSteps;
   const { steps } = scaled;
 
-  useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode]);
+  useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode, place?.round]);
 
   function onMoved() {
     const names = scroll.look();
@@ -66,7 +75,8 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, cooking, childr
     <TrackedView key={step.order} scroll={scroll} name={stepName(step.order)}>
       <StepCard
         cooking={cooking}
-        step={step}
+        order={step.order}
+        stepsIn={stepsIn}
         viewMode={viewMode}
         inView={inView.includes(stepName(step.order))}
         scroll={scroll}
@@ -115,7 +125,7 @@ export function RecipePage({ recipe, scaled, scroll, needsSteps, cooking, childr
                     <Button
                       variant="plain"
                       title={t('recipe.stopCooking')}
-                      onPress={() => kitchen.timers.stopCooking(recipe.id)}
+                      onPress={() => kitchen.cooking.stopCooking(recipe.id)}
                     />
                     {place && stopAfter(route, place) && (
                       <Button

@@ -5,9 +5,7 @@ import { servingsOf } from '@/application/dishRoute';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
-import { scaleRecipe } from '@/content/scaleRecipe';
 import type { Recipe } from '@/domain/recipe';
-import { nearestStop } from '@/domain/route';
 import type { ScreenProps } from '@/navigation/routes';
 import { size } from '@/theme';
 import { withRecipe } from '../errors/withRecipe';
@@ -15,6 +13,7 @@ import { Ingredients } from './Ingredients';
 import { OtherDishes } from './OtherDishes';
 import { RecipeDock } from './RecipeDock';
 import { RecipePage } from './RecipePage';
+import { scaleByRound } from './scaleByRound';
 import { SidePane } from './SidePane';
 import { useCooking } from './useCooking';
 import { useStepScroll } from './useStepScroll';
@@ -27,8 +26,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   const servings = useSaved((state) => servingsOf(state, recipe));
   const measures = useSaved(({ settings }) => settings.measures);
   const boil = useSaved((state) => state.boil);
-  const round = nearestStop(cooking.route, cooking.place, recipe.rounds?.firstStep ?? 1)?.round;
-  const scaled = scaleRecipe(recipe, { servings, round, measures, boil });
+  const { scaled, stepsIn } = scaleByRound(recipe, { servings, measures, boil });
 
   useEffect(() => kitchen.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(id), [id]));
@@ -64,6 +62,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
           scroll={scroll}
           needsSteps={isOnStep || isWide}
           cooking={cooking}
+          stepsIn={stepsIn}
         >
           {!isWide && ingredients}
         </RecipePage>

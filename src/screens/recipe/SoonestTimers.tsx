@@ -14,14 +14,14 @@ import { fontScaled, layout } from '@/theme';
  */
 export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most: number }) {
   const all = soonestFirst(useSaved((state) => state.timers));
-  const timers = [...all.filter((timer) => !isRinging(timer)), ...all.filter(isRinging)];
+  const timers = [...all.filter((timer) => !isRinging(timer)), ...all.filter(isRinging).reverse()];
   const [showsAll, setShowsAll] = useState(false);
   const others = timers.length - most;
   if (timers.length === 0 && !showsAll) return null;
 
   return (
     <View testID="soonest-timers" style={[layout.tightRow, style]}>
-      {timers.slice(0, most).map((timer) => (
+      {soonestFirst(timers.slice(0, most)).map((timer) => (
         <TimerChip key={timer.id} brief timer={timer} style={styles.chip} />
       ))}
       {others > 0 && (

@@ -6,11 +6,12 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useHasLargeText } from '@/components/layout/largeText';
 import { AlertNotice } from '@/components/timers/AlertNotice';
-import { nearestStop, roundsOf } from '@/domain/route';
+import { nearestStop, roundsOf, stopToTime } from '@/domain/route';
 import type { ViewMode } from '@/domain/scaling/options';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { layout, makeStyles, spacing, useFontScale, useSurfaces } from '@/theme';
+import { AnotherBatch } from './AnotherBatch';
 import { RichText } from './RichText';
 import { RoundStepper } from './RoundStepper';
 import type { ScrollTracker } from './scrollTracker';
@@ -26,15 +27,16 @@ const SMALLEST_SCREENS = 360;
 
 interface Props {
   cooking: Cooking;
-  step: ScaledStep;
+  order: number;
+  /** The recipe's steps with a round's amounts. */
+  stepsIn: (round: number) => ScaledStep[];
   viewMode: ViewMode;
   inView: boolean;
   scroll: ScrollTracker;
 }
 
-export function StepCard({ cooking, step, viewMode, inView, scroll }: Props) {
+export function StepCard({ cooking, order, stepsIn, viewMode, inView, scroll }: Props) {
   const { recipeId, route, place } = cooking;
-  const { order, imageKey } = step;
   const surfaces = useSurfaces();
   const styles = useStyles();
   const isSmall = useWindowDimensions().width < SMALLEST_SCREENS;
@@ -43,12 +45,18 @@ export function StepCard({ cooking, step, viewMode, inView, scroll }: Props) {
   const isEnlarged = useFontScale() < LARGE_ENOUGH && isCurrent;
   const variant = !isEnlarged ? 'body' : isSmall ? 'mediumBody' : 'largeBody';
   const isCompact = viewMode === 'compact';
-  const round = nearestStop(route, place, order)?.round ?? 1;
+  // A step that is behind is read for the round that it comes again in, as its timer is.
+  const round = stopToTime(route, place, order)?.round ?? 1;
   const rounds = roundsOf(route, order);
+  const step = stepsIn(round)[order - 1];
+  if (!step) return null;
+  const { imageKey } = step;
   const isTimed = !!step.timer || step.choosesDoneness;
 
-  function goTo(to: number) {
-    kitchen.dishes.goTo(recipeId, { step: order, round: to });
+  function followHeading() {
+    const stop = nearestStop(route, place, order);
+    if (isCurrent) scroll.showStep(order);
+    else if (stop) kitchen.cooking.followHeading(recipeId, stop);
   }
 
   // The switch above step 1 is far away by now.
@@ -75,7 +83,7 @@ export function StepCard({ cooking, step, viewMode, inView, scroll }: Props) {
             <Touchable
               role={HEADING_TAP_ROLE}
               accessibilityHint={t(isCurrent ? 'recipe.currentStep' : 'recipe.goToStep')}
-              onPress={() => (isCurrent ? scroll.showStep(order) : goTo(round))}
+              onPress={followHeading}
               style={styles.heading}
             >
               <Text variant="label" color={isCurrent ? 'text' : 'textSecondary'}>
@@ -95,7 +103,7 @@ export function StepCard({ cooking, step, viewMode, inView, scroll }: Props) {
             variant={variant}
             onChange={(to) => {
               scroll.remember();
-              goTo(to);
+              kitchen.cooking.goTo(recipeId, { step: order, round: to });
             }}
           />
         )}
@@ -106,6 +114,7 @@ export function StepCard({ cooking, step, viewMode, inView, scroll }: Props) {
             <Picture imageKey={imageKey} inView={inView} style={pictureStyles.thumbnail} />
           )}
         </View>
+        {rounds > 1 && <AnotherBatch cooking={cooking} step={step} stepsIn={stepsIn} />}
         {isCurrent && isTimed && <AlertNotice />}
         {hasLargeText && modeButton}
       </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { kitchen, useSaved, useTicking } from '@/application/kitchen';
+import { kitchen, useTicking } from '@/application/kitchen';
 import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Checkbox } from '@/components/common/Checkbox';
@@ -27,17 +27,21 @@ const asFields = (seconds: number) => ({
 });
 
 /**
- * The countdown goes on behind the sheet. So a nudge is added to the time that is left at Save, and
- * only a typed time is taken as it stands.
+ * The fields count down with the timer, except while they have the caret. A nudge is added to the
+ * time that is left at Save, and only a typed time is taken as it stands.
  */
 export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: () => void }) {
   const left = useTicking((now) => Math.max(0, shownSeconds(timer, now)));
-  const hasCompany = useSaved(({ timers }) =>
-    potOf(timers, timer).some(({ id, state }) => id !== timer.id && state === 'running'),
+  // Read once, so that the sheet keeps its height when one of them rings.
+  const [hasCompany] = useState(() =>
+    potOf(kitchen.saved.getState().timers, timer).some(
+      ({ id, state }) => id !== timer.id && state === 'running',
+    ),
   );
   const [wholePot, setWholePot] = useState(true);
   /** Null once a time has been typed. */
   const [nudgedSec, setNudgedSec] = useState<number | null>(0);
+  const [hasCaret, setHasCaret] = useState(false);
 
   function save({ label, durationSec }: CustomTimer) {
     const secondsLeft = nudgedSec === null ? durationSec : nudgedSec && inRange(left + nudgedSec);
@@ -46,12 +50,20 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
   }
   const form = useTimerForm({ label: timer.label, ...asFields(inRange(left)) }, save);
   const seconds = nudgedSec === null ? form.seconds : nudgedSec ? inRange(left + nudgedSec) : left;
+  const values =
+    nudgedSec === null || hasCaret ? form.values : { ...form.values, ...asFields(seconds ?? 0) };
+
+  function hold() {
+    if (nudgedSec !== null) form.change(asFields(inRange(left + nudgedSec)));
+    setHasCaret(true);
+  }
 
   function type(change: Partial<TimerFormValues>) {
     if (change.label !== undefined) return form.change(change);
     setNudgedSec(null);
     // "7:30" and "7.5" bring their own seconds.
-    form.change(/[:.,٫/¼-¾⅐-⅞]/.test(change.minutes ?? '') ? { ...change, seconds: '' } : change);
+    const hasSeconds = /[:.,٫/¼-¾⅐-⅞]/.test(change.minutes ?? '');
+    form.change({ ...values, ...change, ...(hasSeconds && { seconds: '' }) });
   }
 
   const nudge = (by: number) => ({
@@ -67,7 +79,10 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
 
   return (
     <BottomSheet title={t('timers.edit')} onDismiss={onDismiss}>
-      <TimerFields form={{ ...form, change: type }} />
+      <TimerFields
+        form={{ ...form, values, change: type }}
+        timeProps={{ onFocus: hold, onBlur: () => setHasCaret(false) }}
+      />
       <View style={layout.wrap}>
         <Button variant="outlined" grow={1} {...nudge(-NUDGE_SEC)} />
         <Button variant="outlined" grow={1} {...nudge(NUDGE_SEC)} />
@@ -77,7 +92,10 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
           <Text style={layout.shrink}>{t('timers.form.wholePot')}</Text>
         </Checkbox>
       )}
-      <Button title={withTime(t('timers.form.save'), seconds)} onPress={form.submit} />
+      <Button
+        title={withTime(t('timers.form.save'), nudgedSec === 0 ? null : seconds)}
+        onPress={form.submit}
+      />
     </BottomSheet>
   );
 }

@@ -1,12 +1,14 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { View } from 'react-native';
 import { kitchen, useTicking } from '@/application/kitchen';
 import { Text } from '@/components/common/Text';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { timeOfDayText } from '@/i18n/timeOfDay';
-import { layout } from '@/theme';
+import { layout, makeStyles, radius } from '@/theme';
 
 export function ReadyAt({ timer: { endsAt } }: { timer: Timer }) {
+  const styles = useStyles();
   // Worked out at each tick, because the time zone can change under a running timer.
   const when = useTicking((now) =>
     endsAt
@@ -16,8 +18,14 @@ export function ReadyAt({ timer: { endsAt } }: { timer: Timer }) {
       : t('timers.paused'),
   );
   return (
-    <Text variant="barLabel" style={layout.centredText}>
-      {when}
-    </Text>
+    <View style={[layout.fill, layout.centred, styles.place]}>
+      <Text variant="bar" style={layout.centredText}>
+        {when}
+      </Text>
+    </View>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  place: { backgroundColor: colors.background, borderRadius: radius.control },
+}));

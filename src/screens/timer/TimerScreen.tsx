@@ -3,29 +3,27 @@ import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { IconButton } from '@/components/common/IconButton';
-import { MoveGuard } from '@/components/common/MoveGuard';
+import { useHasLargeText } from '@/components/layout/largeText';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChips } from '@/components/timers/TimerChips';
-import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
 import { isRinging } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import { layout } from '@/theme';
 import { NotFoundScreen } from '../errors/NotFoundScreen';
 import { Dial } from './Dial';
 import { EditTimerSheet } from './EditTimerSheet';
 import { Finished, FinishedDock } from './Finished';
 import { OriginCard } from './OriginCard';
-import { SideMoves, TimerDock } from './TimerDock';
+import { Moves, TimerDock } from './TimerDock';
 import { useShownTimer } from './useShownTimer';
 
 export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Timer'>) {
   const timer = useShownTimer(params.id);
   const active = useSaved(({ timers }) => timers.find(({ id }) => id === timer?.id));
   const [editedId, setEditedId] = useState<string>();
-  const isBare = useIsTextHuge();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const page = useRef<ScrollView>(null);
   if (editedId && editedId !== active?.id) setEditedId(undefined);
@@ -47,7 +45,7 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
   }, [needsLook]);
 
   if (!active && !ended) return <NotFoundScreen />;
-  const finished = { timer, pot, isBare };
+  const finished = { timer, pot };
 
   return (
     <Screen
@@ -64,17 +62,15 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
           />
         )
       }
-      dock={active ? <TimerDock timer={active} isBare={isBare} /> : <FinishedDock {...finished} />}
+      dock={active ? <TimerDock timer={active} /> : <FinishedDock {...finished} />}
     >
-      <MoveGuard movesWith={needsLook} style={layout.fill}>
-        <Page ref={page}>
-          {active ? <Dial timer={active} /> : <Finished {...finished} />}
-          {active && isBare && <SideMoves timer={active} />}
-          <AlertNotice />
-          <TimerChips title={t('timers.alsoRunning')} exceptId={id} />
-          {timer && <OriginCard timer={timer} />}
-        </Page>
-      </MoveGuard>
+      <Page ref={page}>
+        {active ? <Dial timer={active} /> : <Finished {...finished} />}
+        {active && hasLargeText && <Moves timer={active} />}
+        <AlertNotice />
+        <TimerChips title={t('timers.others')} exceptId={id} />
+        {timer && <OriginCard timer={timer} />}
+      </Page>
       {active && editedId && (
         <EditTimerSheet timer={active} onDismiss={() => setEditedId(undefined)} />
       )}

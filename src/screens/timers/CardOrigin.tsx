@@ -1,25 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { useSaved } from '@/application/kitchen';
 import type { FollowUp } from '@/application/timers/followUp';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useHasLargeText, useLinesHeight } from '@/components/layout/largeText';
 import { FollowUpButton } from '@/components/timers/FollowUpButton';
 import { useAlarmText, useOriginText } from '@/components/timers/useTimerText';
-import type { Timer } from '@/domain/timers/timer';
+import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openOrigin } from '@/navigation/actions';
 import { layout, spacing } from '@/theme';
 
 interface Props {
   timer: Timer;
-  ringing: boolean;
+  hasEnded: boolean;
   followUp: FollowUp | null;
 }
 
 /** The foot of a recipe's timer: the way back to it, and after the alarm the way on. */
-export function CardOrigin({ timer, ringing, followUp }: Props) {
+export function CardOrigin({ timer, hasEnded, followUp }: Props) {
   const origin = useOriginText(timer);
   const { title } = useAlarmText(timer);
+  const isChilling = useSaved(
+    ({ boiledPots }) =>
+      hasEnded &&
+      boiledPots.some(({ id, iceBathUntil }) => id === timer.egg?.potId && !iceBathUntil),
+  );
+  const ringing = isRinging(timer) && !hasEnded;
   const isStacked = useHasLargeText();
   const height = useLinesHeight(2);
   if (!origin) return null;
@@ -39,12 +46,9 @@ export function CardOrigin({ timer, ringing, followUp }: Props) {
         {followUp ? (
           <FollowUpButton followUp={followUp} variant={ringing ? 'outlinedOnAccent' : 'outlined'} />
         ) : (
-          ringing &&
-          timer.egg && (
-            <Text variant="label" color={color} numberOfLines={2}>
-              {title}
-            </Text>
-          )
+          <Text variant="label" color={ringing ? 'onAccent' : 'textSecondary'} numberOfLines={2}>
+            {isChilling ? t('timers.inIceBath') : ringing && timer.egg && title}
+          </Text>
         )}
       </View>
     </View>

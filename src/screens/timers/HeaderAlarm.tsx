@@ -16,7 +16,7 @@ export function HeaderAlarm() {
   return (
     <MoveGuard movesWith={timer?.id} style={[styles.place, { top: top + spacing.xxs }]}>
       {timer && (
-        <AlarmRow brief timer={timer} more={count - 1} style={[surfaces.ringing, styles.row]} />
+        <AlarmRow inHeader timer={timer} more={count - 1} style={[surfaces.ringing, styles.row]} />
       )}
     </MoveGuard>
   );

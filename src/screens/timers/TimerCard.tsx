@@ -93,7 +93,7 @@ export function TimerCard({ timer, hasEnded }: Props) {
           ))
         )}
       </View>
-      <CardOrigin timer={timer} ringing={ringing} followUp={followUp} />
+      <CardOrigin timer={timer} hasEnded={hasEnded} followUp={followUp} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { Platform, type ScrollView } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -17,23 +17,35 @@ import { layout } from '@/theme';
 import { HeaderAlarm } from './HeaderAlarm';
 import { TimerCard } from './TimerCard';
 
-/** Scrolls to the foot when a timer has joined the list there. */
-function useShowNewest(newestOrder: number) {
+const newestOrder = () => kitchen.saved.getState().timers.at(-1)?.listOrder ?? 0;
+
+/**
+ * Scrolls to the foot for a cook who comes back with a new timer. An ice bath that is started from a
+ * card scrolls nothing, which would bring another timer's buttons under the thumb.
+ */
+function useShowNewest() {
   const page = useRef<ScrollView>(null);
-  const shownOrder = useRef(newestOrder);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused || newestOrder <= shownOrder.current) return;
-    shownOrder.current = newestOrder;
-    page.current?.scrollToEnd({ animated: false });
-  }, [isFocused, newestOrder]);
+  const shown = useRef(newestOrder());
+  useFocusEffect(
+    useCallback(() => {
+      const show = () => page.current?.scrollToEnd({ animated: false });
+      const hasNew = newestOrder() > shown.current;
+      if (hasNew) show();
+      // A phone has laid out the new card only by the next frame.
+      const frame = hasNew && Platform.OS !== 'web' ? requestAnimationFrame(show) : 0;
+      return () => {
+        cancelAnimationFrame(frame);
+        shown.current = newestOrder();
+      };
+    }, []),
+  );
   return page;
 }
 
 export function TimersScreen() {
   const rows = useListedTimers();
   const notice = useAlertNotice(rows.length > 0);
-  const page = useShowNewest(rows.at(-1)?.timer.listOrder ?? 0);
+  const page = useShowNewest();
   useFocusEffect(kitchen.timers.undo.showOnCards);
   const add = (
     <Button variant="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />

@@ -6,6 +6,7 @@ const UNBROKEN_LABEL = 'W'.repeat(40);
 export const crowdedKitchen = (ringing) =>
   storedKitchen({
     logs: 3,
+    lastBoil: { size: 72.5, start: 'fridge', levels: [3] },
     eggToRate: { size: 'M', start: 'fridge', level: 7 },
     timers: [
       storedEgg('egg', ringing ? -30 : 300),
@@ -27,16 +28,15 @@ export const EVERY_SCREEN = {
   recipes: ['/recipes'],
   filters: ['/recipes', 'Filters'],
   recipe: ['/recipes/french-toast', 'I have'],
-  cooking: ['/recipes/crepes', 'Step 5 of'],
+  cooking: ['/recipes/crepes', 'Step 5 of', 'Start timer · 0:30'],
   'more timers': ['/recipes/shakshuka', '[1-3] more timer'],
   timers: ['/timers'],
-  'timers that have ended': ['/timers', 'Restart Wholemeal', 'Close Soak'],
+  'timers that have ended': ['/timers', 'Restart Wholemeal', 'Close WW'],
   'a message': ['/timers/long', 'Restart'],
   'add timer': ['/add-timer', 'Start'],
   'egg timer': ['/timers/egg'],
   'edit timer': ['/timers/egg', 'Edit timer'],
   'finished pot': ['/timers/gone?ended=earlier'],
-  'by weight': ['/boil', 'By weight'],
   'long timer': ['/timers/long'],
   'paused timer': ['/timers/unbroken'],
   progress: ['/progress'],

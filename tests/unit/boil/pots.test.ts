@@ -129,6 +129,15 @@ describe('the ice bath', () => {
     expect(phone.state().boiledPots).toMatchObject([{ eggCount: 2, iceBathUntil: null }]);
   });
 
+  test('of a second pot is numbered', async () => {
+    const phone = await launchedPhone();
+    const pots = [await boil(phone, 1), await boil(phone, 1)];
+    expect(pots.map((id) => phone.app.timers.startIceBath(id).label)).toEqual([
+      'Ice bath',
+      'Ice bath 2',
+    ]);
+  });
+
   test('stays on offer for ten minutes after a plain Stop, though another pot starts', async () => {
     const phone = await launchedPhone();
     const isOffered = () =>

@@ -48,17 +48,17 @@ function expectations(recipe, servings) {
 
 const timerOf = ({ phone }, n) => pick(phone.timers(), n);
 
-function goTo({ phone, model, id }, stop, expected) {
+function goTo(world, stop, expected, act = () => world.phone.app.cooking.goTo(world.id, stop)) {
   assert.deepEqual(stop, plain(expected));
   if (!stop) return;
-  phone.app.dishes.goTo(id, stop);
-  model.place = stop;
+  undoably(world, act, true);
+  world.model.place = stop;
 }
 
 function start({ phone, model, id }, expected, moves) {
   const stop = plain(expected);
   const fits = model.timersAt(stop).length === 0 && model.timers.size < 10;
-  const timer = phone.app.timers.startStep(id, stop, expected.timer);
+  const timer = phone.app.cooking.startStep(id, stop, expected.timer);
   assert.equal(!!timer, fits);
   if (!timer) return;
   if (moves && model.timersAt(model.place).length === 0) model.place = stop;
@@ -77,7 +77,7 @@ const ACTIONS = {
   nextStep({ phone, model, id }) {
     const next = model.after(model.place);
     const ringing = phone.timers().filter(({ state }) => state === 'ringing');
-    phone.app.timers.nextStep(id);
+    phone.app.cooking.nextStep(id);
     if (!next) return;
     for (const own of model.timersAt(model.place)) {
       if (ringing.some((timer) => timer.id === own)) model.timers.delete(own);
@@ -93,8 +93,9 @@ const ACTIONS = {
   heading(world, n) {
     const { route, place } = world.now();
     const { order } = pick(world.recipe.steps, n);
-    if (order !== place?.step)
-      goTo(world, nearestStop(route, place, order), world.model.nearest(order));
+    const stop = nearestStop(route, place, order);
+    const follow = () => world.phone.app.cooking.followHeading(world.id, stop);
+    if (order !== place?.step) goTo(world, stop, world.model.nearest(order), follow);
   },
 
   roundStepper(world, n) {
@@ -148,8 +149,9 @@ const ACTIONS = {
     );
     if (!timer) return;
     const followUp = followUpOf(phone.state(), timer);
-    phone.app.timers.stopAlarm(followUp?.alarmId ?? timer.id);
-    goTo(world, plain(followUp ?? undefined), model.after(model.timers.get(timer.id)));
+    if (!followUp) phone.app.timers.move(timer.id, 'stop');
+    const follow = () => phone.app.cooking.followAlarm(followUp);
+    goTo(world, plain(followUp ?? undefined), model.after(model.timers.get(timer.id)), follow);
     model.timers.delete(timer.id);
   },
 
@@ -172,7 +174,7 @@ const ACTIONS = {
   stopCooking(world, n) {
     const { phone, model, id, recipe } = world;
     if (n % 3) return;
-    undoably(world, () => phone.app.timers.stopCooking(id), true);
+    undoably(world, () => phone.app.cooking.stopCooking(id), true);
     Object.assign(model, { servings: recipe.baseServings, place: null, timers: new Map() });
   },
 

@@ -13,7 +13,7 @@ const LONG_MS = 3_600_000;
 async function cook(id, servings, step = 1, round = 1) {
   const phone = await launchedPhone();
   phone.app.dishes.setServings(id, servings);
-  phone.app.dishes.goTo(id, { step, round });
+  phone.app.cooking.goTo(id, { step, round });
   const now = () => dishRoute(phone.state(), id);
   const text = (stop) => stop && `${stop.step}.${stop.round}`;
   return {
@@ -22,7 +22,7 @@ async function cook(id, servings, step = 1, round = 1) {
     place: () => text(now().place),
     next: () => text(stopAfter(now().route, now().place)),
     rounds: () => roundsOf(now().route, now().place.step),
-    nextStep: () => phone.app.timers.nextStep(id),
+    nextStep: () => phone.app.cooking.nextStep(id),
     time: (order, inRound = undefined) => startStep(phone.app, id, order, inRound)?.id,
     move: (timerId, move) => phone.app.timers.move(timerId, move),
     async alarm(timerId) {
@@ -34,8 +34,7 @@ async function cook(id, servings, step = 1, round = 1) {
         phone.state(),
         phone.timers().find((each) => each.id === timerId),
       );
-      phone.app.timers.stopAlarm(stop.alarmId);
-      phone.app.dishes.goTo(id, stop);
+      phone.app.cooking.followAlarm(stop);
     },
   };
 }
@@ -107,6 +106,32 @@ test.each([1, 2])(
     expect([dish.place(), dish.phone.timers()]).toEqual(['2.1', []]);
   },
 );
+
+test('an early timer’s alarm says which step it passes over, and can be taken back', async () => {
+  const dish = await cook('eggs-benedict', 7, 2);
+  const [, muffins] = [dish.time(2), dish.time(4)];
+  await dish.phone.clock.advance(120_000);
+  dish.follow(muffins);
+  expect([dish.place(), dish.phone.message()]).toEqual([
+    '5.1',
+    `Skipped step 3: ${dish.action(3)}`,
+  ]);
+  dish.phone.undoOffer().undo();
+  expect([dish.place(), dish.phone.timers().length]).toEqual(['2.1', 1]);
+});
+
+test('a heading that leaves rounds undone says so, and can be taken back until the next move', async () => {
+  const dish = await cook('pancakes', 7, 4, 2);
+  const leave = () => dish.phone.app.cooking.followHeading('pancakes', { step: 5, round: 1 });
+  leave();
+  expect(dish.phone.message()).toBe(`Skipped step 3, round 3: ${dish.action(3)}`);
+  dish.phone.undoOffer().undo();
+  expect(dish.place()).toBe('4.2');
+  leave();
+  dish.phone.app.cooking.goTo('pancakes', { step: 4, round: 7 });
+  leave();
+  expect([dish.phone.undoOffer(), dish.phone.message()]).toEqual([undefined, undefined]);
+});
 
 test('Next step stops the place’s own alarm, and no other', async () => {
   const dish = await cook('eggs-benedict', 2, 2);

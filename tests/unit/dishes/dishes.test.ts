@@ -23,7 +23,7 @@ describe('an idle dish', () => {
     'loses its step after 12 hours, and its servings and ticks after 7 days, with the app %s',
     async (_, wait) => {
       const phone = await cooking(5);
-      phone.app.dishes.goTo(TOAST, { step: 3, round: 2 });
+      phone.app.cooking.goTo(TOAST, { step: 3, round: 2 });
       await wait(phone, 12 * HOUR - 1);
       expect(phone.dish().place).toMatchObject({ step: 3, round: 2 });
       await wait(phone, 1);
@@ -53,7 +53,7 @@ describe('Stop cooking', () => {
     phone.app.timers.move(soak.id, 'extend');
     const ends = () => phone.timers().map(({ id, endsAt }) => [id, endsAt]);
     const before = [ends(), phone.dish()];
-    phone.app.timers.stopCooking(TOAST);
+    phone.app.cooking.stopCooking(TOAST);
     await phone.clock.advance(9000);
     expect([phone.timers(), phone.dish(), phone.system.alerts.size]).toEqual([[], undefined, 0]);
     phone.undoOffer().undo();
@@ -63,15 +63,15 @@ describe('Stop cooking', () => {
   });
 
   test.each([
-    ['begun again', (app) => app.timers.nextStep(TOAST)],
+    ['begun again', (app) => app.cooking.nextStep(TOAST)],
     ['timed again', (app) => startStep(app, TOAST, 3)],
     ['set to other servings', (app) => app.dishes.setServings(TOAST, 3)],
     ['logged', (app) => app.log.add({ recipeId: TOAST, servings: 2 })],
   ])('has no Undo once the dish is %s', async (_, act) => {
     const phone = await cooking(6);
-    phone.app.timers.nextStep('crepes');
+    phone.app.cooking.nextStep('crepes');
     startStep(phone.app, TOAST, 2);
-    phone.app.timers.stopCooking(TOAST);
+    phone.app.cooking.stopCooking(TOAST);
     const { undo } = phone.undoOffer();
     await act(phone.app);
     const after = phone.state();
@@ -83,7 +83,7 @@ describe('Stop cooking', () => {
 
 test('no message about eggs or badges interrupts a dish', async () => {
   const phone = await cooking();
-  phone.app.timers.nextStep(TOAST);
+  phone.app.cooking.nextStep(TOAST);
   phone.app.rewards.markRead(TOAST);
   expect([phone.state().progress.eggs, phone.message()]).toEqual([5, undefined]);
 });

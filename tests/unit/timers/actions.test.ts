@@ -147,6 +147,18 @@ describe('Undo', () => {
     expect(phone.undoOffer()).toBeUndefined();
   });
 
+  test('in a message covers every egg of a pot that is closed, and no badge takes its place', async () => {
+    const phone = await launchedPhone();
+    phone.app.timers.startPot(pot(1, 3, 6));
+    const [runny, ...others] = phone.timers();
+    await phone.clock.advance(240_000);
+    for (const { id } of others) phone.app.timers.move(id, 'close');
+    phone.app.timers.move(runny.id, 'stop');
+    expect(phone.message()).toBe('Closed: Jammy egg, Firm egg');
+    phone.undoOffer().undo();
+    expect(phone.timers()).toMatchObject(others.map(({ id, endsAt }) => ({ id, endsAt })));
+  });
+
   test('on the cards stays for each close until the cook leaves, and keeps the order', async () => {
     const phone = await launchedPhone();
     const ids = fill(phone, 4).map(({ id }) => id);

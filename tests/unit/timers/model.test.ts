@@ -76,14 +76,21 @@ const ACTIONS = {
         const [id, former] = pick([...model.timers], n) ?? [];
         if (!id) return;
         const earlier = formerByOffer.get(phone.undoOffer(id));
+        const message = formerByOffer.get(phone.undoOffer());
         phone.app.timers.move(id, move);
         model.move(id, move);
         const offer = phone.undoOffer(id);
         const isUndoable = former.state !== 'ringing' && (move === 'restart' || move === 'close');
         assert.equal(!!offer && !formerByOffer.has(offer), isUndoable);
         const isAnotherRestart = move === 'restart' && earlier?.move === 'restart';
+        const potMates = (message?.timers ?? []).filter(
+          ([mate]) => move === 'close' && offer?.timers.some((each) => each.id === mate),
+        );
         if (isUndoable)
-          formerByOffer.set(offer, isAnotherRestart ? earlier : { move, timers: [[id, former]] });
+          formerByOffer.set(
+            offer,
+            isAnotherRestart ? earlier : { move, timers: [...potMates, [id, former]] },
+          );
       },
     ]),
   ),
@@ -124,7 +131,7 @@ const ACTIONS = {
     const timers = [...model.timers].filter(
       ([, each]) => each.recipeId === recipeId && each.state !== 'ringing',
     );
-    if (n % 3) phone.app.timers.stopCooking(recipeId);
+    if (n % 3) phone.app.cooking.stopCooking(recipeId);
     else world.logged += Number(await phone.app.log.add({ recipeId, servings: 2 }));
     model.finish(recipeId);
     if (n % 3) formerByOffer.set(phone.undoOffer(), { timers });

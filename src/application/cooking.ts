@@ -1,0 +1,93 @@
+import { recipeTitle } from '@/content/recipeIndex';
+import { BOILED_EGGS_ID } from '@/domain/boil/boilTime';
+import { isSameStop, stopAfter, stopsBetween, type Stop } from '@/domain/route';
+import type { StepTimer } from '@/domain/scaling/scaleRecipe';
+import { isRinging } from '@/domain/timers/timer';
+import { t } from '@/i18n';
+import type { Context } from './context';
+import { moveTo } from './dishes';
+import { belongsTo, dishRoute, nameStop } from './dishRoute';
+import type { SavedState } from './saved/state';
+import { finishDish, withoutIceBath } from './timers/changes';
+import type { NextStep } from './timers/followUp';
+import { ICE_BATH_STOP, stepPlan } from './timers/plans';
+import type { TimerActions } from './timers/timerActions';
+import { stopText } from './timers/wording';
+
+/** What moves a cook along a dish's route. */
+export function createCooking(
+  { services: { clock }, saved }: Context,
+  { current, start, perform, moveAll, undo }: TimerActions,
+) {
+  const goTo = (recipeId: string, stop: Stop) => saved.update(moveTo(recipeId, stop, clock.now()));
+
+  /** A jump that leaves `skipped` undone says so, and can be taken back. */
+  function jumpTo(recipeId: string, stop: Stop, skipped: Stop | undefined) {
+    const state = current();
+    const [dish, named] = [state.dishes[recipeId], nameStop(state, recipeId, skipped ?? null)];
+    if (!dish || !named) return goTo(recipeId, stop);
+    undo.offer(() => goTo(recipeId, stop), {
+      action: 'jump',
+      timers: [],
+      dishes: { [recipeId]: dish },
+      watches: ({ dishes }) => ({ ...dishes[recipeId], touchedAt: null }),
+      message: () => t('recipe.skipped', { stop: stopText(named), action: named.action }),
+    });
+  }
+
+  return {
+    goTo,
+
+    /** Goes to the following stop, and stops the alarm of the one that is left. */
+    nextStep(recipeId: string) {
+      const state = current();
+      const { route, place } = dishRoute(state, recipeId);
+      const next = stopAfter(route, place);
+      if (!next) return;
+      moveAll(belongsTo(state, recipeId, place), 'stop');
+      goTo(recipeId, next);
+    },
+
+    /** Previous step takes back any tap on a heading, except one that leaves rounds undone. */
+    followHeading(recipeId: string, stop: Stop) {
+      const { route, place } = dishRoute(current(), recipeId);
+      jumpTo(
+        recipeId,
+        stop,
+        place && stopsBetween(route, place, stop).find(({ round }) => round > place.round),
+      );
+    },
+
+    followAlarm({ recipeId, alarmId, ...next }: NextStep) {
+      moveAll(({ id, egg }) => alarmId === (egg?.potId ?? id), 'stop');
+      const { route, place } = dishRoute(current(), recipeId);
+      // The last of them is the alarm's own.
+      jumpTo(recipeId, next, place && stopsBetween(route, place, next).slice(0, -1)[0]);
+    },
+
+    /** A stop has one timer at a time. */
+    startStep(recipeId: string, stop: Stop, timer: StepTimer) {
+      const state = current();
+      if (state.timers.some(belongsTo(state, recipeId, stop))) return undefined;
+      const isIceBath = recipeId === BOILED_EGGS_ID && isSameStop(stop, ICE_BATH_STOP);
+      return start(
+        [stepPlan(state.timers, recipeId, stop, timer)],
+        isIceBath ? withoutIceBath() : undefined,
+      );
+    },
+
+    stopCooking(recipeId: string) {
+      const timersOf = ({ timers }: SavedState) =>
+        timers.filter((timer) => timer.recipeId === recipeId);
+      const before = current();
+      const dish = before.dishes[recipeId];
+      undo.offer(() => perform((state, now) => finishDish(state, recipeId, now)), {
+        action: 'stopCooking',
+        timers: timersOf(before).filter((timer) => !isRinging(timer)),
+        dishes: dish && { [recipeId]: dish },
+        watches: (state) => [timersOf(state).length, state.dishes[recipeId], state.logLength],
+        message: () => t('recipe.stopped', { title: recipeTitle(recipeId) }),
+      });
+    },
+  };
+}

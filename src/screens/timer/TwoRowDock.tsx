@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dock } from '@/components/layout/Dock';
+import { useHasLargeText } from '@/components/layout/largeText';
+import { useIsCramped } from '@/components/layout/useIsCramped';
+import { size, spacing } from '@/theme';
+
+/**
+ * One height for a running and a finished timer, so that another alarm's Stop above it stays where
+ * it is. With large text the upper row is left to the page.
+ */
+export function TwoRowDock({ upper, children }: { upper: ReactNode; children: ReactNode }) {
+  const hasUpper = !useHasLargeText();
+  const isCramped = useIsCramped();
+  const isBeside = useWindowDimensions().width >= size.oneRowDock && isCramped;
+  const row = hasUpper && <View style={[styles.upper, isBeside && styles.beside]}>{upper}</View>;
+  return (
+    <Dock details={!isBeside && row}>
+      {isBeside && row}
+      {children}
+    </Dock>
+  );
+}
+
+export const dockStyles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', gap: spacing.sm, height: size.hugeButton },
+  wayOn: { flex: 3, paddingHorizontal: spacing.sm },
+  main: { flex: 2, paddingHorizontal: spacing.xs },
+});
+
+const styles = StyleSheet.create({
+  upper: { height: size.button, justifyContent: 'center' },
+  beside: { flex: 1, alignSelf: 'center' },
+});
