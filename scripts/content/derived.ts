@@ -33,7 +33,6 @@ export const entryOf = (recipe: Recipe): RecipeEntry => ({
   totalMinutes: recipe.totalMinutes,
   difficulty: recipe.difficulty,
   imageKey: recipe.imageKey,
-  stepCount: recipe.steps.length,
   meatFree: recipe.ingredients.every(({ food }) => foods[food]?.meatFree),
   boilingStep: recipe.steps.find(({ choosesDoneness }) => choosesDoneness)?.order ?? null,
   rounds: recipe.rounds && {

@@ -1,12 +1,18 @@
 import { recipeTitle } from '@/content/recipeIndex';
 import { BOILED_EGGS_ID } from '@/domain/boil/boilTime';
-import { isSameStop, stopAfter, stopsBetween, type Stop } from '@/domain/route';
+import {
+  isSameStop,
+  nearestStop,
+  onRoute,
+  stopsBetween,
+  type RouteStop,
+  type Stop,
+} from '@/domain/route';
 import type { StepTimer } from '@/domain/scaling/scaleRecipe';
 import { isRinging } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Context } from './context';
-import { moveTo } from './dishes';
-import { belongsTo, dishRoute, nameStop } from './dishRoute';
+import { dishRoute, moveTo } from './dishes';
 import type { SavedState } from './saved/state';
 import { finishDish, withoutIceBath } from './timers/changes';
 import type { NextStep } from './timers/followUp';
@@ -22,16 +28,15 @@ export function createCooking(
   const goTo = (recipeId: string, stop: Stop) => saved.update(moveTo(recipeId, stop, clock.now()));
 
   /** A jump that leaves `skipped` undone says so, and can be taken back. */
-  function jumpTo(recipeId: string, stop: Stop, skipped: Stop | undefined) {
-    const state = current();
-    const [dish, named] = [state.dishes[recipeId], nameStop(state, recipeId, skipped ?? null)];
-    if (!dish || !named) return goTo(recipeId, stop);
+  function jumpTo(recipeId: string, stop: Stop, skipped?: RouteStop) {
+    const dish = current().dishes[recipeId];
+    if (!dish || !skipped) return goTo(recipeId, stop);
     undo.offer(() => goTo(recipeId, stop), {
       action: 'jump',
       timers: [],
       dishes: { [recipeId]: dish },
       watches: ({ dishes }) => ({ ...dishes[recipeId], touchedAt: null }),
-      message: () => t('recipe.skipped', { stop: stopText(named), action: named.action }),
+      message: () => t('recipe.skipped', { stop: stopText(skipped), action: skipped.action }),
     });
   }
 
@@ -40,35 +45,32 @@ export function createCooking(
 
     /** Goes to the following stop, and stops the alarm of the one that is left. */
     nextStep(recipeId: string) {
-      const state = current();
-      const { route, place } = dishRoute(state, recipeId);
-      const next = stopAfter(route, place);
+      const { route, place, isAt } = dishRoute(current(), recipeId);
+      const next = onRoute(route, place, 1);
       if (!next) return;
-      moveAll(belongsTo(state, recipeId, place), 'stop');
+      moveAll(isAt(place), 'stop');
       goTo(recipeId, next);
     },
 
     /** Previous step takes back any tap on a heading, except one that leaves rounds undone. */
-    followHeading(recipeId: string, stop: Stop) {
+    followHeading(recipeId: string, step: number) {
       const { route, place } = dishRoute(current(), recipeId);
-      jumpTo(
-        recipeId,
-        stop,
-        place && stopsBetween(route, place, stop).find(({ round }) => round > place.round),
-      );
+      const stop = nearestStop(route, place, step);
+      const isLaterRound = ({ round }: Stop) => round > (place?.round ?? 1);
+      if (stop) jumpTo(recipeId, stop, stopsBetween(route, place, stop).find(isLaterRound));
     },
 
     followAlarm({ recipeId, alarmId, ...next }: NextStep) {
       moveAll(({ id, egg }) => alarmId === (egg?.potId ?? id), 'stop');
       const { route, place } = dishRoute(current(), recipeId);
       // The last of them is the alarm's own.
-      jumpTo(recipeId, next, place && stopsBetween(route, place, next).slice(0, -1)[0]);
+      jumpTo(recipeId, next, stopsBetween(route, place, next).slice(0, -1)[0]);
     },
 
     /** A stop has one timer at a time. */
     startStep(recipeId: string, stop: Stop, timer: StepTimer) {
       const state = current();
-      if (state.timers.some(belongsTo(state, recipeId, stop))) return undefined;
+      if (state.timers.some(dishRoute(state, recipeId).isAt(stop))) return undefined;
       const isIceBath = recipeId === BOILED_EGGS_ID && isSameStop(stop, ICE_BATH_STOP);
       return start(
         [stepPlan(state.timers, recipeId, stop, timer)],

@@ -28,7 +28,6 @@ export function createKitchen(services: KitchenServices) {
 
   const statistics = createStatistics(context);
   const rewards = createRewards(context, statistics);
-  const dishes = createDishes(context);
   const ticker = createTicker(context);
   const alertSync = createAlertSync(context);
   const timerActions = createTimerActions(context, ticker, rewards, alertSync.askOnce);
@@ -42,7 +41,6 @@ export function createKitchen(services: KitchenServices) {
     ticker.tick();
     // A timeout that was set before the device slept would be late by as much.
     ticker.followTimers([]);
-    dishes.forgetIdle();
     void alertSync.request();
   }
 
@@ -51,7 +49,8 @@ export function createKitchen(services: KitchenServices) {
     ticker.store.subscribe(matchRinger);
     session.subscribe(matchRinger);
     saved.store.subscribe((state, before) => {
-      if (state.timers !== before.timers) ticker.followTimers(before.timers);
+      if (state.timers !== before.timers || state.dishes !== before.dishes)
+        ticker.followTimers(before.timers);
     });
     alertSync.start();
     presence.onChange(() => {
@@ -84,7 +83,7 @@ export function createKitchen(services: KitchenServices) {
     alerts: alertSync,
     boiling: createBoiling(context),
     cooking: createCooking(context, timerActions),
-    dishes,
+    dishes: createDishes(context),
     rewards,
     statistics,
     log,

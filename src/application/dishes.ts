@@ -1,13 +1,27 @@
 import { findRecipeEntry } from '@/content/recipeIndex';
-import { afterIdling, lapsesAt, type Dish } from '@/domain/dish';
-import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
-import { isSameStop, type Stop } from '@/domain/route';
+import { afterIdling, type Dish } from '@/domain/dish';
+import { MAX_SERVINGS, MIN_SERVINGS, type RecipeEntry } from '@/domain/recipe';
+import { isSameStop, onRoute, routeOf, type Stop } from '@/domain/route';
+import type { Timer } from '@/domain/timers/timer';
 import { isoTime, type Context } from './context';
-import { dishRoute } from './dishRoute';
 import type { Change, SavedState } from './saved/state';
 
-/** A timeout stands still while the device sleeps, so a long one would be late by as much. */
-const LONGEST_WAIT_MS = 60 * 60 * 1000;
+type DishState = Pick<SavedState, 'dishes' | 'settings'>;
+
+export const servingsOf = (
+  { dishes }: DishState,
+  { id, baseServings }: Pick<RecipeEntry, 'id' | 'baseServings'>,
+) => dishes[id]?.servings ?? baseServings;
+
+/** A dish's route at its servings, and the cook's place on it. */
+export function dishRoute(state: DishState, recipeId: string | null) {
+  const recipe = findRecipeEntry(recipeId);
+  const route = recipe ? routeOf(recipe, servingsOf(state, recipe), state.settings.measures) : [];
+  const place = onRoute(route, recipe && state.dishes[recipe.id]?.place);
+  const isAt = (stop?: Stop) => (timer: Timer) =>
+    timer.recipeId === recipeId && isSameStop(onRoute(route, timer.stop), stop);
+  return { route, place, isAt };
+}
 
 export const withoutDish = (state: SavedState, recipeId: string): SavedState => ({
   ...state,
@@ -29,54 +43,26 @@ export const changeDish =
 export const touchDish = (state: SavedState, recipeId: string | null, now: number) =>
   recipeId && state.dishes[recipeId] ? changeDish(recipeId, now, () => ({}))(state) : state;
 
-export const moveTo =
-  (recipeId: string, { step, round }: Stop, now: number): Change =>
-  (state) =>
-    isSameStop(dishRoute(state, recipeId).place, { step, round })
-      ? touchDish(state, recipeId, now)
-      : changeDish(recipeId, now, () => ({ place: { step, round, rang: false } }))(state);
+export const moveTo = (recipeId: string, { step, round }: Stop, now: number) =>
+  changeDish(recipeId, now, () => ({ place: { step, round, rang: false } }));
 
 /** A dish with an active timer is never idle, however long it marinates. */
-const isTimed = ({ timers }: SavedState, id: string) =>
-  timers.some(({ recipeId }) => recipeId === id);
+export const idleDishes = ({ dishes, timers }: SavedState) =>
+  Object.entries(dishes).filter(([id]) => !timers.some(({ recipeId }) => recipeId === id));
+
+export const withoutLapsed = (state: SavedState, now: number) =>
+  idleDishes(state).reduce((rest, [id, dish]) => {
+    const left = afterIdling(dish, now);
+    if (!left) return withoutDish(rest, id);
+    return left === dish ? rest : { ...rest, dishes: { ...rest.dishes, [id]: left } };
+  }, state);
 
 export function createDishes({ services: { clock }, saved }: Context) {
   const change = (recipeId: string, changes: (dish: Dish) => Partial<Dish>) =>
     saved.update(changeDish(recipeId, clock.now(), changes));
-  let cancelWake = () => {};
-
-  function wakeAtNextLapse(state: SavedState) {
-    const times = Object.entries(state.dishes).flatMap(([id, dish]) =>
-      isTimed(state, id) ? [] : lapsesAt(dish),
-    );
-    cancelWake();
-    if (times.length === 0) return;
-    cancelWake = clock.after(
-      Math.min(Math.min(...times) - clock.now(), LONGEST_WAIT_MS),
-      forgetIdle,
-    );
-  }
-  saved.store.subscribe(wakeAtNextLapse);
-
-  function forgetIdle() {
-    const now = clock.now();
-    saved.update((state) => {
-      const before = Object.entries(state.dishes);
-      const after = before.flatMap(([id, dish]) => {
-        const left = isTimed(state, id) ? dish : afterIdling(dish, now);
-        return left ? [[id, left] as const] : [];
-      });
-      const isSame = before.every(([, dish], index) => dish === after[index]?.[1]);
-      return isSame ? state : { ...state, dishes: Object.fromEntries(after) };
-    });
-    wakeAtNextLapse(saved.store.getState());
-  }
 
   return {
-    forgetIdle,
-
     revisit(recipeId: string) {
-      forgetIdle();
       const now = clock.now();
       saved.update((state) => touchDish(state, recipeId, now));
     },

@@ -107,7 +107,6 @@ export interface RecipeEntry extends Pick<
   Recipe,
   'id' | 'title' | 'category' | 'baseServings' | 'totalMinutes' | 'difficulty' | 'imageKey'
 > {
-  stepCount: number;
   meatFree: boolean;
   /** The order of the step that leads to the boiled-egg timer. */
   boilingStep: number | null;

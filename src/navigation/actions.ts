@@ -66,7 +66,6 @@ const isTimerOverRecipe = ({ name }: Route, index: number, routes: Route[]) =>
 
 /** Lands on the dish's current step, unless another is named. */
 export function openRecipe(id: string, step?: number) {
-  kitchen.dishes.forgetIdle();
   const current = kitchen.saved.getState().dishes[id]?.place?.step;
   open('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
 }

@@ -1,4 +1,4 @@
-import { dishRoute } from '@/application/dishRoute';
+import { dishRoute } from '@/application/dishes';
 import { findRecipe } from '@/content/cookbook';
 import { scaleRecipe } from '@/content/scaleRecipe';
 import { stopToTime } from '@/domain/route';

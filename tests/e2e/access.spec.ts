@@ -52,9 +52,9 @@ for (const [name, [path, ...taps]] of Object.entries(EVERY_SCREEN)) {
       context,
       cook,
     }) => {
-      await cook.store(crowdedKitchen(ringing));
       const browser = await context.newCDPSession(page);
       for (const { standard, tightest } of DISPLAYS) {
+        await cook.store(crowdedKitchen(ringing));
         await browser.send('Page.setFontSizes', { fontSizes: { standard } });
         await page.setViewportSize(tightest);
         await page.goto(path);

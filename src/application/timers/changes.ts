@@ -4,8 +4,7 @@ import type { Activity } from '@/domain/progress/rewards';
 import { isSameStop, stopToTime } from '@/domain/route';
 import { addTime, advanceTimer, moveTimer, type Move } from '@/domain/timers/moves';
 import { earnsEggs, isActive, shownSeconds, type Timer } from '@/domain/timers/timer';
-import { changeDish, moveTo, touchDish, withoutDish } from '../dishes';
-import { belongsTo, dishRoute } from '../dishRoute';
+import { changeDish, dishRoute, moveTo, touchDish, withoutDish } from '../dishes';
 import { withRewards } from '../rewards';
 import type { Change, SavedState } from '../saved/state';
 import { customLabel, labelFor } from './wording';
@@ -26,8 +25,8 @@ export const addTimers =
     const added = { ...state, timers: [...state.timers, ...started] };
     const { recipeId, stop } = started[0] ?? {};
     if (!recipeId || !stop) return added;
-    const { route, place } = dishRoute(state, recipeId);
-    const isBusy = state.timers.some(belongsTo(state, recipeId, place));
+    const { route, place, isAt } = dishRoute(state, recipeId);
+    const isBusy = state.timers.some(isAt(place));
     const isAnotherBatch = !isSameStop(stop, stopToTime(route, place, stop.step));
     return isBusy || isAnotherBatch
       ? touchDish(added, recipeId, now)
@@ -50,15 +49,6 @@ export interface Outcome {
   activities: Activity[];
 }
 
-function noteRang(state: SavedState, timer: Timer, now: number) {
-  const { recipeId } = timer;
-  if (!recipeId || !belongsTo(state, recipeId, dishRoute(state, recipeId).place)(timer))
-    return state;
-  return changeDish(recipeId, now, ({ place }) => ({ place: place && { ...place, rang: true } }))(
-    state,
-  );
-}
-
 function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome {
   const stored = outcome.state.timers.find((timer) => timer.id === id);
   if (!stored) return outcome;
@@ -70,8 +60,13 @@ function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome
     move === 'restart' ? { ...moved, label: labelFor(moved, moved.durationSec) } : moved;
   let state = mapTimers((timer) => (timer === stored ? after : timer))(outcome.state);
   state = touchDish(state, former.recipeId, now);
-  if (isCompleted) state = noteRang(state, moved, now);
-  const { egg } = former;
+  const { recipeId, egg } = former;
+  const { place, isAt } = dishRoute(state, recipeId);
+  if (isCompleted && recipeId && isAt(place)(former)) {
+    state = changeDish(recipeId, now, (dish) => ({
+      place: dish.place && { ...dish.place, rang: true },
+    }))(state);
+  }
   if (!egg || !isCompleted || !earnsEggs(former)) return { ...outcome, state };
 
   const boiled: Activity = { type: 'eggBoiled', level: egg.level };

@@ -1,11 +1,13 @@
 import { isOver } from '@/domain/boil/boiledPot';
 import { isLastEgg } from '@/domain/boil/pot';
+import { onRoute, type RouteStop } from '@/domain/route';
 import { isRinging, type Timer } from '@/domain/timers/timer';
-import { nameStop, type NamedStop } from '../dishRoute';
+import { dishRoute } from '../dishes';
 import type { SavedState } from '../saved/state';
 
-export interface NextStep extends NamedStop {
+export interface NextStep extends RouteStop {
   kind: 'nextStep';
+  recipeId: string;
   /** The timer's id, or for an egg its pot's, as going on takes all of its eggs out. */
   alarmId: string;
 }
@@ -21,13 +23,16 @@ function leadsOn({ timers, boiledPots }: SavedState, timer: Timer) {
 
 /** The stop that follows a timer's own. */
 export const nextStopOf = (state: SavedState, timer: Timer) =>
-  leadsOn(state, timer) ? nameStop(state, timer.recipeId, timer.stop, 1) : null;
+  timer.stop && leadsOn(state, timer)
+    ? onRoute(dishRoute(state, timer.recipeId).route, timer.stop, 1)
+    : undefined;
 
 /** For a timer that is ringing, or as it was when it was ended. */
 export function followUpOf(state: SavedState, timer: Timer): FollowUp | null {
   if (!isRinging(timer) || !leadsOn(state, timer)) return null;
+  const { id, recipeId, egg } = timer;
   const next = nextStopOf(state, timer);
-  if (next && state.dishes[next.recipeId])
-    return { kind: 'nextStep', alarmId: timer.egg?.potId ?? timer.id, ...next };
-  return timer.egg && { kind: 'iceBath', potId: timer.egg.potId };
+  if (next && recipeId && state.dishes[recipeId])
+    return { ...next, kind: 'nextStep', recipeId, alarmId: egg?.potId ?? id };
+  return egg && { kind: 'iceBath', potId: egg.potId };
 }

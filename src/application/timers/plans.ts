@@ -65,7 +65,13 @@ export function stepPlan(
   const batch = firstFree((each) =>
     active.some((timer) => timer.recipeId === recipeId && timer.label === numbered(label, each)),
   );
-  return { label: numbered(label, batch), durationSec: seconds, recipeId, stop, egg: null };
+  return {
+    label: numbered(label, batch),
+    durationSec: seconds,
+    recipeId,
+    stop: stop && { step: stop.step, round: stop.round },
+    egg: null,
+  };
 }
 
 export const iceBathPlan = (active: Timer[], stop: Stop | null) =>

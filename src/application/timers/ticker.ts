@@ -1,13 +1,18 @@
 import { createStore } from 'zustand/vanilla';
+import { lapsesAt } from '@/domain/dish';
 import { watchClockJumps } from '@/domain/timers/clockJumps';
 import { advanceTimer, shiftEnd } from '@/domain/timers/moves';
 import { remainingMs, type Timer } from '@/domain/timers/timer';
 import type { Context } from '../context';
+import { idleDishes, withoutLapsed } from '../dishes';
 import { mapTimers } from './changes';
 
 export type Ticker = ReturnType<typeof createTicker>;
 
-/** Wakes just when some countdown's second changes or an ice bath's offer ends, and else sleeps. */
+/** A timeout stands still while the device sleeps, so a long one would be late by as much. */
+const LONGEST_SLEEP_MS = 60 * 60 * 1000;
+
+/** Wakes just when a countdown's second changes or something lapses, and else sleeps. */
 export function createTicker({ services: { clock }, saved }: Context) {
   const store = createStore(() => ({ now: clock.now() }));
   const readJump = watchClockJumps(clock.now(), clock.steady());
@@ -21,22 +26,25 @@ export function createTicker({ services: { clock }, saved }: Context) {
     return jump;
   }
 
-  function wakeAfterSoonest(waits: (timer: Timer) => number[], others: number[] = []) {
-    const soonest = Math.min(...saved.store.getState().timers.flatMap(waits), ...others);
-    return soonest === Infinity ? () => {} : clock.after(Math.max(0, soonest), tick);
+  function wakeAfterSoonest(waits: number[]) {
+    if (waits.length === 0) return () => {};
+    return clock.after(Math.max(0, Math.min(...waits)), tick);
   }
 
   function publish() {
     const now = clock.now();
     store.setState({ now });
+    const state = saved.store.getState();
     cancelTick();
-    const offers = saved.store
-      .getState()
-      .boiledPots.map(({ iceBathUntil }) => Date.parse(iceBathUntil ?? '') - now);
-    cancelTick = wakeAfterSoonest(
-      (timer) => (timer.endsAt ? [((remainingMs(timer, now) % 1000) + 1000) % 1000 || 1000] : []),
-      offers.filter((wait) => wait > 0),
-    );
+    cancelTick = wakeAfterSoonest([
+      ...state.timers.flatMap((timer) =>
+        timer.endsAt ? ((remainingMs(timer, now) % 1000) + 1000) % 1000 || 1000 : [],
+      ),
+      ...state.boiledPots
+        .map(({ iceBathUntil }) => Date.parse(iceBathUntil ?? '') - now)
+        .filter((wait) => wait > 0),
+      ...idleDishes(state).map(([, dish]) => Math.min(LONGEST_SLEEP_MS, lapsesAt(dish) - now)),
+    ]);
   }
 
   /** Matching on the end keeps a timer that another tab has moved from moving twice. */
@@ -53,6 +61,7 @@ export function createTicker({ services: { clock }, saved }: Context) {
     followClock(saved.store.getState().timers);
     const now = clock.now();
     saved.update(mapTimers((timer) => advanceTimer(timer, now)));
+    saved.update((state) => withoutLapsed(state, now));
     publish();
   }
 
@@ -61,8 +70,12 @@ export function createTicker({ services: { clock }, saved }: Context) {
     publish();
     // Browsers slow a hidden tab's chain of timeouts to one a minute, but not a lone timeout.
     cancelAlarm();
-    cancelAlarm = wakeAfterSoonest((timer) =>
-      timer.state === 'running' ? [remainingMs(timer, clock.now())] : [],
+    cancelAlarm = wakeAfterSoonest(
+      saved.store
+        .getState()
+        .timers.flatMap((timer) =>
+          timer.state === 'running' ? remainingMs(timer, clock.now()) : [],
+        ),
     );
   }
 

@@ -2,11 +2,12 @@ import { findDoneness } from '@/content/doneness';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import type { EggChoice, EggSize } from '@/domain/boil/boilTime';
 import { EGGS_FOR } from '@/domain/progress/rewards';
+import { onRoute, type RouteStop } from '@/domain/route';
 import type { Measures } from '@/domain/scaling/options';
 import { clockText } from '@/domain/timers/clockText';
 import { isRinging, type CustomTimer, type Timer, type TimerPlan } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { nameStop, type NamedStop } from '../dishRoute';
+import { dishRoute } from '../dishes';
 import type { SavedState } from '../saved/state';
 import { nextStopOf } from './followUp';
 
@@ -47,18 +48,18 @@ export const earnedText = (eggsBoiled: number) =>
   t('progress.earned', { eggs: eggsBoiled * EGGS_FOR.eggBoiled });
 
 /** "step 3", or "step 3, round 2" */
-export const stopText = ({ step, round, isRepeated }: NamedStop) =>
-  t(isRepeated ? 'timers.stepInRound' : 'timers.step', { step, round });
+export const stopText = ({ step, round, rounds }: RouteStop) =>
+  t(rounds > 1 ? 'timers.stepInRound' : 'timers.step', { step, round });
 
 /** "Shakshuka, step 3". Null for a custom timer. */
 export function originText(state: SavedState, { recipeId, stop }: TimerPlan): string | null {
   const title = findRecipeEntry(recipeId)?.title;
-  const named = nameStop(state, recipeId, stop);
-  return title && named ? `${title}, ${stopText(named)}` : (title ?? null);
+  const own = onRoute(dishRoute(state, recipeId).route, stop);
+  return title && own ? `${title}, ${stopText(own)}` : (title ?? null);
 }
 
-export const nextText = ({ action, round, isRepeated }: NamedStop) =>
-  t(isRepeated ? 'timers.nextInRound' : 'timers.next', { action, round });
+export const nextText = ({ action, round, rounds }: RouteStop) =>
+  t(rounds > 1 ? 'timers.nextInRound' : 'timers.next', { action, round });
 
 /** What a ringing timer says, in the app and on its alert. */
 export function alarmText(state: SavedState, timer: Timer): { title: string; body: string } {

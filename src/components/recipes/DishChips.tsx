@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { nameStop } from '@/application/dishRoute';
+import { dishRoute } from '@/application/dishes';
 import { useSaved } from '@/application/kitchen';
 import type { SavedState } from '@/application/saved/state';
 import { stopText } from '@/application/timers/wording';
@@ -21,7 +21,7 @@ export const useCookingDishes = (exceptId?: string) =>
   );
 
 function chipText(state: SavedState, id: string) {
-  const place = nameStop(state, id, state.dishes[id]?.place ?? null);
+  const { place } = dishRoute(state, id);
   return place ? `${recipeTitle(id)} · ${stopText(place)}` : recipeTitle(id);
 }
 

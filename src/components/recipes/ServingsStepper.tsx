@@ -2,7 +2,7 @@ import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } fr
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { layout, radius, size, spacing, useSurfaces } from '@/theme';
-import { IconButton } from '../common/IconButton';
+import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
 interface Props {
@@ -24,26 +24,21 @@ export function ServingsStepper({ servings, onChange, inBar }: Props) {
 
   return (
     <View style={[surfaces.card, styles.stepper, inBar && styles.inBar, isNarrow && styles.narrow]}>
-      <IconButton
-        repeatable
-        icon="remove"
-        label={t('recipe.fewer')}
-        disabled={servings <= MIN_SERVINGS}
-        onPress={() => change(servings - 1)}
-      />
-      {/* A phone's Text cannot be a live region, and a view that is flattened away is none either. */}
-      <View aria-live="polite" collapsable={false} style={styles.count}>
-        <Text variant={isNarrow ? 'tab' : inBar ? 'barLabel' : 'label'} style={layout.centredText}>
-          {t('recipe.servings', { count: servings })}
-        </Text>
-      </View>
-      <IconButton
-        repeatable
-        icon="add"
-        label={t('recipe.more')}
-        disabled={servings >= MAX_SERVINGS}
-        onPress={() => change(servings + 1)}
-      />
+      <Stepper
+        labels={[t('recipe.fewer'), t('recipe.more')]}
+        canStep={(by) => servings + by >= MIN_SERVINGS && servings + by <= MAX_SERVINGS}
+        onStep={(by) => change(servings + by)}
+      >
+        {/* A phone's Text cannot be a live region, and a view that is flattened away is none either. */}
+        <View aria-live="polite" collapsable={false} style={styles.count}>
+          <Text
+            variant={isNarrow ? 'tab' : inBar ? 'barLabel' : 'label'}
+            style={layout.centredText}
+          >
+            {t('recipe.servings', { count: servings })}
+          </Text>
+        </View>
+      </Stepper>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
-import { layout, size, spacing } from '@/theme';
+import { fonts, layout, size, spacing } from '@/theme';
 import { BarText } from '../common/BarText';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -22,16 +22,15 @@ interface Props extends Pick<ViewProps, 'style'> {
   onLeave?: () => void;
 }
 
-/** Its height is fixed, so that it holds the other rows still whatever becomes of its timer. */
+/** Every row has the same height, so that none moves when another is stopped or replaced. */
 export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
   const isWide = useWindowDimensions().width >= size.oneRowDock;
   const bar = useBarText();
   const rings = useRingingTimers().some(({ id }) => id === timer.id);
-  const { title } = useAlarmText(timer);
+  const { title, body } = useAlarmText(timer);
   const followUp = useFollowUp(timer);
   const isIceBath = followUp?.kind === 'iceBath';
-  // The words of a next step need a line to themselves.
-  const isStacked = !!timer.stop && !inHeader && !isWide;
+  const isStacked = !inHeader && !isWide;
   const Label = inHeader ? Text : BarText;
   const button = { inBar: true, inHeader, style: layout.fill };
   const height = inHeader ? size.button : bar.twoLines;
@@ -75,15 +74,21 @@ export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
         </Label>
       </Touchable>
       <View style={[styles.buttons, { height }]}>
-        {followUp && (rings || isIceBath) && (
+        {followUp && (rings || isIceBath) ? (
           <FollowUpButton
             {...button}
             followUp={followUp}
-            brief={inHeader || isIceBath}
+            brief={inHeader}
             variant="outlinedOnAccent"
             onLeave={onLeave}
             style={isStacked ? layout.fill : styles.beside}
           />
+        ) : (
+          isStacked && (
+            <BarText color="onAccent" numberOfLines={2} style={styles.body}>
+              {rings && body}
+            </BarText>
+          )
         )}
         <View style={inHeader ? styles.headerStop : styles.stop}>
           {rings && (
@@ -97,7 +102,8 @@ export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, justifyContent: 'center' },
-  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.xs },
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+  body: { flex: 1, alignSelf: 'center', fontFamily: fonts.regular },
   beside: { maxWidth: size.sheet / 2 },
   stop: { width: size.target * 2 },
   headerStop: { width: size.header },

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.bar,
     borderTopRightRadius: radius.bar,
   },
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -38,7 +38,8 @@ export function addTime(timer: Timer, seconds: number, now: number): Timer {
   // Starting from the egg's own time lets a mistyped 70:00 be put right.
   const runSec = Math.max(left, timer.egg?.onSchedule ? timer.durationSec : timer.runSec);
   if (!timer.endsAt) return { ...timer, runSec, remainingSec: left };
-  return advanceTimer({ ...shiftEnd(timer, seconds * 1000), state: 'running', runSec }, now);
+  const shifted = shiftEnd(isRinging(timer) ? offSchedule(timer) : timer, seconds * 1000);
+  return advanceTimer({ ...shifted, state: 'running', runSec }, now);
 }
 
 function extend(timer: Timer, now: number): Timer {

@@ -14,7 +14,7 @@ export interface Egg extends BoilConditions {
   potId: string;
   /** The number that the cook knows its pot by. */
   pot: number;
-  /** It was not held by the clamp, and has not been paused, restarted or given a minute. */
+  /** It was not held by the clamp, and has not been paused, restarted or given more time. */
   onSchedule: boolean;
   /** This run's eggs were given before an Undo brought it back. */
   isRewarded: boolean;

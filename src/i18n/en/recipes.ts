@@ -55,7 +55,7 @@ export const recipe = {
   stepOf: 'Step {{order}} of {{total}}',
   currentStep: 'The current step',
   goToStep: 'Makes this the current step',
-  round: 'round\u00a0{{round}}',
+  inRound: '{{words}} · round\u00a0{{round}}',
   roundOf: 'Round {{round}} of {{total}}',
   earlierRound: 'Earlier round',
   laterRound: 'Later round',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { IconButton } from '@/components/common/IconButton';
+import { Stepper } from '@/components/common/Stepper';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { Touchable } from '@/components/common/Touchable';
@@ -17,19 +17,19 @@ const signedText = (seconds: number) => `${seconds < 0 ? '−' : '+'}${clockText
 const setTaste = (tasteSec: number) => kitchen.boiling.adjust({ tasteSec });
 
 function TasteStepper({ tasteSec }: { tasteSec: number }) {
-  const stepper = (steps: number) => ({
-    repeatable: true,
-    label: t(steps < 0 ? 'boil.shorter' : 'boil.longer', { seconds: TASTE_STEP_SEC }),
-    disabled: moveTaste(tasteSec, steps) === tasteSec,
-    onPress: () => setTaste(moveTaste(tasteSec, steps)),
-  });
+  const step = { seconds: TASTE_STEP_SEC };
   return (
     <View style={[useSurfaces().card, layout.padded]}>
       <View style={[layout.wrap, styles.spread]}>
         <View style={layout.tightRow}>
-          <IconButton ringed icon="remove" {...stepper(-1)} />
-          <Text variant="figure">{signedText(tasteSec)}</Text>
-          <IconButton ringed icon="add" {...stepper(1)} />
+          <Stepper
+            ringed
+            labels={[t('boil.shorter', step), t('boil.longer', step)]}
+            canStep={(by) => moveTaste(tasteSec, by) !== tasteSec}
+            onStep={(by) => setTaste(moveTaste(tasteSec, by))}
+          >
+            <Text variant="figure">{signedText(tasteSec)}</Text>
+          </Stepper>
         </View>
         <Button
           variant="plain"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { servingsOf } from '@/application/dishRoute';
+import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
 import { saveFailedText } from '@/application/saved/notices';
 import { Button } from '@/components/common/Button';

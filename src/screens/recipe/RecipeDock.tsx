@@ -5,28 +5,21 @@ import { IconButton } from '@/components/common/IconButton';
 import { Dock } from '@/components/layout/Dock';
 import { useBarText } from '@/components/layout/largeText';
 import { useIsCramped } from '@/components/layout/useIsCramped';
-import { stopAfter } from '@/domain/route';
-import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
+import { onRoute } from '@/domain/route';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
 import { layout, radius, size, useFontScale } from '@/theme';
 import type { ScrollTracker } from './scrollTracker';
 import { SoonestTimers } from './SoonestTimers';
-import type { Cooking } from './useCooking';
+import type { ShownDish } from './useDish';
 
 interface Props {
-  cooking: Cooking;
-  steps: ScaledStep[];
+  dish: ShownDish;
   showsTimers: boolean;
   scroll: ScrollTracker;
 }
 
-export function RecipeDock({
-  cooking: { recipeId, route, place },
-  steps,
-  showsTimers,
-  scroll,
-}: Props) {
+export function RecipeDock({ dish: { recipe, route, place }, showsTimers, scroll }: Props) {
   const isCramped = useIsCramped();
   const { twoLines } = useBarText();
   // On a short screen the timers stand beside the buttons, if there is width for it.
@@ -34,34 +27,22 @@ export function RecipeDock({
   const timers = showsTimers && (
     <SoonestTimers most={isCramped ? 1 : 2} style={fitsOneRow && layout.fill} />
   );
-  const [previous, next] = [stopAfter(route, place, -1), stopAfter(route, place)];
-  const main = { inBar: true, lines: 2, style: [layout.fill, { height: twoLines }] };
-  const madeThis = { title: t('recipe.madeThis'), onPress: () => openLogEntry(recipeId) };
+  const [previous, next] = [onRoute(route, place, -1), onRoute(route, place, 1)];
+  const madeThis = { title: t('recipe.madeThis'), onPress: () => openLogEntry(recipe.id) };
 
   function goOn() {
-    kitchen.cooking.nextStep(recipeId);
+    kitchen.cooking.nextStep(recipe.id);
     // A step that repeats by itself stays the current one, and may have been scrolled away.
     if (place && next?.step === place.step) scroll.showStep(place.step);
   }
 
-  // Each has its own key, so that a double tap never counts on the button that takes its place.
-  const mainButton = !place ? (
-    <Button key="start" {...main} title={t('recipe.startCooking')} onPress={goOn} />
-  ) : next ? (
-    <Button
-      key="next"
-      {...main}
-      repeatable
-      title={
-        next.round > place.round
-          ? t('recipe.nextRound', { round: next.round })
-          : t('recipe.nextStep', { action: steps[next.step - 1]?.action ?? '' })
-      }
-      onPress={goOn}
-    />
-  ) : (
-    <Button key="made" {...main} {...madeThis} />
-  );
+  const goingOn = next && {
+    title: !place
+      ? t('recipe.startCooking')
+      : t(next.round > place.round ? 'recipe.nextRound' : 'recipe.nextStep', { ...next }),
+    repeatable: !!place,
+    onPress: goOn,
+  };
 
   return (
     <Dock details={!fitsOneRow && timers}>
@@ -72,13 +53,20 @@ export function RecipeDock({
           icon="arrow-back"
           label={t('recipe.previousStep')}
           disabled={!previous}
-          onPress={() => previous && kitchen.cooking.goTo(recipeId, previous)}
+          onPress={() => previous && kitchen.cooking.goTo(recipe.id, previous)}
           style={styles.previous}
         />
       ) : (
         <Button inBar variant="plain" {...madeThis} />
       )}
-      {mainButton}
+      {/* Start cooking is another button, so that a double tap on it does not skip step 1. */}
+      <Button
+        key={place ? 'next' : 'start'}
+        inBar
+        lines={2}
+        {...(goingOn ?? madeThis)}
+        style={[layout.fill, { height: twoLines }]}
+      />
     </Dock>
   );
 }

@@ -5,9 +5,6 @@ import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { usePageProps } from '@/components/layout/Page';
-import type { Recipe } from '@/domain/recipe';
-import { stopAfter } from '@/domain/route';
-import type { ScaledRecipe, ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
 import { layout, size, spacing, useSurfaces } from '@/theme';
@@ -16,36 +13,25 @@ import { RichText } from './RichText';
 import { stepName, type ScrollTracker } from './scrollTracker';
 import { StepCard } from './StepCard';
 import { TrackedView } from './TrackedView';
-import type { Cooking } from './useCooking';
+import type { ShownDish } from './useDish';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
 interface Props {
-  recipe: Recipe;
-  scaled: ScaledRecipe;
+  dish: ShownDish;
   scroll: ScrollTracker;
   /** False while the steps are below the fold, where they can come a moment later. */
   needsSteps: boolean;
-  cooking: Cooking;
-  stepsIn: (round: number) => ScaledStep[];
   /** What stands between the introduction and the steps. */
   children: ReactNode;
 }
 
 const SCROLL_CHECK_MS = 100;
 
-export function RecipePage({
-  recipe,
-  scaled,
-  scroll,
-  needsSteps,
-  cooking,
-  stepsIn,
-  children,
-}: Props) {
+export function RecipePage({ dish, scroll, needsSteps, children }: Props) {
   const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
   const viewMode = useSaved(({ settings }) => settings.viewMode);
-  const { route, place } = cooking;
+  const { recipe, scaled, route, place } = dish;
   const hasTimers = useSaved(({ timers }) => timers.some(({ recipeId }) => recipeId === recipe.id));
   const isCooking = !!place || hasTimers;
   const { height } = useWindowDimensions();
@@ -74,9 +60,8 @@ export function RecipePage({
   const cards = steps.map((step) => (
     <TrackedView key={step.order} scroll={scroll} name={stepName(step.order)}>
       <StepCard
-        cooking={cooking}
+        dish={dish}
         order={step.order}
-        stepsIn={stepsIn}
         viewMode={viewMode}
         inView={inView.includes(stepName(step.order))}
         scroll={scroll}
@@ -127,7 +112,7 @@ export function RecipePage({
                       title={t('recipe.stopCooking')}
                       onPress={() => kitchen.cooking.stopCooking(recipe.id)}
                     />
-                    {place && stopAfter(route, place) && (
+                    {place && place !== route.at(-1) && (
                       <Button
                         variant="plain"
                         title={t('recipe.madeThis')}

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { servingsOf } from '@/application/dishRoute';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { kitchen } from '@/application/kitchen';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import type { Recipe } from '@/domain/recipe';
@@ -13,20 +12,16 @@ import { Ingredients } from './Ingredients';
 import { OtherDishes } from './OtherDishes';
 import { RecipeDock } from './RecipeDock';
 import { RecipePage } from './RecipePage';
-import { scaleByRound } from './scaleByRound';
 import { SidePane } from './SidePane';
-import { useCooking } from './useCooking';
+import { useDish } from './useDish';
 import { useStepScroll } from './useStepScroll';
 
 function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: Recipe }) {
   const { id } = recipe;
   const { scroll, isOnStep } = useStepScroll(recipe, screen);
-  const cooking = useCooking(id);
+  const dish = useDish(recipe);
+  const { scaled, servings } = dish;
   const isWide = useWindowDimensions().width >= size.twoPanes;
-  const servings = useSaved((state) => servingsOf(state, recipe));
-  const measures = useSaved(({ settings }) => settings.measures);
-  const boil = useSaved((state) => state.boil);
-  const { scaled, stepsIn } = scaleByRound(recipe, { servings, measures, boil });
 
   useEffect(() => kitchen.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(id), [id]));
@@ -50,20 +45,11 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
         />
       }
       bar={<OtherDishes exceptId={id} />}
-      dock={
-        <RecipeDock cooking={cooking} steps={scaled.steps} showsTimers={!isWide} scroll={scroll} />
-      }
+      dock={<RecipeDock dish={dish} showsTimers={!isWide} scroll={scroll} />}
     >
       <View style={styles.panes}>
         {isWide && <SidePane>{ingredients}</SidePane>}
-        <RecipePage
-          recipe={recipe}
-          scaled={scaled}
-          scroll={scroll}
-          needsSteps={isOnStep || isWide}
-          cooking={cooking}
-          stepsIn={stepsIn}
-        >
+        <RecipePage dish={dish} scroll={scroll} needsSteps={isOnStep || isWide}>
           {!isWide && ingredients}
         </RecipePage>
       </View>

@@ -2,21 +2,19 @@ import { Platform, useWindowDimensions, View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { Picture, pictureStyles } from '@/components/common/Picture';
+import { Stepper } from '@/components/common/Stepper';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useHasLargeText } from '@/components/layout/largeText';
 import { AlertNotice } from '@/components/timers/AlertNotice';
-import { nearestStop, roundsOf, stopToTime } from '@/domain/route';
+import { stopToTime } from '@/domain/route';
 import type { ViewMode } from '@/domain/scaling/options';
-import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
-import { layout, makeStyles, spacing, useFontScale, useSurfaces } from '@/theme';
-import { AnotherBatch } from './AnotherBatch';
+import { fonts, layout, makeStyles, spacing, useFontScale, useSurfaces } from '@/theme';
 import { RichText } from './RichText';
-import { RoundStepper } from './RoundStepper';
 import type { ScrollTracker } from './scrollTracker';
-import { StepTimers } from './StepTimers';
-import type { Cooking } from './useCooking';
+import { AnotherBatch, StepTimers } from './StepTimers';
+import type { ShownDish } from './useDish';
 
 /** A phone gives a view one role, so there the heading itself takes the tap. */
 const HEADING_TAP_ROLE = Platform.OS === 'web' ? 'button' : 'heading';
@@ -26,17 +24,15 @@ const LARGE_ENOUGH = 22 / 16;
 const SMALLEST_SCREENS = 360;
 
 interface Props {
-  cooking: Cooking;
+  dish: ShownDish;
   order: number;
-  /** The recipe's steps with a round's amounts. */
-  stepsIn: (round: number) => ScaledStep[];
   viewMode: ViewMode;
   inView: boolean;
   scroll: ScrollTracker;
 }
 
-export function StepCard({ cooking, order, stepsIn, viewMode, inView, scroll }: Props) {
-  const { recipeId, route, place } = cooking;
+export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
+  const { recipe, route, place } = dish;
   const surfaces = useSurfaces();
   const styles = useStyles();
   const isSmall = useWindowDimensions().width < SMALLEST_SCREENS;
@@ -46,17 +42,16 @@ export function StepCard({ cooking, order, stepsIn, viewMode, inView, scroll }: 
   const variant = !isEnlarged ? 'body' : isSmall ? 'mediumBody' : 'largeBody';
   const isCompact = viewMode === 'compact';
   // A step that is behind is read for the round that it comes again in, as its timer is.
-  const round = stopToTime(route, place, order)?.round ?? 1;
-  const rounds = roundsOf(route, order);
-  const step = stepsIn(round)[order - 1];
+  const stop = stopToTime(route, place, order);
+  const step = stop && dish.stepIn(order, stop.round);
   if (!step) return null;
-  const { imageKey } = step;
+  const { round, rounds } = stop;
   const isTimed = !!step.timer || step.choosesDoneness;
+  const roundText = rounds > 1 && t('recipe.roundOf', { round, total: rounds });
 
-  function followHeading() {
-    const stop = nearestStop(route, place, order);
-    if (isCurrent) scroll.showStep(order);
-    else if (stop) kitchen.cooking.followHeading(recipeId, stop);
+  function correctRound(by: number) {
+    scroll.remember();
+    kitchen.cooking.goTo(recipe.id, { step: order, round: round + by });
   }
 
   // The switch above step 1 is far away by now.
@@ -83,42 +78,46 @@ export function StepCard({ cooking, order, stepsIn, viewMode, inView, scroll }: 
             <Touchable
               role={HEADING_TAP_ROLE}
               accessibilityHint={t(isCurrent ? 'recipe.currentStep' : 'recipe.goToStep')}
-              onPress={followHeading}
+              onPress={() =>
+                isCurrent ? scroll.showStep(order) : kitchen.cooking.followHeading(recipe.id, order)
+              }
               style={styles.heading}
             >
               <Text variant="label" color={isCurrent ? 'text' : 'textSecondary'}>
-                {t('recipe.stepOf', { order, total: route.at(-1)?.step ?? order })}
+                {t('recipe.stepOf', { order, total: recipe.steps.length })}
               </Text>
             </Touchable>
           </View>
-          {!isCurrent && rounds > 1 && (
-            <Text variant="label">{t('recipe.roundOf', { round, total: rounds })}</Text>
-          )}
+          {!isCurrent && roundText && <Text variant="label">{roundText}</Text>}
           {!hasLargeText && modeButton}
         </View>
-        {isCurrent && rounds > 1 && (
-          <RoundStepper
-            round={round}
-            total={rounds}
-            variant={variant}
-            onChange={(to) => {
-              scroll.remember();
-              kitchen.cooking.goTo(recipeId, { step: order, round: to });
-            }}
-          />
+        {isCurrent && roundText && (
+          <View style={[layout.tightRow, styles.round]}>
+            <Text variant={variant} style={styles.roundText}>
+              {roundText}
+            </Text>
+            <Stepper
+              ringed
+              labels={[t('recipe.earlierRound'), t('recipe.laterRound')]}
+              canStep={(by) => round + by >= 1 && round + by <= rounds}
+              onStep={correctRound}
+            />
+          </View>
         )}
-        {isTimed && <StepTimers cooking={cooking} step={step} />}
+        {isTimed && <StepTimers dish={dish} stop={stop} step={step} />}
         <View style={styles.beside}>
           <RichText spans={step[viewMode]} variant={variant} style={layout.fill} />
           {isCompact && (
-            <Picture imageKey={imageKey} inView={inView} style={pictureStyles.thumbnail} />
+            <Picture imageKey={step.imageKey} inView={inView} style={pictureStyles.thumbnail} />
           )}
         </View>
-        {rounds > 1 && <AnotherBatch cooking={cooking} step={step} stepsIn={stepsIn} />}
+        <AnotherBatch dish={dish} stop={stop} step={step} />
         {isCurrent && isTimed && <AlertNotice />}
         {hasLargeText && modeButton}
       </View>
-      {!isCompact && <Picture imageKey={imageKey} inView={inView} style={pictureStyles.wide} />}
+      {!isCompact && (
+        <Picture imageKey={step.imageKey} inView={inView} style={pictureStyles.wide} />
+      )}
     </View>
   );
 }
@@ -130,5 +129,7 @@ const useStyles = makeStyles((colors) => ({
   top: { flexWrap: 'wrap', rowGap: 0 },
   title: { flexGrow: 1 },
   heading: { justifyContent: 'center' },
+  round: { gap: spacing.xs, paddingBottom: spacing.sm },
+  roundText: { flex: 1, fontFamily: fonts.bold },
   beside: { flexDirection: 'row', gap: spacing.ms, paddingBottom: spacing.ms },
 }));

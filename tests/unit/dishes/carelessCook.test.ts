@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { test } from 'vitest';
-import { dishRoute, nameStop } from '@/application/dishRoute';
+import { dishRoute } from '@/application/dishes';
 import { followUpOf } from '@/application/timers/followUp';
 import { originText } from '@/application/timers/wording';
 import { recipes } from '@/content/cookbook';
 import { SERVING_COUNTS } from '@/domain/recipe';
-import { nearestStop, stopAfter, stopToTime } from '@/domain/route';
+import { nearestStop, onRoute, stopToTime } from '@/domain/route';
 import { pageOf } from '../../../scripts/content/pages';
 import { settle } from '../../doubles/manualClock';
 import { launchedPhone } from '../../doubles/testPhone';
@@ -49,10 +49,10 @@ function expectations(recipe, servings) {
 const timerOf = ({ phone }, n) => pick(phone.timers(), n);
 
 function goTo(world, stop, expected, act = () => world.phone.app.cooking.goTo(world.id, stop)) {
-  assert.deepEqual(stop, plain(expected));
+  assert.deepEqual(plain(stop), plain(expected));
   if (!stop) return;
   undoably(world, act, true);
-  world.model.place = stop;
+  world.model.place = plain(stop);
 }
 
 function start({ phone, model, id }, expected, moves) {
@@ -87,14 +87,14 @@ const ACTIONS = {
 
   previousStep(world) {
     const { route, place } = world.now();
-    if (place) goTo(world, stopAfter(route, place, -1), world.model.after(world.model.place, -1));
+    if (place) goTo(world, onRoute(route, place, -1), world.model.after(world.model.place, -1));
   },
 
   heading(world, n) {
     const { route, place } = world.now();
     const { order } = pick(world.recipe.steps, n);
     const stop = nearestStop(route, place, order);
-    const follow = () => world.phone.app.cooking.followHeading(world.id, stop);
+    const follow = () => world.phone.app.cooking.followHeading(world.id, order);
     if (order !== place?.step) goTo(world, stop, world.model.nearest(order), follow);
   },
 
@@ -114,7 +114,7 @@ const ACTIONS = {
     )?.order;
     if (!order) return;
     const { route, place } = world.now();
-    assert.deepEqual(stopToTime(route, place, order), plain(world.model.toTime(order)));
+    assert.deepEqual(plain(stopToTime(route, place, order)), plain(world.model.toTime(order)));
     start(world, world.model.toTime(order), true);
   },
 
@@ -192,15 +192,15 @@ const ACTIONS = {
   relaunch: ({ phone }, n) => phone.relaunch(n * 1000),
 };
 
-function expectAgreement({ phone, model, id, recipe, now }) {
+function expectAgreement({ phone, model, recipe, now }) {
   const state = phone.state();
   const { route, place } = now();
   const inRound = (stop, joint) => (stop.rounds.count > 1 ? `${joint}round ${stop.round}` : '');
-  assert.deepEqual(route, model.stops().map(plain));
-  // The card and the dock, and then the chip.
-  assert.deepEqual(place, plain(model.on(model.place)) ?? undefined);
-  assert.deepEqual(stopAfter(route, place), plain(model.after(model.place)));
-  assert.deepEqual(plain(nameStop(state, id, state.dishes[id]?.place ?? null)), place ?? null);
+  const named = (stop) => stop && [plain(stop), stop.rounds.count ?? stop.rounds, stop.action];
+  assert.deepEqual(route.map(named), model.stops().map(named));
+  // What the card and the chip are drawn from, and then the dock.
+  assert.deepEqual(named(place), named(model.on(model.place) ?? undefined));
+  assert.deepEqual(named(onRoute(route, place, 1)), named(model.after(model.place)));
 
   assert.deepEqual(state.timers.map((timer) => timer.id).sort(), [...model.timers.keys()].sort());
   for (const timer of state.timers) {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { dishRoute } from '@/application/dishRoute';
+import { dishRoute } from '@/application/dishes';
 import { followUpOf } from '@/application/timers/followUp';
 import { findRecipe } from '@/content/cookbook';
-import { roundsOf, stopAfter } from '@/domain/route';
+import { onRoute } from '@/domain/route';
 import { settle } from '../../doubles/manualClock';
 import { startStep } from '../../doubles/steps';
 import { launchedPhone } from '../../doubles/testPhone';
@@ -20,8 +20,8 @@ async function cook(id, servings, step = 1, round = 1) {
     phone,
     action: (order) => findRecipe(id).steps[order - 1].action,
     place: () => text(now().place),
-    next: () => text(stopAfter(now().route, now().place)),
-    rounds: () => roundsOf(now().route, now().place.step),
+    next: () => text(onRoute(now().route, now().place, 1)),
+    rounds: () => now().place.rounds,
     nextStep: () => phone.app.cooking.nextStep(id),
     time: (order, inRound = undefined) => startStep(phone.app, id, order, inRound)?.id,
     move: (timerId, move) => phone.app.timers.move(timerId, move),
@@ -122,7 +122,7 @@ test('an early timer’s alarm says which step it passes over, and can be taken 
 
 test('a heading that leaves rounds undone says so, and can be taken back until the next move', async () => {
   const dish = await cook('pancakes', 7, 4, 2);
-  const leave = () => dish.phone.app.cooking.followHeading('pancakes', { step: 5, round: 1 });
+  const leave = () => dish.phone.app.cooking.followHeading('pancakes', 5);
   leave();
   expect(dish.phone.message()).toBe(`Skipped step 3, round 3: ${dish.action(3)}`);
   dish.phone.undoOffer().undo();
