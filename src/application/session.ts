@@ -9,6 +9,8 @@ export interface SessionState {
   /** Null until it is known, and while the cook is being asked. */
   permission: AlertPermission | null;
   alertsFailing: boolean;
+  /** The timer that was started last. */
+  newestTimerId: string | null;
   storageFault: StorageFault | null;
   /** A page of the log is from a newer release. */
   hasNewerLog: boolean;
@@ -21,6 +23,7 @@ export const createSession = (inFront: boolean) =>
     inFront,
     permission: null,
     alertsFailing: false,
+    newestTimerId: null,
     storageFault: null,
     hasNewerLog: false,
     hasRecovered: false,

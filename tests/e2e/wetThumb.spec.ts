@@ -113,7 +113,7 @@ test.describe('with five timers', () => {
 
   test('a sixth comes into view', async ({ page, cook, openWith }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await openWith('/timers', FIVE);
+    await openWith('/', FIVE);
     await cook.tap('Quick actions');
     await page.getByRole('dialog').getByRole('button', { name: 'Add timer' }).click();
     await cook.tap('1 min');

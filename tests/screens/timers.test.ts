@@ -145,3 +145,21 @@ test('a tap on an alert puts away an open sheet, so that its Stop works', async 
   await cook.tap('Stop');
   expect(cook.phone.sound.sounding).toBe(false);
 });
+
+test('a touch counts at once on a tab that the cook comes back to', async () => {
+  const cook = await launch({
+    stored: storedKitchen({ timers: [storedTimer('rice', 'Rice', 600)] }),
+  });
+  for (const tab of ['Timers', 'Home', 'Timers']) await cook.openTab(tab);
+  // Jest's views inside a scroll view lie just below the window.
+  await cook.tap('Pause Rice', { after: 100, at: { x: 200, y: 900 } });
+  expect(cook.all('button', 'Resume Rice')).toHaveLength(1);
+});
+
+test('an alarm that gets a minute from its alert counts down in its row', async () => {
+  const timers = ['Rice', 'Tea'].map((name) => storedTimer(name, name, -5));
+  const cook = await launch({ path: '/settings', stored: storedKitchen({ timers }) });
+  await cook.meanwhile(() => cook.phone.system.tap('Rice', 'extend'));
+  expect(cook.countdowns()[0]).toBe('1:00');
+  expect(cook.all('button', 'Stop')).toHaveLength(1);
+});

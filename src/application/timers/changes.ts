@@ -106,7 +106,7 @@ export const editTimer =
   (state) => {
     const edited = state.timers.find((timer) => timer.id === id);
     if (!edited) return state;
-    const addedSec = secondsLeft ? secondsLeft - shownSeconds(edited, now) : 0;
+    const addedSec = secondsLeft ? secondsLeft - Math.max(0, shownSeconds(edited, now)) : 0;
     const shifted = (timer: Timer) => (addedSec ? addTime(timer, addedSec, now) : timer);
     const name = label || (edited.recipeId ? edited.label : customLabel({ ...edited, label }));
     const after = { ...shifted(edited), label: name };

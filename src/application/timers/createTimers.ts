@@ -26,12 +26,13 @@ export function createTimers(
   { services: { clock, device }, saved }: Context,
   { current, start, moveAll, undo }: TimerActions,
 ) {
-  /** A step whose timer has been started anew needs no second one. */
+  /** Undo must not double a step's timer that was started anew, nor the number of a new pot. */
   const watchFor =
     ({ recipeId, stop, egg }: Timer) =>
     ({ timers, dishes }: SavedState) => [
       timers.filter((each) => !egg && each.recipeId === recipeId && isSameStop(each.stop, stop))
         .length,
+      timers.some((each) => egg && each.egg?.pot === egg.pot && each.egg.potId !== egg.potId),
       recipeId !== null && recipeId in dishes,
     ];
 

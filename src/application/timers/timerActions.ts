@@ -17,7 +17,7 @@ export function createTimerActions(
   rewards: Rewards,
   afterStart: () => void,
 ) {
-  const { services, saved } = context;
+  const { services, saved, session } = context;
   const { clock, device } = services;
   const checkRoom = createLimit(context);
 
@@ -36,6 +36,7 @@ export function createTimerActions(
     const first = Math.max(now, ...timers.map(({ listOrder }) => listOrder + 1));
     const started = plans.map((plan, index) => startTimer(plan, device.uuid(), first + index, now));
     saved.update((state) => alongside(addTimers(started, now)(state)));
+    session.setState({ newestTimerId: started[0]?.id });
     afterStart();
     return started[0];
   }

@@ -118,7 +118,9 @@ export function createUndo(
         watched: watched({ ...undoable, timers }),
         undo: () => undo(offer),
       };
-      if (!areCardsInView) toasts.show(offer.message(timers), 'info', offer.undo);
+      // One that has no timer has no card either.
+      if (!areCardsInView || timers.length === 0)
+        toasts.show(offer.message(timers), 'info', offer.undo);
       store.setState((offers) => [...offers.filter((each) => each !== earlier), offer], true);
     },
 

@@ -1,15 +1,19 @@
-import { useLayoutEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { noteMoved, type Area } from './touchGuards';
+import { noteMoved } from './touchGuards';
 
 /** A view that the app moves or refills when `movesWith` changes. Touches on it then wait a moment. */
 export function MoveGuard({ movesWith, ...props }: ViewProps & { movesWith: unknown }) {
+  const screen = use(NavigationContext);
   const view = useRef<View>(null);
-  const before = useRef<Area>(undefined);
+  const last = useRef<{ movesWith: unknown; area?: DOMRect }>(undefined);
   useLayoutEffect(() => {
-    const area = view.current?.getBoundingClientRect();
-    if (area && before.current) [before.current, area].forEach(noteMoved);
-    before.current = area;
-  }, [movesWith]);
+    const [before, area] = [last.current, view.current?.getBoundingClientRect()];
+    last.current = { movesWith, area };
+    // On a phone this also runs when a frozen screen comes back, though nothing has moved.
+    if (!area || !before || before.movesWith === movesWith || screen?.isFocused() === false) return;
+    noteMoved(before.area && before.area.height > area.height ? before.area : area);
+  }, [movesWith, screen]);
   return <View {...props} ref={view} collapsable={false} />;
 }

@@ -7,7 +7,7 @@ interface Press {
   nativeEvent?: { pageX?: number; pageY?: number; detail?: number };
 }
 
-export type Area = Record<'top' | 'bottom' | 'left' | 'right', number>;
+type Area = Record<'top' | 'bottom' | 'left' | 'right', number>;
 
 let isMouse = false;
 let last = { x: NaN, y: NaN, at: NaN, control: '' };

@@ -2,12 +2,16 @@ import { useWindowDimensions } from 'react-native';
 import { size, spacing, useFontScale } from '@/theme';
 
 const LABEL = { size: 15, lineHeight: 20 };
-/** The width that a bar's words need at the usual text size. */
+/** The width that a bar's words need, and a dock's, at the usual text size. */
 const BAR_WIDTH = 290;
+const DOCK_WIDTH = 245;
 const MOST_BAR_SCALE = 1.5;
 
 /** True where things that stand side by side at the usual text size need a row each. */
 export const useHasLargeText = () => useFontScale() > 1.1;
+
+/** True where a dock's lines of text would crowd out the page. */
+export const useIsTextHuge = () => useWindowDimensions().width / useFontScale() < DOCK_WIDTH;
 
 const heightFor = (lines: number, scale: number) =>
   Math.max(size.target, Math.ceil(lines * LABEL.lineHeight * scale) + spacing.sm + 2);

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import type { Timer } from '@/domain/timers/timer';
+import { useSaved } from '@/application/kitchen';
+import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';
 import { fonts, layout, size, spacing } from '@/theme';
@@ -10,7 +11,6 @@ import { useBarText } from '../layout/largeText';
 import { Countdown } from './Countdown';
 import { FollowUpButton, useFollowUp } from './FollowUpButton';
 import { MoveButton } from './MoveButton';
-import { useRingingTimers } from './useAlarmRows';
 import { useAlarmText } from './useTimerText';
 
 interface Props extends Pick<ViewProps, 'style'> {
@@ -26,17 +26,18 @@ interface Props extends Pick<ViewProps, 'style'> {
 export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
   const isWide = useWindowDimensions().width >= size.oneRowDock;
   const bar = useBarText();
-  const rings = useRingingTimers().some(({ id }) => id === timer.id);
+  // It may have been given a minute since.
+  const active = useSaved(({ timers }) => timers.find(({ id }) => id === timer.id));
+  const rings = !!active && isRinging(active);
   const { title, body } = useAlarmText(timer);
   const followUp = useFollowUp(timer);
-  const isIceBath = followUp?.kind === 'iceBath';
   const isStacked = !inHeader && !isWide;
   const Label = inHeader ? Text : BarText;
   const button = { inBar: true, inHeader, style: layout.fill };
   const height = inHeader ? size.button : bar.twoLines;
 
   function open() {
-    if (!rings) return;
+    if (!active) return;
     onLeave?.();
     if (navigation.isReady()) openTimer(timer.id);
   }
@@ -60,9 +61,9 @@ export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
           {inHeader ? timer.label : title}
         </Label>
         <Label variant="barLabel" color="onAccent" numberOfLines={1}>
-          {rings ? (
+          {active ? (
             <Countdown
-              timer={timer}
+              timer={active}
               variant="barLabel"
               color="onAccent"
               style={!inHeader && bar.style}
@@ -74,7 +75,7 @@ export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
         </Label>
       </Touchable>
       <View style={[styles.buttons, { height }]}>
-        {followUp && (rings || isIceBath) ? (
+        {followUp && (active ? rings : followUp.kind === 'iceBath') ? (
           <FollowUpButton
             {...button}
             followUp={followUp}

@@ -22,15 +22,14 @@ export function planRounds({ rounds }: HasRounds, servings: number): RoundPlan {
 export interface StepRounds {
   /** How many times the step is done. */
   count: number;
-  /** The steps that repeat with it. For a step done once, both are its own order. */
+  /** Where its round begins. For a step done once, that is its own order. */
   firstStep: number;
-  lastStep: number;
 }
 
 export function stepRounds(recipe: HasRounds, order: number, servings: number): StepRounds {
   const { count } = planRounds(recipe, servings);
   const { firstStep = order, lastStep = order } = recipe.rounds ?? {};
   return count > 1 && order >= firstStep && order <= lastStep
-    ? { count, firstStep, lastStep }
-    : { count: 1, firstStep: order, lastStep: order };
+    ? { count, firstStep }
+    : { count: 1, firstStep: order };
 }

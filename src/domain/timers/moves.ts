@@ -29,25 +29,31 @@ export const shiftEnd = (timer: Timer, milliseconds: number): Timer =>
     ? { ...timer, endsAt: new Date(Date.parse(timer.endsAt) + milliseconds).toISOString() }
     : timer;
 
+/** A ringing timer is given more time, on top of what it has cooked. */
+function runAgain(timer: Timer, seconds: number, now: number): Timer {
+  const earlierSec = cookedSeconds(timer, now);
+  return offSchedule({ ...timer, ...freshRun(seconds, now), earlierSec, rang: true });
+}
+
 /**
  * An edit says when the food went in, so the run keeps its length unless more than that is left.
  * A timer that it takes past zero rings.
  */
 export function addTime(timer: Timer, seconds: number, now: number): Timer {
+  if (isRinging(timer)) return runAgain(timer, seconds, now);
   const left = shownSeconds(timer, now) + seconds;
   // Starting from the egg's own time lets a mistyped 70:00 be put right.
   const runSec = Math.max(left, timer.egg?.onSchedule ? timer.durationSec : timer.runSec);
   if (!timer.endsAt) return { ...timer, runSec, remainingSec: left };
-  const shifted = shiftEnd(isRinging(timer) ? offSchedule(timer) : timer, seconds * 1000);
-  return advanceTimer({ ...shifted, state: 'running', runSec }, now);
+  return advanceTimer({ ...shiftEnd(timer, seconds * 1000), runSec }, now);
 }
 
 function extend(timer: Timer, now: number): Timer {
-  if (isRinging(timer)) {
-    const earlierSec = cookedSeconds(timer, now);
-    return { ...timer, ...freshRun(EXTRA_SEC, now), earlierSec, rang: true };
-  }
-  const longer = { ...shiftEnd(timer, EXTRA_SEC * 1000), runSec: timer.runSec + EXTRA_SEC };
+  if (isRinging(timer)) return runAgain(timer, EXTRA_SEC, now);
+  const longer = offSchedule({
+    ...shiftEnd(timer, EXTRA_SEC * 1000),
+    runSec: timer.runSec + EXTRA_SEC,
+  });
   return timer.endsAt ? longer : { ...longer, remainingSec: timer.remainingSec + EXTRA_SEC };
 }
 
@@ -82,7 +88,7 @@ const MOVES = {
       { ...timer, ...freshRun(timer.durationSec, now) },
       { onSchedule: false, isRewarded: false },
     ),
-  extend: (timer, now) => offSchedule(extend(timer, now)),
+  extend,
   stop: (timer) => (isRinging(timer) ? { ...timer, state: 'done', endsAt: null } : timer),
   close: (timer) => ({ ...timer, state: 'closed', endsAt: null }),
 } satisfies Record<string, (timer: Timer, now: number) => Timer>;

@@ -6,8 +6,7 @@ import type { Stop } from '../route';
 export const MAX_ACTIVE_TIMERS = 10;
 export const MAX_DURATION_SEC = 24 * 60 * 60;
 
-export const TIMER_STATES = ['running', 'paused', 'ringing', 'done', 'closed'] as const;
-export type TimerState = (typeof TIMER_STATES)[number];
+export type TimerState = 'running' | 'paused' | 'ringing' | 'done' | 'closed';
 
 export interface Egg extends BoilConditions {
   level: number;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import { useIsTextHuge } from '@/components/timers/useIsTextHuge';
+import { useIsTextHuge } from '@/components/layout/largeText';
 import { donenessLevels } from '@/content/doneness';
 import { boilTime, LAST_SOFT_LEVEL } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';

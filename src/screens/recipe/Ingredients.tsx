@@ -5,22 +5,20 @@ import { Checkbox } from '@/components/common/Checkbox';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { recipeTitle } from '@/content/recipeIndex';
-import type { Recipe } from '@/domain/recipe';
 import type { IngredientLine } from '@/domain/scaling/ingredientLine';
 import { listLine } from '@/domain/scaling/listLine';
 import { coversAmount } from '@/domain/scaling/quantity';
-import type { Leftover, ScaledRecipe } from '@/domain/scaling/scaleRecipe';
+import type { Leftover } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
 import { fonts, layout, spacing, useSurfaces } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
 import type { ScrollTracker } from './scrollTracker';
 import { shoppingList } from './shoppingList';
+import type { ShownDish } from './useDish';
 
 interface Props {
-  recipe: Recipe;
-  scaled: ScaledRecipe;
-  servings: number;
+  dish: ShownDish;
   scroll: ScrollTracker;
 }
 
@@ -28,7 +26,7 @@ function IngredientRow({
   recipe,
   servings,
   line,
-}: Pick<Props, 'recipe' | 'servings'> & { line: IngredientLine }) {
+}: Pick<ShownDish, 'recipe' | 'servings'> & { line: IngredientLine }) {
   const tickedFor = useSaved(({ dishes }) => dishes[recipe.id]?.ticked[line.key]);
   const ticked = !!tickedFor && coversAmount(recipe, line.key, tickedFor, servings);
   return (
@@ -59,7 +57,7 @@ const LeftoverLink = ({ count, part, recipeId }: Leftover) => (
 );
 
 /** What to have at hand: the ingredients, then the tools. */
-export function Ingredients({ recipe, scaled, servings, scroll }: Props) {
+export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Props) {
   const surfaces = useSurfaces();
   return (
     <View style={layout.stack}>

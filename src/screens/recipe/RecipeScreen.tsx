@@ -20,15 +20,12 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   const { id } = recipe;
   const { scroll, isOnStep } = useStepScroll(recipe, screen);
   const dish = useDish(recipe);
-  const { scaled, servings } = dish;
   const isWide = useWindowDimensions().width >= size.twoPanes;
 
   useEffect(() => kitchen.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(id), [id]));
 
-  const ingredients = (
-    <Ingredients recipe={recipe} scaled={scaled} servings={servings} scroll={scroll} />
-  );
+  const ingredients = <Ingredients dish={dish} scroll={scroll} />;
 
   return (
     <Screen
@@ -37,7 +34,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
       action={
         <ServingsStepper
           inBar
-          servings={servings}
+          servings={dish.servings}
           onChange={(count) => {
             scroll.remember();
             kitchen.dishes.setServings(id, count);

@@ -111,7 +111,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
             <Picture imageKey={step.imageKey} inView={inView} style={pictureStyles.thumbnail} />
           )}
         </View>
-        <AnotherBatch dish={dish} stop={stop} step={step} />
+        {rounds > 1 && <AnotherBatch dish={dish} stop={stop} step={step} />}
         {isCurrent && isTimed && <AlertNotice />}
         {hasLargeText && modeButton}
       </View>

@@ -20,7 +20,7 @@ interface Props {
   pot?: BoiledPot;
 }
 
-export function Finished({ pot }: Props) {
+export function Finished({ pot }: Pick<Props, 'pot'>) {
   const hasLargeText = useHasLargeText();
   const surfaces = useSurfaces();
   if (!pot) {

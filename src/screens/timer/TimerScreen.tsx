@@ -45,7 +45,6 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
   }, [needsLook]);
 
   if (!active && !ended) return <NotFoundScreen />;
-  const finished = { timer, pot };
 
   return (
     <Screen
@@ -62,10 +61,10 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
           />
         )
       }
-      dock={active ? <TimerDock timer={active} /> : <FinishedDock {...finished} />}
+      dock={active ? <TimerDock timer={active} /> : <FinishedDock timer={timer} pot={pot} />}
     >
       <Page ref={page}>
-        {active ? <Dial timer={active} /> : <Finished {...finished} />}
+        {active ? <Dial timer={active} /> : <Finished pot={pot} />}
         {active && hasLargeText && <Moves timer={active} />}
         <AlertNotice />
         <TimerChips title={t('timers.others')} exceptId={id} />

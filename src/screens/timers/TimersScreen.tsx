@@ -17,7 +17,7 @@ import { layout } from '@/theme';
 import { HeaderAlarm } from './HeaderAlarm';
 import { TimerCard } from './TimerCard';
 
-const newestOrder = () => kitchen.saved.getState().timers.at(-1)?.listOrder ?? 0;
+const newestId = () => kitchen.session.getState().newestTimerId;
 
 /**
  * Scrolls to the foot for a cook who comes back with a new timer. An ice bath that is started from a
@@ -25,17 +25,17 @@ const newestOrder = () => kitchen.saved.getState().timers.at(-1)?.listOrder ?? 0
  */
 function useShowNewest() {
   const page = useRef<ScrollView>(null);
-  const shown = useRef(newestOrder());
+  const shown = useRef<string>(null);
   useFocusEffect(
     useCallback(() => {
       const show = () => page.current?.scrollToEnd({ animated: false });
-      const hasNew = newestOrder() > shown.current;
+      const hasNew = newestId() !== shown.current;
       if (hasNew) show();
       // A phone has laid out the new card only by the next frame.
       const frame = hasNew && Platform.OS !== 'web' ? requestAnimationFrame(show) : 0;
       return () => {
         cancelAnimationFrame(frame);
-        shown.current = newestOrder();
+        shown.current = newestId();
       };
     }, []),
   );

@@ -101,6 +101,15 @@ describe('a late start', () => {
     expect(left(phone)).toEqual([...times, 375]);
   });
 
+  test('is not read into more time for an overdue egg, whose overtime moves nothing', async () => {
+    const phone = await launchedPhone();
+    const { id } = phone.app.timers.startPot(pot(2, 6));
+    await phone.clock.advance((375 + 90) * 1000);
+    phone.app.timers.edit(id, { label: '', secondsLeft: 15, wholePot: true });
+    expect(left(phone)).toEqual([15, 180]);
+    expect(cookedSeconds(phone.timers()[0], phone.clock.now())).toBe(465);
+  });
+
   test('leaves a paused egg, and rings one that it takes past zero, on a locked phone too', async () => {
     const phone = await launchedPhone();
     phone.app.timers.startPot(pot(2, 3, 6));
@@ -155,6 +164,14 @@ test('the last three different pots are kept, the latest first', async () => {
   const phone = await launchedPhone();
   for (const levels of [[1], [3], [6, 2], [7], [2, 6]]) phone.app.timers.startPot(pot(...levels));
   expect(phone.state().recentPots).toEqual([pot(2, 6), pot(7), pot(3)]);
+});
+
+test('Undo brings no egg back beside a new pot of the same number', async () => {
+  const phone = await launchedPhone();
+  phone.app.timers.move(phone.app.timers.startPot(pot(3)).id, 'close');
+  expect(phone.undoOffer()).toBeDefined();
+  phone.app.timers.startPot(pot(3));
+  expect(phone.undoOffer()).toBeUndefined();
 });
 
 test('a second pot is numbered, on its alert too', async () => {

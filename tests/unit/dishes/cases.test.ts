@@ -111,7 +111,9 @@ test('an early timer’s alarm says which step it passes over, and can be taken 
   const dish = await cook('eggs-benedict', 7, 2);
   const [, muffins] = [dish.time(2), dish.time(4)];
   await dish.phone.clock.advance(120_000);
+  const leaveTimers = dish.phone.app.timers.undo.showOnCards();
   dish.follow(muffins);
+  leaveTimers();
   expect([dish.place(), dish.phone.message()]).toEqual([
     '5.1',
     `Skipped step 3: ${dish.action(3)}`,

@@ -16,8 +16,8 @@ test('French toast for 4 shows 4 eggs in the list and in step 1', () => {
 test('a step knows how often it is done, and with which others', () => {
   const rounds = (servings) => page('french-toast', servings).steps.map((step) => step.rounds);
   expect(rounds(7).map(({ count }) => count)).toEqual([1, 4, 4, 4, 1]);
-  expect(rounds(7)[2]).toEqual({ count: 4, firstStep: 2, lastStep: 4 });
-  expect(rounds(2)[2]).toEqual({ count: 1, firstStep: 3, lastStep: 3 });
+  expect(rounds(7)[2]).toEqual({ count: 4, firstStep: 2 });
+  expect(rounds(2)[2]).toEqual({ count: 1, firstStep: 3 });
 });
 
 test('the total follows the rounds, and hands-on time shows only beside a long wait', () => {

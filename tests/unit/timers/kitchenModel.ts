@@ -36,7 +36,10 @@ export function kitchenModel(now) {
   model.setTime = (id, seconds) => {
     const timer = timers.get(id);
     // A countdown moves by whole seconds, so that a pot's eggs stay as far apart as they were.
-    const end = timer.end + (seconds - Math.ceil((timer.end - now()) / 1000)) * 1000;
+    const end =
+      timer.state === 'ringing'
+        ? run(seconds).end
+        : timer.end + (seconds - Math.ceil((timer.end - now()) / 1000)) * 1000;
     timers.set(id, {
       ...timer,
       ...(timer.state === 'paused' ? { left: seconds } : { state: 'running', end }),
