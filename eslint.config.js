@@ -45,7 +45,11 @@ module.exports = defineConfig([
   { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
   {
     files: ['src/**'],
-    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      // It takes most of the run, and tsc checks the same for the source.
+      'import/namespace': 'off',
+    },
   },
   {
     files: ['src/domain/**'],

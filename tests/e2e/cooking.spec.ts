@@ -1,4 +1,4 @@
-import { expect, test as base } from './support/cook';
+import { expect, screenTest as base } from './support/cook';
 import { isUncovered } from './support/heldKitchen';
 import { hobOn } from './support/hob';
 

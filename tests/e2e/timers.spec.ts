@@ -1,5 +1,5 @@
 import { storedKitchen, storedTimer, tenTimers } from '../fixtures/kitchens';
-import { cookOn, expect, test } from './support/cook';
+import { cookOn, expect, screenTest as test } from './support/cook';
 
 test('pause, +1 min, a relaunch and Undo keep the time', async ({ page, cook }) => {
   await cook.holdClock();

@@ -89,26 +89,26 @@ test('a recipe scales in its list and its steps, and stays so after a reload', a
 test('a dish keeps its step at the top through a reload, and under another screen', async ({
   tab,
 }) => {
-  const expectStepThree = () =>
+  const expectLastStep = () =>
     expect
       .poll(() =>
         tab.evaluate(
           () =>
             document
-              .querySelector('[aria-current="step"][data-testid="step-3"]')
+              .querySelector('[aria-current="step"][data-testid="step-6"]')
               ?.getBoundingClientRect().top,
         ),
       )
       .toBeCloseTo(68, -1);
   await tab.goto(`${HOST}/recipes/shakshuka`);
-  await tap(tab, 'button', 'Step 3 of');
-  await expectStepThree();
+  await tap(tab, 'button', 'Step 6 of');
+  await expectLastStep();
   await tap(tab, 'button', 'I made this');
   await find(tab, 'button', 'Save');
   await tab.goBack();
-  await expectStepThree();
+  await expectLastStep();
   await tab.reload();
-  await expectStepThree();
+  await expectLastStep();
 });
 
 test('every tab keeps its header when the fonts come 600 ms late', async ({ tab }) => {

@@ -112,6 +112,7 @@ export function createUndo(
         ...(earlier?.timers ?? []),
       ]);
       act();
+      if (timers.length === 0 && !undoable.dishes) return;
       const offer: UndoOffer = {
         ...undoable,
         timers,

@@ -86,4 +86,13 @@ export const test = base.extend({
   },
 });
 
+/** For tests of screens, which the service worker does not change. It is slow to install. */
+export const screenTest = test.extend({
+  async context({ context }, provide) {
+    // Playwright's own block logs a warning.
+    await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
+    await provide(context);
+  },
+});
+
 export { expect };

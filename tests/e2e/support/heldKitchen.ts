@@ -1,5 +1,5 @@
 import { storedKitchen, storedTimer } from '../../fixtures/kitchens';
-import { test as base } from './cook';
+import { screenTest as base } from './cook';
 
 export { expect } from './cook';
 

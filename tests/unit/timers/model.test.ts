@@ -134,7 +134,8 @@ const ACTIONS = {
     if (n % 3) phone.app.cooking.stopCooking(recipeId);
     else world.logged += Number(await phone.app.log.add({ recipeId, servings: 2 }));
     model.finish(recipeId);
-    if (n % 3) formerByOffer.set(phone.undoOffer(), { timers });
+    const offer = phone.undoOffer();
+    if (offer && !formerByOffer.has(offer)) formerByOffer.set(offer, { timers });
   },
 
   blink: ({ phone }, n) => phone.clock.advance(n % 400),
