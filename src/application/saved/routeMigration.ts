@@ -1,5 +1,6 @@
 // Format 2 counted a dish's round from its timers. Format 3 keeps one stop for the cook and for each timer.
 import { findRecipeEntry } from '@/content/recipeIndex';
+import { isoTime } from '../context';
 import { isFields, type Fields } from './json';
 import { add, drop, edit, fieldsIn, type Migration } from './migrate';
 
@@ -52,7 +53,7 @@ const withTimedDishes = (dishes: unknown, { timers }: Fields) => {
     const dish = {
       servings: fieldsOf(step).servings,
       ticked: {},
-      touchedAt: endsAt ?? new Date(0).toISOString(),
+      touchedAt: endsAt ?? isoTime(0),
     };
     return isFields(step) && findRecipeEntry(String(recipeId)) ? [[recipeId, dish] as const] : [];
   });

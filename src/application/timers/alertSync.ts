@@ -107,8 +107,11 @@ export function createAlertSync({ services, saved, session }: Context) {
     start() {
       alertMatcher.adopt(timersNow());
       countdownMatcher.adopt(timersNow());
-      saved.store.subscribe((state, before) => {
-        if (fingerprint(state) !== fingerprint(before)) void request();
+      let latest = fingerprint(saved.store.getState());
+      saved.store.subscribe((state) => {
+        const before = latest;
+        latest = fingerprint(state);
+        if (latest !== before) void request();
       });
       if (timersNow().length > 0) return;
       clock.after(STRAY_CHECK_DELAY_MS, () => {

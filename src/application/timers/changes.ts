@@ -59,15 +59,17 @@ function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome
   const after =
     move === 'restart' ? { ...moved, label: labelFor(moved, moved.durationSec) } : moved;
   let state = mapTimers((timer) => (timer === stored ? after : timer))(outcome.state);
-  state = touchDish(state, former.recipeId, now);
   const { recipeId, egg } = former;
+  state = touchDish(state, recipeId, now);
+  if (!isCompleted) return { ...outcome, state };
+
   const { place, isAt } = dishRoute(state, recipeId);
-  if (isCompleted && recipeId && isAt(place)(former)) {
+  if (recipeId && isAt(place)(former)) {
     state = changeDish(recipeId, now, (dish) => ({
       place: dish.place && { ...dish.place, rang: true },
     }))(state);
   }
-  if (!egg || !isCompleted || !earnsEggs(former)) return { ...outcome, state };
+  if (!egg || !earnsEggs(former)) return { ...outcome, state };
 
   const boiled: Activity = { type: 'eggBoiled', level: egg.level };
   // A restarted egg is still in the water, and so is not asked about.

@@ -54,7 +54,7 @@ export const stopText = ({ step, round, rounds }: RouteStop) =>
 /** "Shakshuka, step 3". Null for a custom timer. */
 export function originText(state: SavedState, { recipeId, stop }: TimerPlan): string | null {
   const title = findRecipeEntry(recipeId)?.title;
-  const own = onRoute(dishRoute(state, recipeId).route, stop);
+  const own = stop && onRoute(dishRoute(state, recipeId).route, stop);
   return title && own ? `${title}, ${stopText(own)}` : (title ?? null);
 }
 

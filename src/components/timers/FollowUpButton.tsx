@@ -1,9 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { followUpOf, type FollowUp } from '@/application/timers/followUp';
-import { nextText } from '@/application/timers/wording';
+import { nextText, withTime } from '@/application/timers/wording';
 import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
-import { clockText } from '@/domain/timers/clockText';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
@@ -26,9 +25,7 @@ interface Props extends Omit<ButtonProps, 'title' | 'onPress'> {
 /** Stops the alarm, and goes on to the ice bath or the dish's next step. */
 export function FollowUpButton({ followUp, brief, onLeave, onStarted, ...props }: Props) {
   const title =
-    followUp.kind === 'iceBath'
-      ? t('timers.startIceBath', { time: clockText(ICE_BATH_SEC) })
-      : nextText(followUp);
+    followUp.kind === 'iceBath' ? withTime(t('timers.iceBath'), ICE_BATH_SEC) : nextText(followUp);
 
   function follow() {
     if (followUp.kind === 'iceBath') {

@@ -17,7 +17,6 @@ export const timers = {
   takeOutOf: 'Take out the {{name}} eggs from pot {{pot}}',
   intoIceBath: 'Straight into the ice bath.',
   iceBath: 'Ice bath',
-  startIceBath: 'Ice bath · {{time}}',
   timeIsUp: 'Time is up.',
   next: 'Next: {{action}}',
   nextInRound: 'Next: {{action}} · round {{round}}',
@@ -37,7 +36,6 @@ export const timers = {
   raw: 'Raw',
   others: 'Other timers',
   ended: 'This timer is done',
-  potTitle: 'Boiled eggs',
   potEnded: 'The eggs are done',
   potEndedHint:
     'Iced water stops the yolk and loosens the shell. An egg to be eaten hot needs only a dip.',

@@ -8,7 +8,7 @@ import { donenessLevels } from '@/content/doneness';
 import { boilTime, LAST_SOFT_LEVEL } from '@/domain/boil/boilTime';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
-import { layout, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { Adjustments } from './Adjustments';
 import { BoilDock } from './BoilDock';
 import { BoilTips } from './BoilTips';
@@ -69,7 +69,7 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
             </Text>
           </View>
           {isTextHuge && choice.picked && (
-            <View style={[layout.stack, styles.sum]}>
+            <View style={styles.sum}>
               <PotSum choice={choice} />
             </View>
           )}

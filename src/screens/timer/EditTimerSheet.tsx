@@ -42,19 +42,20 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
   /** Null once a time has been typed. */
   const [nudgedSec, setNudgedSec] = useState<number | null>(0);
   const [hasCaret, setHasCaret] = useState(false);
+  const nudgedLeft = inRange(left + (nudgedSec ?? 0));
 
   function save({ label, durationSec }: CustomTimer) {
-    const secondsLeft = nudgedSec === null ? durationSec : nudgedSec && inRange(left + nudgedSec);
+    const secondsLeft = nudgedSec === null ? durationSec : nudgedSec && nudgedLeft;
     kitchen.timers.edit(timer.id, { label, secondsLeft, wholePot });
     onDismiss();
   }
   const form = useTimerForm({ label: timer.label, ...asFields(inRange(left)) }, save);
-  const seconds = nudgedSec === null ? form.seconds : nudgedSec ? inRange(left + nudgedSec) : left;
+  const seconds = nudgedSec === null ? form.seconds : nudgedSec ? nudgedLeft : left;
   const values =
     nudgedSec === null || hasCaret ? form.values : { ...form.values, ...asFields(seconds ?? 0) };
 
   function hold() {
-    if (nudgedSec !== null) form.change(asFields(inRange(left + nudgedSec)));
+    if (nudgedSec !== null) form.change(asFields(nudgedLeft));
     setHasCaret(true);
   }
 

@@ -8,6 +8,8 @@ import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { AlertNotice } from '@/components/timers/AlertNotice';
 import { TimerChips } from '@/components/timers/TimerChips';
+import { recipeTitle } from '@/content/recipeIndex';
+import { BOILED_EGGS_ID } from '@/domain/boil/boilTime';
 import { isRinging } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
@@ -50,7 +52,7 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
     <Screen
       staysAwake
       showsTimer={id}
-      title={pot ? t('timers.potTitle') : (timer?.label ?? t('timers.untitled'))}
+      title={pot ? recipeTitle(BOILED_EGGS_ID) : (timer?.label ?? t('timers.untitled'))}
       action={
         active && (
           <IconButton
