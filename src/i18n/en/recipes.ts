@@ -1,34 +1,3 @@
-export const recipes = {
-  search: 'Search recipes',
-  searchHint: 'Dish or ingredient',
-  filters: 'Filters',
-  groups: {
-    category: 'Category',
-    maxMinutes: 'Time',
-    difficulty: 'Difficulty',
-    only: 'Show only',
-  },
-  meatFree: 'Meat-free',
-  unread: 'Unread',
-  read: 'read',
-  within: 'Up to {{minutes}} min',
-  hours: '{{hours}} h',
-  minutes: '{{minutes}} min',
-  total: '{{total}} recipes',
-  difficulty: { level1: 'Easy', level2: 'Medium', level3: 'Hard' },
-  category: {
-    basics: 'Basics',
-    breakfast: 'Breakfast',
-    mains: 'Mains',
-    soups: 'Soups and steamed',
-    snacks: 'Snacks',
-    sweets: 'Sauces and sweets',
-  },
-  emptyTitle: 'No recipe matches',
-  emptyMessage: 'Try another word, or fewer filters.',
-  clear: 'Show all recipes',
-} as const;
-
 export const recipe = {
   fewer: 'Fewer servings',
   more: 'More servings',
