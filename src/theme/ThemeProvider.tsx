@@ -1,31 +1,42 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
+import { fontUnits, useFontScaled } from './textScale';
 
-const ColorsContext = createContext(lightColors);
+interface Theme {
+  colors: Colors;
+  /** A width that grows with the cook's text size, so that a row wraps before its text is cut. */
+  fontScaled: (points: number) => number;
+}
 
-/** Follows the system's light or dark setting. */
-export const ThemeProvider = ({ children }: { children: ReactNode }) => (
-  <ColorsContext value={useColorScheme() === 'dark' ? darkColors : lightColors}>
-    {children}
-  </ColorsContext>
-);
+const ThemeContext = createContext<Theme>({ colors: lightColors, fontScaled: fontUnits });
 
-export const useColors = () => use(ColorsContext);
+/** Follows the system's light or dark setting, and its text size. */
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+  const fontScaled = useFontScaled();
+  return <ThemeContext value={{ colors, fontScaled }}>{children}</ThemeContext>;
+}
+
+export const useColors = () => use(ThemeContext).colors;
 
 export const useIsDark = () => useColors() === darkColors;
 
-/** `StyleSheet.create` for styles that hold colours. Returns the hook that gives them. */
+/** `StyleSheet.create` for styles that follow the theme. Returns the hook that gives them. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+  build: (
+    colors: Colors,
+    fontScaled: Theme['fontScaled'],
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ) {
-  const made = new Map<Colors, Styles>();
-  function stylesFor(colors: Colors) {
-    const styles = made.get(colors) ?? StyleSheet.create<Styles>(build(colors));
-    made.set(colors, styles);
+  const made = new WeakMap<Theme, Styles>();
+  function stylesFor(theme: Theme) {
+    const styles =
+      made.get(theme) ?? StyleSheet.create<Styles>(build(theme.colors, theme.fontScaled));
+    made.set(theme, styles);
     return styles;
   }
   return function useStyles() {
-    return stylesFor(useColors());
+    return stylesFor(use(ThemeContext));
   };
 }

@@ -7,4 +7,4 @@ export const fontUnits = (points: number) =>
 
 export const useFontScale = () => scale;
 
-export const fontScaled = fontUnits;
+export const useFontScaled = () => fontUnits;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { fontScaled, layout, makeStyles, radius, spacing } from '@/theme';
+import { layout, makeStyles, radius, spacing } from '@/theme';
 import { AlertText } from './AlertText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -30,7 +30,7 @@ export function Notice({ message, urgent, action, ...props }: Props) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, fontScaled) => ({
   notice: {
     alignItems: 'center',
     justifyContent: 'flex-end',

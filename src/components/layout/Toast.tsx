@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen } from '@/application/kitchen';
 import { t } from '@/i18n';
-import { fontScaled, layout, makeStyles, radius, shadows, size, spacing } from '@/theme';
+import { layout, makeStyles, radius, shadows, size, spacing } from '@/theme';
 import { AlertText } from '../common/AlertText';
 import { Backdrop } from '../common/Backdrop';
 import { Button } from '../common/Button';
@@ -51,7 +51,7 @@ export function Toast({ alarmsBelow }: { alarmsBelow: number }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, fontScaled) => ({
   place: {
     position: 'absolute',
     alignSelf: 'center',

@@ -1,6 +1,6 @@
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { t } from '@/i18n';
-import { fontScaled, layout } from '@/theme';
+import { layout, makeStyles } from '@/theme';
 import { TextField } from '../common/TextField';
 import type { TimerForm, TimerFormValues } from './useTimerForm';
 
@@ -11,6 +11,7 @@ interface Props {
 }
 
 export function TimerFields({ form, timeProps }: Props) {
+  const styles = useStyles();
   const field = (name: keyof TimerFormValues) => ({
     label: t(`timers.form.${name}`),
     value: form.values[name],
@@ -42,6 +43,6 @@ export function TimerFields({ form, timeProps }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(110) },
-});
+}));

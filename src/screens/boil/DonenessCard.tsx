@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
@@ -6,7 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import type { BoilTime, Doneness } from '@/domain/boil/boilTime';
 import { clockText } from '@/domain/timers/clockText';
 import { t } from '@/i18n';
-import { fontScaled, layout, spacing, useSurfaces } from '@/theme';
+import { layout, makeStyles, spacing, useSurfaces } from '@/theme';
 
 interface Props {
   doneness: Doneness;
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function DonenessCard({ doneness, time, inPot, added, onPress }: Props) {
+  const styles = useStyles();
   const surfaces = useSurfaces();
   const { name, note, imageKey } = doneness;
   const limit =
@@ -61,8 +62,8 @@ export function DonenessCard({ doneness, time, inPot, added, onPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   card: { padding: spacing.xxs, paddingLeft: spacing.xs, paddingRight: spacing.md },
   facts: { alignItems: 'center', rowGap: 0, paddingVertical: spacing.xs },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(110) },
-});
+}));

@@ -12,7 +12,7 @@ import type { BoiledPot } from '@/domain/boil/boiledPot';
 import { potKey, type Pot } from '@/domain/boil/pot';
 import { t } from '@/i18n';
 import { openBoil, showStarted } from '@/navigation/actions';
-import { fontScaled, layout, makeStyles, size, spacing } from '@/theme';
+import { layout, makeStyles, size, spacing } from '@/theme';
 import { AfterPot } from './AfterPot';
 
 const JAMMY_YOLK = 'yolk-3';
@@ -76,7 +76,7 @@ export function BoilCard({ finished }: { finished?: BoiledPot }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, fontScaled) => ({
   picture: { width: '100%', height: PICTURE_HEIGHT },
   afterPot: { minHeight: PICTURE_HEIGHT, backgroundColor: colors.card },
   title: { paddingHorizontal: spacing.md, paddingVertical: spacing.ms },

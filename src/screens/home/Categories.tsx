@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Picture, pictureStyles } from '@/components/common/Picture';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
@@ -7,9 +7,10 @@ import { recipeIndex } from '@/content/recipeIndex';
 import { CATEGORIES } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { openTab } from '@/navigation/actions';
-import { fontScaled, layout, useSurfaces } from '@/theme';
+import { layout, makeStyles, useSurfaces } from '@/theme';
 
 export function Categories() {
+  const styles = useStyles();
   const surfaces = useSurfaces();
   return (
     <Section title={t('home.categories')}>
@@ -36,6 +37,6 @@ export function Categories() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   tile: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(152) },
-});
+}));

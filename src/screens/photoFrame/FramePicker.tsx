@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
 import { frames } from '@/content/frames';
 import type { Frame } from '@/domain/cookLog';
 import { t } from '@/i18n';
-import { fontScaled, layout, radius, size, spacing, useSurfaces } from '@/theme';
+import { layout, makeStyles, radius, size, spacing, useSurfaces } from '@/theme';
 import { Framed } from './Framed';
 
 interface Props {
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export function FramePicker({ chosen, onChoose }: Props) {
+  const styles = useStyles();
   const surfaces = useSurfaces();
   return (
     <Section title={t('photo.frames')}>
@@ -41,7 +42,7 @@ export function FramePicker({ chosen, onChoose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   option: {
     flexGrow: 1,
     flexBasis: fontScaled(60),
@@ -50,4 +51,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   sample: { width: size.smallThumbnail, borderRadius: radius.small },
-});
+}));

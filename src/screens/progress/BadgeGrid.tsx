@@ -10,7 +10,7 @@ import { badges } from '@/content/badges';
 import { countTowards, type Badge } from '@/domain/progress/badges';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
-import { fontScaled, layout, makeStyles, radius, size, spacing, useSurfaces } from '@/theme';
+import { layout, makeStyles, radius, size, spacing, useSurfaces } from '@/theme';
 
 const ruleText = ({ rule }: Badge) => t(`progress.rule.${rule.type}`, { count: rule.threshold });
 
@@ -89,7 +89,7 @@ export function BadgeGrid() {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, fontScaled) => ({
   tile: {
     flexGrow: 1,
     flexBasis: fontScaled(96),

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -10,7 +10,7 @@ import { usePageProps } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
-import { fontScaled, layout } from '@/theme';
+import { layout, makeStyles } from '@/theme';
 import { BadgeGrid } from './BadgeGrid';
 import { LogCard } from './LogCard';
 import { ProgressSummary } from './ProgressSummary';
@@ -30,6 +30,7 @@ const Summary = () => (
 type Row = CookLog | { id: 'summary' };
 
 function LogFoot() {
+  const styles = useStyles();
   const { entries, status } = useStore(view.store);
   if (status === 'failed') {
     const action = { title: t('common.retry'), onPress: view.loadOlder };
@@ -85,4 +86,4 @@ export const ProgressScreen = () => (
 );
 
 /** The eggs that a first entry earns are announced below it, and not over it. */
-const styles = StyleSheet.create({ roomForToast: { height: fontScaled(96) } });
+const useStyles = makeStyles((_, fontScaled) => ({ roomForToast: { height: fontScaled(96) } }));

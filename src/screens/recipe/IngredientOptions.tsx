@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import type { Recipe } from '@/domain/recipe';
 import { MEASURES } from '@/domain/scaling/options';
 import { t } from '@/i18n';
-import { fontScaled, layout, size } from '@/theme';
+import { layout, makeStyles, size } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';
 import type { ScrollTracker } from './scrollTracker';
 
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function IngredientOptions({ recipe, servings, scroll }: Props) {
+  const styles = useStyles();
   const measures = useSaved(({ settings }) => settings.measures);
   const [countsEggs, setCountsEggs] = useState(false);
   return (
@@ -48,7 +49,7 @@ export function IngredientOptions({ recipe, servings, scroll }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   eggs: { flexGrow: 1, minHeight: size.target },
   measures: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(150) },
-});
+}));

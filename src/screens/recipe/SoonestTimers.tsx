@@ -1,18 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSaved } from '@/application/kitchen';
 import { Chip } from '@/components/common/Chip';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { TimerChip } from '@/components/timers/TimerChip';
 import { isRinging, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
-import { fontScaled, layout } from '@/theme';
+import { layout, makeStyles } from '@/theme';
 
 /**
  * The timers that end first, and the number of the others. Ringing ones come last, as they have their bar, but
  * they stay, so that the dock keeps its height under it.
  */
 export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most: number }) {
+  const styles = useStyles();
   const all = soonestFirst(useSaved((state) => state.timers));
   const timers = [...all.filter((timer) => !isRinging(timer)), ...all.filter(isRinging).reverse()];
   const [showsAll, setShowsAll] = useState(false);
@@ -46,6 +47,6 @@ export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   chip: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(130) },
-});
+}));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { fontScaled, layout, spacing, useSurfaces } from '@/theme';
+import { layout, makeStyles, spacing, useSurfaces } from '@/theme';
 
 interface Props {
   icon: IconName;
@@ -12,6 +12,7 @@ interface Props {
 }
 
 export function Row({ icon, title, detail, children }: Props) {
+  const styles = useStyles();
   const surfaces = useSurfaces();
   return (
     <View style={[surfaces.card, layout.wrap, styles.row]}>
@@ -27,7 +28,7 @@ export function Row({ icon, title, detail, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, fontScaled) => ({
   row: { alignItems: 'center', justifyContent: 'flex-end', padding: spacing.md },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: fontScaled(160) },
-});
+}));
