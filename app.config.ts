@@ -81,7 +81,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/app/notification-icon.png',
         color: PRIMARY,
-        sounds: ['./assets/sounds/timer_alert.wav'],
+        sounds: ['./assets/sounds/timer_alert.wav', './assets/sounds/timer_backstop.wav'],
       },
     ],
     ['expo-widgets', { bundleIdentifier: `${APP_ID}.timers`, groupIdentifier: `group.${APP_ID}` }],

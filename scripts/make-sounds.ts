@@ -5,6 +5,7 @@ import { ALERT_SOUND_SEC } from '../src/domain/timers/alertRepeats';
 /** 8-bit mono at 8 kHz is the smallest linear PCM that both phones play. */
 const SAMPLE_RATE = 8000;
 const RINGS_PER_ALERT = 20;
+const RINGS_PER_BACKSTOP = 3;
 const RING_SEC = ALERT_SOUND_SEC / RINGS_PER_ALERT;
 
 /** A clapper swings between two bells, a major third apart. */
@@ -67,7 +68,8 @@ function toWav(pcm: Buffer): Buffer {
 
 const length = Math.round(RING_SEC * SAMPLE_RATE);
 const ring = toFullScaleBytes(Array.from({ length }, (_, index) => ringAt(index / SAMPLE_RATE)));
-const alert = Buffer.concat(Array.from({ length: RINGS_PER_ALERT }, () => ring));
+const rings = (count: number) => Buffer.concat(Array.from({ length: count }, () => ring));
 
 writeFileSync('assets/sounds/timer_loop.wav', toWav(ring));
-writeFileSync('assets/sounds/timer_alert.wav', toWav(alert));
+writeFileSync('assets/sounds/timer_alert.wav', toWav(rings(RINGS_PER_ALERT)));
+writeFileSync('assets/sounds/timer_backstop.wav', toWav(rings(RINGS_PER_BACKSTOP)));

@@ -14,6 +14,7 @@ import { createAlertResponses } from './timers/alertResponses';
 import { createAlertSync } from './timers/alertSync';
 import { createTimers } from './timers/createTimers';
 import { createRinger } from './timers/ringer';
+import { createSystemStops } from './timers/systemStops';
 import { createTicker } from './timers/ticker';
 import { createTimerActions } from './timers/timerActions';
 import { createToasts } from './toasts';
@@ -21,7 +22,7 @@ import { createToasts } from './toasts';
 /** Builds the app's state and actions on the given services, and keeps the two in step. */
 export function createKitchen(services: KitchenServices) {
   const { alerts, clock, device, presence, storage } = services;
-  const session = createSession(presence.isInFront());
+  const session = createSession();
   const saved = createSaved(services, session);
   const toasts = createToasts(clock);
   const context: Context = { services, saved, session, toasts };
@@ -35,13 +36,14 @@ export function createKitchen(services: KitchenServices) {
   const { drafts, ...log } = createLog(context, rewards);
   const matchRinger = createRinger(context);
   const alertResponses = createAlertResponses(context, timers, alertSync);
+  const followSystemStops = createSystemStops(context, timers, alertSync);
 
   function refresh() {
-    session.setState({ inFront: presence.isInFront() });
     ticker.tick();
     // A timeout that was set before the device slept would be late by as much.
     ticker.followTimers([]);
     void alertSync.request();
+    void followSystemStops().then(() => session.setState({ mayRing: presence.isInFront() }));
   }
 
   async function start() {
@@ -51,6 +53,7 @@ export function createKitchen(services: KitchenServices) {
     saved.store.subscribe((state, before) => {
       if (state.timers !== before.timers || state.dishes !== before.dishes)
         ticker.followTimers(before.timers);
+      if (state.timers !== before.timers) void followSystemStops();
     });
     alertSync.start();
     presence.onChange(() => {

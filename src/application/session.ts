@@ -5,7 +5,8 @@ export type StorageFault = 'full' | 'newer' | 'unreadable';
 
 /** What is true only of this launch. */
 export interface SessionState {
-  inFront: boolean;
+  /** The app may ring: it is in front, and knows which alarms were stopped while it was away. */
+  mayRing: boolean;
   /** Null until it is known, and while the cook is being asked. */
   permission: AlertPermission | null;
   alertsFailing: boolean;
@@ -18,9 +19,9 @@ export interface SessionState {
   hasRecovered: boolean;
 }
 
-export const createSession = (inFront: boolean) =>
+export const createSession = () =>
   createStore<SessionState>(() => ({
-    inFront,
+    mayRing: false,
     permission: null,
     alertsFailing: false,
     newestTimerId: null,

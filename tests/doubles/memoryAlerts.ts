@@ -12,7 +12,7 @@ export function memoryAlerts(clock) {
     alerts: new Map(),
     countdowns: new Map(),
     calls: [],
-    /** Replace to leave chosen alerts and countdowns out of the lists, though they stand. */
+    /** Replace to leave chosen countdowns out of the list, though they stand. */
     omits: (_id) => false,
 
     /** Alerts that have yet to fire. */
@@ -23,11 +23,10 @@ export function memoryAlerts(clock) {
 
   const calls = {
     schedule(timerId, fireAt, label, body) {
+      system.alerts.delete(timerId);
       if (system.permission === 'denied' || system.permission === 'unasked') return null;
-      // A new id each time, so that a twin would show.
-      const notificationId = `alert-${++lastId}`;
-      system.alerts.set(notificationId, { notificationId, timerId, fireAt, label, body });
-      return notificationId;
+      system.alerts.set(timerId, { timerId, fireAt, label, body, status: 'standing' });
+      return timerId;
     },
     cancel: (notificationId) => void system.alerts.delete(notificationId),
     startLive(timerId, countdown, liveActivityId) {
@@ -38,7 +37,7 @@ export function memoryAlerts(clock) {
       return id;
     },
     endLive: (liveActivityId) => void system.countdowns.delete(liveActivityId),
-    list: () => [...system.alerts.values()].filter((alert) => !system.omits(alert.notificationId)),
+    list: () => [...system.alerts.values()],
     listLive: () => [...system.countdowns.keys()].filter((id) => !system.omits(id)),
     permissionStatus: () => system.permission,
     requestPermission() {
@@ -59,6 +58,8 @@ export function memoryAlerts(clock) {
       schedule: carried('schedule'),
       cancel: carried('cancel'),
       list: carried('list'),
+      hasOneSound: false,
+      hasOwnStop: false,
       startLive: carried('startLive'),
       endLive: carried('endLive'),
       listLive: carried('listLive'),

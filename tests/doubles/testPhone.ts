@@ -32,6 +32,7 @@ export function testPhone({
   traits = {},
   region = 'GB',
   entries = undefined,
+  idPrefix = 'id',
 } = {}) {
   const clock = manualClock();
   let lastId = 0;
@@ -54,7 +55,7 @@ export function testPhone({
         ...phone,
         alerts: phone.system.connect(carry, traits),
         device: {
-          uuid: () => `id-${++lastId}`,
+          uuid: () => `${idPrefix}-${++lastId}`,
           region: () => region,
           uses24HourClock: () => true,
           share: async () => 'shared',

@@ -15,11 +15,26 @@ export function createAlertResponses(
   let showTimer: ((timerId: string) => void) | null = null;
   let tappedId: string | null = null;
 
+  const isActive = (timerId: string) =>
+    saved.store.getState().timers.some(({ id }) => id === timerId);
+
   function showTapped() {
     if (!showTimer || !tappedId) return;
-    if (saved.store.getState().timers.some(({ id }) => id === tappedId)) showTimer(tappedId);
+    if (isActive(tappedId)) showTimer(tappedId);
     tappedId = null;
   }
+
+  /** Until storage has been read, a timer that is not in the state may well exist. */
+  const onceKnown = (timerId: string) =>
+    new Promise<void>((resolve) => {
+      function check() {
+        if (!isActive(timerId) && session.getState().storageFault === 'unreadable') return;
+        unsubscribe();
+        resolve();
+      }
+      const unsubscribe = session.subscribe(check);
+      check();
+    });
 
   /** The usual retries wait on timeouts, which stand still once the system has let the app go. */
   async function flush() {
@@ -34,6 +49,7 @@ export function createAlertResponses(
   return {
     /** Resolves when the move is stored and the system's alerts follow it. */
     async handle({ timerId, action }: AlertResponse) {
+      await onceKnown(timerId);
       if (action === 'open') {
         tappedId = timerId;
         return showTapped();

@@ -1,8 +1,8 @@
-import type { AlertPermission, StandingAlert } from '@/services/alerts/types';
+import type { Alert, ListedAlert } from '@/services/alerts/types';
 import type { Context } from '../context';
 import type { SavedState } from '../saved/state';
+import { alertChanges } from './alertChanges';
 import { mapTimers } from './changes';
-import { createAlertMatcher } from './matchAlerts';
 import { createCountdownMatcher } from './matchCountdowns';
 import { createSyncLoop } from './syncLoop';
 import { withTimeLimit } from './timeLimit';
@@ -21,14 +21,21 @@ const fingerprint = (state: SavedState) =>
     ]),
   );
 
+/** One for each timer that is running or ringing. */
+const wantedAlerts = (state: SavedState) =>
+  state.timers.flatMap((timer): Alert[] => {
+    const { title: label, body } = alarmText(state, timer);
+    return timer.endsAt
+      ? [{ timerId: timer.id, fireAt: Date.parse(timer.endsAt), label, body }]
+      : [];
+  });
+
 export type AlertSync = ReturnType<typeof createAlertSync>;
 
 /** The only caller of the system's alerts: it makes them match the timers. */
 export function createAlertSync({ services, saved, session }: Context) {
-  const { clock } = services;
+  const { clock, presence } = services;
   const timersNow = () => saved.store.getState().timers;
-  /** Null at launch, since a force-stop clears Android's alarms but not the list of them. */
-  let scheduledUnder: AlertPermission | null = null;
   const seenIds = new Set<string>();
   let needsCountdowns = false;
   let isAsking = false;
@@ -45,15 +52,11 @@ export function createAlertSync({ services, saved, session }: Context) {
           timer.id === timerId && timer[field] !== id ? { ...timer, [field]: id } : timer,
         ),
       );
-  const alertMatcher = createAlertMatcher(
-    alerts,
-    (timer) => alarmText(saved.store.getState(), timer),
-    recordAs('notificationId'),
-  );
+  const recordAlert = recordAs('notificationId');
   const countdownMatcher = createCountdownMatcher(alerts, recordAs('liveActivityId'));
 
   /** While the stored timers cannot be read, an unknown alert may well belong to one of them. */
-  function ownAlerts(listed: StandingAlert[]) {
+  function ownAlerts(listed: ListedAlert[]) {
     const { storageFault } = session.getState();
     const isBlind = storageFault === 'unreadable' || storageFault === 'newer';
     if (!isBlind) seenIds.clear();
@@ -65,16 +68,23 @@ export function createAlertSync({ services, saved, session }: Context) {
     const permission = await alerts.permissionStatus();
     if (!isAsking) session.setState({ permission });
     const listed = ownAlerts(await alerts.list());
-    const renew = permission !== scheduledUnder;
-    if (renew) scheduledUnder = null;
-    const complete = await alertMatcher.match(timersNow(), listed, renew);
-    if (complete) scheduledUnder = permission;
-    return complete;
+    const wanted = wantedAlerts(saved.store.getState());
+    const { toSchedule, toCancel } = alertChanges(wanted, listed, clock.now(), alerts);
+    for (const alert of wanted)
+      if (!toSchedule.includes(alert)) recordAlert(alert.timerId, alert.timerId);
+    // Side by side, so that one call cannot hold up another timer's, and all to their end.
+    const calls = await Promise.allSettled([
+      ...toCancel.map((id) => alerts.cancel(id).then(() => recordAlert(id, null))),
+      ...toSchedule.map(async ({ timerId, fireAt, label, body }) =>
+        recordAlert(timerId, await alerts.schedule(timerId, fireAt, label, body)),
+      ),
+    ]);
+    return calls.every(({ status }) => status === 'fulfilled');
   }
 
   async function runCountdowns() {
     const listedIds = await alerts.listLive();
-    return countdownMatcher.match(timersNow(), listedIds, session.getState().inFront);
+    return countdownMatcher.match(timersNow(), listedIds, presence.isInFront());
   }
 
   // Two loops, so that a countdown never holds up an alarm.
@@ -101,11 +111,11 @@ export function createAlertSync({ services, saved, session }: Context) {
 
   return {
     request,
+    list: alerts.list,
     canOpenSettings: alerts.openSettings !== null,
 
     /** Follows the timers from now on. They must have been read first. */
     start() {
-      alertMatcher.adopt(timersNow());
       countdownMatcher.adopt(timersNow());
       let latest = fingerprint(saved.store.getState());
       saved.store.subscribe((state) => {

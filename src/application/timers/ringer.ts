@@ -15,7 +15,7 @@ export function createRinger({ services: { sound }, saved, session }: Context) {
       prepared = true;
       sound.prepare();
     }
-    const shouldRing = session.getState().inFront && timers.some(isRinging);
+    const shouldRing = session.getState().mayRing && timers.some(isRinging);
     if (shouldRing === ringing) return;
     ringing = shouldRing;
     sound.setSounding(ringing);

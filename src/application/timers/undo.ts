@@ -71,10 +71,9 @@ export function createUndo(
     if (!checkRoom(closedBy(offer, active).length)) return;
     const shift = ticker.totalShift();
     const timers = offer.timers.map((timer) => {
-      // The alerts that stand now are the ones that must be replaced.
-      const { notificationId = null, liveActivityId = null } =
-        active.find(({ id }) => id === timer.id) ?? {};
-      return restored({ ...shiftEnd(timer, shift), notificationId, liveActivityId }, clock.now());
+      // The countdown that stands now is the one that must be replaced.
+      const { liveActivityId = null } = active.find(({ id }) => id === timer.id) ?? {};
+      return restored({ ...shiftEnd(timer, shift), liveActivityId }, clock.now());
     });
     store.setState((offers) => offers.filter((each) => each !== offer), true);
     if (isMessage(offer)) toasts.dismiss();

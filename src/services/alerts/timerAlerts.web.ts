@@ -1,23 +1,19 @@
+import { ALERT_OFFSETS_SEC } from '@/domain/timers/alertRepeats';
 import { presence } from '../presence/presence.web';
-import { alertTimes } from './alertTimes';
 import { closeNotification, listenToWorker, showNotification } from './browserNotification';
 import { onResponse } from './responses';
-import type { AlertPermission, TimerAlerts } from './types';
+import type { Alert, AlertPermission, TimerAlerts } from './types';
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'unasked' } as const;
 
-interface Alert {
-  timerId: string;
-  fireAt: number;
-  title: string;
-  body: string;
+interface TabAlert extends Alert {
   /** When it has yet to show, by the device's clock. */
   times: number[];
   timeout?: ReturnType<typeof setTimeout>;
 }
 
 /** This tab's alerts. A timer's id is also its alert's id. */
-const standing = new Map<string, Alert>();
+const standing = new Map<string, TabAlert>();
 
 function permission(): AlertPermission {
   return typeof Notification === 'undefined' ? 'denied' : PERMISSIONS[Notification.permission];
@@ -28,7 +24,7 @@ function forget(timerId: string): void {
   standing.delete(timerId);
 }
 
-function notifyIfHidden({ timerId, title, body }: Alert): void {
+function notifyIfHidden({ timerId, label: title, body }: Alert): void {
   if (!document.hidden) return;
   const stillWanted = () => standing.has(timerId);
   // The page's own sound rings either way, and the next repeat tries again.
@@ -36,7 +32,7 @@ function notifyIfHidden({ timerId, title, body }: Alert): void {
 }
 
 /** Shows the alert once for all the times that have passed, and waits for the next. */
-function catchUp(alert: Alert): void {
+function catchUp(alert: TabAlert): void {
   const now = Date.now();
   if (alert.times.some((time) => time <= now)) notifyIfHidden(alert);
   alert.times = alert.times.filter((time) => time > now);
@@ -50,11 +46,15 @@ presence.onChange(() => standing.forEach(catchUp));
 
 export const timerAlerts: TimerAlerts = {
   openSettings: null,
+  hasOneSound: false,
+  hasOwnStop: false,
 
   async schedule(timerId, fireAt, label, body) {
     forget(timerId);
     if (permission() !== 'granted') return null;
-    const alert = { timerId, fireAt, title: label, body, times: alertTimes(fireAt, Date.now()) };
+    const first = Math.max(fireAt, Date.now());
+    const times = ALERT_OFFSETS_SEC.map((offset) => first + offset * 1000);
+    const alert = { timerId, fireAt, label, body, times };
     standing.set(timerId, alert);
     catchUp(alert);
     return timerId;
@@ -70,8 +70,7 @@ export const timerAlerts: TimerAlerts = {
 
   listLive: async () => [],
 
-  list: async () =>
-    [...standing].map(([timerId, { fireAt }]) => ({ notificationId: timerId, timerId, fireAt })),
+  list: async () => [...standing.values()].map((alert) => ({ ...alert, status: 'standing' })),
 
   permissionStatus: async () => permission(),
 

@@ -19,12 +19,19 @@ export interface Countdown {
   pausedTimeLeft: string | null;
 }
 
-export interface StandingAlert {
-  notificationId: string;
+export interface Alert {
   timerId: string;
-  /** Exactly as it was given to `schedule`. NaN if that cannot be told, or it stands only in part. */
+  /** When the timer ends, in epoch milliseconds. */
   fireAt: number;
+  label: string;
+  body: string;
 }
+
+export type ListedAlert =
+  /** As it was given to `schedule`. A stopped one was ended by the system's own Stop. */
+  | (Alert & { status: 'standing' | 'stopped' })
+  /** Something of it may be left, but it cannot be relied on to ring. */
+  | { timerId: string; status: 'broken' };
 
 export interface AlertResponse {
   timerId: string;
@@ -33,12 +40,19 @@ export interface AlertResponse {
 
 /** Any call may reject or never answer. The caller then looks at what stands and tries again. */
 export interface TimerAlerts {
-  /** The alert and its repeats. Null without permission. */
+  /**
+   * Sets the timer's one alert and its repeats, in place of any that it had. With a time that has
+   * passed, they begin at once. The alert's id is the timer's, or null without permission.
+   */
   schedule(timerId: string, fireAt: number, label: string, body: string): Promise<string | null>;
   /** Removes the alert and its repeats, pending or shown. */
   cancel(notificationId: string): Promise<void>;
-  /** One for each `schedule` of which anything is still pending or shown. */
-  list(): Promise<StandingAlert[]>;
+  /** Every alert that has not been cancelled. */
+  list(): Promise<ListedAlert[]>;
+  /** An alert takes the sound from the one before it, and does not give it back. */
+  readonly hasOneSound: boolean;
+  /** The system has a Stop of its own, which shows only in `list`. */
+  readonly hasOwnStop: boolean;
   /** Updates the countdown `liveActivityId` if it stands. Null where the system refuses one. */
   startLive(
     timerId: string,

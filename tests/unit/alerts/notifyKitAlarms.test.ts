@@ -2,14 +2,15 @@ import { AlarmType } from 'react-native-notify-kit/dist/types/Trigger.js';
 import { expect, test, vi } from 'vitest';
 import {
   advanceTo,
+  BROKEN,
   collectResponses,
   EGGS,
   ENDS_AT,
+  forTenMinutes,
   launchedPhone,
   MUCH_LATER,
   runOnFakeClock,
   scheduleEggs,
-  standing,
   withRepeats,
 } from './doubles/phone';
 
@@ -20,7 +21,7 @@ test('every part is a looping, grouped alarm from an alarm clock, on the alarm c
   await scheduleEggs(alerts);
   const [channelId] = system.channels.keys();
   expect([...notifyKit.system.pending.values()]).toMatchObject(
-    withRepeats(ENDS_AT).map((timestamp) => ({
+    forTenMinutes(ENDS_AT).map((timestamp) => ({
       trigger: { timestamp, alarmManager: { type: AlarmType.SET_ALARM_CLOCK } },
       notification: {
         android: {
@@ -40,7 +41,7 @@ test('one notification shows at a time, the last stays, and no timeout counts as
   const { alerts, shownTitles } = await launchedPhone('android');
   const responses = collectResponses(alerts);
   await scheduleEggs(alerts);
-  for (const time of [...withRepeats(ENDS_AT), MUCH_LATER]) {
+  for (const time of [...forTenMinutes(ENDS_AT), MUCH_LATER]) {
     await advanceTo(time);
     expect(shownTitles()).toEqual(['Soft eggs']);
   }
@@ -81,10 +82,29 @@ test('where the library fails halfway, expo-notifications rings instead, with no
   const { alerts, sounded, notifyKit } = await launchedPhone('android');
   const create = notifyKit.api.createTriggerNotification;
   create.mockImplementationOnce(create.getMockImplementation()).mockRejectedValue(new Error());
-  await scheduleEggs(alerts);
-  expect(await alerts.list()).toEqual(standing(ENDS_AT));
+  await expect(scheduleEggs(alerts)).rejects.toThrow();
+  expect([await alerts.list(), notifyKit.system.pending.size]).toEqual([BROKEN, 0]);
   await advanceTo(MUCH_LATER);
   expect(sounded).toEqual(withRepeats(ENDS_AT));
+});
+
+test('a call that lands after a later one leaves the alarm listed as broken', async () => {
+  const { alerts, notifyKit } = await launchedPhone('android');
+  const create = notifyKit.api.createTriggerNotification;
+  create.mockImplementationOnce(async (...values) => {
+    await alerts.schedule(EGGS, ENDS_AT, 'New label', '');
+    return create(...values);
+  });
+  await expect(scheduleEggs(alerts)).rejects.toThrow('came between');
+  expect(await alerts.list()).toEqual(BROKEN);
+});
+
+test('an alarm that the system shows but does not list is still listed, in a later launch', async () => {
+  const { alerts, notifyKit, launch } = await launchedPhone('android');
+  notifyKit.api.getDisplayedNotifications.mockResolvedValue([]);
+  await scheduleEggs(alerts);
+  await advanceTo(MUCH_LATER);
+  expect(await (await launch()).list()).toMatchObject([{ timerId: EGGS }]);
 });
 
 test('takes over an alert that expo-notifications set before an update', async () => {
@@ -94,5 +114,5 @@ test('takes over an alert that expo-notifications set before an update', async (
   await scheduleEggs(await launch());
   expect(system.pending.size).toBe(0);
   await advanceTo(MUCH_LATER);
-  expect(sounded).toEqual(withRepeats(ENDS_AT));
+  expect(sounded).toEqual(forTenMinutes(ENDS_AT));
 });

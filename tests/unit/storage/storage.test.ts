@@ -103,6 +103,22 @@ test('an entry can be deleted from storage in which nothing can grow', async () 
   expect([phone.photoStore.files.size, fault(phone)]).toEqual([59, null]);
 });
 
+test('nine timers, full storage and one more in each of two tabs: none vanishes', async () => {
+  const entries = new Map();
+  const first = await launchedPhone({ entries });
+  for (let count = 0; count < 9; count++) first.app.timers.startCustom('Pan', 600);
+  await settle();
+  const tabs = [first, await launchedPhone({ entries, idPrefix: 'tab-2' })];
+  for (const tab of tabs) {
+    tab.storage.refuses = () => true;
+    tab.app.timers.startCustom('One more', 600);
+  }
+  await settle();
+  for (const tab of tabs) tab.storage.refuses = () => false;
+  for (const tab of [...tabs, first]) await tab.setInFront(true);
+  for (const tab of tabs) expect([tab.timers().length, tab.system.alerts.size]).toEqual([11, 11]);
+});
+
 test('two tabs that write at the same moment keep each other’s changes', async () => {
   const entries = new Map();
   const tabs = [await launchedPhone({ entries }), await launchedPhone({ entries })];

@@ -18,7 +18,7 @@ const pick = (items, index) => items[index % items.length];
 
 async function openWorld(dice) {
   const carrier = unreliableCarrier(dice, () => phone.clock);
-  const phone = testPhone({ carry: carrier.carry });
+  const phone = testPhone({ carry: carrier.carry, traits: { hasOneSound: dice[0] % 2 === 0 } });
   phone.system.countdownLimit = COUNTDOWN_LIMIT;
   const omitted = new Set();
   phone.system.omits = (id) => omitted.has(id);
@@ -138,6 +138,17 @@ const ACTIONS = {
     if (offer && !formerByOffer.has(offer)) formerByOffer.set(offer, { timers });
   },
 
+  /** The next few reads of storage fail, whatever the cook does meanwhile. */
+  async failReads(world, n) {
+    const { storage, clock } = world.phone;
+    const { get } = storage;
+    let failures = 1 + (n % 3);
+    storage.get = (key) => (failures-- > 0 ? Promise.reject(new Error('Busy')) : get(key));
+    ACTIONS[pick(['custom', 'stop', 'close', 'extend', 'rename'], n)](world, n);
+    await clock.advance(4000);
+    storage.get = get;
+  },
+
   blink: ({ phone }, n) => phone.clock.advance(n % 400),
   wait: ({ phone }, n) => phone.clock.advance(n * 10),
 
@@ -146,13 +157,10 @@ const ACTIONS = {
     await world.phone.relaunch(n % 2 ? n * 400 : 0);
   },
 
-  /** From now on the system's lists leave out this timer's alert or countdown. */
-  omit({ phone, omitted }, n) {
-    const timer = pick(phone.timers(), n);
-    omitted.add(n % 3 ? timer?.liveActivityId : timer?.notificationId);
-  },
+  /** From now on the system's list leaves out this timer's countdown. */
+  omit: ({ phone, omitted }, n) => omitted.add(pick(phone.timers(), n)?.liveActivityId),
 
-  /** Stop or +1 min on the lock screen, once that timer has rung, with the app dead. */
+  /** Stop or +1 min on the lock screen, once that timer has rung, with the app dead. The first reads may fail. */
   async pressWhileDead(world, n) {
     const { phone, model, carrier } = world;
     const [id, timer] = pick([...model.timers], n) ?? [];
@@ -160,15 +168,22 @@ const ACTIONS = {
     await kill(world);
     await phone.clock.advance(Math.max(0, timer.end - phone.clock.now()));
     const action = n % 2 ? 'stop' : 'extend';
-    model.advanceTimer();
-    model.move(id, action);
-    const { end } = model.timers.get(id) ?? {};
+    let failingReads = n % 3;
+    const { get } = phone.storage;
+    phone.storage.get = (key) => {
+      if (failingReads-- > 0) return Promise.reject(new Error('Busy'));
+      phone.storage.get = get;
+      model.advanceTimer();
+      model.move(id, action);
+      return get(key);
+    };
 
     const { failing } = carrier;
     carrier.failing = n % 4 === 0 && failing;
     const answered = await phone.pressWhileDead(id, action);
     if (!carrier.failing) {
       assert.ok(answered, 'The handler never answers');
+      const { end } = model.timers.get(id) ?? {};
       const own = [...phone.system.alerts.values()].filter(({ timerId }) => timerId === id);
       assert.deepEqual(
         own.map(({ fireAt }) => fireAt),
@@ -226,18 +241,10 @@ async function checkSystemOnceSettled(world) {
 
   const inState = (...states) =>
     [...model.timers].filter(([, { state }]) => states.includes(state));
-  // The app cannot tell the time of an omitted alert, so it leaves one to a ringing timer.
-  const mayBeSounding = ({ notificationId, timerId }) =>
-    system.omits(notificationId) && model.timers.get(timerId)?.state === 'ringing';
-  const alerts = [...system.alerts.values()].filter((alert) => !mayBeSounding(alert));
-  const alerted = system.permission === 'denied' ? [] : inState('running');
-  assert.deepEqual(
-    alerts
-      .filter(({ fireAt }) => fireAt > phone.clock.now())
-      .map(({ timerId, fireAt }) => [timerId, fireAt])
-      .sort(),
-    alerted.map(([id, { end }]) => [id, end]).sort(),
-  );
+  const alerts = [...system.alerts.values()];
+  const ends = alerts.map(({ timerId, fireAt }) => [timerId, fireAt]);
+  const wanted = inState('running', 'ringing').map(([id, { end }]) => [id, end]);
+  if (system.permission !== 'denied') assert.deepEqual(ends.sort(), wanted.sort());
   for (const { timerId, label } of alerts.filter(({ fireAt }) => fireAt > phone.clock.now())) {
     const timer = phone.timers().find(({ id }) => id === timerId);
     if (timer.label.startsWith('Pan')) assert.ok(label.startsWith(timer.label));

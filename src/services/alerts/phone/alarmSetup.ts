@@ -6,6 +6,8 @@ import { t } from '@/i18n';
 export const ALARM_CHANNEL = 'timer-alarm-1';
 export const ALARM_CATEGORY = 'timerAlarm';
 export const ALARM_SOUND = 'timer_alert.wav';
+/** A few seconds only, since AlarmKit's Stop cannot end a notification's sound. */
+export const BACKSTOP_SOUND = 'timer_backstop.wav';
 export const ALARM_VIBRATION = [0, 600, 300, 600, 300, 600, 300, 600];
 export const ALARM_BUTTONS = ['stop', 'extend'] as const;
 

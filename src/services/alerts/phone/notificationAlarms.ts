@@ -1,21 +1,17 @@
 import * as Notifications from 'expo-notifications';
-import { type AlarmPart, partData, readPart } from './alarmParts';
+import { ALERT_OFFSETS_SEC } from '@/domain/timers/alertRepeats';
+import type { Alert } from '../types';
 import { ALARM_CATEGORY, ALARM_CHANNEL, ALARM_SOUND, ALARM_VIBRATION } from './alarmSetup';
 import { repeatingAlarms } from './repeatingAlarms';
-import type { Alarm } from './types';
 
-export const partOf = ({ identifier, content }: Notifications.NotificationRequest) =>
-  readPart(identifier, content.data);
-
-export const postNotification = (identifier: string, alarm: Alarm & AlarmPart, date: number) =>
+export const postNotification = (identifier: string, alert: Alert, date: number, sound: string) =>
   Notifications.scheduleNotificationAsync({
     identifier,
     content: {
-      title: alarm.title,
-      body: alarm.body,
-      data: partData(alarm),
+      title: alert.label,
+      body: alert.body,
       categoryIdentifier: ALARM_CATEGORY,
-      sound: ALARM_SOUND,
+      sound,
       vibrate: ALARM_VIBRATION,
       priority: Notifications.AndroidNotificationPriority.MAX,
       interruptionLevel: 'timeSensitive',
@@ -27,23 +23,19 @@ export const postNotification = (identifier: string, alarm: Alarm & AlarmPart, d
     },
   });
 
-export async function pendingParts(): Promise<AlarmPart[]> {
-  const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests.flatMap((request) => partOf(request) ?? []);
-}
-
-export async function shownParts(): Promise<AlarmPart[]> {
-  const notifications = await Notifications.getPresentedNotificationsAsync();
-  return notifications.flatMap(({ request }) => partOf(request) ?? []);
-}
-
-const withoutBackstops = (parts: AlarmPart[]) => parts.filter(({ alarmAt }) => !alarmAt);
+export const dismissNotifications = (ids: string[]) =>
+  Promise.all(ids.map((id) => Notifications.dismissNotificationAsync(id)));
 
 /** The whole alarm wherever the platform's own is absent or refused. */
 export const notificationAlarms = repeatingAlarms({
-  post: postNotification,
-  unschedule: (id) => Notifications.cancelScheduledNotificationAsync(id),
-  dismiss: (id) => Notifications.dismissNotificationAsync(id),
-  pending: () => pendingParts().then(withoutBackstops),
-  shown: () => shownParts().then(withoutBackstops),
+  name: 'notifications',
+  offsetsSec: ALERT_OFFSETS_SEC,
+  post: (id, alarm, time) => postNotification(id, alarm, time, ALARM_SOUND),
+  unschedule: (ids) =>
+    Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id))),
+  dismiss: dismissNotifications,
+  pendingIds: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  shownIds: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
 });

@@ -1,30 +1,34 @@
 import * as Notifications from 'expo-notifications';
+import { ALERT_OFFSETS_SEC } from '@/domain/timers/alertRepeats';
 import { reportResponse } from '../responses';
-import { allPartIds, isWithdrawn } from './alarmParts';
+import { alarmRecords } from './alarmRecords';
 import { alarmButton } from './alarmSetup';
-import { wasStopped } from './ios/alarmKitAlarms';
-import { partOf } from './notificationAlarms';
+import { dismissNotifications } from './notificationAlarms';
+import { alarmTimerId, repeatId } from './repeatingAlarms';
+
+/** iOS can deliver a notification up to a second early. */
+const EARLY_MS = 1000;
 
 async function onTap({ notification, actionIdentifier }: Notifications.NotificationResponse) {
   // The library would hand it out again after a reload, and add a second minute.
   Notifications.clearLastNotificationResponse();
-  const part = partOf(notification.request);
-  if (!part) return;
-  // A tap removes a backstop, and with it the only sign that its alarm was stopped.
-  const action =
-    alarmButton(actionIdentifier) ??
-    ((await wasStopped(part).catch(() => false)) ? 'stop' : 'open');
-  await reportResponse({ timerId: part.timerId, action });
+  const timerId = alarmTimerId(notification.request.identifier);
+  if (timerId) await reportResponse({ timerId, action: alarmButton(actionIdentifier) ?? 'open' });
+}
+
+/** A notification can be on its way to the screen when its timer is stopped or moved. */
+async function isStillDue(timerId: string) {
+  if (!(await alarmRecords.read())) return true;
+  const record = alarmRecords.get(timerId);
+  return !!record && record.fireAt <= Date.now() + EARLY_MS;
 }
 
 /** With the app in front an alert shows and sounds too, each repeat in place of the last. */
-async function handleNotification({ request }: Notifications.Notification) {
-  const part = partOf(request);
-  if (part && !isWithdrawn(part)) {
-    const others = allPartIds(part.timerId).filter((id) => id !== request.identifier);
-    await Promise.allSettled(others.map((id) => Notifications.dismissNotificationAsync(id)));
-  }
-  const shown = part !== null && !isWithdrawn(part);
+async function handleNotification({ request: { identifier } }: Notifications.Notification) {
+  const timerId = alarmTimerId(identifier);
+  const ids = timerId ? ALERT_OFFSETS_SEC.map((_, index) => repeatId(timerId, index)) : [];
+  await dismissNotifications(ids.filter((id) => id !== identifier)).catch(() => {});
+  const shown = !!timerId && (await isStillDue(timerId));
   // One value for all three: on Android nothing can stop a sound that has no notification.
   return {
     shouldShowBanner: shown,

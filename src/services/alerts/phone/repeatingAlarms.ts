@@ -1,46 +1,64 @@
-import { ALERT_OFFSETS_SEC } from '@/domain/timers/alertRepeats';
-import { type AlarmPart, allPartIds, isWithdrawn, partId, partTimes } from './alarmParts';
-import { setUpAlarms } from './alarmSetup';
-import { mayNotify } from './permission';
 import type { Alarm, AlarmBackend } from './types';
+
+/** So near its time, a notification may be pending still or shown already. */
+const DELIVERY_MS = 5000;
+
+export const repeatId = (timerId: string, index: number) => `alarm:${timerId}:${index}`;
+
+/** Undefined for any other notification, such as a countdown. */
+export const alarmTimerId = (notificationId = '') => /^alarm:(.+):\d+$/.exec(notificationId)?.[1];
 
 /** What a notification library must do. */
 interface Notifier {
-  post(id: string, alarm: Alarm, time: number, isLast: boolean): Promise<unknown>;
-  unschedule(id: string): Promise<void>;
-  dismiss(id: string): Promise<void>;
-  pending(): Promise<AlarmPart[]>;
-  shown(): Promise<AlarmPart[]>;
+  name: AlarmBackend['name'];
+  offsetsSec: number[];
+  post(id: string, alarm: Alarm, time: number, nextTime?: number): Promise<unknown>;
+  unschedule(ids: string[]): Promise<unknown>;
+  dismiss(ids: string[]): Promise<unknown>;
+  pendingIds(): Promise<(string | undefined)[]>;
+  shownIds(): Promise<(string | undefined)[]>;
 }
 
 /** Alarms made of several notifications: the alert, and one for each repeat. */
-export const repeatingAlarms = (notifier: Notifier): AlarmBackend => ({
-  async schedule(alarm) {
-    if (!(await mayNotify())) return false;
-    await setUpAlarms();
-    const times = partTimes(alarm.fireAt);
-    // One at a time and the alert first, so that an app killed halfway still rings at zero.
-    for (const [index, time] of times.entries()) {
-      if (isWithdrawn(alarm)) break;
-      await notifier.post(partId(alarm.timerId, index), alarm, time, index === times.length - 1);
-    }
-    return true;
-  },
+export function repeatingAlarms(notifier: Notifier): AlarmBackend {
+  const repeats = (timerId: string, ringsAt = 0) =>
+    notifier.offsetsSec.map((offset, index) => ({
+      id: repeatId(timerId, index),
+      time: ringsAt + offset * 1000,
+    }));
 
-  async cancel(timerId) {
-    // The pending parts go first, or one could be delivered after the dismissal.
-    await Promise.all(allPartIds(timerId).map((id) => notifier.unschedule(id)));
-    await Promise.all(allPartIds(timerId).map((id) => notifier.dismiss(id)));
-  },
+  return {
+    name: notifier.name,
 
-  async list() {
-    const pending = await notifier.pending();
-    const parts = [...pending, ...(await notifier.shown())];
-    return parts.map(({ timerId, fireAt }) => {
-      const pendingCount = pending.filter((part) => part.timerId === timerId).length;
-      // Parts may be missing only once the alarm has begun.
-      const isWhole = fireAt <= Date.now() || pendingCount === ALERT_OFFSETS_SEC.length;
-      return { timerId, fireAt: isWhole ? fireAt : NaN };
-    });
-  },
-});
+    async schedule(alarm) {
+      if (!alarm.mayNotify) return false;
+      const all = repeats(alarm.timerId, alarm.ringsAt);
+      // One at a time and the alert first, so that an app killed halfway still rings at zero.
+      for (const [index, { id, time }] of all.entries()) {
+        if (alarm.isWanted()) await notifier.post(id, alarm, time, all[index + 1]?.time);
+      }
+      return true;
+    },
+
+    async cancel(timerId, options) {
+      const ids = repeats(timerId).map(({ id }) => id);
+      // The pending ones go first, or one could be delivered after the dismissal.
+      await notifier.unschedule(ids);
+      if (!options?.keepsShown) await notifier.dismiss(ids);
+    },
+
+    async list() {
+      const now = Date.now();
+      const pendingIds = await notifier.pendingIds();
+      const ids = [...pendingIds, ...(await notifier.shownIds())];
+      // One that is overdue was cleared by a force stop, and will never come.
+      const isInOrder = ({ id, time }: { id: string; time: number }) =>
+        pendingIds.includes(id) ? time > now - DELIVERY_MS : time < now + DELIVERY_MS;
+      return {
+        timerIds: ids.flatMap((id) => alarmTimerId(id) ?? []),
+        statusOf: (timerId, ringsAt) =>
+          repeats(timerId, ringsAt).every(isInOrder) ? 'standing' : 'broken',
+      };
+    },
+  };
+}

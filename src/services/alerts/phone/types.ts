@@ -1,20 +1,29 @@
-import type { StandingAlert, TimerAlerts } from '../types';
+import type { Alert, ListedAlert, TimerAlerts } from '../types';
 
-export interface Alarm {
-  timerId: string;
-  /** When the timer ends, in epoch milliseconds. */
-  fireAt: number;
-  title: string;
-  body: string;
+export const BACKEND_NAMES = ['alarmKit', 'notifyKit', 'notifications'] as const;
+
+export interface Alarm extends Alert {
+  /** When it begins to ring: `fireAt`, or as soon after as the system takes. */
+  ringsAt: number;
+  mayNotify: boolean;
+  /** False once a later call for the same timer has overtaken this one. */
+  isWanted(): boolean;
 }
 
-/** One way to make a phone ring. A timer has at most one alarm, so its id names that too. */
+/** What the system holds at one moment. */
+export interface Held {
+  timerIds: string[];
+  /** For an alarm that this backend was given. */
+  statusOf(timerId: string, ringsAt: number): ListedAlert['status'];
+}
+
+/** One way to make a phone ring. It remembers nothing. */
 export interface AlarmBackend {
+  name: (typeof BACKEND_NAMES)[number];
   /** False where this way is not allowed. The timer's last alarm has been cancelled first. */
   schedule(alarm: Alarm): Promise<boolean>;
-  cancel(timerId: string): Promise<void>;
-  /** May name a timer more than once. */
-  list(): Promise<Omit<StandingAlert, 'notificationId'>[]>;
+  cancel(timerId: string, options?: { keepsShown: boolean }): Promise<void>;
+  list(): Promise<Held>;
 }
 
 export type CountdownBackend = Pick<TimerAlerts, 'startLive' | 'endLive' | 'listLive'>;

@@ -8,7 +8,7 @@ export function fakeAlarmKit() {
   const system = {
     authorization: 'authorized' as Authorization,
     answer: 'authorized' as Authorization,
-    alarms: new Map<string, { title: string; timeout: ReturnType<typeof setTimeout> }>(),
+    alarms: new Map<string, { title: string; timeout; isRinging?: boolean }>(),
     /** When each alarm began to ring. */
     rang: [] as number[],
   };
@@ -31,7 +31,10 @@ export function fakeAlarmKit() {
     schedule: vi.fn<Module['schedule']>(async (id, epochMs, title) => {
       demandAuthorization();
       if (epochMs <= Date.now() || system.alarms.has(id.toUpperCase())) throw new Error('Invalid');
-      const timeout = setTimeout(() => system.rang.push(Date.now()), epochMs - Date.now());
+      const timeout = setTimeout(() => {
+        system.rang.push(Date.now());
+        system.alarms.set(id.toUpperCase(), { title, timeout, isRinging: true });
+      }, epochMs - Date.now());
       system.alarms.set(id.toUpperCase(), { title, timeout });
       return true;
     }),

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import type * as Real from 'expo-notifications';
 import * as channelEnums from 'expo-notifications/build/NotificationChannelManager.types';
 import { IosAuthorizationStatus } from 'expo-notifications/build/NotificationPermissions.types';
@@ -7,6 +8,9 @@ export type Os = 'ios' | 'android';
 export type Consent = 'unasked' | 'allowed' | 'refused' | 'provisional' | 'noBanners' | 'noSound';
 
 type Input = Real.NotificationRequestInput;
+
+/** The files hold eight bytes a millisecond. */
+const soundMs = (name) => statSync(`assets/sounds/${name}`).size / 8;
 
 const toRequest = ({ identifier, content }: Input) =>
   ({ identifier, content }) as Real.NotificationRequest;
@@ -37,7 +41,7 @@ function permissionResponse(os: Os, consent: Consent) {
 }
 
 /** The system's notification centre behind expo-notifications. It runs on Vitest's fake clock. */
-export function fakeNotifications(os: Os, sounded: number[]) {
+export function fakeNotifications(os: Os, speaker) {
   const system = {
     consent: 'allowed' as Consent,
     answer: 'allowed' as Consent,
@@ -56,7 +60,12 @@ export function fakeNotifications(os: Os, sounded: number[]) {
       ? await handler?.handleNotification(toNotification(input))
       : { shouldShowList: true, shouldPlaySound: true };
     if (behaviour?.shouldShowList) system.shown.set(id, input);
-    if (behaviour?.shouldPlaySound) sounded.push(Date.now());
+    if (behaviour?.shouldPlaySound) speaker.play(id, soundMs(input.content.sound));
+  }
+
+  function dismiss(id: string) {
+    system.shown.delete(id);
+    speaker.end(id);
   }
 
   function unschedule(id: string) {
@@ -86,8 +95,8 @@ export function fakeNotifications(os: Os, sounded: number[]) {
     cancelScheduledNotificationAsync: vi.fn<typeof Real.cancelScheduledNotificationAsync>(
       async (id) => unschedule(id),
     ),
-    dismissNotificationAsync: vi.fn<typeof Real.dismissNotificationAsync>(
-      async (id) => void system.shown.delete(id),
+    dismissNotificationAsync: vi.fn<typeof Real.dismissNotificationAsync>(async (id) =>
+      dismiss(id),
     ),
     getAllScheduledNotificationsAsync: async () =>
       [...system.pending.values()].map(({ input }) => toRequest(input)),
@@ -118,11 +127,13 @@ export function fakeNotifications(os: Os, sounded: number[]) {
     system,
     module,
     /** Presses the newest notification, or one of its buttons. */
-    tap(actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
-      const newest = [...system.shown.values()].at(-1);
+    tap(actionIdentifier = 'expo.modules.notifications.actions.DEFAULT', timerId = '') {
+      const newest = [...system.shown.values()].findLast(({ identifier }) =>
+        identifier.includes(timerId),
+      );
       if (!newest) throw new Error('No notification is shown');
       lastTap = { actionIdentifier, notification: toNotification(newest) };
-      system.shown.delete(newest.identifier);
+      dismiss(newest.identifier);
       return tapListener?.(lastTap);
     },
     detach() {

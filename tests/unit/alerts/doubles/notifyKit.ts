@@ -17,7 +17,7 @@ const loadValidator = async (name: string) =>
   (await import(resolve(`node_modules/react-native-notify-kit/src/validators/${name}.ts`))).default;
 
 /** `others` are the ids of the app's other notifications, which the library lists too. */
-export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], sounded: number[]) {
+export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], speaker) {
   const system = {
     exactAlarms: true,
     channelBlocked: false,
@@ -36,15 +36,20 @@ export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], 
     system.pending.delete(id);
   }
 
+  function dismiss(id: string) {
+    system.shown.delete(id);
+    speaker.end(id);
+  }
+
   function deliver(notification: Notification) {
     const { id, android } = notification;
     system.pending.delete(id);
     system.shown.set(id, notification);
-    sounded.push(Date.now());
+    speaker.play(id, android.loopSound ? Infinity : 29_000);
     if (!android.timeoutAfter) return;
     setTimeout(() => {
       if (system.shown.get(id) !== notification) return;
-      system.shown.delete(id);
+      dismiss(id);
       void send('DISMISSED', id);
     }, android.timeoutAfter);
   }
@@ -64,8 +69,10 @@ export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], 
       system.pending.set(notification.id, { notification, trigger, alarm });
       return notification.id;
     }),
-    cancelTriggerNotification: async (id) => unschedule(id),
-    getTriggerNotifications: async () => [...system.pending.values()],
+    cancelTriggerNotifications: vi.fn<typeof Real.cancelTriggerNotifications>(async (ids) =>
+      ids.forEach(unschedule),
+    ),
+    getTriggerNotificationIds: async () => [...system.pending.keys()],
     createChannel: vi.fn<typeof Real.createChannel>(async ({ id }) => id),
     isChannelBlocked: async () => system.channelBlocked,
     displayNotification: vi.fn<typeof Real.displayNotification>(async (notification) => {
@@ -73,7 +80,8 @@ export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], 
       system.shown.set(String(notification.id), notification);
       return String(notification.id);
     }),
-    cancelDisplayedNotification: async (id) => void system.shown.delete(id),
+    cancelDisplayedNotification: async (id) => dismiss(id),
+    cancelDisplayedNotifications: async (ids) => ids.forEach(dismiss),
     getDisplayedNotifications: vi.fn<typeof Real.getDisplayedNotifications>(async () =>
       [...system.shown.keys(), ...others()].map(
         (id) => ({ id, notification: system.shown.get(id) ?? { id } }) as never,
@@ -108,11 +116,18 @@ export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], 
     },
     send,
     /** Presses the button with this title on the newest notification, or else the notification. */
-    press(title?: string) {
-      const { id, android } = [...system.shown.values()].at(-1);
+    press(title?: string, timerId = '') {
+      const { id, android } = [...system.shown.values()].findLast((each) =>
+        each.id.includes(timerId),
+      );
       const button = android.actions?.find((action) => action.title === title);
-      if (android.autoCancel) system.shown.delete(id);
+      if (android.autoCancel) dismiss(id);
       return send(button ? 'ACTION_PRESS' : 'PRESS', id, (button ?? android).pressAction);
+    },
+    /** The system drops the app's alarms and notifications, and the library's list of them stays. */
+    forceStop() {
+      system.pending.forEach(({ alarm }) => clearTimeout(alarm));
+      [...system.shown.keys()].forEach(dismiss);
     },
     launchByTap(id: string) {
       launchTap = { notification: { id }, pressAction: { id: 'default' } };

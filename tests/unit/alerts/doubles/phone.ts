@@ -1,10 +1,12 @@
 import type { Linking } from 'react-native';
 import { afterEach, beforeEach, vi } from 'vitest';
 import type { AlertResponse, Countdown, TimerAlerts } from '@/services/alerts/types';
+import { memoryStorage } from '../../../doubles/memoryStorage';
 import { fakeAlarmKit } from './alarmKit';
 import { fakeNotifications, type Os } from './expoNotifications';
 import { fakeWidgets } from './expoWidgets';
 import { fakeNotifyKit } from './notifyKit';
+import { fakeSpeaker } from './speaker';
 
 export const EGGS = '0b6d1c0e-5f0a-4c53-9d3e-7a1f2b3c4d5e';
 export const TOAST = 'f1e2d3c4-b5a6-4789-8abc-def012345678';
@@ -28,9 +30,16 @@ export const advanceTo = (time: number) => vi.advanceTimersByTimeAsync(time - Da
 export const scheduleEggs = (alerts: TimerAlerts, fireAt = ENDS_AT, timerId = EGGS) =>
   alerts.schedule(timerId, fireAt, 'Soft eggs', 'Time is up');
 
-export const standing = (fireAt: number) => [{ notificationId: EGGS, timerId: EGGS, fireAt }];
+export const standing = (fireAt: number, status = 'standing') => [
+  { timerId: EGGS, fireAt, label: 'Soft eggs', body: 'Time is up', status },
+];
+export const BROKEN = [{ timerId: EGGS, status: 'broken' }];
 
 export const withRepeats = (first: number) => [0, 30, 60, 90, 120].map((sec) => first + sec * 1000);
+export const forTenMinutes = (first: number) => [
+  ...withRepeats(first),
+  ...[3, 4, 5, 6, 7, 8, 9, 10].map((minutes) => first + minutes * 60_000),
+];
 
 export function collectResponses(alerts: TimerAlerts): AlertResponse[] {
   const responses: AlertResponse[] = [];
@@ -40,15 +49,15 @@ export function collectResponses(alerts: TimerAlerts): AlertResponse[] {
 
 /** A phone's system, which outlives each launch of the app. `bare` is as in Expo Go. */
 export function fakePhone(os: Os, { bare = false } = {}) {
-  /** When a notification made its sound. */
-  const sounded: number[] = [];
-  const notifications = fakeNotifications(os, sounded);
+  const speaker = fakeSpeaker(os);
+  const storage = memoryStorage();
+  const notifications = fakeNotifications(os, speaker);
   const widgets = fakeWidgets();
   const alarmKit = fakeAlarmKit();
   const notifyKit = fakeNotifyKit(
     () => notifications.system.consent === 'allowed',
     () => [...notifications.system.shown.keys()],
-    sounded,
+    speaker,
   );
   const openAppSettings = vi.fn<typeof Linking.openSettings>();
   const loaded: string[] = [];
@@ -73,6 +82,7 @@ export function fakePhone(os: Os, { bare = false } = {}) {
     }));
     vi.doMock('expo', () => ({ requireOptionalNativeModule: nativeModule }));
     vi.doMock('@/services/device/device', () => ({ device: { uses24HourClock: () => true } }));
+    vi.doMock('@/services/storage/storage', () => ({ storage }));
     vi.doMock('expo-notifications', () => notifications.module);
     vi.doMock(
       'expo-widgets',
@@ -91,7 +101,9 @@ export function fakePhone(os: Os, { bare = false } = {}) {
     launch,
     kill: notifications.detach,
     system,
-    sounded,
+    storage,
+    speaker,
+    sounded: speaker.sounded,
     build,
     loaded,
     notifications,
@@ -99,7 +111,7 @@ export function fakePhone(os: Os, { bare = false } = {}) {
     alarmKit,
     notifyKit,
     openAppSettings,
-    comeToFront: () => void (system.inFront = notifyKit.system.inFront = true),
+    comeToFront: (inFront = true) => void (system.inFront = notifyKit.system.inFront = inFront),
     /** The titles of the alerts on the screen, whichever library posted them. */
     shownTitles: () =>
       [
@@ -107,10 +119,13 @@ export function fakePhone(os: Os, { bare = false } = {}) {
         ...notifyKit.system.shown.values(),
       ].map(({ title }) => title),
     /** Presses the button with this title on the newest alert, or else the alert. */
-    async press(title?: string) {
-      if (notifyKit.system.shown.size > 0) return notifyKit.press(title);
+    async press(title?: string, timerId?: string) {
+      if (notifyKit.system.shown.size > 0) return notifyKit.press(title, timerId);
       const [, buttons] = notifications.module.setNotificationCategoryAsync.mock.lastCall;
-      await notifications.tap(buttons.find(({ buttonTitle }) => buttonTitle === title)?.identifier);
+      await notifications.tap(
+        buttons.find(({ buttonTitle }) => buttonTitle === title)?.identifier,
+        timerId,
+      );
     },
   };
 }

@@ -4,15 +4,15 @@ import notifee, {
   EventType,
 } from 'react-native-notify-kit';
 import { reportResponse } from '../../responses';
-import { readPart } from '../alarmParts';
 import { alarmButton } from '../alarmSetup';
+import { alarmTimerId } from '../repeatingAlarms';
 import { countdownTimerId } from './countdownNotifications';
 
 export { countdownNotifications } from './countdownNotifications';
 export { notifyKitAlarms } from './notifyKitAlarms';
 
 async function report(notificationId: string | undefined, pressActionId?: string) {
-  const timerId = readPart(notificationId)?.timerId ?? countdownTimerId(notificationId);
+  const timerId = alarmTimerId(notificationId) ?? countdownTimerId(notificationId);
   if (timerId) await reportResponse({ timerId, action: alarmButton(pressActionId) ?? 'open' });
 }
 

@@ -2,28 +2,26 @@ import notifee, {
   AlarmType,
   AndroidCategory,
   AndroidImportance,
-  type Notification,
   TriggerType,
 } from 'react-native-notify-kit';
-import { ALERT_SOUND_SEC } from '@/domain/timers/alertRepeats';
+import { ANDROID_OFFSETS_SEC } from '@/domain/timers/alertRepeats';
 import { t } from '@/i18n';
-import { partData, readPart } from '../alarmParts';
 import { ALARM_BUTTONS, ALARM_CHANNEL, ALARM_SOUND } from '../alarmSetup';
 import { repeatingAlarms } from '../repeatingAlarms';
 import { appearance, escapeHtml } from './appearance';
 
-const partsOf = (listed: { notification: Notification }[]) =>
-  listed.flatMap(({ notification }) => readPart(notification.id, notification.data) ?? []);
+const GAP_MS = 1000;
 
-/** Android's alarm. It keeps the repeats although each loops, since opening the shade ends a loop. */
+/** Android's alarm. It repeats although each loops, since the shade or any other sound ends a loop. */
 export const notifyKitAlarms = repeatingAlarms({
-  post: (id, alarm, timestamp, isLast) =>
+  name: 'notifyKit',
+  offsetsSec: ANDROID_OFFSETS_SEC,
+  post: (id, alarm, timestamp, nextTime) =>
     notifee.createTriggerNotification(
       {
         id,
-        title: escapeHtml(alarm.title),
+        title: escapeHtml(alarm.label),
         body: escapeHtml(alarm.body),
-        data: partData(alarm),
         android: {
           ...appearance,
           channelId: ALARM_CHANNEL,
@@ -34,7 +32,7 @@ export const notifyKitAlarms = repeatingAlarms({
           loopSound: true,
           lightUpScreen: true,
           // Each leaves before the next comes, and the last rings until it is stopped.
-          ...(!isLast && { timeoutAfter: ALERT_SOUND_SEC * 1000 }),
+          ...(nextTime && { timeoutAfter: nextTime - timestamp - GAP_MS }),
           // With no `launchActivity`, a button neither opens the app nor asks for an unlock.
           actions: ALARM_BUTTONS.map((button) => ({
             title: t(`timers.moves.${button}`),
@@ -47,8 +45,8 @@ export const notifyKitAlarms = repeatingAlarms({
       },
       { type: TriggerType.TIMESTAMP, timestamp, alarmManager: { type: AlarmType.SET_ALARM_CLOCK } },
     ),
-  unschedule: (id) => notifee.cancelTriggerNotification(id),
-  dismiss: (id) => notifee.cancelDisplayedNotification(id),
-  pending: () => notifee.getTriggerNotifications().then(partsOf),
-  shown: () => notifee.getDisplayedNotifications().then(partsOf),
+  unschedule: (ids) => notifee.cancelTriggerNotifications(ids),
+  dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),
+  pendingIds: () => notifee.getTriggerNotificationIds(),
+  shownIds: async () => (await notifee.getDisplayedNotifications()).map(({ id }) => id),
 });
