@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { donenessLevels } from '@/content/doneness';
 import { foods } from '@/content/foods';
-import { FOOD_KINDS, SOLD_AS, type Food } from '@/domain/food';
+import { AISLES, BASE_UNITS, FOOD_KINDS, SOLD_AS, type Food } from '@/domain/food';
 import { CATEGORIES, DIFFICULTIES, MAX_SERVINGS, UNITS, type Recipe } from '@/domain/recipe';
 
 const text = v.pipe(v.string(), v.trim(), v.nonEmpty());
@@ -11,6 +11,7 @@ const upTo = (most: number) => v.pipe(v.number(), v.integer(), v.minValue(1), v.
 const counted = upTo(Number.MAX_SAFE_INTEGER);
 const servings = upTo(MAX_SERVINGS);
 const seconds = upTo(86_400);
+const foodId = v.picklist(Object.keys(foods), ({ received }) => `${received} is not in foods.json`);
 
 const risesToTheMost = (entries: { upTo: number }[]) =>
   entries.at(-1)?.upTo === MAX_SERVINGS &&
@@ -26,7 +27,7 @@ const ingredient = v.strictObject({
     v.regex(/^[a-z][a-zA-Z]*$/),
     v.notValues(['time', 'rounds', 'laterRound', 'moreRounds', 'servings', 'measures']),
   ),
-  food: v.picklist(Object.keys(foods), ({ received }) => `${received} is not in foods.json`),
+  food: foodId,
   name: text,
   plural: v.optional(text),
   shortName: v.optional(text),
@@ -92,4 +93,10 @@ export const foodSchema: v.GenericSchema<Food> = v.strictObject({
   liquid: flag,
   gramsPerCup: v.optional(positive),
   soldAs: v.optional(v.picklist(SOLD_AS)),
+  aisle: v.nullable(v.picklist(AISLES)),
+  shopName: v.optional(text),
+  countedAs: v.optional(v.pipe(v.array(text), v.length(2))),
+  boughtAs: v.optional(
+    v.strictObject({ food: foodId, yields: positive, unit: v.picklist(BASE_UNITS), shared: flag }),
+  ),
 });

@@ -22,6 +22,33 @@ export const FOOD_KINDS = [
 
 export const SOLD_AS = ['stick', 'can', 'whole'] as const;
 
+/** In the order of a walk round a shop. */
+export const AISLES = [
+  'produce',
+  'bakery',
+  'meat',
+  'dairy',
+  'cupboard',
+  'baking',
+  'sauces',
+  'spices',
+  'frozen',
+] as const;
+export type Aisle = (typeof AISLES)[number];
+
+/** What the shopping list adds up in. Spoons count as millilitres. */
+export const BASE_UNITS = ['piece', 'g', 'ml'] as const;
+export type BaseUnit = (typeof BASE_UNITS)[number];
+
+/** One piece of `food` yields so much: a lemon gives 40 ml of juice. */
+export interface BoughtAs {
+  food: string;
+  yields: number;
+  unit: BaseUnit;
+  /** The same piece still gives its other shared parts: a yolk and a white, or juice and zest. */
+  shared?: boolean;
+}
+
 export interface Food {
   /** British, and singular for what is counted. */
   name: string;
@@ -37,4 +64,11 @@ export interface Food {
   gramsPerCup?: number;
   /** US butter comes in sticks and tomatoes in cans; nobody halves a `whole` garlic clove. */
   soldAs?: (typeof SOLD_AS)[number];
+  /** Null for tap water, which nobody buys. */
+  aisle: Aisle | null;
+  /** On the shopping list, where `name` does not say which kind suits every recipe. */
+  shopName?: string;
+  /** One and several pieces of it, on the shopping list. */
+  countedAs?: string[];
+  boughtAs?: BoughtAs;
 }
