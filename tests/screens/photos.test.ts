@@ -103,9 +103,12 @@ test('the camera is held only while its screen is in view, and the shot waits', 
 test('a busy camera says so, and works once it is free', async () => {
   const cook = await launch({ path, prepare: ({ camera }) => (camera.isBusy = true) });
   await cook.tap('Take photo');
+  await cook.wait(5);
   expect(cook.reads()).toContain('The camera is busy or missing');
   cook.phone.camera.isBusy = false;
-  for (const name of ['Try again', 'Take photo']) await cook.tap(name);
+  await cook.tap('Try again');
+  await cook.wait(10);
+  await cook.tap('Take photo');
   expect(cook.all('button', 'Save to Photos')).toHaveLength(1);
 });
 

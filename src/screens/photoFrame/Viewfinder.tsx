@@ -17,7 +17,10 @@ const faultOf = (error: CameraMountError) =>
 /** Holds the camera for exactly as long as it is mounted. */
 export function Viewfinder({ ref, onReadyChange, onFault }: Props) {
   useCameraRelease();
-  const onCameraReady = useCameraReady(() => onReadyChange(true));
+  const onCameraReady = useCameraReady({
+    onReady: () => onReadyChange(true),
+    onBusy: () => onFault('busy'),
+  });
   useEffect(() => () => onReadyChange(false), [onReadyChange]);
   return (
     <CameraView

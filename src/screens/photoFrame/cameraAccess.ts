@@ -1,6 +1,8 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
+
+const BUSY_AFTER_MS = 5000;
 
 /** Asks at first need, and looks again when the cook is back from the settings. Null while asking. */
 export function useIsCameraAllowed(): boolean | null {
@@ -17,5 +19,17 @@ export function useIsCameraAllowed(): boolean | null {
 /** On a phone the preview itself lets go of the camera when it is unmounted. */
 export function useCameraRelease() {}
 
-/** Gives the preview's `onCameraReady`. */
-export const useCameraReady = (onReady: () => void): (() => void) | undefined => onReady;
+/** Gives the preview's `onCameraReady`. On Android, the only sign of a busy camera is that it never comes. */
+export function useCameraReady({ onReady, onBusy }: Record<'onReady' | 'onBusy', () => void>) {
+  const [isWaiting, setWaiting] = useState(true);
+  const giveUp = useEffectEvent(onBusy);
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timeout = setTimeout(() => giveUp(), BUSY_AFTER_MS);
+    return () => clearTimeout(timeout);
+  }, [isWaiting]);
+  return () => {
+    setWaiting(false);
+    onReady();
+  };
+}

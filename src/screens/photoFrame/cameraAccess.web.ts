@@ -27,7 +27,7 @@ export function useCameraRelease() {
 }
 
 /** expo-camera says that it is ready before the first frame, when a shot would still fail. */
-export function useCameraReady(onReady: () => void): (() => void) | undefined {
+export function useCameraReady({ onReady }: { onReady: () => void }) {
   useEffect(() => {
     const listener = ({ target }: Event) => target instanceof HTMLVideoElement && onReady();
     document.addEventListener('canplaythrough', listener, true);

@@ -20,8 +20,10 @@ export function mockCamera({ camera, captures }) {
   class CameraView extends Component {
     componentDidMount() {
       camera.previews++;
-      if (camera.isBusy) this.props.onMountError({ message: 'Camera could not be started' });
-      else this.props.onCameraReady();
+      if (!camera.isBusy) this.props.onCameraReady();
+      // Android waits for the camera, and says nothing.
+      else if (Platform.OS === 'ios')
+        this.props.onMountError({ message: 'Camera could not be started' });
     }
     componentWillUnmount = () => void camera.previews--;
     takePictureAsync = async () => ({
