@@ -16,6 +16,9 @@ const PRIMARY = '#6B3F22';
 const GROUND = '#E2D6C7';
 const DARK_GROUND = '#1C130E';
 
+/** 1.2.3 is 1002003. Each store refuses an upload whose number has not risen. */
+const buildNumber = version.split('.').reduce((sum, part) => sum * 1000 + Number(part), 0);
+
 const android = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
@@ -30,6 +33,7 @@ const config: ExpoConfig = {
   icon: './assets/app/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     // An iPad then turns freely, whatever `orientation` says.
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
@@ -40,6 +44,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/app/adaptive-icon.png', backgroundColor: PRIMARY },
     // The first is granted at install from Android 13; the second covers Android 12.
@@ -65,6 +70,7 @@ const config: ExpoConfig = {
     favicon: './assets/app/favicon.png',
   },
   plugins: [
+    './plugins/withPlayStore',
     // Built with the iOS 27 SDK, an app without scenes dies at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

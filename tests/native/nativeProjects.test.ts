@@ -11,9 +11,11 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ALERT_OFFSETS_SEC, ALERT_SOUND_SEC } from '@/domain/timers/alertRepeats';
+import { version } from '../../package.json';
 import { runNode } from './runNode';
 
 const ALERT_WAV = readFileSync('assets/sounds/timer_alert.wav');
+const BUILD_NUMBER = version.replace(/\.(\d+)/g, (_, part) => part.padStart(3, '0'));
 const ANDROID_APP = 'android/app/src/main';
 const IOS_APP = 'ios/EggRecipeCooking';
 
@@ -37,7 +39,14 @@ function permissionsIn(manifest: string, { removed = false } = {}): string[] {
 }
 
 beforeAll(() => {
-  for (const path of ['app.config.ts', 'package.json', 'assets/app', 'assets/sounds', 'modules']) {
+  for (const path of [
+    'app.config.ts',
+    'package.json',
+    'assets/app',
+    'assets/sounds',
+    'modules',
+    'plugins',
+  ]) {
     cpSync(path, join(copy, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
@@ -90,6 +99,20 @@ describe('Android', () => {
     );
   });
 
+  test('needs no camera, takes its number from the version, and its release key from the environment', () => {
+    expect(manifest().match(/<uses-feature[^>]*>/g)).toEqual([
+      '<uses-feature android:name="android.hardware.camera" android:required="false"/>',
+      '<uses-feature android:name="android.hardware.camera.autofocus" android:required="false"/>',
+    ]);
+    const gradle = generated('android/app/build.gradle');
+    expect(gradle).toContain(`versionCode ${BUILD_NUMBER}\n`);
+    expect(gradle.match(/signingConfigs\.\w+/g)).toEqual([
+      'signingConfigs.debug',
+      'signingConfigs.release',
+    ]);
+    expect(gradle).toMatch(/signingConfigs \{[^}]*release \{[^}]*getenv\('ANDROID_KEYSTORE'\)/);
+  });
+
   test('holds the sound, the icon and the short name', () => {
     expect(isAlertWav(`${ANDROID_APP}/res/raw/timer_alert.wav`)).toBe(true);
     expect(manifest()).toContain('@drawable/notification_icon');
@@ -133,6 +156,14 @@ describe('iOS', () => {
     expect(infoPlist()).not.toContain('UIBackgroundModes');
   });
 
+  test('takes its build number from the version, as its extension must too', () => {
+    for (const folder of [IOS_APP, 'ios/ExpoWidgetsTarget']) {
+      expect(generated(`${folder}/Info.plist`)).toMatch(
+        new RegExp(`CFBundleVersion</key>\\s*<string>${BUILD_NUMBER}<`),
+      );
+    }
+  });
+
   test('launches through a scene, as the iOS 27 SDK demands', () => {
     expect(infoPlist()).toContain('<key>UIApplicationSceneManifest</key>');
     expect(infoPlist()).toContain('<key>UISceneDelegateClassName</key>');
@@ -150,9 +181,8 @@ describe('iOS', () => {
       isOn('com.apple.developer.usernotifications.time-sensitive'),
     );
     expect(isAlertWav(`${IOS_APP}/timer_alert.wav`)).toBe(true);
-    expect(generated(`${IOS_APP}.xcodeproj/project.pbxproj`)).toContain(
-      'timer_alert.wav in Resources',
-    );
+    for (const sound of ['timer_alert.wav', 'timer_backstop.wav'])
+      expect(generated(`${IOS_APP}.xcodeproj/project.pbxproj`)).toContain(`${sound} in Resources`);
     expect(infoPlist()).toContain('<string>Egg Recipes</string>');
   });
 
