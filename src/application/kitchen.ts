@@ -9,9 +9,5 @@ export const kitchen = createKitchen(services);
 export const useSaved = <Part>(select: (state: SavedState) => Part) =>
   useStore(kitchen.saved, select);
 
-/** Redraws only when the value that is read from the time changes. */
-export const useTicking = <Part>(select: (now: number) => Part) =>
-  useStore(kitchen.ticks, ({ now }) => select(now));
-
 export const useSession = <Part>(select: (state: SessionState) => Part) =>
   useStore(kitchen.session, select);

@@ -44,7 +44,11 @@ function Tab({ route, index, active, navigation }: TabProps) {
       role="tab"
       aria-selected={active}
       aria-label={count ? t('tabs.withTimers', { tab: title, count }) : title}
-      onPress={() => navigation.navigate(name, route.params)}
+      onPress={() => {
+        // A tab that is already in view scrolls to its top on this.
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        navigation.navigate(name, route.params);
+      }}
       style={[layout.centred, styles.tab, name === 'Recipes' && styles.beforePlus]}
     >
       <Icon

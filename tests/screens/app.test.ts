@@ -69,3 +69,31 @@ test('a crashed screen is logged, and its timers still ring and can be stopped',
   await cook.tap('Try again');
   expect(cook.get('tab', 'Home')).toBeSelected();
 });
+
+test('a tab that was never visited stays still under Home, and is up to date when it is', async () => {
+  const cook = await launch({ stored: storedKitchen({ timers: [storedTimer('tea', 'Tea', 60)] }) });
+  await cook.wait(1);
+  expect(cook.coveredCountdowns()).toEqual(['0:59']);
+  await cook.wait(10);
+  expect([cook.countdowns(), cook.coveredCountdowns()]).toEqual([['0:49'], ['0:59']]);
+  await cook.openTab('Timers');
+  expect(cook.countdowns()).toEqual(['0:49']);
+});
+
+test('a second tap on any tab scrolls it to the top', async () => {
+  const cook = await launch();
+  for (const tab of ['Recipes', 'Timers', 'Progress', 'Home']) {
+    await cook.openTab(tab);
+    const before = cook.scrolls().length;
+    await cook.openTab(tab);
+    expect([tab, ...cook.scrolls().slice(before)]).toMatchObject([tab, { y: 0 }]);
+  }
+});
+
+test('sizes follow a change of text size while the app is open', async () => {
+  const cook = await launch();
+  const width = () => cook.styleOf(cook.get('button', 'Breakfast')).flexBasis;
+  const usual = width();
+  await cook.setDisplay({ fontScale: 2 });
+  expect([usual, width()]).toEqual([152, 304]);
+});

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
-import { useTicking } from '@/application/kitchen';
 import { clockText, splitSeconds } from '@/domain/timers/clockText';
 import { isRinging, shownSeconds, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { Text, type Props as TextProps } from '../common/Text';
+import { useTicking } from './useTicking';
 
 export const countdownText = (timer: Timer, seconds: number) =>
   `${isRinging(timer) && seconds < 0 ? '+' : ''}${clockText(seconds)}`;

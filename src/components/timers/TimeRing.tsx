@@ -1,7 +1,7 @@
-import { useTicking } from '@/application/kitchen';
 import { shownSeconds, type Timer } from '@/domain/timers/timer';
 import { useColors, type SurfaceColor } from '@/theme';
 import { Circle, Svg } from './svg';
+import { useTicking } from './useTicking';
 
 interface Props {
   timer: Timer;

@@ -1,6 +1,7 @@
-import { useSaved, useTicking } from '@/application/kitchen';
+import { useSaved } from '@/application/kitchen';
 import type { FollowUp } from '@/application/timers/followUp';
 import { isOver, offersIceBath, type BoiledPot } from '@/domain/boil/boiledPot';
+import { useTicking } from './useTicking';
 
 export function useIceBathOffer(pot?: BoiledPot): FollowUp | null {
   const isInTime = useTicking((now) => !!pot && offersIceBath(pot, now));

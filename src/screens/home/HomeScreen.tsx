@@ -1,3 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { MoveGuard } from '@/components/common/MoveGuard';
 import { useHasLargeText } from '@/components/layout/largeText';
 import { Page } from '@/components/layout/Page';
@@ -14,6 +17,8 @@ import { CookingNow } from './CookingNow';
 import { RecentRecipes } from './RecentRecipes';
 
 export function HomeScreen() {
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   const dishes = useCookingDishes();
   const finished = useFinishedPot();
   // With large text a finished pot outgrows the picture whose place it takes.
@@ -23,7 +28,7 @@ export function HomeScreen() {
   return (
     <Screen tab="Home" title={t('tabs.Home')}>
       <MoveGuard movesWith={hasLargeText && finished?.id} style={layout.fill}>
-        <Page>
+        <Page ref={page}>
           {isCooking ? <CookingNow dishes={dishes} /> : boilCard}
           <TimerChips title={t('home.activeTimers')} />
           <AlertNotice />

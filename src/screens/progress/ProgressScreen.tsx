@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -57,6 +57,7 @@ function Log() {
   const entries = useStore(view.store, (state) => state.entries);
   const { contentContainerStyle, ...page } = usePageProps();
   const list = useRef<FlatList<Row>>(null);
+  useScrollToTop(list);
   const onRowLayout = useScrollToNewEntry(list);
   return (
     <FlatList<Row>

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { kitchen, useTicking } from '@/application/kitchen';
+import { kitchen } from '@/application/kitchen';
 import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Text } from '@/components/common/Text';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { TimerFields } from '@/components/timers/TimerFields';
+import { useTicking } from '@/components/timers/useTicking';
 import { useTimerForm, type TimerFormValues } from '@/components/timers/useTimerForm';
 import { potOf } from '@/domain/boil/pot';
 import {

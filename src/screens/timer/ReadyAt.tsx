@@ -1,7 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
-import { kitchen, useTicking } from '@/application/kitchen';
+import { kitchen } from '@/application/kitchen';
 import { Text } from '@/components/common/Text';
+import { useTicking } from '@/components/timers/useTicking';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { timeOfDayText } from '@/i18n/timeOfDay';

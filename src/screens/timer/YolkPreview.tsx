@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useTicking } from '@/application/kitchen';
 import { Picture } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
+import { useTicking } from '@/components/timers/useTicking';
 import { donenessLevels, findDoneness } from '@/content/doneness';
 import { yolkStage } from '@/domain/boil/yolkStage';
 import { cookedSeconds, type Egg, type Timer } from '@/domain/timers/timer';

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { Platform, type ScrollView } from 'react-native';
 import { kitchen } from '@/application/kitchen';
@@ -46,6 +46,7 @@ export function TimersScreen() {
   const rows = useListedTimers();
   const notice = useAlertNotice(rows.length > 0);
   const page = useShowNewest();
+  useScrollToTop(page);
   useFocusEffect(kitchen.timers.undo.showOnCards);
   const add = (
     <Button variant="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />

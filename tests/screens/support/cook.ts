@@ -74,6 +74,13 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
     liveRegions: () =>
       inView().UNSAFE_queryAllByProps({ 'aria-live': 'polite', collapsable: false }).map(textOf),
     countdowns: () => cook.reads('timer'),
+    coveredCountdowns: () =>
+      app.testing.screen
+        .queryAllByRole('timer', { includeHiddenElements: true })
+        .filter((node) => !isShown(node))
+        .map(textOf),
+    /** The calls that have moved any page or list. */
+    scrolls: () => app.native.ScrollView.prototype.scrollTo.mock.calls.flat(),
 
     /**
      * Touches and lets go of the first control with this name, `after` this many
