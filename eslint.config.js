@@ -51,6 +51,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
     },
   },
+  { files: ['src/services/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   {
     files: ['src/domain/**'],
     rules: {

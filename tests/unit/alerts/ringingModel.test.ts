@@ -89,12 +89,13 @@ const OWN_ACTIONS = {
   },
   ios: {
     async systemStop(world, n) {
-      const [id] = pick(ringing(world), n) ?? [];
-      await listen(world, 5);
-      if (!world.phone.alarmKit.system.alarms.get(id?.toUpperCase())?.isRinging) return;
+      const [id, timer] = pick([...world.model.timers], n) ?? [];
+      if (!id) return;
+      await listen(world, Math.max(0, timer.end - Date.now()) / 1000 + 5);
+      if (!world.phone.alarmKit.system.alarms.get(id.toUpperCase())?.isRinging) return;
       world.phone.alarmKit.stop(id);
       world.model.move(id, 'stop');
-      await listen(world, 1);
+      await listen(world, 1 + (n % 10));
     },
     /** With the app in front, the system drops the next alarm as it begins. */
     async dropAlarm(world) {
