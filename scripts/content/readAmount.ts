@@ -25,8 +25,9 @@ export function readAmount(amount: string, unit: string, gramsPerCup = NaN): num
   const millilitresIn = (name: string) =>
     MILLILITRES[name] ?? ((GRAMS[name] ?? NaN) / gramsPerCup) * CUP;
   const measures = `${amount.split(/ \(| of\b/)[0]}${unit === 'piece' ? ' x' : ''}`;
+  const scant = amount.startsWith('a scant') ? 1 / 8 : 0;
   return [...measures.matchAll(MEASURE)].reduce((sum, [, digits, fraction = '', name = '']) => {
-    const value = Number(digits) + (FRACTIONS[fraction] ?? 0);
+    const value = Number(digits) + (FRACTIONS[fraction] ?? 0) - scant;
     if (unit === 'piece') return sum + value;
     const grams = GRAMS[name];
     if (unit === 'g' && grams) return sum + value * grams;

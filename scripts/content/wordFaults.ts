@@ -15,6 +15,7 @@ const RULES: Rule[] = [
   [/, with a lid|^Lid\b/, 'should read "… pan with a lid"'],
   [/\bof the (?:(?:un)?salted|whole|double|fine|caster|small|cooked)\b/, 'needs a shortName'],
   [/\b(?!\d*[27]5 )[1-9]\d+5 ml/, 'is not marked on a jug'],
+  [/[⅓⅔] tsp|[⅛¼⅓⅔¾] tbsp/, 'is in no set of spoons'],
 ];
 
 const METRIC_RULES: Rule[] = [

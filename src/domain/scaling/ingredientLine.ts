@@ -76,7 +76,7 @@ export function scaleIngredient(
     key,
     amount: joinUnits(amount),
     quantity: quantity?.rounded ?? 0,
-    name: amount.includes('can') ? name.replace('canned ', '') : name,
+    name: /\bcans?\b/.test(amount) ? name.replace('canned ', '') : name,
     note: note && reword(egg && measures === 'us' ? usEggSizes(note) : note),
     plural,
     eggRounded: quantity && egg ? eggRounding(quantity) : null,

@@ -15,11 +15,15 @@ function measurable(teaspoons: number): number {
   return nearest([roundToStep(teaspoons, 1), roundToStep(teaspoons, HALF_TBSP)], teaspoons);
 }
 
+/** No set of spoons has thirds. */
+const withoutThirds = (fraction: string) =>
+  fraction.replace('⅓', 'a scant ½').replace('⅔', 'a scant ¾');
+
 export function formatSpoons(exact: number): string {
   const teaspoons = measurable(exact);
   const tablespoons = teaspoons / TSP_PER_TBSP;
   if (tablespoons >= 1 && isWhole(tablespoons * 2)) return `${formatFraction(tablespoons)} tbsp`;
-  if (tablespoons < 2) return `${formatFraction(teaspoons)} tsp`;
+  if (tablespoons < 2) return `${withoutThirds(formatFraction(teaspoons))} tsp`;
   return `${Math.floor(tablespoons)} tbsp + ${teaspoons % TSP_PER_TBSP} tsp`;
 }
 

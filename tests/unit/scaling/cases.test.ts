@@ -24,7 +24,10 @@ describe('amounts', () => {
     ['a pinch of salt', of(1 / 4, 'tsp', 'salt', 1 / 16), 4, 1],
     ['a pinch of cayenne', of(1 / 8, 'tsp', 'cayenne', 1 / 16), 8, 1],
     ['a few drops of vanilla', of(1 / 4, 'tsp', 'vanilla', 1 / 16), 4, 1],
-    ['⅓ tsp salt', of(1 / 8, 'tsp', 'salt', 1 / 8), 1, 3],
+    ['a scant ½ tsp salt', of(1 / 4, 'tsp', 'salt', 1 / 8), 2, 3],
+    ['a scant ½ tsp sugar', of(1, 'tsp', 'sugar', 1 / 3), 3, 1],
+    ['a scant ¾ tsp salt', of(1 / 4, 'tsp', 'salt', 1 / 8), 2, 5],
+    ['a scant ¾ tsp sugar', of(1, 'tsp', 'sugar', 1 / 3), 3, 2],
     ['1 tbsp sugar', of(1, 'tsp', 'sugar', 1 / 4), 1, 3],
     ['2 tbsp + 2 tsp sugar', of(1, 'tsp', 'sugar', 1 / 4), 1, 8],
     ['4 tsp sugar', of(1, 'tsp', 'sugar', 1 / 4), 1, 4],
@@ -50,6 +53,7 @@ describe('amounts', () => {
 
   test.each([
     ['⅓ cup milk', of(160, 'ml', 'milk', 5), 2, 1],
+    ['a scant ½ tsp salt', of(1 / 4, 'tsp', 'salt', 1 / 8), 2, 3],
     ['6 tbsp milk', of(90, 'ml', 'milk', 5), 1, 1],
     ['¾ cup + 2 tbsp milk', of(210, 'ml', 'milk', 5), 1, 1],
     ['5 tbsp butter', of(10, 'g', 'butter', 5), 1, 7],

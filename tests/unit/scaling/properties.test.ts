@@ -76,9 +76,10 @@ test('an amount is one measure or an allowed sum, with decimals only in metric u
     const { amount } = lineOf(ingredient, base, servings, measures);
     expect(spaced(amount)).toMatch(
       new RegExp(
-        `^(a pinch of|a few drops of|${metric}|${measure}(( \\+)? ${measure}| \\(${measure}\\))?)$`,
+        `^(a pinch of|a few drops of|a scant [½¾] tsp|${metric}|${measure}(( \\+)? ${measure}| \\(${measure}\\))?)$`,
       ),
     );
+    expect(spaced(amount)).not.toMatch(/[⅓⅔] tb?sp/);
     expect(isForbiddenSum(amount)).toBe(false);
     expect(amount).not.toMatch(/[\d⅛¼⅓½⅔¾] [a-z]/);
   }));
