@@ -30,6 +30,15 @@ const LEAST_MINUTES: [id: string, label: RegExp, fromServings: number, minutes: 
 ];
 
 const CUSTARDS = ['chawanmushi', 'chinese-steamed-egg', 'creme-caramel', 'quiche-lorraine'];
+const RATIO_MATTERS = [
+  ...CUSTARDS,
+  'crepes',
+  'dutch-baby',
+  'french-toast',
+  'lemon-curd',
+  'meringues',
+  'pancakes',
+];
 const WATER_FIRST = ['carbonara', 'cilbir', 'eggs-benedict'];
 const TIME_FOLLOWS_COUNT = ['eggs-benedict', 'hollandaise', 'lemon-curd', 'quiche-lorraine'];
 const SAYS_WHAT_IT_MAKES = ['hollandaise', 'lemon-curd', 'mayonnaise'];
@@ -42,7 +51,10 @@ const BOILS_IN_SHELL = [
   'tea-eggs',
 ];
 
-export function* dishFieldFaults({ id, steps, rounds, makes }: Recipe) {
+export function* dishFieldFaults({ id, ingredients, steps, rounds, makes }: Recipe) {
+  if (RATIO_MATTERS.includes(id) && !ingredients.some(({ weighed }) => weighed)) {
+    yield 'the ratio to the egg matters, but no egg is "weighed"';
+  }
   if (id in MINUTES_FOR_EIGHT && !rounds) yield 'it is cooked in rounds, but has no "rounds"';
   if (SAYS_WHAT_IT_MAKES.includes(id) && !makes) yield 'it does not say what it "makes"';
   if (TIME_FOLLOWS_COUNT.includes(id) && !steps.some(({ timerByCount }) => timerByCount)) {

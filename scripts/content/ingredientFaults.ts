@@ -8,7 +8,7 @@ const METRIC_TOLERANCE = 0.1;
 const CUT = /\b(chop|slic|dic|grat|crush|snip|cub|shred)(?:p|d)?ed\b/;
 
 function* fieldFaults(ingredient: Ingredient) {
-  const { food, unit, qtyPerBase, roundTo, scalable, plural, egg, note } = ingredient;
+  const { food, unit, qtyPerBase, roundTo, scalable, plural, egg, weighed, note } = ingredient;
   const { kind, soldAs } = foods[food] ?? {};
   if ((unit === 'none') !== (qtyPerBase === null)) yield 'unit "none" goes with qtyPerBase null';
   if (scalable && (unit === 'none' || unit === 'pinch')) yield `unit "${unit}" cannot be scalable`;
@@ -16,6 +16,10 @@ function* fieldFaults(ingredient: Ingredient) {
   if (food === 'salt' && unit === 'pinch') yield 'a pinch does not salt eight servings: use tsp';
   if ((unit === 'piece') !== (plural !== undefined)) yield 'plural goes with unit "piece"';
   if ((kind === 'egg') !== (egg !== undefined)) yield 'egg goes with a food that is egg';
+  if (weighed && !egg) yield 'weighed goes with egg';
+  if (egg && /\b(?:small|large|jumbo)\b/.test(`${ingredient.name} ${note}`)) {
+    yield 'the page says that eggs are medium';
+  }
   if (unit === 'piece' && !isWhole(roundTo * (soldAs === 'whole' ? 1 : 2))) {
     yield `roundTo should give ${soldAs === 'whole' ? 'whole ones' : 'halves or whole ones'}`;
   }
@@ -63,12 +67,13 @@ export function* ingredientFaults(recipe: Recipe) {
 
 export function* listFaults({ ingredients, baseServings }: Recipe, page: Page) {
   for (const [index, ingredient] of ingredients.entries()) {
-    const { amount = '' } = page.ingredients[index] ?? {};
+    const { amount = '', eggRounded } = page.ingredients[index] ?? {};
     const exact = scaleQuantity(ingredient, baseServings, page.servings)?.exact;
     const named = `ingredient "${ingredient.key}": "${amount}"`;
     if (exact && ingredient.unit !== 'piece' && !isNearEnough(ingredient, amount, exact, page)) {
       yield `${named} is too far off ${Number(exact.toFixed(2))} ${ingredient.unit}`;
     }
+    if (ingredient.weighed && eggRounded) yield `${named} is rounded, which skews the ratio`;
     if (isForbiddenSum(amount)) yield `${named} is a sum that no cook would write`;
     if (/\d{4}/.test(amount)) yield `${named} needs a roundTo that gives a rounder figure`;
   }

@@ -20,8 +20,6 @@ export interface Stop extends ScaledStep {
 
 /** A recipe as one cook sees it. */
 export interface Page extends ScaledRecipe {
-  servings: number;
-  measures: Measures;
   /** In the order of cooking, with a repeated step once for each round. */
   stops: Stop[];
 }
@@ -37,7 +35,7 @@ export function pageOf(
     .flatMap((round) => scaled(round).steps.map((step) => ({ ...step, round })))
     .filter(({ round, rounds }) => round <= rounds.count)
     .sort((a, b) => a.rounds.firstStep - b.rounds.firstStep);
-  return { ...scaled(1), servings, measures, stops };
+  return { ...scaled(1), stops };
 }
 
 export const pagesOf = (recipe: Recipe): Page[] =>

@@ -17,6 +17,7 @@ const MILLILITRES: Record<string, number> = {
   litre: 1000,
 };
 const GRAMS: Record<string, number> = { g: 1, kg: 1000, oz: 28.35, lb: 453.6, can: 14 * 28.35 };
+const SCANT_BY: Record<string, number> = { tsp: 1 / 8, cup: 1 / 16 };
 const MEASURE = /(?=[\d⅛¼⅓½⅔¾])([\d.]*)([⅛¼⅓½⅔¾])?\s([a-z]+?)s?\b/g;
 
 /** In the ingredient's own unit. Null for a pinch or drops. What stands in brackets is skipped. */
@@ -25,9 +26,9 @@ export function readAmount(amount: string, unit: string, gramsPerCup = NaN): num
   const millilitresIn = (name: string) =>
     MILLILITRES[name] ?? ((GRAMS[name] ?? NaN) / gramsPerCup) * CUP;
   const measures = `${amount.split(/ \(| of\b/)[0]}${unit === 'piece' ? ' x' : ''}`;
-  const scant = amount.startsWith('a scant') ? 1 / 8 : 0;
   return [...measures.matchAll(MEASURE)].reduce((sum, [, digits, fraction = '', name = '']) => {
-    const value = Number(digits) + (FRACTIONS[fraction] ?? 0) - scant;
+    const short = amount.startsWith('a scant') ? (SCANT_BY[name] ?? NaN) : 0;
+    const value = Number(digits) + (FRACTIONS[fraction] ?? 0) - short;
     if (unit === 'piece') return sum + value;
     const grams = GRAMS[name];
     if (unit === 'g' && grams) return sum + value * grams;

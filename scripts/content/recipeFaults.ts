@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { findRecipe } from '@/content/cookbook';
-import type { Recipe } from '@/domain/recipe';
-import { spareEggParts } from '@/domain/scaling/scaleRecipe';
+import { SERVING_COUNTS, type Recipe } from '@/domain/recipe';
+import { eggsNeeded, spareEggParts } from '@/domain/scaling/eggsNeeded';
 import { dishFaults, dishFieldFaults } from './dishFaults';
 import { ingredientFaults, listFaults } from './ingredientFaults';
 import { pagesOf, type Page } from './pages';
@@ -12,18 +12,23 @@ import { templateFaults } from './templateFaults';
 import { timeFaults, timerFieldFaults } from './timeFaults';
 import { titleFaults, wordFaults } from './wordFaults';
 
-function* leftoverFaults(recipe: Recipe) {
-  const part = spareEggParts(recipe, recipe.baseServings)?.part;
+/** The link opens the other recipe at the servings that use up what this one leaves. */
+function* leftoverFaults(recipe: Recipe, { servings }: Page) {
+  const spare = spareEggParts(recipe, servings);
   const user = findRecipe(recipe.leftoverRecipeId ?? null);
-  if (part && !user?.ingredients.some(({ egg }) => egg === part)) {
-    yield `leftoverRecipeId should name a recipe that uses the spare ${part}s`;
+  if (!spare) {
+    if (recipe.leftoverRecipeId) yield 'it has a leftoverRecipeId, but leaves nothing';
+  } else if (!user?.ingredients.every(({ egg }) => !egg || egg === spare.part)) {
+    yield `leftoverRecipeId should name a recipe that uses the spare ${spare.part}s, and no other egg`;
+  } else if (!SERVING_COUNTS.some((count) => eggsNeeded(user, count) === spare.count)) {
+    yield `no count of "${user.id}" uses up the spare ${spare.part}s`;
   }
-  if (!part && recipe.leftoverRecipeId) yield 'it has a leftoverRecipeId, but leaves nothing';
 }
 
 function* pageFaults(recipe: Recipe, page: Page) {
   yield* listFaults(recipe, page);
   yield* shareFaults(recipe, page);
+  yield* leftoverFaults(recipe, page);
   yield* timeFaults(page);
   yield* wordFaults(page);
   yield* dishFaults(recipe, page);
@@ -50,7 +55,6 @@ function* faultsOf(id: string, content: unknown) {
   yield* titleFaults(recipe);
   yield* ingredientFaults(recipe);
   yield* templateFaults(recipe);
-  yield* leftoverFaults(recipe);
   yield* dishFieldFaults(recipe);
   try {
     yield* timerFieldFaults(recipe);

@@ -37,6 +37,7 @@ const ingredient = v.strictObject({
   scalable: v.boolean(),
   roundTo: positive,
   egg: v.optional(v.picklist(['whole', 'yolk', 'white'])),
+  weighed: flag,
   garnish: flag,
 });
 

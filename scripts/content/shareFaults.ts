@@ -2,7 +2,7 @@
 import { foods } from '@/content/foods';
 import type { Ingredient, Recipe } from '@/domain/recipe';
 import { VIEW_MODES, type ViewMode } from '@/domain/scaling/options';
-import { EPSILON, scaleQuantity } from '@/domain/scaling/quantity';
+import { EPSILON, scaleQuantity, TOLERANCE } from '@/domain/scaling/quantity';
 import type { ScaledStep } from '@/domain/scaling/scaleRecipe';
 import type { Span } from '@/domain/scaling/spans';
 import { isNearEnough } from './ingredientFaults';
@@ -38,8 +38,12 @@ function* divisionFaults(
   if (share) yield `"${share[0]}" leaves a division to the cook`;
 }
 
-/** The last round takes what the others leave, so it may be further off than other parts. */
-const ROUND_TOLERANCE = 0.2;
+/** The last part takes what the others leave, so it may be further off than they are. */
+const isFarOff = (amount: number, share: number) => Math.abs(amount / share - 1) > 0.2 + EPSILON;
+
+/** What is left for the last of equal parts, when all the others are as printed. */
+const lastPart = (all: number, each: number, share: number) =>
+  all - each * (Math.ceil(1 / share - EPSILON) - 1);
 
 function* partFaults(ingredient: Ingredient, parts: Span[], recipe: Recipe, page: Page) {
   const { key, unit, food, egg } = ingredient;
@@ -47,22 +51,40 @@ function* partFaults(ingredient: Ingredient, parts: Span[], recipe: Recipe, page
   const listed = page.ingredients.find((line) => line.key === key)?.amount ?? '';
   const amountOf = (text: string) => readAmount(text, unit, foods[food]?.gramsPerCup) ?? 0;
   const all = amountOf(listed);
-  const addsUp = page.measures === 'metric' && parts.some(({ source }) => source?.perRound);
-  const sum = parts.reduce((total, { text }) => total + amountOf(text), 0);
-  if (addsUp && Math.abs(sum - all) > EPSILON) {
+  const isInRounds = parts.some(({ source }) => source?.perRound);
+  const amounts = parts.map(({ text }) => amountOf(text));
+  // What is left for the last round need not be a mark on a US cup.
+  const slack = page.measures === 'us' ? (amounts.at(-1) ?? 0) * TOLERANCE : 0;
+  if (isInRounds && Math.abs(amounts.reduce((left, each) => left - each, all)) > slack + EPSILON) {
     yield `the rounds of {${key}} do not add up to the list's ${listed}`;
   }
   for (const { text, source } of parts) {
     const [each, share] = [amountOf(text), source?.share ?? 1];
     if (isForbiddenSum(text)) yield `"${text}" is a sum that no cook would write`;
     if (egg && !Number.isInteger(each)) yield `"${text}" splits an egg`;
-    // Every part but the last is as printed, and something must be left for the last.
-    const runsOut = each && all && each * (Math.ceil(1 / share - EPSILON) - 1) >= all;
-    if (addsUp) {
-      const off = Math.abs(each / (exact * share) - 1);
-      if (off > ROUND_TOLERANCE + EPSILON) yield `"${text}" is over a fifth off its round's share`;
-    } else if (runsOut || !isNearEnough(ingredient, text, exact * share, page)) {
+    if (isInRounds) {
+      if (isFarOff(each, exact * share)) yield `"${text}" is over a fifth off its round's share`;
+    } else if (!isNearEnough(ingredient, text, exact * share, page)) {
       yield `parts of "${text}" do not add up to the list's ${listed}`;
+    } else if (
+      each &&
+      isFarOff(lastPart(all, each, share), lastPart(exact, exact * share, share))
+    ) {
+      yield `parts of "${text}" leave the last over a fifth off its share of ${listed}`;
+    }
+  }
+}
+
+/** Nobody measures a mixture whole, so the last portion is whatever the others leave in the bowl. */
+function* portionFaults({ stops }: Page, mode: ViewMode) {
+  for (const stop of stops.filter(({ round }) => round === 1)) {
+    for (const { text, source } of stop[mode]) {
+      if (!source?.millilitres) continue;
+      const { millilitres, share } = source;
+      const last = (each: number) => lastPart(millilitres / share, each, share);
+      if (isFarOff(last(readAmount(text, 'ml') ?? 0), last(millilitres))) {
+        yield `step ${stop.order}: portions of "${text}" leave the last over a fifth off its share`;
+      }
     }
   }
 }
@@ -72,6 +94,7 @@ export function* shareFaults(recipe: Recipe, page: Page) {
     for (const stop of page.stops) {
       for (const fault of divisionFaults(stop, mode, page)) yield `step ${stop.order}: ${fault}`;
     }
+    yield* portionFaults(page, mode);
     for (const ingredient of recipe.ingredients.filter(({ qtyPerBase }) => qtyPerBase)) {
       const { key, scalable } = ingredient;
       // A pinch goes into every round, so it is counted in the first.

@@ -26,8 +26,8 @@ const METRIC_RULES: Rule[] = [
 ];
 
 /** Written apart from the table of US words, so that it catches the forms that the table lacks. */
-const BRITISH =
-  /\b(?:\w*(?:col|flav|sav|fav)our\w*|centre\w*|litres?|grey\w*|\w*mould\w*|\w+elised|caster|icing sugar|plain flour|cornflour|(?:double|single) cream|courgettes?|aubergines?|spring onions?|prawns?|chill(?:i|ies)|yoghurt|devilled|hand-hot|spiralling|discs?|aniseed|(?:to|out)wards|all round|(?:each|two) lots?|grill\w*|hobs?|jugs?|jugful|tins?|tinned|kitchen (?:paper|roll)|(?:baking|greaseproof) paper|cling ?film|tea towels?|frying pans?|worktops?|fish slice|rashers?|streaky|shortcrust|lardons?|aluminium|draught|lengthways|fan|cm|mm|ml|kg)\b|°C/i;
+export const BRITISH =
+  /\b(?:\w*(?:col|flav|sav|fav)our\w*|centre\w*|litres?|\w*metres?|grey\w*|\w*mould\w*|\w+(?:el|eur|ogn|gan|om|il|im|al)is(?:e[ds]?|ing|ation)|caster|icing sugar|plain flour|cornflour|(?:double|single) cream|courgettes?|aubergines?|spring onions?|prawns?|chill(?:i|ies)|yoghurt|devilled|hand-hot|spiralling|discs?|aniseed|(?:to|out)wards|all round|(?:each|two) lots?|grill\w*|hobs?|jugs?|jugful|tins?|tinned|kitchen (?:paper|roll)|(?:baking|greaseproof) paper|cling ?film|tea towels?|frying pans?|worktops?|fish slice|rashers?|streaky|shortcrust|lardons?|aluminium|draught|lengthways|fan|cm|mm|ml|kg)\b|°C/i;
 
 const US_RULES: Rule[] = [
   [BRITISH, 'is British'],

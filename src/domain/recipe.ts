@@ -30,6 +30,8 @@ export interface Ingredient {
   scalable: boolean;
   roundTo: number;
   egg?: EggPart;
+  /** The ratio to this egg matters, so its row also gives a weight. */
+  weighed?: boolean;
   /** Its US measure may be rounder than others. */
   garnish?: boolean;
 }

@@ -5,40 +5,75 @@ import { formatGrams, formatMetricSpoons, formatMetricVolume, roundFigure } from
 import type { Measures } from './options';
 import { GARNISH_TOLERANCE, TOLERANCE, type Quantity } from './quantity';
 import { formatTrace, ML_PER_TSP, TSP_PER_CUP, TSP_PER_TBSP } from './spoons';
-import { formatButter, formatCans, formatOunces, formatUsVolume, GRAMS_PER_OUNCE } from './us';
+import { GRAMS_PER_OUNCE, inCans, inCups, inOunces, inSticks, type Measure } from './us';
 
 const TEASPOONS_IN = { ml: 1 / ML_PER_TSP, tsp: 1, tbsp: TSP_PER_TBSP };
 
-type Measured = 'g' | keyof typeof TEASPOONS_IN;
+type Measured = Ingredient & { unit: 'g' | keyof typeof TEASPOONS_IN };
 
-function metricAmount(unit: Measured, food: Food, rounded: number, keepsSpoons?: boolean): string {
+export const isMeasured = (ingredient: Ingredient): ingredient is Measured =>
+  ingredient.unit === 'g' || ingredient.unit in TEASPOONS_IN;
+
+function metricAmount(
+  { unit }: Measured,
+  food: Food,
+  rounded: number,
+  keepsSpoons: boolean,
+): string {
   if (unit === 'g') return formatGrams(rounded);
   if (unit === 'ml') return formatMetricVolume(rounded);
   return formatMetricSpoons(rounded * TEASPOONS_IN[unit], food, keepsSpoons);
 }
 
-function usAmount(unit: Measured, food: Food, exact: number, tolerance: number): string {
-  const byVolume = (teaspoons: number) =>
-    formatTrace(teaspoons, food.liquid) ??
-    (food.soldAs === 'stick' ? formatButter(teaspoons) : formatUsVolume(teaspoons, tolerance));
-  if (unit !== 'g') return byVolume(exact * TEASPOONS_IN[unit]);
-  if (food.gramsPerCup) return byVolume((exact / food.gramsPerCup) * TSP_PER_CUP);
-  const ounces = exact / GRAMS_PER_OUNCE;
-  if (ounces < 1) return formatGrams(roundFigure(exact));
-  return food.soldAs === 'can' ? formatCans(ounces) : formatOunces(ounces);
+/** Its value is in the recipe's own unit. */
+export function usMeasure(
+  { unit }: Measured,
+  food: Food,
+  exact: number,
+  tolerance: number,
+): Measure {
+  function by(measure: typeof inCups, factor: number): Measure {
+    const { text, value } = measure(exact * factor, tolerance);
+    return { text, value: value / factor };
+  }
+  function byVolume(teaspoonsEach: number): Measure {
+    const trace = formatTrace(exact * teaspoonsEach, food.liquid);
+    if (trace) return { text: trace, value: exact };
+    return by(food.soldAs === 'stick' ? inSticks : inCups, teaspoonsEach);
+  }
+  if (unit !== 'g') return byVolume(TEASPOONS_IN[unit]);
+  if (food.gramsPerCup) return byVolume(TSP_PER_CUP / food.gramsPerCup);
+  if (exact >= GRAMS_PER_OUNCE)
+    return by(food.soldAs === 'can' ? inCans : inOunces, 1 / GRAMS_PER_OUNCE);
+  const value = roundFigure(exact, tolerance);
+  return { text: formatGrams(value), value };
+}
+
+/**
+ * What is dealt out is listed as its servings' measures added up, since ⅓ cup does not give six 1 tbsp
+ * each. Butter keeps to the marks on its wrapper.
+ */
+export function usListed(ingredient: Measured, food: Food, exact: number, dealtTo = 1): Measure {
+  const tolerance = ingredient.garnish ? GARNISH_TOLERANCE : TOLERANCE;
+  if (dealtTo === 1 || food.soldAs === 'stick')
+    return usMeasure(ingredient, food, exact, tolerance);
+  const each = usMeasure(ingredient, food, exact / dealtTo, tolerance);
+  return usMeasure(ingredient, food, each.value * dealtTo, 0);
 }
 
 /** Metric prints the rounded quantity, and US converts from the unrounded one. */
 export function formatAmount(
-  { unit, garnish }: Ingredient,
+  ingredient: Ingredient,
   food: Food,
   { exact, rounded }: Quantity,
   measures: Measures,
-  keepsSpoons?: boolean,
+  /** The servings, where the steps measure it out by the round or the serving. */
+  dealtTo = 1,
 ): string {
-  if (unit === 'pinch') return isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of';
-  if (unit === 'piece' || unit === 'none') return formatFraction(rounded);
+  if (ingredient.unit === 'pinch')
+    return isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of';
+  if (!isMeasured(ingredient)) return formatFraction(rounded);
   return measures === 'us'
-    ? usAmount(unit, food, exact, garnish ? GARNISH_TOLERANCE : TOLERANCE)
-    : metricAmount(unit, food, rounded, keepsSpoons);
+    ? usListed(ingredient, food, exact, dealtTo).text
+    : metricAmount(ingredient, food, rounded, dealtTo > 1);
 }

@@ -1,9 +1,10 @@
 import type { Food } from '../food';
 import type { Ingredient } from '../recipe';
 import { formatAmount } from './amount';
+import { eggWeight, type EggWeight } from './eggWeight';
 import { isPlural } from './fractions';
-import { roundFigure } from './metric';
 import type { Measures } from './options';
+import { partOf, type Part } from './parts';
 import { EPSILON, scaleQuantity, type Quantity } from './quantity';
 import { joinUnits, type Reword } from './wording';
 
@@ -19,6 +20,8 @@ export interface IngredientLine {
   plural: boolean;
   /** Which way a fraction of an egg was rounded. */
   eggRounded: 'up' | 'down' | null;
+  /** Where the ratio to the egg matters. */
+  eggWeight?: EggWeight;
 }
 
 export interface LineContext {
@@ -27,58 +30,43 @@ export interface LineContext {
   servings: number;
   measures: Measures;
   reword: Reword;
-  /** What the repeated steps measure out. It stays in spoons, or the rounds would not add up to it. */
-  repeated?: Ingredient[];
-}
-
-/** What one round or one dish takes of an ingredient. */
-export interface Part {
-  share: number;
-  /** For the last round, the shares of those before it. It takes what they leave. */
-  earlier?: number[];
+  /** What the steps measure out by the round or the serving. Its parts have to add up to it. */
+  dealtOut?: Ingredient[];
 }
 
 /** The same egg is one size up on a US carton. */
-const usEggSizes = (note: string) =>
-  note.replace(/\b(?:medium|large)\b/g, (size) => (size === 'medium' ? 'large' : 'extra-large'));
+const usEggSize = (note: string) => note.replace('medium', 'large');
 
 function eggRounding({ exact, rounded }: Quantity): IngredientLine['eggRounded'] {
   if (Math.abs(rounded - exact) < EPSILON) return null;
   return rounded > exact ? 'up' : 'down';
 }
 
-/** A part comes from the unrounded amount, and may be finer than the list's `roundTo`. */
-function partOf(ingredient: Ingredient, whole: Quantity, { share, earlier }: Part): Quantity {
-  const exact = whole.exact * share;
-  const taken = earlier?.reduce(
-    (sum, each) => sum + partOf(ingredient, whole, { share: each }).rounded,
-    0,
-  );
-  if (taken) return { exact, rounded: whole.rounded - taken };
-  return { exact, rounded: ['g', 'ml'].includes(ingredient.unit) ? roundFigure(exact) : exact };
-}
-
 export function scaleIngredient(
   ingredient: Ingredient,
-  { foods, baseServings, servings, measures, reword, repeated }: LineContext,
-  part: Part = { share: 1 },
+  { foods, baseServings, servings, measures, reword, dealtOut }: LineContext,
+  part?: Part,
 ): IngredientLine {
   const { key, unit, egg, note } = ingredient;
   const food = foods[ingredient.food];
   if (!food) throw new Error(`"${ingredient.food}" is not in the table of foods`);
   const whole = scaleQuantity(ingredient, baseServings, servings);
-  const quantity = whole && part.share < 1 ? partOf(ingredient, whole, part) : whole;
-  const keepsSpoons = repeated?.includes(ingredient);
-  const amount = quantity ? formatAmount(ingredient, food, quantity, measures, keepsSpoons) : '';
-  const plural = unit === 'piece' && isPlural(quantity?.rounded ?? 0);
+  const dealtTo = dealtOut?.includes(ingredient) ? servings : 1;
+  const measureOf = (all: Quantity) =>
+    part
+      ? partOf({ ...all, ingredient, food, dealtTo }, part, measures)
+      : { text: formatAmount(ingredient, food, all, measures, dealtTo), value: all.rounded };
+  const { text, value } = whole ? measureOf(whole) : { text: '', value: 0 };
+  const plural = unit === 'piece' && isPlural(value);
   const name = reword(plural ? (ingredient.plural ?? ingredient.name) : ingredient.name);
   return {
     key,
-    amount: joinUnits(amount),
-    quantity: quantity?.rounded ?? 0,
-    name: /\bcans?\b/.test(amount) ? name.replace('canned ', '') : name,
-    note: note && reword(egg && measures === 'us' ? usEggSizes(note) : note),
+    amount: joinUnits(text),
+    quantity: value,
+    name: /\bcans?\b/.test(text) ? name.replace('canned ', '') : name,
+    note: note && reword(egg && measures === 'us' ? usEggSize(note) : note),
     plural,
-    eggRounded: quantity && egg ? eggRounding(quantity) : null,
+    eggRounded: whole && egg ? eggRounding(whole) : null,
+    eggWeight: egg && ingredient.weighed ? eggWeight(egg, value, measures) : undefined,
   };
 }

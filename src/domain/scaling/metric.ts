@@ -19,8 +19,8 @@ const decimal = (value: number) => String(Number(value.toFixed(2)));
 const fitsLargerUnit = (value: number) => value >= 1000 && isWhole(value / 50);
 
 /** For grams and millilitres that have no `roundTo` of their own. No jug has a mark at 105. */
-export function roundFigure(exact: number): number {
-  if (!isWhole(exact / 5)) return roundest(atSteps(exact, [10, 5, 1, 0.5]), exact);
+export function roundFigure(exact: number, tolerance?: number): number {
+  if (!isWhole(exact / 5)) return roundest(atSteps(exact, [10, 5, 1, 0.5]), exact, tolerance);
   const figure = roundToStep(exact, 5);
   return figure > 100 && figure % 25 > 0 ? figure - (figure % 10) : figure;
 }

@@ -5,12 +5,12 @@ import { scaleIngredient, type IngredientLine, type LineContext } from './ingred
 import { amountAndName } from './listLine';
 import { formatMetricVolume, roughFigure, roundFigure } from './metric';
 import type { ViewMode } from './options';
-import { EPSILON, GARNISH_TOLERANCE, roundToStep, TOLERANCE } from './quantity';
+import { EPSILON, GARNISH_TOLERANCE, partTolerance, roundToStep, TOLERANCE } from './quantity';
 import { planRounds } from './rounds';
 import type { Span } from './spans';
 import { ML_PER_TSP } from './spoons';
 import { formatDuration } from './times';
-import { formatUsVolume } from './us';
+import { inCups } from './us';
 import { joinUnits } from './wording';
 
 export interface TextContext extends LineContext {
@@ -83,12 +83,25 @@ function ingredientSpan(reference: Reference, context: TextContext): Span | unde
   return { text, kind: 'amount', source: { key, share, perRound: divisors.includes('round') } };
 }
 
-function volumeSpan(millilitres: number, { measures, isYield }: TextContext): Span {
+function volumeSpan(
+  millilitres: number,
+  { share, isRound }: Reference,
+  context: TextContext,
+): Span {
+  const { measures, isYield } = context;
+  // A mixture's volume is itself an estimate, so its measure gets half the room for error.
+  const tolerance = share < 1 ? partTolerance(share) / 2 : TOLERANCE;
   const text =
     measures === 'us'
-      ? formatUsVolume(millilitres / ML_PER_TSP, isYield ? GARNISH_TOLERANCE : TOLERANCE)
-      : formatMetricVolume(isYield ? roughFigure(millilitres) : roundFigure(millilitres));
-  return { text: joinUnits(text), kind: 'amount' };
+      ? inCups(millilitres / ML_PER_TSP, isYield ? GARNISH_TOLERANCE : tolerance).text
+      : formatMetricVolume(
+          isYield ? roughFigure(millilitres) : roundFigure(millilitres, tolerance),
+        );
+  return {
+    text: joinUnits(text),
+    kind: 'amount',
+    source: { millilitres, share, perRound: isRound },
+  };
 }
 
 /** What a reference without forms reads as. Only amounts come back marked. */
@@ -111,7 +124,7 @@ export function resolve(reference: string, context: TextContext): Span {
   const scaled = first * servings * share;
   if (name === 'each') return { text: formatFraction(scaled) };
   if (name === 'number') return { text: inWords(roundToStep(scaled, 1)) };
-  if (name === 'volume') return volumeSpan(scaled, context);
+  if (name === 'volume') return volumeSpan(scaled, parsed, context);
   return { text: (DIMENSIONS[name] ?? unresolved(reference))[measures](first, ...others) };
 }
 

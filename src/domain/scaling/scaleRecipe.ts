@@ -1,9 +1,9 @@
 import { boilTime, USUAL_EGG, type BoilAdjustments, type Doneness } from '../boil/boilTime';
 import type { Food } from '../food';
-import type { EggPart, Recipe, Step } from '../recipe';
+import type { EggPart, Ingredient, Recipe, Step } from '../recipe';
+import { spareEggParts } from './eggsNeeded';
 import { scaleIngredient, type IngredientLine } from './ingredientLine';
 import type { Measures, ViewMode } from './options';
-import { scaleQuantity } from './quantity';
 import type { TextContext } from './references';
 import { stepRounds, type StepRounds } from './rounds';
 import { plainText, type Span } from './spans';
@@ -48,6 +48,8 @@ export interface Leftover {
 }
 
 export interface ScaledRecipe {
+  servings: number;
+  measures: Measures;
   summary: string;
   ingredients: IngredientLine[];
   tools: string[];
@@ -61,21 +63,16 @@ export interface ScaledRecipe {
   leftover: Leftover | null;
 }
 
-/** The whites that outnumber the yolks used, or the other way round. */
-export function spareEggParts({ ingredients, baseServings }: Recipe, servings: number) {
-  const used = (part: EggPart) =>
-    ingredients
-      .filter(({ egg }) => egg === part)
-      .reduce((sum, each) => sum + (scaleQuantity(each, baseServings, servings)?.rounded ?? 0), 0);
-  const whites = used('yolk') - used('white');
-  if (whites === 0) return null;
-  return { count: Math.abs(whites), part: whites > 0 ? 'white' : 'yolk' } as const;
-}
-
-const repeatedIngredients = (recipe: Recipe, servings: number) =>
-  recipe.steps
-    .filter(({ order }) => stepRounds(recipe, order, servings).count > 1)
-    .flatMap(({ amountRefs }) => amountRefs.flatMap((index) => recipe.ingredients[index] ?? []));
+const isDealtOut =
+  (recipe: Recipe, servings: number) =>
+  ({ key, scalable }: Ingredient, index: number) =>
+    scalable &&
+    recipe.steps.some(
+      ({ order, amountRefs, detailText }) =>
+        amountRefs.includes(index) &&
+        (stepRounds(recipe, order, servings).count > 1 ||
+          new RegExp(`\\{${key}(:[^{}|/]+)?/serving`).test(detailText)),
+    );
 
 function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLevels }: Tables) {
   const doneness = donenessLevels.find(({ level }) => level === step.boilLevel);
@@ -88,8 +85,8 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
   const { servings, measures, round = 1 } = choice;
   const reword: Reword = measures === 'us' ? tables.inUsWords : (text) => text;
   const { baseServings, leftoverRecipeId } = recipe;
-  const repeated = repeatedIngredients(recipe, servings);
-  const forLines = { foods: tables.foods, baseServings, servings, measures, reword, repeated };
+  const dealtOut = recipe.ingredients.filter(isDealtOut(recipe, servings));
+  const forLines = { foods: tables.foods, baseServings, servings, measures, reword, dealtOut };
   const lines = recipe.ingredients.map((ingredient) => scaleIngredient(ingredient, forLines));
   const context: TextContext = {
     ...forLines,
@@ -120,6 +117,8 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
   }
 
   return {
+    servings,
+    measures,
     summary: plain(recipe.summary),
     ingredients: lines,
     // Tools are listed without an article. One that this count does not need renders as nothing.

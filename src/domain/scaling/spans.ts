@@ -3,8 +3,8 @@ import { joinUnits, type Reword } from './wording';
 export interface Span {
   text: string;
   kind?: 'amount' | 'time' | 'heat';
-  /** The ingredient whose amount this is, and how much of the list's: 1 for all of it. */
-  source?: { key: string; share: number; perRound: boolean };
+  /** An amount's share, 1 for all, of an ingredient (`key`) or of a mixture (`millilitres`, unrounded). */
+  source?: { key?: string; millilitres?: number; share: number; perRound: boolean };
 }
 
 const DURATION = String.raw`\d+\s(?:hours?|min(?:utes?)?|sec(?:onds?)?)\b`;

@@ -25,6 +25,21 @@ test.each([
   ["over a fifth off its round's share", (recipe) => (recipe.ingredients[6].roundTo = 20)],
   ['"flavourful" is British (for 3,', swap(4, /$/, ' {laterRound||It is flavourful.}')],
   ['all of {butter} 0 times', swap(1, ' and {butter}', '')],
+  ['step 4: portions of', swap(4, /$/, ' Add {volume:203/serving}.')],
+  ['of the butter" leave the last', swap(3, '{butter/round}', '{butter/serving}')],
+  ['"⅓ tsp" is in no set of spoons', tip('Add ⅓ tsp of salt.')],
+  ['no egg is "weighed"', (recipe) => delete recipe.ingredients[0].weighed],
+  ['weighed goes with egg', (recipe) => (recipe.ingredients[1].weighed = true)],
+  ['is rounded, which skews the ratio', (recipe) => (recipe.ingredients[0].qtyPerBase = 3)],
+  ['the page says that eggs are medium', (recipe) => (recipe.ingredients[0].note = 'large')],
+  ['"pasteurised" is British', tip('Use pasteurised egg.')],
+  [
+    'no count of "meringues" uses up the spare whites (for 5,',
+    (recipe) => {
+      Object.assign(recipe.ingredients[0], { egg: 'yolk', qtyPerBase: 4 });
+      recipe.leftoverRecipeId = 'meringues';
+    },
+  ],
   ['splits an egg', swap(4, /$/, ' Add {eggs/3}.')],
   ['do not add up', swap(4, /$/, ' Add {bread/20}.')],
   ["does not state the timer's 180 s", swap(3, '{time}', '2 minutes')],

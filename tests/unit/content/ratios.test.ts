@@ -99,6 +99,29 @@ describe('emulsions', () => {
   });
 });
 
+/** What goes into a mixture that a step deals out by volume. */
+const MIXTURES: [id: string, order: number, keys: string[]][] = [
+  ['french-omelette', 3, ['eggs']],
+  ['french-toast', 2, ['eggs', 'milk']],
+  ['pancakes', 3, ['eggs', 'flour', 'sugar', 'bakingPowder', 'milk', 'butter']],
+  ['egg-fried-rice', 3, ['eggs']],
+  ['oyakodon', 2, ['dashi', 'soy', 'mirin']],
+  ['chawanmushi', 3, ['eggs', 'dashi']],
+  ['tamagoyaki', 2, ['eggs', 'dashi', 'sugar', 'soy']],
+  ['creme-caramel', 3, ['eggs', 'milk', 'sugar']],
+  ['crepes', 4, ['eggs', 'flour', 'milk', 'butter']],
+];
+
+/** Roughly, for a gram or a millilitre, once it is mixed in. */
+const ML_TAKEN_UP = { eggs: ML_PER_EGG, flour: 0.65, sugar: 0.6 };
+
+it.each(MIXTURES)('%s: step %i deals out as much as there is', (id, order, keys) => {
+  const made = keys.reduce((sum, key) => sum + amount(id, key, 8) * (ML_TAKEN_UP[key] ?? 1), 0);
+  const { detailed } = pageOf(findRecipe(id), 8, 'metric').steps[order - 1];
+  const { millilitres, share } = detailed.find(({ source }) => source?.millilitres).source;
+  expect(Math.abs(millilitres / share / made - 1)).toBeLessThan(0.03);
+});
+
 describe.each(SERVING_COUNTS)('the quiche for %i', (servings) => {
   const DEPTH_CM = 3;
   const PASTRY_GRAMS_PER_ML = 1.15;

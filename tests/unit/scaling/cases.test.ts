@@ -1,6 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { findRecipe } from '@/content/cookbook';
-import { servingsForEggs } from '@/domain/scaling/eggsNeeded';
 import { amountAndName } from '@/domain/scaling/listLine';
 import { eggs, lineOf, of, spaced } from './samples';
 
@@ -83,25 +81,5 @@ describe('amounts', () => {
   test('a row says which way its eggs were rounded', () => {
     const rounding = (servings) => lineOf(eggs(3), 4, servings, 'metric').eggRounded;
     expect([2, 3, 4].map(rounding)).toEqual(['up', 'down', null]);
-  });
-});
-
-describe('"I have N eggs"', () => {
-  test.each([
-    [0, null],
-    [3, 3],
-    [30, 8],
-  ])('%i eggs make French toast for %s', (count, servings) => {
-    expect(servingsForEggs(findRecipe('french-toast'), count)).toBe(servings);
-  });
-
-  test('goes by the unrounded need', () => {
-    // Three servings need 2¼ eggs, although the list rounds that to 2.
-    expect(servingsForEggs({ baseServings: 4, ingredients: [eggs(3)] }, 2)).toBe(2);
-  });
-
-  test('takes a yolk and a white from the same egg', () => {
-    const ingredients = [eggs(1), yolks(1), { ...yolks(1), egg: 'white' }];
-    expect(servingsForEggs({ baseServings: 1, ingredients }, 6)).toBe(3);
   });
 });

@@ -9,8 +9,8 @@ import { pageOf, read } from '../../../scripts/content/pages';
 import { readAmount } from '../../../scripts/content/readAmount';
 import { eggs, of, scale, spaced } from './samples';
 
-const inEachRound = (id, servings, order) =>
-  pageOf(findRecipe(id), servings, 'metric')
+const inEachRound = (id, servings, order, measures = 'metric') =>
+  pageOf(findRecipe(id), servings, measures)
     .stops.filter((stop) => stop.order === order)
     .map(({ compact }) => read(compact));
 
@@ -31,13 +31,36 @@ test('fried eggs for 7 name all 14 once, and then each round’s own', () => {
   ]);
 });
 
+test('seven omelettes are alike in US measures', () => {
+  // Three eggs are 10 tbsp, and ⅔ cup would leave the seventh with under two eggs.
+  expect(inEachRound('french-omelette', 7, 3, 'us')).toEqual(
+    Array(7).fill(expect.stringContaining('Add ½ cup + 2 tbsp of the beaten egg')),
+  );
+});
+
+test.each([
+  ['french-omelette', 6, 'chives', '6 tbsp'],
+  ['baked-eggs', 5, 'cheese', '½ cup + 2 tbsp'],
+  ['scotch-eggs', 6, 'sausage', '1 lb 5 oz'],
+  ['egg-fried-rice', 7, 'rice', '8¾ cups'],
+  ['french-toast', 7, 'butter', '5 tbsp'],
+])('the US list of %s for %i has the %s that its steps deal out', (id, servings, key, amount) => {
+  const { ingredients } = pageOf(findRecipe(id), servings, 'us');
+  expect(spaced(ingredients.find((line) => line.key === key).amount)).toBe(amount);
+});
+
 test('the last round takes what the rounding of the others left', () => {
   // The list has 115 g. A round's share is 33.3 g, and the last one's 16.7 g.
   const amount = (round) =>
     read(
       scaleRound(of(50, 'g', 'ham', 5), 3, { detailText: '{ham/round}' }, round).steps[0].detailed,
     );
-  expect([1, 2, 3, 4].map(amount)).toEqual(['35 g ham', '35 g ham', '35 g ham', '10 g ham']);
+  expect([1, 2, 3, 4].map(amount)).toEqual(['33 g ham', '33 g ham', '33 g ham', '16 g ham']);
+});
+
+test('in US measures too, the rounds use up the listed 5 tbsp', () => {
+  const butter = inEachRound('french-toast', 7, 3, 'us').map((text) => /\S+ tb?sp/.exec(text)[0]);
+  expect(butter).toEqual(['4¼ tsp', '4¼ tsp', '4¼ tsp', '2¼ tsp']);
 });
 
 test('what the rounds take by the spoon is listed in spoons', () => {

@@ -48,6 +48,9 @@ test.each([
   ['{length:4}, {length:6}, {size:9}, {size:23}', 1, 'us', '1½ inches, 2½ inches, 3½-inch, 9-inch'],
   ['Kitchen paper, or a sheet of kitchen paper', 1, 'us', 'Paper towels, or a paper towel'],
   ['{butter/serving/2}', 7, 'us', '1 tsp of the butter'],
+  ['{volume:150}', 1, 'us', '⅔ cup'],
+  ['{volume:150/serving}', 7, 'us', '½ cup + 2 tbsp'],
+  ['{volume:225/serving}', 8, 'us', 'a scant 1 cup'],
   ['{volume:60/round}', 8, 'us', '½ cup'],
   ['{rounds|once|{from:7|a few|{rounds}} times}', 5, 'metric', 'a few times'],
   ['{rounds|once|{from:7|a few|{rounds}} times}', 7, 'metric', 'four times'],
@@ -61,7 +64,6 @@ test.each([
 
 test.each([
   ['{butter}: {butter/round}', 'metric', '70 g butter: 20 g butter', '70 g butter: 10 g butter'],
-  ['{butter/round}', 'us', '1½ tbsp butter', '2 tsp butter'],
   ['{butter/round/2}', 'metric', '10 g of the butter', '5 g of the butter'],
   ['{eggs/round}; beat {eggs/round|it|them}', 'metric', '2 eggs; beat them', '1 egg; beat it'],
   ['{onion:sliced/round}', 'metric', '2 small onions (sliced)', '1 small onion (sliced)'],

@@ -1,0 +1,51 @@
+import type { Food } from '../food';
+import type { Ingredient } from '../recipe';
+import { formatAmount, isMeasured, usListed, usMeasure } from './amount';
+import { roundFigure } from './metric';
+import type { Measures } from './options';
+import { partTolerance, type Quantity } from './quantity';
+import type { Measure } from './us';
+
+/** What one round or one dish takes of an ingredient. */
+export interface Part {
+  share: number;
+  /** For the last round, the shares of those before it. It takes what they leave. */
+  earlier: number[];
+}
+
+interface Whole extends Quantity {
+  ingredient: Ingredient;
+  food: Food;
+  dealtTo: number;
+}
+
+const takenFrom = (
+  listed: number,
+  { share, earlier }: Part,
+  measured: (share: number) => number,
+) =>
+  earlier.length ? earlier.reduce((left, each) => left - measured(each), listed) : measured(share);
+
+/** From the unrounded amount, so it may be finer than the list's `roundTo`. */
+function metricPart(whole: Whole, part: Part): Measure {
+  const { ingredient, food, exact, rounded, dealtTo } = whole;
+  const isFigure = ['g', 'ml'].includes(ingredient.unit);
+  const measured = (share: number) =>
+    isFigure ? roundFigure(exact * share, partTolerance(share)) : exact * share;
+  const value = takenFrom(rounded, part, measured);
+  const quantity = { exact: value, rounded: value };
+  return { value, text: formatAmount(ingredient, food, quantity, 'metric', dealtTo) };
+}
+
+/** Its value is in the recipe's own unit. */
+export function partOf(whole: Whole, part: Part, measures: Measures): Measure {
+  const { ingredient, food, exact, dealtTo } = whole;
+  if (measures === 'metric' || !isMeasured(ingredient)) return metricPart(whole, part);
+  if (dealtTo === 1)
+    return usMeasure(ingredient, food, exact * part.share, partTolerance(part.share));
+
+  // The list's US measure may be some way off the exact amount, and it is what the cook has set out.
+  const listed = usListed(ingredient, food, exact, dealtTo).value;
+  const nearest = (amount: number) => usMeasure(ingredient, food, amount, 0);
+  return nearest(takenFrom(listed, part, (share) => nearest(listed * share).value));
+}
