@@ -28,7 +28,7 @@ test('servings, ticks and measures outlast a relaunch, and the list is shared as
   await page.reload();
   await expect(page.getByRole('checkbox', { name: '1½ cups whole milk' })).toBeChecked();
   await cook.tap('Share');
-  await expect(cook.text('The ingredients are copied.')).toBeVisible();
+  await expect(cook.text('Copied, ready to paste.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^French toast, 6 servings\n• 6 eggs\n• 1½\scups whole milk\n/,
   );

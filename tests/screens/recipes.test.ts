@@ -21,7 +21,7 @@ test('a dish is found, scaled, read, cooked and logged, all offline', async () =
   await cook.tap('More servings');
   await cook.tap('4 eggs');
   expect(cook.reads()).toContainEqual(containing('Crack 4 eggs'));
-  await cook.tap('Share the ingredients');
+  await cook.tap('Share ingredients');
   expect(shared).toEqual([expect.stringMatching(/4\seggs/)]);
   await cook.tap('Compact');
   expect(cook.reads('alert')).toEqual([]);
@@ -49,4 +49,59 @@ test('a dish is found, scaled, read, cooked and logged, all offline', async () =
   await cook.tap('First crack');
   expect(cook.title()).toBe('First crack');
   expect(cook.reads()).toContainEqual(containing('Unlocked on'));
+});
+
+test.each([
+  ['shakshuka', '5', 'Enough for 2 servings. Uses 4, 1 left.'],
+  ['deviled-eggs', '24', 'Enough for 8 servings. Uses 16, 8 left.'],
+  ['scotch-eggs', '6', 'Enough for 5 servings. Uses 6, none left.'],
+])('%s for the %s eggs at hand', async (id, eggs, answer) => {
+  const cook = await launch({ path: `/recipes/${id}` });
+  await cook.tap('I have');
+  await cook.type('Eggs I have', eggs);
+  expect(cook.reads()).toContain(answer);
+});
+
+test('spare whites open the meringues for that many, unless those are being made', async () => {
+  const cook = await launch({ path: '/recipes/hollandaise' });
+  await cook.tap('Fewer servings');
+  await cook.tap('Leaves 1 white');
+  expect(cook.reads()).toContain('1 egg white, at room temperature');
+
+  await cook.tap('Back');
+  for (let taps = 0; taps < 5; taps++) await cook.tap('More servings');
+  await cook.tap('Leaves 6 whites');
+  expect(cook.reads()).toEqual(
+    expect.arrayContaining([
+      '6 egg whites, at room temperature',
+      'About 192 g of white, as in 7 small eggs',
+      containing('1 tbsp is 15 ml'),
+    ]),
+  );
+
+  await cook.tap('Start cooking');
+  await cook.tap('Back');
+  await cook.tap('More servings');
+  await cook.tap('Leaves 7 whites');
+  expect(cook.reads()).toContain('6 egg whites, at room temperature');
+});
+
+test('the switch in Settings rewords an open recipe, which is then shared whole', async () => {
+  const cook = await launch({ path: '/recipes/french-omelette' });
+  for (let taps = 0; taps < 5; taps++) await cook.tap('More servings');
+  expect(cook.reads()).toContainEqual(containing('pasteurised'));
+  await cook.open('/settings');
+  await cook.tap('US');
+  await cook.tap('Back');
+  expect(cook.reads()).toContainEqual(containing('pasteurized'));
+  expect(cook.reads()).toContainEqual(containing('½ cup + 2 tbsp of the beaten egg'));
+  await cook.tap('Share recipe');
+  expect(cook.phone.shared).toEqual([
+    expect.stringMatching(
+      /^French omelette, 7 servings\n.*pasteurized.*• 21 eggs.*Round 7 of 7.*To finish/s,
+    ),
+  ]);
+  await cook.open('/recipes/pancakes');
+  await cook.tap('More servings');
+  expect(cook.reads()).toContain('a scant ½ tsp fine salt');
 });

@@ -38,7 +38,7 @@ export const timers = {
   ended: 'This timer is done',
   potEnded: 'The eggs are done',
   potEndedHint:
-    'Iced water stops the yolk and loosens the shell. An egg to be eaten hot needs only a dip.',
+    'An ice bath stops the yolk and loosens the shell. An egg to be eaten hot needs only a dip.',
   endedOther: 'Its alarm is off and will not sound again.',
   moves: {
     pause: 'Pause',

@@ -9,7 +9,8 @@ export type AltitudeField = ReturnType<typeof useAltitudeField>;
 /** The altitude as it is typed. A value that can be read takes effect at once. */
 export function useAltitudeField() {
   const metres = useSaved(({ boil }) => boil.altitudeMetres);
-  const unit = useSaved(({ settings }) => (settings.measures === 'us' ? 'ft' : 'm'));
+  const measures = useSaved(({ settings }) => settings.measures);
+  const unit = measures === 'us' ? 'ft' : 'm';
   const [edit, setEdit] = useState<{ text: string; metresBefore: number } | null>(null);
   const inUnit = (value: number) => Math.floor(value / METRES_IN[unit] + 0.01);
   const text = edit?.text ?? (metres ? String(inUnit(metres)) : '');
@@ -24,7 +25,7 @@ export function useAltitudeField() {
 
   return {
     text,
-    label: t(`boil.altitudeField.${unit}`),
+    label: t(`boil.altitudeField.${measures}`),
     height: !parsed.ok
       ? t('boil.notRead')
       : metres

@@ -6,21 +6,29 @@ import type { Recipe } from '@/domain/recipe';
 import { eggsNeeded, servingsForEggs } from '@/domain/scaling/eggsNeeded';
 import { t } from '@/i18n';
 
-function interpret(recipe: Recipe, typed: string): { servings?: number; error?: string } {
-  if (typed.trim() === '') return {};
+interface Answer {
+  servings?: number;
+  hint?: string;
+  error?: string;
+}
+
+function interpret(recipe: Recipe, typed: string): Answer {
+  if (typed.trim() === '') return { hint: t('recipe.eggsHint') };
   const eggs = parseNumber(typed, { unit: /eggs?$/i, thousands: true });
   if (!eggs.ok)
     return { error: t(`input.${eggs.fault}`, { field: t('recipe.eggsAtHand'), example: '6' }) };
   if (!Number.isInteger(eggs.value)) return { error: t('recipe.eggsNotWhole') };
   const servings = servingsForEggs(recipe, eggs.value);
-  if (servings) return { servings };
-  return { error: t('recipe.eggsTooFew', { count: Math.ceil(eggsNeeded(recipe, 1)) }) };
+  const used = eggsNeeded(recipe, servings ?? 1);
+  if (!servings) return { error: t('recipe.eggsTooFew', { count: used }) };
+  const left = eggs.value - used || t('recipe.noEggs');
+  return { servings, hint: t('recipe.eggsEnough', { count: servings, used, left }) };
 }
 
 export function EggsAtHand({ recipe, servings: chosen }: { recipe: Recipe; servings: number }) {
   // `before` is what an empty or refused field goes back to.
   const [{ typed, before }, setField] = useState({ typed: '', before: chosen });
-  const { servings, error } = interpret(recipe, typed);
+  const { servings, hint, error } = interpret(recipe, typed);
   // The stepper has moved, and the field gives way to it.
   if ((servings ?? before) !== chosen) setField({ typed: '', before: chosen });
 
@@ -28,7 +36,7 @@ export function EggsAtHand({ recipe, servings: chosen }: { recipe: Recipe; servi
     <TextField
       autoFocus
       label={t('recipe.eggsAtHand')}
-      hint={servings ? t('recipe.eggsEnough', { count: servings }) : t('recipe.eggsHint')}
+      hint={hint}
       error={error}
       inputMode="numeric"
       returnKeyType="done"

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { MeasuresSwitch } from '@/components/recipes/MeasuresSwitch';
 import type { Recipe } from '@/domain/recipe';
-import { MEASURES } from '@/domain/scaling/options';
 import { t } from '@/i18n';
 import { layout, makeStyles, size } from '@/theme';
 import { EggsAtHand } from './EggsAtHand';
@@ -18,7 +16,6 @@ interface Props {
 
 export function IngredientOptions({ recipe, servings, scroll }: Props) {
   const styles = useStyles();
-  const measures = useSaved(({ settings }) => settings.measures);
   const [countsEggs, setCountsEggs] = useState(false);
   return (
     <>
@@ -35,14 +32,7 @@ export function IngredientOptions({ recipe, servings, scroll }: Props) {
           }}
           style={styles.eggs}
         />
-        <SegmentedControl
-          label={t('recipe.measures')}
-          values={MEASURES}
-          value={measures}
-          onChange={(chosen) => kitchen.setSettings({ measures: chosen })}
-          title={(system) => t(`recipe.systems.${system}`)}
-          style={styles.measures}
-        />
+        <MeasuresSwitch style={styles.measures} />
       </View>
       {countsEggs && <EggsAtHand recipe={recipe} servings={servings} />}
     </>

@@ -1,20 +1,18 @@
 import { StyleSheet, Text as Inline, View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Button } from '@/components/common/Button';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { recipeTitle } from '@/content/recipeIndex';
 import type { IngredientLine } from '@/domain/scaling/ingredientLine';
 import { listLine } from '@/domain/scaling/listLine';
 import { coversAmount } from '@/domain/scaling/quantity';
-import type { Leftover } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
-import { openRecipe } from '@/navigation/actions';
 import { fonts, layout, spacing, useSurfaces } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
+import { LeftoverLink } from './LeftoverLink';
+import { eggNote } from './recipeWords';
 import type { ScrollTracker } from './scrollTracker';
-import { shoppingList } from './shoppingList';
+import { ShareButtons } from './ShareButtons';
 import type { ShownDish } from './useDish';
 
 interface Props {
@@ -26,7 +24,8 @@ function IngredientRow({
   recipe,
   servings,
   line,
-}: Pick<ShownDish, 'recipe' | 'servings'> & { line: IngredientLine }) {
+  note,
+}: Pick<ShownDish, 'recipe' | 'servings'> & { line: IngredientLine; note: string | null }) {
   const tickedFor = useSaved(({ dishes }) => dishes[recipe.id]?.ticked[line.key]);
   const ticked = !!tickedFor && coversAmount(recipe, line.key, tickedFor, servings);
   return (
@@ -40,21 +39,11 @@ function IngredientRow({
           <Inline style={styles.amount}>{line.amount}</Inline>
           {listLine(line).slice(line.amount.length)}
         </Text>
-        {line.eggRounded && (
-          <Text variant="caption">{t(`recipe.eggRounded.${line.eggRounded}`)}</Text>
-        )}
+        {note && <Text variant="caption">{note}</Text>}
       </View>
     </Checkbox>
   );
 }
-
-const LeftoverLink = ({ count, part, recipeId }: Leftover) => (
-  <Button
-    variant="plain"
-    title={t(`recipe.leaves.${part}`, { count, title: recipeTitle(recipeId) })}
-    onPress={() => openRecipe(recipeId)}
-  />
-);
 
 /** What to have at hand: the ingredients, then the tools. */
 export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Props) {
@@ -65,17 +54,19 @@ export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Prop
         <IngredientOptions recipe={recipe} servings={servings} scroll={scroll} />
         <View style={[surfaces.card, styles.list]}>
           {scaled.ingredients.map((line) => (
-            <IngredientRow key={line.key} recipe={recipe} servings={servings} line={line} />
+            <IngredientRow
+              key={line.key}
+              recipe={recipe}
+              servings={servings}
+              line={line}
+              note={eggNote(line, scaled.measures)}
+            />
           ))}
         </View>
+        <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>
         <View>
           {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
-          <Button
-            variant="plain"
-            icon="share-outline"
-            title={t('recipe.share')}
-            onPress={() => kitchen.share(shoppingList(recipe.title, servings, scaled.ingredients))}
-          />
+          <ShareButtons recipe={recipe} />
         </View>
       </Section>
       <Section title={t('recipe.tools')}>

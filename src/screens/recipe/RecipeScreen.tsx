@@ -14,6 +14,7 @@ import { RecipeDock } from './RecipeDock';
 import { RecipePage } from './RecipePage';
 import { SidePane } from './SidePane';
 import { useDish } from './useDish';
+import { usePrinting } from './usePrinting';
 import { useStepScroll } from './useStepScroll';
 
 function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: Recipe }) {
@@ -24,6 +25,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
 
   useEffect(() => kitchen.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => kitchen.dishes.revisit(id), [id]));
+  usePrinting(recipe);
 
   const ingredients = <Ingredients dish={dish} scroll={scroll} />;
 

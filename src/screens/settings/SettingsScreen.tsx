@@ -6,6 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
+import { MeasuresSwitch } from '@/components/recipes/MeasuresSwitch';
 import { t } from '@/i18n';
 import { navigation, showStarted } from '@/navigation/actions';
 import { Row } from './Row';
@@ -22,6 +23,9 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <Page>
+        <Section title={t('recipe.measures')}>
+          <MeasuresSwitch />
+        </Section>
         <Section title={t('settings.device')}>
           <NotificationStatus />
           <Touchable onPress={() => showStarted(kitchen.timers.tryAlarm())}>

@@ -1,0 +1,24 @@
+import { kitchen } from '@/application/kitchen';
+import { Button } from '@/components/common/Button';
+import { findRecipe } from '@/content/cookbook';
+import { servingsForEggs } from '@/domain/scaling/eggsNeeded';
+import type { Leftover } from '@/domain/scaling/scaleRecipe';
+import { openRecipe } from '@/navigation/actions';
+import { leftoverText } from './recipeWords';
+
+function openFor({ recipeId, count }: Leftover) {
+  const recipe = findRecipe(recipeId);
+  const servings = recipe && servingsForEggs(recipe, count);
+  // A dish that is being cooked keeps the amounts that are already in the bowl.
+  const isCooking = !!kitchen.saved.getState().dishes[recipeId]?.place;
+  if (servings && !isCooking) kitchen.dishes.setServings(recipeId, servings);
+  openRecipe(recipeId);
+}
+
+export const LeftoverLink = (leftover: Leftover) => (
+  <Button
+    variant="plain"
+    title={`${leftoverText(leftover)}\u00a0›`}
+    onPress={() => openFor(leftover)}
+  />
+);
