@@ -28,6 +28,8 @@ export const withoutDish = (state: SavedState, recipeId: string): SavedState => 
   dishes: Object.fromEntries(Object.entries(state.dishes).filter(([id]) => id !== recipeId)),
 });
 
+const UNTOUCHED = { ticked: {}, bought: {}, onShoppingList: false, place: null };
+
 /** Starts the dish if it is not under way. Any change shows that it is not idle. */
 export const changeDish =
   (recipeId: string, now: number, change: (dish: Dish) => Partial<Dish>): Change =>
@@ -35,7 +37,7 @@ export const changeDish =
     const servings = findRecipeEntry(recipeId)?.baseServings;
     if (!servings) return state;
     const touchedAt = isoTime(now);
-    const dish = state.dishes[recipeId] ?? { servings, ticked: {}, place: null, touchedAt };
+    const dish = state.dishes[recipeId] ?? { ...UNTOUCHED, servings, touchedAt };
     const changed = { ...dish, ...change(dish), touchedAt };
     return { ...state, dishes: { ...state.dishes, [recipeId]: changed } };
   };
@@ -57,6 +59,15 @@ export const withoutLapsed = (state: SavedState, now: number) =>
     return left === dish ? rest : { ...rest, dishes: { ...rest.dishes, [id]: left } };
   }, state);
 
+export const shoppingDishIds = ({ dishes }: Pick<SavedState, 'dishes'>) =>
+  Object.keys(dishes).filter((id) => dishes[id]?.onShoppingList);
+
+const withTicks = (ticks: Dish['ticked'], keys: string[], tickedFor: number | null) =>
+  Object.fromEntries([
+    ...Object.entries(ticks).filter(([key]) => !keys.includes(key)),
+    ...(tickedFor ? keys.map((key) => [key, tickedFor] as const) : []),
+  ]);
+
 export function createDishes({ services: { clock }, saved }: Context) {
   const change = (recipeId: string, changes: (dish: Dish) => Partial<Dish>) =>
     saved.update(changeDish(recipeId, clock.now(), changes));
@@ -73,8 +84,22 @@ export function createDishes({ services: { clock }, saved }: Context) {
       })),
 
     setTicked: (recipeId: string, key: string, isTicked: boolean) =>
-      change(recipeId, ({ ticked: { [key]: _, ...others }, servings }) => ({
-        ticked: isTicked ? { ...others, [key]: servings } : others,
+      change(recipeId, ({ ticked, servings }) => ({
+        ticked: withTicks(ticked, [key], isTicked ? servings : null),
       })),
+
+    setOnShoppingList: (recipeId: string, onShoppingList: boolean) =>
+      change(recipeId, () => ({ onShoppingList })),
+
+    /** Each listed dish keeps the tick, so its share of what was bought goes when the dish does. */
+    setBought(foodIds: string[], isBought: boolean) {
+      const now = clock.now();
+      const tick = ({ bought, servings }: Dish) => ({
+        bought: withTicks(bought, foodIds, isBought ? servings : null),
+      });
+      saved.update((state) =>
+        shoppingDishIds(state).reduce((rest, id) => changeDish(id, now, tick)(rest), state),
+      );
+    },
   };
 }

@@ -10,6 +10,9 @@ export interface Dish {
   servings: number;
   /** For each ingredient that is ticked off, the servings that it was ticked for. */
   ticked: Record<string, number>;
+  /** The same for each food that is ticked off on the shopping list. */
+  bought: Record<string, number>;
+  onShoppingList: boolean;
   /** Null until cooking starts. */
   place: Place | null;
   touchedAt: string;

@@ -51,6 +51,8 @@ const toFormat3: Migration = [
   ),
   add('boiledPots', boiledPots),
   ...toRoutes,
+  add('dishes.*.bought', () => ({})),
+  add('dishes.*.onShoppingList', () => false),
   ...['eggToRate', 'timers.*.egg.boiledAt', 'boil.size', 'boil.start'].map(drop),
 ];
 

@@ -97,12 +97,16 @@ const timer = v.pipe(
   v.check(({ state, endsAt }) => (state === 'paused') === (endsAt === null)),
 );
 
+const ticks = v.fallback(
+  recordOf(text, () => servings),
+  {},
+);
+
 const dish = v.object({
   servings,
-  ticked: v.fallback(
-    recordOf(text, () => servings),
-    {},
-  ),
+  ticked: ticks,
+  bought: ticks,
+  onShoppingList: v.fallback(flag, false),
   place: orNull(v.object({ ...stop, rang: v.fallback(flag, false) })),
   touchedAt: moment,
 });
