@@ -11,5 +11,7 @@ const usFoodNames = Object.values(foods).flatMap(({ name, usName }) =>
 
 export const inUsWords = rewordWith({ ...Object.fromEntries(usFoodNames), ...usWords });
 
+export const tables = { foods, donenessLevels, inUsWords };
+
 export const scaleRecipe = (recipe: Recipe, choice: ScaleChoice) =>
-  scaleWith({ foods, donenessLevels, inUsWords }, recipe, choice);
+  scaleWith(tables, recipe, choice);

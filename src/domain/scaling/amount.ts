@@ -1,13 +1,13 @@
 import type { Food } from '../food';
 import type { Ingredient } from '../recipe';
 import { formatFraction, isPlural } from './fractions';
-import { formatGrams, formatMetricSpoons, formatMetricVolume, roundFigure } from './metric';
+import { formatGrams, formatMetricVolume, inMetricSpoons, roundFigure } from './metric';
 import type { Measures } from './options';
 import { GARNISH_TOLERANCE, TOLERANCE, type Quantity } from './quantity';
 import { formatTrace, ML_PER_TSP, TSP_PER_CUP, TSP_PER_TBSP } from './spoons';
 import { GRAMS_PER_OUNCE, inCans, inCups, inOunces, inSticks, type Measure } from './us';
 
-const TEASPOONS_IN = { ml: 1 / ML_PER_TSP, tsp: 1, tbsp: TSP_PER_TBSP };
+export const TEASPOONS_IN = { ml: 1 / ML_PER_TSP, tsp: 1, tbsp: TSP_PER_TBSP };
 
 type Measured = Ingredient & { unit: 'g' | keyof typeof TEASPOONS_IN };
 
@@ -19,10 +19,11 @@ function metricAmount(
   food: Food,
   rounded: number,
   keepsSpoons: boolean,
-): string {
-  if (unit === 'g') return formatGrams(rounded);
-  if (unit === 'ml') return formatMetricVolume(rounded);
-  return formatMetricSpoons(rounded * TEASPOONS_IN[unit], food, keepsSpoons);
+): Measure {
+  if (unit === 'g') return { text: formatGrams(rounded), value: rounded };
+  if (unit === 'ml') return { text: formatMetricVolume(rounded), value: rounded };
+  const { text, value } = inMetricSpoons(rounded * TEASPOONS_IN[unit], food, keepsSpoons);
+  return { text, value: value / TEASPOONS_IN[unit] };
 }
 
 /** Its value is in the recipe's own unit. */
@@ -62,18 +63,18 @@ export function usListed(ingredient: Measured, food: Food, exact: number, dealtT
 }
 
 /** Metric prints the rounded quantity, and US converts from the unrounded one. */
-export function formatAmount(
+export function listedMeasure(
   ingredient: Ingredient,
   food: Food,
   { exact, rounded }: Quantity,
   measures: Measures,
   /** The servings, where the steps measure it out by the round or the serving. */
   dealtTo = 1,
-): string {
+): Measure {
   if (ingredient.unit === 'pinch')
-    return isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of';
-  if (!isMeasured(ingredient)) return formatFraction(rounded);
+    return { text: isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of', value: rounded };
+  if (!isMeasured(ingredient)) return { text: formatFraction(rounded), value: rounded };
   return measures === 'us'
-    ? usListed(ingredient, food, exact, dealtTo).text
+    ? usListed(ingredient, food, exact, dealtTo)
     : metricAmount(ingredient, food, rounded, dealtTo > 1);
 }

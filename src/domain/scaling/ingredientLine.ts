@@ -1,6 +1,6 @@
 import type { Food } from '../food';
 import type { Ingredient } from '../recipe';
-import { formatAmount } from './amount';
+import { listedMeasure } from './amount';
 import { eggWeight, type EggWeight } from './eggWeight';
 import { isPlural } from './fractions';
 import type { Measures } from './options';
@@ -13,7 +13,7 @@ export interface IngredientLine {
   key: string;
   /** Empty where the cook judges the amount. */
   amount: string;
-  /** The rounded amount in the recipe's own unit, whatever the measures; 0 where there is none. */
+  /** How much `amount` says, in the recipe's own unit; 0 where there is none. */
   quantity: number;
   name: string;
   note?: string;
@@ -55,7 +55,7 @@ export function scaleIngredient(
   const measureOf = (all: Quantity) =>
     part
       ? partOf({ ...all, ingredient, food, dealtTo }, part, measures)
-      : { text: formatAmount(ingredient, food, all, measures, dealtTo), value: all.rounded };
+      : listedMeasure(ingredient, food, all, measures, dealtTo);
   const { text, value } = whole ? measureOf(whole) : { text: '', value: 0 };
   const plural = unit === 'piece' && isPlural(value);
   const name = reword(plural ? (ingredient.plural ?? ingredient.name) : ingredient.name);

@@ -4,10 +4,12 @@ import {
   formatSpoons,
   formatTrace,
   isOneMeasure,
+  measurable,
   ML_PER_TSP,
   TSP_PER_CUP,
   TSP_PER_TBSP,
 } from './spoons';
+import type { Measure } from './us';
 
 /** Up to here a spoon is quicker than a jug. */
 const FEW_TEASPOONS = 3 * TSP_PER_TBSP;
@@ -42,19 +44,22 @@ export function formatMetricVolume(millilitres: number): string {
   return formatTrace(teaspoons, true) ?? formatSpoons(teaspoons);
 }
 
-export function formatMetricSpoons(
+export function inMetricSpoons(
   teaspoons: number,
   { liquid, gramsPerCup }: Food,
   keepsSpoons = false,
-): string {
+): Measure {
   const isMuch =
     !keepsSpoons &&
     (teaspoons >= MANY_TEASPOONS || (teaspoons > FEW_TEASPOONS && !isOneMeasure(teaspoons)));
   if (isMuch && liquid) {
-    return formatMillilitres(roundFigure(roundToStep(teaspoons * ML_PER_TSP, 5)));
+    const millilitres = roundFigure(roundToStep(teaspoons * ML_PER_TSP, 5));
+    return { text: formatMillilitres(millilitres), value: millilitres / ML_PER_TSP };
   }
   if (isMuch && gramsPerCup) {
-    return formatGrams(roundFigure((teaspoons / TSP_PER_CUP) * gramsPerCup));
+    const grams = roundFigure((teaspoons / TSP_PER_CUP) * gramsPerCup);
+    return { text: formatGrams(grams), value: (grams / gramsPerCup) * TSP_PER_CUP };
   }
-  return formatTrace(teaspoons, liquid) ?? formatSpoons(teaspoons);
+  const text = formatTrace(teaspoons, liquid) ?? formatSpoons(teaspoons);
+  return { text, value: measurable(teaspoons) };
 }

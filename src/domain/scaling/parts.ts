@@ -1,6 +1,6 @@
 import type { Food } from '../food';
 import type { Ingredient } from '../recipe';
-import { formatAmount, isMeasured, usListed, usMeasure } from './amount';
+import { isMeasured, listedMeasure, usListed, usMeasure } from './amount';
 import { roundFigure } from './metric';
 import type { Measures } from './options';
 import { partTolerance, type Quantity } from './quantity';
@@ -34,7 +34,7 @@ function metricPart(whole: Whole, part: Part): Measure {
     isFigure ? roundFigure(exact * share, partTolerance(share)) : exact * share;
   const value = takenFrom(rounded, part, measured);
   const quantity = { exact: value, rounded: value };
-  return { value, text: formatAmount(ingredient, food, quantity, 'metric', dealtTo) };
+  return { value, text: listedMeasure(ingredient, food, quantity, 'metric', dealtTo).text };
 }
 
 /** Its value is in the recipe's own unit. */

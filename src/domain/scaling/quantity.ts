@@ -1,4 +1,4 @@
-import type { Ingredient, Recipe } from '../recipe';
+import type { Ingredient } from '../recipe';
 
 /** Absorbs floating-point error, as in thirds that do not add up to one. */
 export const EPSILON = 1e-6;
@@ -52,17 +52,4 @@ export function scaleQuantity(
   const exact = (qtyPerBase * servings) / baseServings;
   const step = egg ? 1 : roundTo;
   return { exact, rounded: Math.max(step, roundToStep(exact, step)) };
-}
-
-/** Whether what was put by for `had` servings is still enough for `wanted`. */
-export function coversAmount(
-  { ingredients, baseServings }: Recipe,
-  key: string,
-  had: number,
-  wanted: number,
-) {
-  const ingredient = ingredients.find((each) => each.key === key);
-  const amountFor = (servings: number) =>
-    (ingredient && scaleQuantity(ingredient, baseServings, servings)?.rounded) ?? 0;
-  return amountFor(wanted) <= amountFor(had);
 }

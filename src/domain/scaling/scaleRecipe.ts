@@ -2,7 +2,7 @@ import { boilTime, USUAL_EGG, type BoilAdjustments, type Doneness } from '../boi
 import type { Food } from '../food';
 import type { EggPart, Ingredient, Recipe, Step } from '../recipe';
 import { spareEggParts } from './eggsNeeded';
-import { scaleIngredient, type IngredientLine } from './ingredientLine';
+import { scaleIngredient, type IngredientLine, type LineContext } from './ingredientLine';
 import type { Measures, ViewMode } from './options';
 import type { TextContext } from './references';
 import { stepRounds, type StepRounds } from './rounds';
@@ -80,13 +80,27 @@ function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLeve
   return boilTime(doneness.baseSeconds, { ...boil, ...USUAL_EGG }).seconds;
 }
 
+export const rewordFor = ({ inUsWords }: Tables, measures: Measures): Reword =>
+  measures === 'us' ? inUsWords : (text) => text;
+
+export const lineContext = (
+  tables: Tables,
+  recipe: Recipe,
+  { servings, measures }: Pick<ScaleChoice, 'servings' | 'measures'>,
+): LineContext => ({
+  foods: tables.foods,
+  baseServings: recipe.baseServings,
+  servings,
+  measures,
+  reword: rewordFor(tables, measures),
+  dealtOut: recipe.ingredients.filter(isDealtOut(recipe, servings)),
+});
+
 /** Each ingredient is scaled once, from the base, and every text reads that one result. */
 export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): ScaledRecipe {
   const { servings, measures, round = 1 } = choice;
-  const reword: Reword = measures === 'us' ? tables.inUsWords : (text) => text;
-  const { baseServings, leftoverRecipeId } = recipe;
-  const dealtOut = recipe.ingredients.filter(isDealtOut(recipe, servings));
-  const forLines = { foods: tables.foods, baseServings, servings, measures, reword, dealtOut };
+  const { leftoverRecipeId } = recipe;
+  const forLines = lineContext(tables, recipe, choice);
   const lines = recipe.ingredients.map((ingredient) => scaleIngredient(ingredient, forLines));
   const context: TextContext = {
     ...forLines,

@@ -9,7 +9,7 @@ export const SMALLEST_SPOON = 1 / 8;
 const HALF_TBSP = TSP_PER_TBSP / 2;
 
 /** Under 2 tbsp an amount is one measure. From there, whole teaspoons may be added. */
-function measurable(teaspoons: number): number {
+export function measurable(teaspoons: number): number {
   if (teaspoons < 1) return teaspoons;
   if (teaspoons < 2 * TSP_PER_TBSP) return roundToStep(teaspoons, 1 / 4);
   return nearest([roundToStep(teaspoons, 1), roundToStep(teaspoons, HALF_TBSP)], teaspoons);

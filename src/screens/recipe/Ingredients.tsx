@@ -3,9 +3,10 @@ import { kitchen, useSaved } from '@/application/kitchen';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { tables } from '@/content/scaleRecipe';
 import type { IngredientLine } from '@/domain/scaling/ingredientLine';
 import { listLine } from '@/domain/scaling/listLine';
-import { coversAmount } from '@/domain/scaling/quantity';
+import { isIngredientTicked } from '@/domain/scaling/ticks';
 import { t } from '@/i18n';
 import { fonts, layout, spacing, useSurfaces } from '@/theme';
 import { IngredientOptions } from './IngredientOptions';
@@ -22,12 +23,12 @@ interface Props {
 
 function IngredientRow({
   recipe,
-  servings,
   line,
   note,
-}: Pick<ShownDish, 'recipe' | 'servings'> & { line: IngredientLine; note: string | null }) {
+}: Pick<ShownDish, 'recipe'> & { line: IngredientLine; note: string | null }) {
   const tickedFor = useSaved(({ dishes }) => dishes[recipe.id]?.ticked[line.key]);
-  const ticked = !!tickedFor && coversAmount(recipe, line.key, tickedFor, servings);
+  const measures = useSaved(({ settings }) => settings.measures);
+  const ticked = isIngredientTicked(tables, recipe, line, { tickedFor, measures });
   return (
     <Checkbox
       round
@@ -57,7 +58,6 @@ export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Prop
             <IngredientRow
               key={line.key}
               recipe={recipe}
-              servings={servings}
               line={line}
               note={eggNote(line, scaled.measures)}
             />

@@ -1,6 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { findRecipe } from '@/content/cookbook';
-import { coversAmount } from '@/domain/scaling/quantity';
 import { settle } from '../../doubles/manualClock';
 import { startStep } from '../../doubles/steps';
 import { launchedPhone } from '../../doubles/testPhone';
@@ -86,12 +84,4 @@ test('no message about eggs or badges interrupts a dish', async () => {
   phone.app.cooking.nextStep(TOAST);
   phone.app.rewards.markRead(TOAST);
   expect([phone.state().progress.eggs, phone.message()]).toEqual([5, undefined]);
-});
-
-test.each([
-  ['eggs', 3, 8, false],
-  ['eggs', 3, 3, true],
-  ['eggs', 3, 1, true],
-])('%s ticked for %i are enough for %i: %s', (key, had, wanted, isEnough) => {
-  expect(coversAmount(findRecipe(TOAST), key, had, wanted)).toBe(isEnough);
 });
