@@ -51,6 +51,8 @@ export const openBoilForDish = () => open('Boil', { forDish: true });
 
 export const openAddTimer = () => open('AddTimer', undefined);
 
+export const openShopping = () => open('Shopping', undefined);
+
 export const openTimer = (id: string) => open('Timer', { id });
 
 export const openLogEntry = (id: string) => open('LogEntry', { id });

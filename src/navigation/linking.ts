@@ -14,6 +14,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Recipe: { path: 'recipes/:id', parse: { step: Number } },
       LogEntry: 'recipes/:id/log',
       PhotoFrame: 'recipes/:id/photo',
+      Shopping: 'shopping',
       Settings: 'settings',
       Privacy: 'privacy',
       NotFound: '*',

@@ -17,6 +17,7 @@ export type RootRoutes = {
   Recipe: { id: string; step?: number };
   LogEntry: { id: string };
   PhotoFrame: { id: string };
+  Shopping: undefined;
   Settings: undefined;
   Privacy: undefined;
   NotFound: undefined;

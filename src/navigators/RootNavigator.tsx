@@ -17,6 +17,7 @@ import {
   PrivacyScreen,
   RecipeScreen,
   SettingsScreen,
+  ShoppingScreen,
   useFetchLateScreens,
 } from './lateScreens';
 import { TabNavigator } from './TabNavigator';
@@ -48,6 +49,7 @@ export function RootNavigator() {
         <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
         <Stack.Screen name="LogEntry" getComponent={() => LogEntryScreen} />
         <Stack.Screen name="PhotoFrame" getComponent={() => PhotoFrameScreen} />
+        <Stack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />

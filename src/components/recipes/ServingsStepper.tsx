@@ -10,9 +10,11 @@ interface Props {
   onChange: (servings: number) => void;
   /** Keeps its text at one size, as the rest of the top bar does. */
   inBar?: boolean;
+  /** Tells the buttons of several steppers apart. */
+  dish?: string;
 }
 
-export function ServingsStepper({ servings, onChange, inBar }: Props) {
+export function ServingsStepper({ servings, onChange, inBar, dish = '' }: Props) {
   const surfaces = useSurfaces();
   const isNarrow = useWindowDimensions().width < size.fullHeader && inBar;
   function change(count: number) {
@@ -25,7 +27,7 @@ export function ServingsStepper({ servings, onChange, inBar }: Props) {
   return (
     <View style={[surfaces.card, styles.stepper, inBar && styles.inBar, isNarrow && styles.narrow]}>
       <Stepper
-        labels={[t('recipe.fewer'), t('recipe.more')]}
+        labels={[`${t('recipe.fewer')} ${dish}`.trim(), `${t('recipe.more')} ${dish}`.trim()]}
         canStep={(by) => servings + by >= MIN_SERVINGS && servings + by <= MAX_SERVINGS}
         onStep={(by) => change(servings + by)}
       >

@@ -11,10 +11,12 @@ const GLYPHS = new Map([
   [1, ''],
 ]);
 
+export const nearestFraction = (part: number) => nearest([...GLYPHS.keys()], part);
+
 /** With the nearest kitchen fraction. */
 export function formatFraction(value: number): string {
   const whole = Math.floor(value);
-  const part = nearest([...GLYPHS.keys()], value - whole);
+  const part = nearestFraction(value - whole);
   return `${Math.floor(whole + part) || ''}${GLYPHS.get(part)}`;
 }
 

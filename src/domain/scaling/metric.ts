@@ -60,6 +60,7 @@ export function inMetricSpoons(
     const grams = roundFigure((teaspoons / TSP_PER_CUP) * gramsPerCup);
     return { text: formatGrams(grams), value: (grams / gramsPerCup) * TSP_PER_CUP };
   }
-  const text = formatTrace(teaspoons, liquid) ?? formatSpoons(teaspoons);
-  return { text, value: measurable(teaspoons) };
+  const trace = formatTrace(teaspoons, liquid);
+  if (trace) return { text: trace, value: teaspoons };
+  return { text: formatSpoons(teaspoons), value: measurable(teaspoons) };
 }

@@ -1,4 +1,4 @@
-import { formatFraction } from './fractions';
+import { formatFraction, nearestFraction } from './fractions';
 import { EPSILON, isWhole, nearest, roundToStep } from './quantity';
 
 export const TSP_PER_TBSP = 3;
@@ -10,7 +10,7 @@ const HALF_TBSP = TSP_PER_TBSP / 2;
 
 /** Under 2 tbsp an amount is one measure. From there, whole teaspoons may be added. */
 export function measurable(teaspoons: number): number {
-  if (teaspoons < 1) return teaspoons;
+  if (teaspoons < 1) return nearestFraction(teaspoons);
   if (teaspoons < 2 * TSP_PER_TBSP) return roundToStep(teaspoons, 1 / 4);
   return nearest([roundToStep(teaspoons, 1), roundToStep(teaspoons, HALF_TBSP)], teaspoons);
 }

@@ -4,7 +4,7 @@ import { formatSpoons, TSP_PER_CUP, TSP_PER_TBSP } from './spoons';
 
 export const GRAMS_PER_OUNCE = 28.35;
 const OUNCES_PER_POUND = 16;
-const OUNCES_PER_CAN = 14;
+export const OUNCES_PER_CAN = 14;
 const TSP_PER_STICK = 24;
 const QUARTER_CUP = TSP_PER_CUP / 4;
 const HALF_CUP = TSP_PER_CUP / 2;

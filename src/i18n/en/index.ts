@@ -5,6 +5,7 @@ import { log, photo, progress } from './progress';
 import { recipes } from './recipeList';
 import { recipe } from './recipes';
 import { privacy, settings } from './settings';
+import { shopping } from './shopping';
 import { storage } from './storage';
 import { timers } from './timers';
 
@@ -22,6 +23,7 @@ export const en = {
   recipe,
   recipes,
   settings,
+  shopping,
   storage,
   tabs,
   timers,

@@ -58,3 +58,9 @@ export const SettingsScreen = lazyScreen(
   (screens) => screens.SettingsScreen,
   () => ({ title: t('settings.title') }),
 );
+
+export const ShoppingScreen = lazyScreen(
+  code,
+  (screens) => screens.ShoppingScreen,
+  () => ({ title: t('shopping.title') }),
+);

@@ -6,3 +6,4 @@ export { RecipeScreen } from '@/screens/recipe/RecipeScreen';
 export { RecipeListScreen } from '@/screens/recipeList/RecipeListScreen';
 export { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
+export { ShoppingScreen } from '@/screens/shopping/ShoppingScreen';

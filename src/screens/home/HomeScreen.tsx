@@ -15,6 +15,7 @@ import { BoilCard } from './BoilCard';
 import { Categories } from './Categories';
 import { CookingNow } from './CookingNow';
 import { RecentRecipes } from './RecentRecipes';
+import { ShoppingLink } from './ShoppingLink';
 
 export function HomeScreen() {
   const page = useRef<ScrollView>(null);
@@ -33,6 +34,7 @@ export function HomeScreen() {
           <TimerChips title={t('home.activeTimers')} />
           <AlertNotice />
           {isCooking && boilCard}
+          <ShoppingLink />
           <Categories />
           <RecentRecipes />
         </Page>

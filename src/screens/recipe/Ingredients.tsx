@@ -1,14 +1,15 @@
-import { StyleSheet, Text as Inline, View } from 'react-native';
+import { View } from 'react-native';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { Checkbox } from '@/components/common/Checkbox';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { TickList, TickRow } from '@/components/recipes/TickList';
 import { tables } from '@/content/scaleRecipe';
 import type { IngredientLine } from '@/domain/scaling/ingredientLine';
 import { listLine } from '@/domain/scaling/listLine';
 import { isIngredientTicked } from '@/domain/scaling/ticks';
 import { t } from '@/i18n';
-import { fonts, layout, spacing, useSurfaces } from '@/theme';
+import { layout, useSurfaces } from '@/theme';
+import { AddToShoppingList } from '../shopping/AddToShoppingList';
 import { IngredientOptions } from './IngredientOptions';
 import { LeftoverLink } from './LeftoverLink';
 import { eggNote } from './recipeWords';
@@ -30,19 +31,15 @@ function IngredientRow({
   const measures = useSaved(({ settings }) => settings.measures);
   const ticked = isIngredientTicked(tables, recipe, line, { tickedFor, measures });
   return (
-    <Checkbox
-      round
-      checked={ticked}
+    <TickRow
+      words={[
+        { text: line.amount, kind: 'amount' },
+        { text: listLine(line).slice(line.amount.length) },
+      ]}
+      note={note}
+      ticked={ticked}
       onChange={(checked) => kitchen.dishes.setTicked(recipe.id, line.key, checked)}
-    >
-      <View style={styles.text}>
-        <Text color={ticked ? 'textSecondary' : 'text'} style={ticked && styles.ticked}>
-          <Inline style={styles.amount}>{line.amount}</Inline>
-          {listLine(line).slice(line.amount.length)}
-        </Text>
-        {note && <Text variant="caption">{note}</Text>}
-      </View>
-    </Checkbox>
+    />
   );
 }
 
@@ -53,7 +50,7 @@ export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Prop
     <View style={layout.stack}>
       <Section title={t('recipe.ingredients')}>
         <IngredientOptions recipe={recipe} servings={servings} scroll={scroll} />
-        <View style={[surfaces.card, styles.list]}>
+        <TickList>
           {scaled.ingredients.map((line) => (
             <IngredientRow
               key={line.key}
@@ -62,8 +59,9 @@ export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Prop
               note={eggNote(line, scaled.measures)}
             />
           ))}
-        </View>
+        </TickList>
         <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>
+        <AddToShoppingList recipeId={recipe.id} />
         <View>
           {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
           <ShareButtons recipe={recipe} />
@@ -75,10 +73,3 @@ export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Prop
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  text: { flex: 1, paddingVertical: spacing.xs },
-  amount: { fontFamily: fonts.bold },
-  ticked: { textDecorationLine: 'line-through' },
-});

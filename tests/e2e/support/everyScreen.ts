@@ -30,6 +30,7 @@ export const EVERY_SCREEN = {
   recipe: ['/recipes/french-toast', 'I have'],
   cooking: ['/recipes/crepes', 'Step 5 of', 'Start timer · 0:30'],
   'more timers': ['/recipes/shakshuka', '[1-3] more timer'],
+  'shopping list': ['/recipes/chawanmushi', 'Add to shopping list', 'On your shopping list'],
   timers: ['/timers'],
   'timers that have ended': ['/timers', 'Restart Wholemeal', 'Close WW'],
   'a message': ['/timers/long', 'Restart'],

@@ -1,0 +1,26 @@
+// Brings in every recipe, so it stays out of `createKitchen` and the browser's first script.
+import { recipes } from '@/content/cookbook';
+import { tables } from '@/content/scaleRecipe';
+import { shoppingList, type ListedDish } from '@/domain/shopping/shoppingList';
+import type { createKitchen } from './createKitchen';
+import type { SavedState } from './saved/state';
+
+/** In the book's order, so a dish that comes back has the place that it had. */
+export const listedDishes = (dishes: SavedState['dishes']): ListedDish[] =>
+  recipes.flatMap((recipe) => {
+    const dish = dishes[recipe.id];
+    return dish?.onShoppingList ? { ...dish, recipe } : [];
+  });
+
+export const shoppingListOf = ({ dishes, settings }: Pick<SavedState, 'dishes' | 'settings'>) =>
+  shoppingList(tables, listedDishes(dishes), settings.measures);
+
+/** The dish takes on the ticks that still hold with it, so they outlast the dishes before it. */
+export function addToShoppingList(kitchen: ReturnType<typeof createKitchen>, recipeId: string) {
+  kitchen.dishes.setOnShoppingList(recipeId, true);
+  const lines = shoppingListOf(kitchen.saved.getState()).flatMap((group) => group.lines);
+  kitchen.dishes.setBought(
+    lines.flatMap(({ foodId, ticked }) => (ticked ? foodId : [])),
+    true,
+  );
+}
