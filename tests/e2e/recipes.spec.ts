@@ -30,7 +30,7 @@ test('servings, ticks and measures outlast a relaunch, and the list is shared as
   await cook.tap('Share');
   await expect(cook.text('Copied, ready to paste.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /^French toast, 6 servings\n• 6 eggs\n• 1½\scups whole milk\n/,
+    /^French toast, 6 servings\n• 6 eggs\. About .*\n• 1½\scups whole milk\n/,
   );
   await cook.tap('I made this');
   await expect(cook.text('6 servings')).toBeVisible();

@@ -24,7 +24,7 @@ export const TOLERANCE = 0.07;
 export const GARNISH_TOLERANCE = 0.15;
 
 /** The last part takes the errors of all the others, which may come to this much of it. */
-export const LAST_PART_TOLERANCE = 0.2;
+const LAST_PART_TOLERANCE = 0.2;
 
 /** The more often a share is dealt out, the closer its measure has to be. */
 export function partTolerance(share: number): number {
