@@ -19,6 +19,7 @@ test('search and filters narrow the list, and an empty one leads back', async ({
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Meat-free' }).click();
   await cook.tap('Done');
   await expect(rows).toHaveCount(5);
+  await expect(cook.text('5 recipes · 1 filter')).toBeVisible();
   await expect(cook.button('Quiche Lorraine')).toHaveCount(0);
 });
 
@@ -51,4 +52,49 @@ test('a search outlasts other screens, and a category starts a new one', async (
   await cook.tap('Mains');
   await expect(field).toHaveValue('');
   await expect(rows).toHaveCount(9);
+});
+
+test('a search says why it lists a dish, and what it guessed or left out', async ({
+  page,
+  cook,
+}) => {
+  const rows = rowsOf(page);
+  const field = page.getByRole('searchbox');
+  await page.goto('/recipes');
+  await expect(cook.button('French omelette')).toContainText('10 min for 2');
+
+  const unread = page.getByRole('checkbox', { name: 'Unread' });
+  const places = () => Promise.all([unread.boundingBox(), rows.first().boundingBox()]);
+  const before = await places();
+  await unread.click();
+  await expect(cook.text('41 recipes · 1 filter')).toBeVisible();
+  await expect.poll(places).toEqual(before);
+
+  await cook.button('Dutch baby').scrollIntoViewIfNeeded();
+  await cook.openTab('Recipes');
+  await expect.poll(places).toEqual(before);
+
+  await field.fill('peppers');
+  await expect(rows).toHaveText([/with long green pepper/, /with red pepper/, /with red pepper/]);
+  await field.fill('basil');
+  await expect(cook.text('No recipe matches')).toBeVisible();
+  await field.fill('leftover ham');
+  await expect(rows).toHaveText([/Eggs Benedict.*with ham/]);
+  await field.fill('qiuche');
+  await expect(cook.text('Searched for “quiche” instead of “qiuche”.')).toBeVisible();
+  await field.fill('-cheese');
+  await expect(cook.text('34 recipes')).toBeVisible();
+  await field.fill('dairy free soup 15 min');
+  await expect(rows).toHaveText([/Egg drop soup/]);
+  await expect(cook.text('Check the labels of bought foods.')).toBeVisible();
+  await field.fill('gluten free');
+  await expect(cook.text('The book cannot tell')).toBeVisible();
+
+  // The focus ring reaches 5 px beyond the field.
+  const roomAbove = await field.evaluate((input) => {
+    let clip = input.parentElement;
+    while (getComputedStyle(clip).overflowY === 'visible') clip = clip.parentElement;
+    return input.getBoundingClientRect().top - clip.getBoundingClientRect().top;
+  });
+  expect(roomAbove).toBeGreaterThanOrEqual(5);
 });

@@ -10,13 +10,20 @@ import { Touchable } from '../common/Touchable';
 import { Text } from '../common/Text';
 import { recipeFacts } from './recipeFacts';
 
-export function RecipeRow({ recipe, inView }: { recipe: RecipeEntry; inView?: boolean }) {
+interface Props {
+  recipe: RecipeEntry;
+  /** Why a search lists it. */
+  why?: string;
+  inView?: boolean;
+}
+
+export function RecipeRow({ recipe, why, inView }: Props) {
   const surfaces = useSurfaces();
   const read = useSaved(({ progress }) => progress.recipes[recipe.id]?.read);
-  const facts = recipeFacts(recipe);
+  const facts = recipeFacts(recipe, recipe.baseServings);
   return (
     <Touchable
-      aria-label={[recipe.title, facts, read && t('recipes.read')].filter(Boolean).join(', ')}
+      aria-label={[recipe.title, facts, why, read && t('recipes.read')].filter(Boolean).join(', ')}
       onPress={() => openRecipe(recipe.id)}
       style={[surfaces.card, layout.row, layout.compact, styles.row]}
     >
@@ -28,6 +35,11 @@ export function RecipeRow({ recipe, inView }: { recipe: RecipeEntry; inView?: bo
       <View style={layout.fill}>
         <Text variant="label">{recipe.title}</Text>
         <Text variant="caption">{facts}</Text>
+        {!!why && (
+          <Text variant="caption" color="textAction">
+            {why}
+          </Text>
+        )}
       </View>
       {read && <Icon name="checkmark-circle" />}
     </Touchable>

@@ -1,89 +1,92 @@
-import { indexNames, type Hit, type Hits } from './nameIndex';
-import { collectNames, ROLES, type Book, type Name } from './names';
-import { readQuery } from './words';
+import { matchesOf, type Match } from './matches';
+import { indexNames, type LookUp } from './nameIndex';
+import { collectNames, type Book } from './names';
+import { only, phrasesOf, textOf, type Phrase } from './phrases';
+import { readQuery, withoutHalfTyped, type Query } from './query';
+import { foodsOf, namesRefusedBy, refusedOf } from './refusals';
 
-// The role outweighs a word that is only begun, which outweighs a longer name.
-const COST_OF_ROLE = 100;
-const COST_OF_BEGINNING = 20;
-const NO_DISH_NAME = ROLES.length * COST_OF_ROLE;
+/** What the cook must be told about how a query was read. */
+export type Note =
+  | { about: 'typo'; typed: string; searched: string }
+  | { about: 'time'; minutes: number }
+  | { about: 'leftOut'; foods: string[] }
+  | { about: 'cannotTell'; typed: string };
 
-const isDish = ({ role }: Name) => role === 'title' || role === 'dish';
-const isFood = (name: Name) => !isDish(name) && name.role !== 'category';
-
-const only = (hits: Hits, keep: (name: Name, hit: Hit) => boolean): Hits =>
-  new Map([...hits].filter(([name, hit]) => keep(name, hit)));
-
-/** The names that hold both. */
-function both(first: Hits, second: Hits): Hits {
-  const hits: Hits = new Map();
-  first.forEach(({ whole, literal, noun }, name) => {
-    const other = second.get(name);
-    if (!other) return;
-    hits.set(name, {
-      whole: whole && other.whole,
-      literal: literal && other.literal,
-      noun: noun || other.noun,
-    });
-  });
-  return hits;
+export interface Answer {
+  /** The best first, and equals in the book's order. */
+  matches: Match[];
+  notes: Note[];
 }
 
-/** Words that name one food together stay together, so "egg white" is never egg and white pepper. */
-function phrasesOf(words: Hits[]): Hits[] {
-  const phrases: Hits[] = [];
-  for (const word of words) {
-    const longer = both(phrases.at(-1) ?? new Map(), word);
-    if ([...longer.keys()].some(isFood)) phrases[phrases.length - 1] = longer;
-    else phrases.push(word);
-  }
-  return phrases;
-}
+const NO_ANSWER: Answer = { matches: [], notes: [] };
 
-/**
- * Drops the foods that a phrase only describes. "Rice" is not rice wine, and before another word
- * "white" is not white pepper. A last phrase may be a name that is still being typed.
- */
-function meant(phrase: Hits, isLast: boolean): Hits {
-  const likely = only(
-    phrase,
-    (name, { noun, literal }) =>
-      noun || !isFood(name) || (isLast && literal && name.role === 'food'),
-  );
-  return likely.size === 0 && isLast ? phrase : likely;
-}
+/** Indexes the book, and gives its search. */
+export function createSearch(book: Book): (typed: string) => Answer {
+  const index = indexNames(collectNames(book));
 
-/** The cost of each dish's best name. */
-function costsOf(hits: Hits) {
-  const costs = new Map<string, number>();
-  hits.forEach(({ whole }, name) => {
-    const cost =
-      ROLES.indexOf(name.role) * COST_OF_ROLE +
-      (whole ? 0 : COST_OF_BEGINNING) +
-      (isDish(name) ? name.words.length : 0);
-    name.recipeIds.forEach((id) => costs.set(id, Math.min(cost, costs.get(id) ?? cost)));
-  });
-  return costs;
-}
+  function answer({ items, maxMinutes }: Query, lookUp: LookUp): Answer {
+    const choices: Phrase[][][] = [];
+    const refusals = [];
+    for (const { words, joint, refusal } of items) {
+      const phrases = phrasesOf(words, lookUp);
+      const refused = refusedOf(phrases, refusal);
+      for (const phrase of refused) {
+        const names = namesRefusedBy(phrase, book.families, lookUp);
+        const typed = refused.map(textOf).join(' ');
+        // Someone may have an allergy, so in doubt no dish is listed.
+        if (!names) return { matches: [], notes: [{ about: 'cannotTell', typed }] };
+        refusals.push(names);
+      }
+      const wanted = phrases.filter((phrase) => !refused.includes(phrase));
+      if (wanted.length === 0) continue;
+      if (joint === 'or' || choices.length === 0) choices.push([]);
+      choices.at(-1)?.push(wanted);
+    }
 
-/** Indexes the book. The search gives recipe ids, the best first and equals in the book's order. */
-export function createSearch(book: Book): (query: string) => string[] {
-  const lookUp = indexNames(collectNames(book));
-  const ids = book.recipes.map(({ id }) => id);
-
-  function find(choice: string[][]) {
-    const items = choice.map((words) => words.map(lookUp));
-    if (items.length === 0) return ids;
-    const asOneDish = costsOf(only(items.flat().reduce(both), isDish));
-    const wanted = items
-      .map(phrasesOf)
-      .flatMap((phrases) => phrases.map((each, at) => meant(each, at === phrases.length - 1)))
-      .map(costsOf);
-    const dishCost = (id: string) => asOneDish.get(id) ?? NO_DISH_NAME;
-    const totalCost = (id: string) => wanted.reduce((sum, costs) => sum + (costs.get(id) ?? 0), 0);
-    return ids
-      .filter((id) => wanted.every((costs) => costs.has(id)))
-      .sort((a, b) => dishCost(a) - dishCost(b) || totalCost(a) - totalCost(b));
+    const leftOut = refusals.flat();
+    const ids = book.recipes
+      .filter(({ totalMinutes }) => totalMinutes <= (maxMinutes ?? Infinity))
+      .map(({ id }) => id)
+      .filter((id) => !leftOut.some(({ recipeIds }) => recipeIds.has(id)));
+    const matches = (choices.length > 0 ? choices : [[]])
+      .flatMap((choice) => matchesOf(choice, ids))
+      .filter((match, at, all) => all.findIndex(({ id }) => id === match.id) === at);
+    const notes: Note[] = [];
+    if (maxMinutes !== null) notes.push({ about: 'time', minutes: maxMinutes });
+    if (refusals.length > 0) notes.push({ about: 'leftOut', foods: foodsOf(leftOut) });
+    return { matches, notes };
   }
 
-  return (query) => [...new Set(readQuery(query).flatMap(find))];
+  /** The answer with each word that is nowhere in the book respelt, if that gives one. */
+  function guess(query: Query): Answer | null {
+    const typos = new Map<string, string>();
+    for (const word of query.items.flatMap(({ words }) => words)) {
+      const searched = index.lookUp(word).size === 0 && index.respell(word);
+      if (searched) typos.set(word, searched);
+    }
+    if (typos.size === 0) return null;
+    const items = query.items.map((item) => ({
+      ...item,
+      words: item.words.map((word) => typos.get(word) ?? word),
+    }));
+    const { matches, notes } = answer({ ...query, items }, (word) =>
+      only(index.lookUp(word), (_, { whole }) => whole || ![...typos.values()].includes(word)),
+    );
+    if (matches.length === 0 && !notes.some(({ about }) => about === 'leftOut')) return null;
+    const said = [...typos].map(([typed, searched]): Note => ({ about: 'typo', typed, searched }));
+    return { matches, notes: [...said, ...notes] };
+  }
+
+  function search(query: Query | null, fallback: Query | null = null): Answer {
+    if (!query) return NO_ANSWER;
+    const asTyped = answer(query, index.lookUp);
+    if (asTyped.matches.length > 0) return asTyped;
+    return fallback ? search(fallback) : (guess(query) ?? asTyped);
+  }
+
+  return (typed) => {
+    const query = readQuery(typed);
+    const shorter = query?.items.at(-1)?.refusal ? typed : withoutHalfTyped(typed);
+    return search(query, shorter === typed ? null : readQuery(shorter));
+  };
 }

@@ -36,3 +36,6 @@ export const filterRecipes = (
       (!meatFreeOnly || entry.meatFree) &&
       !(unreadOnly && isRead(entry.id)),
   );
+
+export const countFilters = ({ query: _, ...chosen }: RecipeFilters) =>
+  Object.values(chosen).filter(Boolean).length;

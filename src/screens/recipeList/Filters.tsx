@@ -44,7 +44,8 @@ export function Filters({ filters: { query, ...chosen }, onChange }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.bar },
-  filters: { paddingBottom: spacing.xs, gap: spacing.xs },
+  // The page clips what lies above it, so the focus ring needs room there.
+  filters: { paddingTop: spacing.sm, paddingBottom: spacing.xs, gap: spacing.xs },
   search: { marginHorizontal: spacing.lg, justifyContent: 'center' },
   input: { paddingLeft: size.target },
   icon: { position: 'absolute', left: spacing.ms, pointerEvents: 'none' },

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { recipeIndex } from '@/content/recipeIndex';
-import { filterRecipes, NO_FILTERS } from '@/domain/search/filters';
+import { countFilters, filterRecipes, NO_FILTERS } from '@/domain/search/filters';
 
 const shown = (filters, read = []) =>
   filterRecipes(recipeIndex, { ...NO_FILTERS, ...filters }, (id) => read.includes(id)).map(
@@ -15,6 +15,11 @@ test('filters narrow one another', () => {
   expect(quickAndEasy).toContain('fried-eggs');
   expect(quickAndEasy).not.toContain('french-omelette');
   expect(quickAndEasy).not.toContain('soy-marinated-eggs');
+});
+
+test('typed words are not counted as a filter', () => {
+  expect(countFilters({ ...NO_FILTERS, query: 'feta' })).toBe(0);
+  expect(countFilters({ ...NO_FILTERS, category: 'soups', unreadOnly: true })).toBe(2);
 });
 
 test('meat-free leaves out meat, fish and their stock', () => {

@@ -1,0 +1,36 @@
+const NUMBERS = new Map(
+  Object.entries({
+    'half an': 0.5,
+    half: 0.5,
+    an: 1,
+    one: 1,
+    two: 2,
+    five: 5,
+    ten: 10,
+    fifteen: 15,
+    twenty: 20,
+    thirty: 30,
+  }),
+);
+
+const AT_MOST = '(?:under|within|less than|up to|no more than|max)';
+const NUMBER = `\\d+(?:\\.\\d+)?|(?:${[...NUMBERS.keys()].join('|')})\\b`;
+const HOURS = 'h|hrs?|hours?';
+// With every beginning of the word, so that the list holds still while it is typed.
+const MINUTES = 'm|mi|mins?|minu|minuts?|minutes?';
+const TIME = new RegExp(
+  `\\b(?:${AT_MOST} )?(${NUMBER})[ -]?(?:(${HOURS})(?: ?(\\d+) ?(?:${MINUTES})?)?|${MINUTES})\\b(?: or less| max)?`,
+);
+const NO_UNIT = new RegExp(`\\b(?:${AT_MOST}|in) \\d+$`);
+
+/** Takes "15 min" or "under an hour" out of a text. */
+export function takeTimeLimit(text: string): { rest: string; maxMinutes: number | null } {
+  const withUnit = text.replace(NO_UNIT, '$& min').replace(/\b1[/⁄]2(?= ?h)/, '0.5');
+  const [time, number = '', hours, moreMinutes = 0] = TIME.exec(withUnit) ?? [];
+  if (!time) return { rest: text, maxMinutes: null };
+  const amount = NUMBERS.get(number) ?? Number(number);
+  return {
+    rest: withUnit.replace(time, ' with '),
+    maxMinutes: Math.round(hours ? amount * 60 + Number(moreMinutes) : amount),
+  };
+}

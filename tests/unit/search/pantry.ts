@@ -1,0 +1,46 @@
+const listed = (text) => text.split(/,\s+/);
+
+/** Foods that cooks have at home and that no dish lists. */
+export const LACKED = listed(`basil, orange, veal, oats, apple, banana, pear, peach, plum, apricot,
+  cherries, grapes, melon, mango, pineapple, kiwi, lime, grapefruit, figs, dates, raisins, prunes,
+  cranberries, rhubarb, coconut, olives, carrot, parsnip, turnip, swede, beets, beetroot, cabbage,
+  red cabbage, kale, chard, lettuce, rocket, arugula, cucumber, broccoli, cauliflower, asparagus,
+  leek, fennel, aubergine, eggplant, pumpkin, squash, sweet potato, yam, sweetcorn, corn, okra,
+  green beans, baked beans, black beans, chickpeas, lentils, tofu, tempeh, artichoke, shallot,
+  Brussels sprouts, bok choy, beef, ground beef, mince, steak, lamb, turkey, duck, liver, ribs,
+  pork chops, chorizo, salami, pepperoni, prosciutto, pancetta, hot dog, spam, salmon, tuna, cod,
+  smoked salmon, haddock, mackerel, sardines, anchovies, trout, crab, mussels, clams, squid, lobster,
+  mozzarella, ricotta, brie, halloumi, paneer, mascarpone, gouda, blue cheese, cottage cheese,
+  cream cheese, goat cheese, sour cream, buttermilk, condensed milk, coconut milk, oat milk, ghee,
+  ice cream, margarine, lard, almonds, walnuts, peanuts, cashews, pecans, pine nuts, nuts, chia,
+  peanut butter, tahini, hummus, pesto, salsa, miso, kimchi, sriracha, hot sauce, fish sauce,
+  oyster sauce, Worcestershire sauce, harissa, capers, pickles, chutney, relish, jam, marmalade,
+  honey, Marmite, Nutella, treacle, brown sugar, chocolate, cocoa, coffee, green tea, beer, red wine,
+  rum, gin, sherry, port, cider, yeast, baking soda, gelatine, quinoa, couscous, barley, bulgur,
+  polenta, semolina, rye, bran, granola, cornflakes, macaroni, lasagne, gnocchi, penne, bagel, pita,
+  naan, baguette, crackers, crisps, chips, biscuits, oregano, rosemary, sage, tarragon, bay leaves,
+  cloves, cardamom, saffron, allspice, mace, sumac, lemongrass, nori, tomato paste, balsamic vinegar`);
+
+/** More of them, each with the book's food that it is. */
+export const HELD = {
+  'cooked shrimp': 'prawn',
+  prawns: 'prawn',
+  'fresh spinach': 'spinach',
+  'frozen spinach': 'spinach',
+  'leftover ham': 'ham',
+  'smoked ham': 'ham',
+  scallions: 'spring-onion',
+  zucchini: 'courgette',
+  mushrooms: 'shiitake',
+  'tinned peas': 'peas',
+  'mashed potatoes': 'potato',
+  'ripe avocados': 'avocado',
+  'dried dill': 'dill',
+  blueberries: 'berries',
+  cilantro: 'coriander-leaves',
+  sausages: 'sausage-meat',
+  'plain yogurt': 'yoghurt',
+  '200g feta': 'feta',
+  'a can of chopped tinned tomatoes': 'tinned-tomatoes',
+  breadcrumbs: 'panko',
+};
