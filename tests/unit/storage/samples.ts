@@ -42,19 +42,17 @@ export const asEntries = (stored) =>
   );
 
 /** Not yet launched. It has the 60 photos of `fullKitchen`, whatever has become of their entries. */
-export function phoneWith(stored) {
-  const phone = testPhone({ entries: asEntries(stored) });
+export function phoneWith(stored, options = {}) {
+  const phone = testPhone({ entries: asEntries(stored), ...options });
   for (let number = 1; number <= 60; number++) {
     phone.photoStore.files.set(`${BOOK}_${number}_entry-${number}.jpg`, 'photo');
   }
   return phone;
 }
 
-/** With alerts refused, a launch leaves the timers as they were stored. */
+/** While the system's alerts do not answer, a launch leaves the timers as they were stored. */
 export async function openQuietly(stored) {
-  const phone = phoneWith(stored);
-  phone.system.permission = 'denied';
-  phone.system.countdownLimit = 0;
+  const phone = phoneWith(stored, { carry: () => new Promise(() => {}) });
   await phone.launch();
   return phone;
 }
