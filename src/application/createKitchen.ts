@@ -34,26 +34,23 @@ export function createKitchen(services: KitchenServices) {
   const timerActions = createTimerActions(context, ticker, rewards, alertSync.askOnce);
   const timers = createTimers(context, timerActions);
   const { drafts, ...log } = createLog(context, rewards);
-  const matchRinger = createRinger(context);
+  const matchRinger = createRinger(context, createSystemStops(context, timers, alertSync));
   const alertResponses = createAlertResponses(context, timers, alertSync);
-  const followSystemStops = createSystemStops(context, timers, alertSync);
 
   function refresh() {
     ticker.tick();
     // A timeout that was set before the device slept would be late by as much.
     ticker.followTimers([]);
     void alertSync.request();
-    void followSystemStops().then(() => session.setState({ mayRing: presence.isInFront() }));
+    void matchRinger();
   }
 
   async function start() {
     await saved.sync();
-    ticker.store.subscribe(matchRinger);
-    session.subscribe(matchRinger);
     saved.store.subscribe((state, before) => {
       if (state.timers !== before.timers || state.dishes !== before.dishes)
         ticker.followTimers(before.timers);
-      if (state.timers !== before.timers) void followSystemStops();
+      if (state.timers !== before.timers) void matchRinger();
     });
     alertSync.start();
     presence.onChange(() => {

@@ -5,8 +5,6 @@ export type StorageFault = 'full' | 'newer' | 'unreadable';
 
 /** What is true only of this launch. */
 export interface SessionState {
-  /** The app may ring: it is in front, and knows which alarms were stopped while it was away. */
-  mayRing: boolean;
   /** Null until it is known, and while the cook is being asked. */
   permission: AlertPermission | null;
   alertsFailing: boolean;
@@ -21,7 +19,6 @@ export interface SessionState {
 
 export const createSession = () =>
   createStore<SessionState>(() => ({
-    mayRing: false,
     permission: null,
     alertsFailing: false,
     newestTimerId: null,

@@ -1,23 +1,34 @@
 import { isRinging } from '@/domain/timers/timer';
 import type { Context } from '../context';
 
+const POLL_MS = 500;
+
 /**
  * Returns a function that makes the app's own sound and vibration match the timers. It rings beside
  * the system's alert: each follows a volume of its own, and the app can read neither.
  */
-export function createRinger({ services: { sound }, saved, session }: Context) {
+export function createRinger(
+  { services: { alerts, clock, presence, sound }, saved }: Context,
+  followSystemStops: () => Promise<void>,
+) {
+  const shouldRing = () => presence.isInFront() && saved.store.getState().timers.some(isRinging);
   let ringing = false;
   let prepared = false;
+  let cancelPoll = () => {};
 
-  return function matchRinger() {
-    const { timers } = saved.store.getState();
-    if (timers.length > 0 && !prepared) {
+  return async function matchRinger() {
+    if (saved.store.getState().timers.length > 0 && !prepared) {
       prepared = true;
       sound.prepare();
     }
-    const shouldRing = session.getState().mayRing && timers.some(isRinging);
-    if (shouldRing === ringing) return;
-    ringing = shouldRing;
+    // The system's own Stop tells the app nothing, so it asks before it rings and while it does.
+    if (alerts.hasOwnStop && shouldRing()) {
+      await followSystemStops();
+      cancelPoll();
+      cancelPoll = clock.after(POLL_MS, matchRinger);
+    }
+    if (shouldRing() === ringing) return;
+    ringing = !ringing;
     sound.setSounding(ringing);
     sound.setVibrating(ringing);
   };

@@ -1,31 +1,23 @@
-import { isRinging } from '@/domain/timers/timer';
 import type { Context } from '../context';
 import type { AlertSync } from './alertSync';
 import type { Timers } from './createTimers';
 
-const POLL_MS = 500;
+/** A +1 min that opened the app may arrive after the opening, and must find its timer. */
+const PRESS_ARRIVES_MS = 500;
 
-/**
- * Returns a function that stops each timer whose alarm was ended by the system's own Stop. That
- * tells the app nothing, so it goes on asking while a timer rings with the app in front.
- */
-export function createSystemStops(
-  { services: { alerts, clock, presence }, saved }: Context,
+/** Returns a function that stops each timer whose alarm was ended by the system's own Stop. */
+export const createSystemStops = (
+  { services: { clock }, saved }: Context,
   timers: Timers,
   alertSync: AlertSync,
-) {
-  const ringing = () => saved.store.getState().timers.filter(isRinging);
-  let cancelPoll = () => {};
-
-  return async function followSystemStops() {
-    if (!alerts.hasOwnStop || !presence.isInFront() || ringing().length === 0) return;
+) =>
+  async function followSystemStops() {
     const listed = await alertSync.list().catch(() => []);
-    for (const { id, endsAt } of ringing()) {
-      const alert = listed.find(({ timerId }) => timerId === id);
-      if (alert?.status === 'stopped' && alert.fireAt === Date.parse(endsAt ?? ''))
-        timers.move(id, 'stop');
+    const stopped = listed.flatMap((alert) => (alert.status === 'stopped' ? alert : []));
+    if (stopped.length === 0) return;
+    await new Promise<void>((resolve) => clock.after(PRESS_ARRIVES_MS, resolve));
+    for (const { timerId, fireAt } of stopped) {
+      const timer = saved.store.getState().timers.find(({ id }) => id === timerId);
+      if (Date.parse(timer?.endsAt ?? '') === fireAt) timers.move(timerId, 'stop');
     }
-    cancelPoll();
-    cancelPoll = clock.after(POLL_MS, followSystemStops);
   };
-}

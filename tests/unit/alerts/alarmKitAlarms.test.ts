@@ -73,7 +73,7 @@ test('a cancel that AlarmKit ignores is a failure, so that it is tried again', a
 });
 
 describe('the record', () => {
-  const FORMAT_1 = `{"version":1,"alarms":{"${EGGS}":{"timerId":"${EGGS}","fireAt":${ENDS_AT},"label":"Soft eggs","body":"Time is up","setAs":{"backend":"alarmKit","ringsAt":${ENDS_AT}}}}}`;
+  const FORMAT_1 = `{"version":1,"alarms":{"${EGGS}":{"timerId":"${EGGS}","fireAt":${ENDS_AT},"label":"Soft eggs","body":"Time is up","setAs":{"backend":"alarmKit","ringsAt":${ENDS_AT},"permission":"granted"}}}}`;
 
   test.each([
     ['opens in format 1', FORMAT_1, standing(ENDS_AT, 'stopped')],

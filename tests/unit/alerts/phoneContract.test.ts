@@ -58,11 +58,13 @@ describe.each<(typeof WAYS)[number] & { bare?; refused? }>(WAYS)('$name', (way) 
     expectRings(ENDS_AT);
   });
 
-  test('is never early, and a later launch trusts it only once it rings', async () => {
+  test('is never early, and a later launch lists it, on Android only once it rings', async () => {
     const { alerts, sounded, launch } = await open();
     await scheduleEggs(alerts, ENDS_AT + 250);
     expect(await alerts.list()).toEqual(standing(ENDS_AT + 250));
-    expect(await (await launch()).list()).toEqual(BROKEN);
+    expect(await (await launch()).list()).toEqual(
+      os === 'android' ? BROKEN : standing(ENDS_AT + 250),
+    );
     for (const time of [ENDS_AT + 500, ENDS_AT + 45_000, MUCH_LATER]) {
       await advanceTo(time);
       expect(await (await launch()).list()).toEqual(standing(ENDS_AT + 250));

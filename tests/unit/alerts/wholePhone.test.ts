@@ -19,9 +19,10 @@ async function rungEgg(os, leave = 'kill', prepare = undefined) {
   return { phone, id };
 }
 
-function failReads({ storage }, times) {
+function failReads({ storage }, times, failingKey = 'kitchen') {
   const { get } = storage;
-  storage.get = (key) => (times-- > 0 ? Promise.reject(new Error('Busy')) : get(key));
+  storage.get = (key) =>
+    key === failingKey && times-- > 0 ? Promise.reject(new Error('Busy')) : get(key);
 }
 
 describe.each(['ios', 'android'])('on %s, a locked phone rings after', (os) => {
@@ -91,7 +92,10 @@ describe('on Android', () => {
     await phone.press(button, b);
     expect([phone.systemRings(), phone.shownTitles().includes('A')]).toEqual([false, true]);
     await phone.wait(2000);
-    expect(phone.systemRings()).toBe(true);
+    expect([phone.systemRings(), phone.shownTitles().filter((title) => title === 'A')]).toEqual([
+      true,
+      ['A'],
+    ]);
 
     await phone.press('Stop', a);
     await phone.wait(30_000);
@@ -121,6 +125,48 @@ describe('on Android', () => {
     await phone.lock();
     await phone.wait(40_000);
     expect(phone.systemRings()).toBe(true);
+  });
+
+  test('a launch that is cut off as it sets a running timer again leaves it its alarm', async () => {
+    const phone = await appOnPhone('android');
+    await phone.start('Rice', 60);
+    await phone.kill();
+    phone.notifyKit.api.createTriggerNotification.mockReturnValue(new Promise(() => {}));
+    await phone.open();
+    await phone.kill();
+    await phone.wait(15 * MINUTE);
+    expect(phone.sounded).toEqual(forTenMinutes(NOW + MINUTE));
+  });
+
+  test('Stop ends the repeats although the system will not list them', async () => {
+    const { phone, id } = await rungEgg('android');
+    phone.notifyKit.api.getDisplayedNotifications.mockRejectedValue(new Error('Busy'));
+    await phone.press('Stop', id);
+    await phone.wait(15 * MINUTE);
+    expect(phone.sounded).toEqual([ZERO]);
+  });
+
+  test('a repeat that was on its way to the screen at Stop is taken off it', async () => {
+    const { phone, id } = await rungEgg('android');
+    const { notification } = [...phone.notifyKit.system.pending.values()].at(-1);
+    await phone.press('Stop', id);
+    phone.notifyKit.deliver(notification);
+    await phone.wait(0);
+    expect([phone.systemRings(), phone.shownTitles()]).toEqual([false, []]);
+  });
+
+  test('a system too slow for the time limit still gets the alarm, and then rest', async () => {
+    const phone = await appOnPhone('android');
+    const create = phone.notifyKit.api.createTriggerNotification;
+    const atOnce = create.getMockImplementation();
+    create.mockImplementation((...values) =>
+      new Promise((resolve) => setTimeout(resolve, 1500)).then(() => atOnce(...values)),
+    );
+    await phone.start('Rice', 300);
+    await phone.wait(MINUTE);
+    create.mockClear();
+    await phone.wait(4 * MINUTE);
+    expect([create.mock.calls, phone.sounded]).toEqual([[], [NOW + 5 * MINUTE]]);
   });
 
   test('opened after zero, it posts nothing new', async () => {
@@ -174,6 +220,31 @@ describe('on iOS', () => {
     expect(phone.appRings()).toBe(true);
   });
 
+  test('while AlarmKit will not list its alarms, notifications stand in', async () => {
+    const phone = await appOnPhone('ios');
+    phone.alarmKit.module.list.mockRejectedValue(new Error('Busy'));
+    await phone.start('Rice', 60);
+    await phone.lock();
+    await phone.wait(MINUTE);
+    expect(phone.systemRings()).toBe(true);
+  });
+
+  test.each(['kitchen', 'alarms'])(
+    'a stopped alarm stays so if a read of %s fails',
+    async (key) => {
+      const { phone, id } = await rungEgg('ios');
+      phone.alarmKit.stop(id);
+      failReads(phone, 1, key);
+      await phone.open();
+      await phone.wait(MINUTE);
+      expect([
+        phone.state().timers,
+        phone.setAppSound.mock.calls,
+        phone.alarmKit.system.rang,
+      ]).toEqual([[], [], [ZERO]]);
+    },
+  );
+
   describe.each(['kill', 'lock'])("after a %s and the system's Stop", (leave) => {
     test.each([
       ['left', undefined],
@@ -209,7 +280,7 @@ describe('on iOS', () => {
       expect([phone.appRings(), phone.systemRings()]).toEqual([true, true]);
       if (where === 'the app') phone.app.timers.move(id, 'stop');
       else phone.alarmKit.stop(id);
-      await phone.wait(500);
+      await phone.wait(1000);
       expect([phone.appRings(), phone.systemRings()]).toEqual([false, false]);
 
       await phone.wait(1000);

@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
-import type { ListedAlert, TimerAlerts } from '../types';
+import type { Alert, ListedAlert, TimerAlerts } from '../types';
 import { type AlarmRecord, alarmRecords } from './alarmRecords';
 import { setUpAlarms } from './alarmSetup';
 import { alarmKitAlarms } from './ios/alarmKitAlarms';
 import { loadNotifyKit } from './nativeModules';
 import { notificationAlarms as fallback } from './notificationAlarms';
 import { mayNotify, permissionStatus } from './permission';
-import type { AlarmBackend } from './types';
+import type { AlarmBackend, Held } from './types';
 
 /** The system refuses a date that has passed, and Android mutes a sound within a second of the last. */
 const LEAD_MS = 1000;
@@ -19,50 +19,53 @@ const ringTime = (fireAt: number) =>
 const loadSystemAlarms = async () =>
   Platform.OS === 'ios' ? alarmKitAlarms : (await loadNotifyKit())?.notifyKitAlarms;
 
-const isLatest = (record: AlarmRecord) => alarmRecords.get(record.timerId) === record;
+function isWanted({ timerId, fireAt, label, body }: Alert) {
+  const latest = alarmRecords.get(timerId);
+  return latest?.fireAt === fireAt && latest.label === label && latest.body === body;
+}
 
-/** Null where no way to ring is allowed. */
-async function replaceAlarm(asked: AlarmRecord, options: { keepsShown: boolean }) {
-  const { timerId, fireAt } = asked;
+/** Sets before it removes, so that a kill halfway leaves an alarm. Null where none is allowed. */
+async function replaceAlarm(alert: Alert) {
   const systemAlarms = await loadSystemAlarms();
   const permission = await permissionStatus();
-  const alarm = { ...asked, mayNotify: await mayNotify(), isWanted: () => isLatest(asked) };
+  const alarm = { ...alert, mayNotify: await mayNotify(), isWanted: () => isWanted(alert) };
   if (alarm.mayNotify) await setUpAlarms();
 
   async function setBy(backend?: AlarmBackend) {
-    const ringsAt = ringTime(fireAt);
+    const ringsAt = ringTime(alert.fireAt);
     const isSet = backend && alarm.isWanted() && (await backend.schedule({ ...alarm, ringsAt }));
     return isSet ? { backend: backend.name, ringsAt, permission } : null;
   }
 
-  await fallback.cancel(timerId, options);
+  let setAs: AlarmRecord['setAs'] = null;
   try {
-    await systemAlarms?.cancel(timerId, options);
-    const setAs = await setBy(systemAlarms);
-    if (setAs) return setAs;
-  } catch (error) {
-    // The fallback may be silent or not allowed, so it only stands in until a retry holds.
-    await setBy(fallback);
-    await systemAlarms?.cancel(timerId, options);
-    throw error;
+    setAs = await setBy(systemAlarms);
+  } finally {
+    // A failure is still thrown: the fallback may be silent, and only stands in until a retry holds.
+    setAs ??= await setBy(fallback);
+    for (const backend of [systemAlarms, fallback]) {
+      if (alarm.isWanted() && backend?.name !== setAs?.backend)
+        await backend?.cancel(alert.timerId);
+    }
   }
-  return setBy(fallback);
+  return setAs;
 }
+
+/** A list that fails must not keep alarms from being set or cancelled. */
+const onTrust = (): Held => ({ timerIds: [], statusOf: () => 'standing' });
 
 /** A phone's alarms, through whichever backend takes them, with a record of each. */
 export const alarms: Pick<TimerAlerts, 'schedule' | 'cancel' | 'list'> = {
   async schedule(timerId, fireAt, label, body) {
-    // An alarm that is only made to sound again keeps its Stop on the lock screen meanwhile.
-    const keepsShown = alarmRecords.get(timerId)?.fireAt === fireAt;
-    const asked = { timerId, fireAt, label, body, setAs: null };
-    alarmRecords.set(timerId, asked);
-    const setAs = await replaceAlarm(asked, { keepsShown }).finally(() => {
+    const alert = { timerId, fireAt, label, body };
+    alarmRecords.set(timerId, { ...alert, setAs: null });
+    const setAs = await replaceAlarm(alert).finally(() => {
       // A call that was overtaken may have spoilt what the later one set.
-      if (!isLatest(asked)) alarmRecords.set(timerId, null);
+      if (!isWanted(alert)) alarmRecords.set(timerId, null);
     });
-    if (!isLatest(asked)) throw new Error('Another call for this timer came between');
-    if (setAs) alarmRecords.set(timerId, { ...asked, setAs });
-    else alarmRecords.delete(timerId);
+    if (!isWanted(alert)) throw new Error('Another call for this timer came between');
+    if (setAs) alarmRecords.set(timerId, { ...alert, setAs });
+    else alarmRecords.remove(timerId);
     return setAs && timerId;
   },
 
@@ -70,31 +73,33 @@ export const alarms: Pick<TimerAlerts, 'schedule' | 'cancel' | 'list'> = {
     alarmRecords.set(timerId, null);
     const systemAlarms = await loadSystemAlarms();
     await Promise.all([systemAlarms?.cancel(timerId), fallback.cancel(timerId)]);
-    alarmRecords.delete(timerId);
+    alarmRecords.remove(timerId);
   },
 
   async list() {
-    await alarmRecords.read();
-    const records = alarmRecords.all();
+    const records = await alarmRecords.all();
     const [permission, inFallback, inSystem] = await Promise.all([
       permissionStatus(),
-      fallback.list(),
-      loadSystemAlarms().then((systemAlarms) => systemAlarms?.list()),
+      fallback.list().catch(onTrust),
+      loadSystemAlarms().then((systemAlarms) => systemAlarms?.list().catch(onTrust)),
     ]);
 
     function listed(timerId: string): ListedAlert {
+      const broken = { timerId, status: 'broken' } as const;
       const record = records.get(timerId);
-      if (!record?.setAs || !isLatest(record)) return { timerId, status: 'broken' };
-      const { setAs, ...alert } = record;
+      if (!record?.setAs || record !== alarmRecords.get(timerId)) return broken;
+      const { setAs, isFromEarlierLaunch, ...alert } = record;
       const held = setAs.backend === fallback.name ? inFallback : inSystem;
       const status = held?.statusOf(timerId, setAs.ringsAt) ?? 'broken';
-      // Also true after a launch, since a force stop clears Android's alarms but not its list of them.
-      const isDoubtful = setAs.permission !== permission && alert.fireAt > Date.now();
-      // Or an alarm that vanished by itself would later pass for a stopped one.
-      if (status === 'broken') alarmRecords.set(timerId, { ...alert, setAs: null });
-      return status === 'broken' || isDoubtful
-        ? { timerId, status: 'broken' }
-        : { ...alert, status };
+      if (status === 'broken') {
+        // Or an alarm that vanished by itself would later pass for a stopped one.
+        alarmRecords.set(timerId, { ...alert, setAs: null });
+        return broken;
+      }
+      // A force stop clears Android's alarms, but not its list of them.
+      const isDoubtful =
+        setAs.permission !== permission || (isFromEarlierLaunch && Platform.OS === 'android');
+      return isDoubtful && alert.fireAt > Date.now() ? broken : { ...alert, status };
     }
 
     const timerIds = [...records.keys(), ...inFallback.timerIds, ...(inSystem?.timerIds ?? [])];

@@ -23,9 +23,6 @@ export const postNotification = (identifier: string, alert: Alert, date: number,
     },
   });
 
-export const dismissNotifications = (ids: string[]) =>
-  Promise.all(ids.map((id) => Notifications.dismissNotificationAsync(id)));
-
 /** The whole alarm wherever the platform's own is absent or refused. */
 export const notificationAlarms = repeatingAlarms({
   name: 'notifications',
@@ -33,7 +30,7 @@ export const notificationAlarms = repeatingAlarms({
   post: (id, alarm, time) => postNotification(id, alarm, time, ALARM_SOUND),
   unschedule: (ids) =>
     Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id))),
-  dismiss: dismissNotifications,
+  dismiss: (ids) => Promise.all(ids.map((id) => Notifications.dismissNotificationAsync(id))),
   pendingIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   shownIds: async () =>

@@ -1,12 +1,14 @@
+import { alarmRecords } from './alarmRecords';
 import type { Alarm, AlarmBackend } from './types';
 
 /** So near its time, a notification may be pending still or shown already. */
 const DELIVERY_MS = 5000;
 
-export const repeatId = (timerId: string, index: number) => `alarm:${timerId}:${index}`;
+export const repeatId = (timerId: string, index: number | 'backstop') =>
+  `alarm:${timerId}:${index}`;
 
 /** Undefined for any other notification, such as a countdown. */
-export const alarmTimerId = (notificationId = '') => /^alarm:(.+):\d+$/.exec(notificationId)?.[1];
+export const alarmTimerId = (notificationId = '') => /^alarm:(.+):\w+$/.exec(notificationId)?.[1];
 
 /** What a notification library must do. */
 interface Notifier {
@@ -19,13 +21,19 @@ interface Notifier {
   shownIds(): Promise<(string | undefined)[]>;
 }
 
+interface RepeatingBackend extends AlarmBackend {
+  /** Leaves on the screen only the repeat that has just come, and none if its alarm was withdrawn. */
+  onDelivered(notificationId?: string): Promise<void>;
+}
+
 /** Alarms made of several notifications: the alert, and one for each repeat. */
-export function repeatingAlarms(notifier: Notifier): AlarmBackend {
+export function repeatingAlarms(notifier: Notifier): RepeatingBackend {
   const repeats = (timerId: string, ringsAt = 0) =>
     notifier.offsetsSec.map((offset, index) => ({
       id: repeatId(timerId, index),
       time: ringsAt + offset * 1000,
     }));
+  const idsOf = (timerId: string) => repeats(timerId).map(({ id }) => id);
 
   return {
     name: notifier.name,
@@ -33,18 +41,26 @@ export function repeatingAlarms(notifier: Notifier): AlarmBackend {
     async schedule(alarm) {
       if (!alarm.mayNotify) return false;
       const all = repeats(alarm.timerId, alarm.ringsAt);
-      // One at a time and the alert first, so that an app killed halfway still rings at zero.
+      // An alarm that is only made to sound again keeps its Stop on the lock screen meanwhile.
+      if (alarm.fireAt > Date.now()) await notifier.dismiss(idsOf(alarm.timerId));
+      // Each replaces the one of its id. The alert goes first, in case the app is killed halfway.
       for (const [index, { id, time }] of all.entries()) {
         if (alarm.isWanted()) await notifier.post(id, alarm, time, all[index + 1]?.time);
       }
       return true;
     },
 
-    async cancel(timerId, options) {
-      const ids = repeats(timerId).map(({ id }) => id);
+    async cancel(timerId) {
       // The pending ones go first, or one could be delivered after the dismissal.
-      await notifier.unschedule(ids);
-      if (!options?.keepsShown) await notifier.dismiss(ids);
+      await notifier.unschedule(idsOf(timerId));
+      await notifier.dismiss(idsOf(timerId));
+    },
+
+    async onDelivered(notificationId) {
+      const timerId = alarmTimerId(notificationId);
+      if (!timerId) return;
+      const kept = alarmRecords.isWithdrawn(timerId) ? null : notificationId;
+      await notifier.dismiss(idsOf(timerId).filter((id) => id !== kept)).catch(() => {});
     },
 
     async list() {

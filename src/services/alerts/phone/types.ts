@@ -20,9 +20,9 @@ export interface Held {
 /** One way to make a phone ring. It remembers nothing. */
 export interface AlarmBackend {
   name: (typeof BACKEND_NAMES)[number];
-  /** False where this way is not allowed. The timer's last alarm has been cancelled first. */
+  /** Replaces the timer's last alarm. False where this way is not allowed. */
   schedule(alarm: Alarm): Promise<boolean>;
-  cancel(timerId: string, options?: { keepsShown: boolean }): Promise<void>;
+  cancel(timerId: string): Promise<void>;
   list(): Promise<Held>;
 }
 

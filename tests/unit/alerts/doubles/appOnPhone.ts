@@ -102,8 +102,11 @@ export async function appOnPhone(os, prepare = (_phone) => {}) {
     /** A button on a timer's notification. On iOS it opens the app, and on Android it does not. */
     async press(title, timerId) {
       if (os === 'ios') {
-        void system.press(title, timerId);
-        return phone.open();
+        // The less kind of the two orders in which iOS could tell the app.
+        const tell = system.notifications.take(system.buttonId(title), timerId);
+        await phone.open();
+        void tell();
+        return settle();
       }
       if (!process) await load();
       tasks++;

@@ -123,19 +123,23 @@ export function fakeNotifications(os: Os, speaker) {
     clearLastNotificationResponse: () => void (lastTap = null),
   } satisfies Partial<typeof Real>;
 
+  /** Presses the newest notification, or one of its buttons. Returns the telling of the app. */
+  function take(actionIdentifier = 'expo.modules.notifications.actions.DEFAULT', timerId = '') {
+    const newest = [...system.shown.values()].findLast(({ identifier }) =>
+      identifier.includes(timerId),
+    );
+    if (!newest) throw new Error('No notification is shown');
+    dismiss(newest.identifier);
+    return () => {
+      lastTap = { actionIdentifier, notification: toNotification(newest) };
+      return tapListener?.(lastTap);
+    };
+  }
+
   return {
     system,
     module,
-    /** Presses the newest notification, or one of its buttons. */
-    tap(actionIdentifier = 'expo.modules.notifications.actions.DEFAULT', timerId = '') {
-      const newest = [...system.shown.values()].findLast(({ identifier }) =>
-        identifier.includes(timerId),
-      );
-      if (!newest) throw new Error('No notification is shown');
-      lastTap = { actionIdentifier, notification: toNotification(newest) };
-      dismiss(newest.identifier);
-      return tapListener?.(lastTap);
-    },
+    take,
     detach() {
       handler = null;
       tapListener = undefined;

@@ -46,6 +46,7 @@ export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], 
     system.pending.delete(id);
     system.shown.set(id, notification);
     speaker.play(id, android.loopSound ? Infinity : 29_000);
+    void send('DELIVERED', id);
     if (!android.timeoutAfter) return;
     setTimeout(() => {
       if (system.shown.get(id) !== notification) return;
@@ -115,6 +116,7 @@ export function fakeNotifyKit(isAllowed: () => boolean, others: () => string[], 
       return { ...enums, ...androidEnums, ...triggerEnums, default: api };
     },
     send,
+    deliver,
     /** Presses the button with this title on the newest notification, or else the notification. */
     press(title?: string, timerId = '') {
       const { id, android } = [...system.shown.values()].findLast((each) =>

@@ -96,8 +96,14 @@ export function fakePhone(os: Os, { bare = false } = {}) {
     return timerAlerts;
   }
 
+  function buttonId(title?: string) {
+    const [, buttons] = notifications.module.setNotificationCategoryAsync.mock.lastCall;
+    return buttons.find(({ buttonTitle }) => buttonTitle === title)?.identifier;
+  }
+
   const { system } = notifications;
   return {
+    buttonId,
     launch,
     kill: notifications.detach,
     system,
@@ -121,11 +127,7 @@ export function fakePhone(os: Os, { bare = false } = {}) {
     /** Presses the button with this title on the newest alert, or else the alert. */
     async press(title?: string, timerId?: string) {
       if (notifyKit.system.shown.size > 0) return notifyKit.press(title, timerId);
-      const [, buttons] = notifications.module.setNotificationCategoryAsync.mock.lastCall;
-      await notifications.tap(
-        buttons.find(({ buttonTitle }) => buttonTitle === title)?.identifier,
-        timerId,
-      );
+      await notifications.take(buttonId(title), timerId)();
     },
   };
 }

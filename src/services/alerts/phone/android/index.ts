@@ -7,9 +7,10 @@ import { reportResponse } from '../../responses';
 import { alarmButton } from '../alarmSetup';
 import { alarmTimerId } from '../repeatingAlarms';
 import { countdownTimerId } from './countdownNotifications';
+import { notifyKitAlarms } from './notifyKitAlarms';
 
 export { countdownNotifications } from './countdownNotifications';
-export { notifyKitAlarms } from './notifyKitAlarms';
+export { notifyKitAlarms };
 
 async function report(notificationId: string | undefined, pressActionId?: string) {
   const timerId = alarmTimerId(notificationId) ?? countdownTimerId(notificationId);
@@ -18,6 +19,7 @@ async function report(notificationId: string | undefined, pressActionId?: string
 
 /** A dismissal is not Stop: a repeat that times out can report one too. */
 async function onEvent({ type, detail }: Event) {
+  if (type === EventType.DELIVERED) await notifyKitAlarms.onDelivered(detail.notification?.id);
   if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
     await report(detail.notification?.id, detail.pressAction?.id);
   }

@@ -1,3 +1,4 @@
+import * as Notifications from 'expo-notifications';
 import { t } from '@/i18n';
 import { BACKSTOP_SOUND } from '../alarmSetup';
 import { postNotification } from '../notificationAlarms';
@@ -8,22 +9,34 @@ import { alarmKit } from './alarmKit';
 /** An alarm that has left the list sooner than this was dropped by the system, not by the cook. */
 const QUICKEST_STOP_MS = 2000;
 
-/** One system alarm for each timer. `notificationAlarms.cancel` is what removes a backstop. */
+const backstopId = (timerId: string) => repeatId(timerId, 'backstop');
+
+async function removeBackstop(timerId: string) {
+  await Notifications.cancelScheduledNotificationAsync(backstopId(timerId));
+  await Notifications.dismissNotificationAsync(backstopId(timerId));
+}
+
+async function cancel(timerId: string) {
+  await Promise.all([alarmKit.cancel(timerId), removeBackstop(timerId)]);
+}
+
+/** One system alarm for each timer. */
 export const alarmKitAlarms: AlarmBackend = {
   name: 'alarmKit',
 
   async schedule(alarm) {
     const { timerId, ringsAt, label } = alarm;
+    await cancel(timerId);
     const isSet = await alarmKit.schedule(timerId, ringsAt, label, t('timers.moves.stop'));
     // AlarmKit can ring late, and has no +1 min. One notification at zero covers both, but is
     // not worth giving up the alarm for.
     if (isSet && alarm.mayNotify && alarm.isWanted()) {
-      await postNotification(repeatId(timerId, 0), alarm, ringsAt, BACKSTOP_SOUND).catch(() => {});
+      await postNotification(backstopId(timerId), alarm, ringsAt, BACKSTOP_SOUND).catch(() => {});
     }
     return isSet;
   },
 
-  cancel: alarmKit.cancel,
+  cancel,
 
   async list() {
     const now = Date.now();
