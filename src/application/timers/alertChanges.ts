@@ -12,8 +12,7 @@ export function alertChanges(
     found.timerId === alert.timerId &&
     found.status !== 'broken' &&
     found.fireAt === alert.fireAt &&
-    // New words are no reason to interrupt a ring.
-    (rings(alert) || (found.label === alert.label && found.body === alert.body));
+    (found.status === 'stopped' || (found.label === alert.label && found.body === alert.body));
 
   const kept = wanted.filter((alert) => listed.some((found) => serves(found, alert)));
   const endsARing = listed.some(

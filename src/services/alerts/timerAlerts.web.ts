@@ -24,17 +24,19 @@ function forget(timerId: string): void {
   standing.delete(timerId);
 }
 
-function notifyIfHidden({ timerId, label: title, body }: Alert): void {
-  if (!document.hidden) return;
+function notifyIfUnnoticed({ timerId, label: title, body }: Alert): void {
+  // After a load, a page may make no sound until it is touched.
+  const isMuted = navigator.userActivation?.hasBeenActive === false;
+  if (!document.hidden && !isMuted) return;
   const stillWanted = () => standing.has(timerId);
-  // The page's own sound rings either way, and the next repeat tries again.
+  // The next repeat tries again.
   showNotification({ timerId, title, body }, stillWanted).catch(() => {});
 }
 
 /** Shows the alert once for all the times that have passed, and waits for the next. */
 function catchUp(alert: TabAlert): void {
   const now = Date.now();
-  if (alert.times.some((time) => time <= now)) notifyIfHidden(alert);
+  if (alert.times.some((time) => time <= now)) notifyIfUnnoticed(alert);
   alert.times = alert.times.filter((time) => time > now);
   clearTimeout(alert.timeout);
   const [next] = alert.times;
@@ -52,11 +54,15 @@ export const timerAlerts: TimerAlerts = {
   async schedule(timerId, fireAt, label, body) {
     forget(timerId);
     if (permission() !== 'granted') return null;
-    const first = Math.max(fireAt, Date.now());
-    const times = ALERT_OFFSETS_SEC.map((offset) => first + offset * 1000);
+    const now = Date.now();
+    // A timer that is past zero is ringing in the page already, and needs only the repeats.
+    const times = ALERT_OFFSETS_SEC.map((offset) => Math.max(fireAt, now) + offset * 1000).filter(
+      (time) => time > now,
+    );
     const alert = { timerId, fireAt, label, body, times };
     standing.set(timerId, alert);
     catchUp(alert);
+    await closeNotification(timerId);
     return timerId;
   },
 

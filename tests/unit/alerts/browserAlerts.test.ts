@@ -85,6 +85,14 @@ describe.each([
     ]);
   });
 
+  test('more time closes it', async () => {
+    const { alerts, tray } = await openTab({ needsWorker });
+    await scheduleEggs(alerts);
+    await advanceTo(ENDS_AT);
+    await scheduleEggs(alerts, ENDS_AT + 60_000);
+    expect(tray.size).toBe(0);
+  });
+
   test('cancelling closes it and ends the repeats', async () => {
     const { alerts, tray, shownAt } = await openTab({ needsWorker });
     const id = String(await scheduleEggs(alerts));
@@ -138,6 +146,18 @@ test('a visible tab shows nothing', async () => {
   await scheduleEggs(alerts);
   await advanceTo(MUCH_LATER);
   expect(shownAt).toEqual([]);
+});
+
+test.each([
+  ['before zero', ENDS_AT, withRepeats(ENDS_AT)],
+  ['after zero', NOW - 300_000, withRepeats(NOW).slice(1)],
+])('a visible tab that was loaded %s, and may make no sound, notifies', async (_, end, times) => {
+  const { alerts, document, shownAt } = await openTab();
+  document.hidden = false;
+  vi.stubGlobal('navigator', { userActivation: { hasBeenActive: false } });
+  await scheduleEggs(alerts, end);
+  await advanceTo(MUCH_LATER);
+  expect(shownAt).toEqual(times);
 });
 
 test('scheduling again replaces the alert', async () => {

@@ -245,7 +245,7 @@ async function checkSystemOnceSettled(world) {
   const ends = alerts.map(({ timerId, fireAt }) => [timerId, fireAt]);
   const wanted = inState('running', 'ringing').map(([id, { end }]) => [id, end]);
   if (system.permission !== 'denied') assert.deepEqual(ends.sort(), wanted.sort());
-  for (const { timerId, label } of alerts.filter(({ fireAt }) => fireAt > phone.clock.now())) {
+  for (const { timerId, label } of alerts) {
     const timer = phone.timers().find(({ id }) => id === timerId);
     if (timer.label.startsWith('Pan')) assert.ok(label.startsWith(timer.label));
   }
