@@ -97,6 +97,7 @@ export const foodSchema: v.GenericSchema<Food> = v.strictObject({
   aisle: v.nullable(v.picklist(AISLES)),
   shopName: v.optional(text),
   countedAs: v.optional(v.pipe(v.array(text), v.length(2))),
+  cookedFrom: v.optional(v.strictObject({ food: foodId, yields: positive })),
   boughtAs: v.optional(
     v.strictObject({ food: foodId, yields: positive, unit: v.picklist(BASE_UNITS), shared: flag }),
   ),

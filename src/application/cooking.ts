@@ -12,13 +12,17 @@ import type { StepTimer } from '@/domain/scaling/scaleRecipe';
 import { isRinging } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Context } from './context';
-import { dishRoute, moveTo } from './dishes';
+import { changeDish, dishRoute, moveTo } from './dishes';
 import type { SavedState } from './saved/state';
 import { finishDish, withoutIceBath } from './timers/changes';
 import type { NextStep } from './timers/followUp';
 import { ICE_BATH_STOP, stepPlan } from './timers/plans';
 import type { TimerActions } from './timers/timerActions';
 import { stopText } from './timers/wording';
+
+const watchDish =
+  (recipeId: string) =>
+  ({ dishes }: SavedState) => ({ ...dishes[recipeId], touchedAt: null });
 
 /** What moves a cook along a dish's route. */
 export function createCooking(
@@ -35,13 +39,33 @@ export function createCooking(
       action: 'jump',
       timers: [],
       dishes: { [recipeId]: dish },
-      watches: ({ dishes }) => ({ ...dishes[recipeId], touchedAt: null }),
+      watches: watchDish(recipeId),
       message: () => t('recipe.skipped', { stop: stopText(skipped), action: skipped.action }),
     });
   }
 
   return {
     goTo,
+
+    /** For another dish's spare whites or yolks. One that is being cooked keeps what is in its bowl. */
+    scaleToSpare(recipeId: string, servings: number) {
+      const dish = current().dishes[recipeId];
+      if (dish?.place || dish?.servings === servings) return;
+      const scale = () => saved.update(changeDish(recipeId, clock.now(), () => ({ servings })));
+      if (!dish?.onShoppingList) return scale();
+      undo.offer(scale, {
+        action: 'scale',
+        timers: [],
+        dishes: { [recipeId]: dish },
+        watches: watchDish(recipeId),
+        message: () =>
+          t('shopping.recounted', {
+            title: recipeTitle(recipeId),
+            now: servings,
+            was: dish.servings,
+          }),
+      });
+    },
 
     /** Goes to the following stop, and stops the alarm of the one that is left. */
     nextStep(recipeId: string) {

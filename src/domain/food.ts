@@ -20,7 +20,7 @@ export const FOOD_KINDS = [
   'water',
 ] as const;
 
-export const SOLD_AS = ['stick', 'can', 'whole'] as const;
+export const SOLD_AS = ['stick', 'can', 'whole', 'weight'] as const;
 
 /** In the order of a walk round a shop. */
 export const AISLES = [
@@ -62,7 +62,7 @@ export interface Food {
   liquid?: boolean;
   /** Lets a weight be given in cups, and many spoonfuls in grams. */
   gramsPerCup?: number;
-  /** US butter comes in sticks and tomatoes in cans; nobody halves a `whole` garlic clove. */
+  /** US butter comes in sticks, tomatoes in cans and cheese by weight; nobody halves a `whole` clove. */
   soldAs?: (typeof SOLD_AS)[number];
   /** Null for tap water, which nobody buys. */
   aisle: Aisle | null;
@@ -71,4 +71,6 @@ export interface Food {
   /** One and several pieces of it, on the shopping list. */
   countedAs?: string[];
   boughtAs?: BoughtAs;
+  /** It is bought uncooked, as `food`, of which a gram `yields` so many. */
+  cookedFrom?: { food: string; yields: number };
 }

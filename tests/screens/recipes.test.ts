@@ -86,6 +86,16 @@ test('spare whites open the meringues for that many, unless those are being made
   expect(cook.reads()).toContain('6 egg whites, at room temperature');
 });
 
+test('spare whites that change a dish on the shopping list say so, with Undo', async () => {
+  const cook = await launch({ path: '/recipes/meringues' });
+  for (const name of ['More servings', 'Add to shopping list']) await cook.tap(name);
+  await cook.open('/recipes/hollandaise');
+  for (const name of ['Fewer servings', 'Leaves 1 white']) await cook.tap(name);
+  expect(cook.reads()).toContain('Your shopping list now has Meringues for 1, not 3.');
+  await cook.tap('Undo');
+  expect(cook.reads()).toContain('3 egg whites, at room temperature');
+});
+
 test('the switch in Settings rewords an open recipe, which is then shared whole', async () => {
   const cook = await launch({ path: '/recipes/french-omelette' });
   for (let taps = 0; taps < 5; taps++) await cook.tap('More servings');

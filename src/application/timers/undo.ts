@@ -8,7 +8,7 @@ import type { CheckRoom } from './limit';
 import type { Ticker } from './ticker';
 
 interface Undoable {
-  action: 'restart' | 'close' | 'stopCooking' | 'jump';
+  action: 'restart' | 'close' | 'stopCooking' | 'jump' | 'scale';
   /** What it brings back. Any other change to these timers withdraws it. */
   timers: Timer[];
   dishes?: Record<string, Dish>;

@@ -1,20 +1,18 @@
 import type { ScaledStep } from './scaleRecipe';
-import { plainText, type Span } from './spans';
+import { plainText } from './spans';
 
 export interface Passage {
   /** The rounds that it stands for. Left out for steps that are done once. */
   rounds?: { first: number; last: number; total: number };
-  steps: (ScaledStep & { text: Span[] })[];
+  steps: ScaledStep[];
 }
-
-const inFull = (step: ScaledStep) => ({ ...step, text: step.detailed });
 
 /**
  * The steps for reading from top to bottom, where there is no Next step. Rounds that read alike are
- * one passage, and a step that is as it was in the round before has its compact text.
+ * one passage.
  */
 export function writtenSteps(stepsIn: (round: number) => ScaledStep[]): Passage[] {
-  const all = stepsIn(1).map(inFull);
+  const all = stepsIn(1);
   const isRepeated = ({ rounds }: ScaledStep) => rounds.count > 1;
   const total = all.find(isRepeated)?.rounds.count;
   if (!total) return [{ steps: all }];
@@ -24,11 +22,7 @@ export function writtenSteps(stepsIn: (round: number) => ScaledStep[]): Passage[
     const before = passages.at(-1);
     const isAsBefore = ({ detailed }: ScaledStep, index: number) =>
       plainText(detailed) === plainText(before?.steps[index]?.detailed ?? []);
-    const steps = stepsIn(round)
-      .filter(isRepeated)
-      .map((step, index) =>
-        isAsBefore(step, index) ? { ...step, text: step.compact } : inFull(step),
-      );
+    const steps = stepsIn(round).filter(isRepeated);
     if (before && steps.every(isAsBefore)) before.rounds.last = round;
     else passages.push({ rounds: { first: round, last: round, total }, steps });
   }

@@ -4,11 +4,12 @@ import { collectNames, type Book } from './names';
 import { only, phrasesOf, textOf, type Phrase } from './phrases';
 import { readQuery, withoutHalfTyped, type Query } from './query';
 import { foodsOf, namesRefusedBy, refusedOf } from './refusals';
+import type { TimeLimit } from './timeLimit';
 
 /** What the cook must be told about how a query was read. */
 export type Note =
   | { about: 'typo'; typed: string; searched: string }
-  | { about: 'time'; minutes: number }
+  | ({ about: 'time' } & TimeLimit)
   | { about: 'leftOut'; foods: string[] }
   | { about: 'cannotTell'; typed: string };
 
@@ -24,7 +25,7 @@ const NO_ANSWER: Answer = { matches: [], notes: [] };
 export function createSearch(book: Book): (typed: string) => Answer {
   const index = indexNames(collectNames(book));
 
-  function answer({ items, maxMinutes }: Query, lookUp: LookUp): Answer {
+  function answer({ items, time }: Query, lookUp: LookUp): Answer {
     const choices: Phrase[][][] = [];
     const refusals = [];
     for (const { words, joint, refusal } of items) {
@@ -45,14 +46,14 @@ export function createSearch(book: Book): (typed: string) => Answer {
 
     const leftOut = refusals.flat();
     const ids = book.recipes
-      .filter(({ totalMinutes }) => totalMinutes <= (maxMinutes ?? Infinity))
+      .filter(({ totalMinutes }) => !time || time.isOver === totalMinutes > time.minutes)
       .map(({ id }) => id)
       .filter((id) => !leftOut.some(({ recipeIds }) => recipeIds.has(id)));
     const matches = (choices.length > 0 ? choices : [[]])
       .flatMap((choice) => matchesOf(choice, ids))
       .filter((match, at, all) => all.findIndex(({ id }) => id === match.id) === at);
     const notes: Note[] = [];
-    if (maxMinutes !== null) notes.push({ about: 'time', minutes: maxMinutes });
+    if (time) notes.push({ about: 'time', ...time });
     if (refusals.length > 0) notes.push({ about: 'leftOut', foods: foodsOf(leftOut) });
     return { matches, notes };
   }

@@ -1,6 +1,6 @@
 import type { Hit, Hits, LookUp } from './nameIndex';
 import { isFood, type Name } from './names';
-import { OWN_PLURALS, QUALIFIERS } from './words';
+import { COMPOUNDS, OWN_PLURALS, QUALIFIERS } from './words';
 
 /** Neighbouring words that name one thing, with the names that hold them all. */
 export interface Phrase {
@@ -43,7 +43,8 @@ export function phrasesOf(words: string[], lookUp: LookUp): Phrase[] {
   for (const word of words) {
     const next = { words: [word], hits: lookUp(word) };
     const longer = joined([...phrases.slice(-1), next]);
-    if (only(longer.hits, isFood).size > 0) phrases.splice(-1, 1, longer);
+    if (only(longer.hits, isFood).size > 0 || COMPOUNDS.test(textOf(longer)))
+      phrases.splice(-1, 1, longer);
     else phrases.push(next);
   }
   // "Smoked" adds nothing to ham, but "medium" is part of "medium-boiled eggs".

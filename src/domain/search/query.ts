@@ -1,5 +1,5 @@
 import { MAX_QUERY_LENGTH } from './filters';
-import { takeTimeLimit } from './timeLimit';
+import { takeTimeLimit, type TimeLimit } from './timeLimit';
 import { counts, JOINING, LISTING, plain, SKIPPED, split } from './words';
 
 /** One of the things that a query lists: "red pepper and feta" has two. */
@@ -13,7 +13,7 @@ export interface Item {
 
 export interface Query {
   items: Item[];
-  maxMinutes: number | null;
+  time: TimeLimit | null;
 }
 
 // The many ways to refuse a food all become "no X" or "X free".
@@ -25,6 +25,7 @@ const WAYS_TO_REFUSE = [
 ];
 const NO = new RegExp(`\\b(?:${WAYS_TO_REFUSE.join('|')})\\b`, 'g');
 const FREE = /free\b|\b(?:allerg|intoleran)\w*/g;
+const ALLERGY = /allerg|intoleran/;
 const LESS = /\b(\w{3,})less\b/g;
 
 const withPlainRefusals = (text: string) =>
@@ -32,6 +33,7 @@ const withPlainRefusals = (text: string) =>
     .replace(/\bfree[ -]?(?:range\b|r(?:an?|ang)?$)/g, ' ')
     .replace(/\bleft[ -]over/g, 'leftover')
     .replace(/\bvegan\b/g, 'no egg')
+    .replace(/\b(?:cows )?milk\b/g, (milk) => (ALLERGY.test(text) ? 'dairy' : milk))
     .replace(MINUS, ' no ')
     .replace(NO, ' no ')
     .replace(FREE, ' free ')
@@ -61,8 +63,8 @@ function itemsOf(words: string[]): Item[] {
   );
   return items
     .map((item) =>
-      // "Not raw" must not pass for no refusal at all.
-      item.refusal === 'after' && !item.words.some(counts)
+      // "Not frozen" must not pass for no refusal at all, nor "no raw egg" for "no egg".
+      item.refusal === 'after' && (!item.words.some(counts) || item.words[0] === 'raw')
         ? item
         : { ...item, words: item.words.filter(counts) },
     )
@@ -73,8 +75,8 @@ function itemsOf(words: string[]): Item[] {
 export function readQuery(typed: string): Query | null {
   const text = plain(typed.trimStart().slice(0, MAX_QUERY_LENGTH)).replace(/\s+/g, ' ').trim();
   if (split(text).length === 0) return null;
-  const { rest, maxMinutes } = takeTimeLimit(text);
-  return { items: itemsOf(split(withPlainRefusals(rest))), maxMinutes };
+  const { rest, time } = takeTimeLimit(text);
+  return { items: itemsOf(split(withPlainRefusals(rest))), time };
 }
 
 // Not the describing words, whose beginnings can be foods: "cream", "chop".

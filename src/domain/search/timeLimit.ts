@@ -13,24 +13,30 @@ const NUMBERS = new Map(
   }),
 );
 
-const AT_MOST = '(?:under|within|less than|up to|no more than|max)';
+const AT_MOST =
+  '(?:under|within|less than|up to|(?:not?|nothing) (?:more than|longer than|over)|max)';
+const OVER = 'over|more than|longer than';
 const NUMBER = `\\d+(?:\\.\\d+)?|(?:${[...NUMBERS.keys()].join('|')})\\b`;
 const HOURS = 'h|hrs?|hours?';
 // With every beginning of the word, so that the list holds still while it is typed.
 const MINUTES = 'm|mi|mins?|minu|minuts?|minutes?';
 const TIME = new RegExp(
-  `\\b(?:${AT_MOST} )?(${NUMBER})[ -]?(?:(${HOURS})(?: ?(\\d+) ?(?:${MINUTES})?)?|${MINUTES})\\b(?: or less| max)?`,
+  `\\b(?:${AT_MOST} |(${OVER}) )?(${NUMBER})[ -]?(?:(${HOURS})(?: ?(\\d+) ?(?:${MINUTES})?)?|${MINUTES})\\b(?: or less| max)?`,
 );
 const NO_UNIT = new RegExp(`\\b(?:${AT_MOST}|in) \\d+$`);
 
+export interface TimeLimit {
+  minutes: number;
+  /** The dishes that take longer are wanted. */
+  isOver: boolean;
+}
+
 /** Takes "15 min" or "under an hour" out of a text. */
-export function takeTimeLimit(text: string): { rest: string; maxMinutes: number | null } {
+export function takeTimeLimit(text: string): { rest: string; time: TimeLimit | null } {
   const withUnit = text.replace(NO_UNIT, '$& min').replace(/\b1[/⁄]2(?= ?h)/, '0.5');
-  const [time, number = '', hours, moreMinutes = 0] = TIME.exec(withUnit) ?? [];
-  if (!time) return { rest: text, maxMinutes: null };
+  const [typed, over, number = '', hours, moreMinutes = 0] = TIME.exec(withUnit) ?? [];
+  if (!typed) return { rest: text, time: null };
   const amount = NUMBERS.get(number) ?? Number(number);
-  return {
-    rest: withUnit.replace(time, ' with '),
-    maxMinutes: Math.round(hours ? amount * 60 + Number(moreMinutes) : amount),
-  };
+  const minutes = Math.round(hours ? amount * 60 + Number(moreMinutes) : amount);
+  return { rest: withUnit.replace(typed, ' with '), time: { minutes, isOver: !!over } };
 }

@@ -11,7 +11,8 @@ export const JOINING = [...LISTING, ...listed('with w using but in on for')];
 const SMALL_TALK = `a an the of to at up all how what that is are i im ive my me some any more too
   just only can do has have got ran want like eat use make made cook contain contains containing
   please pls something anything everything idea ideas recipe recipes dish dishes meal meals food
-  product products style`;
+  product products style son daughter child kid kids wife husband partner friend guest guests he she
+  we they who`;
 const DESCRIBING = `best good perfect classic creamy homemade ready added fresh leftover leftovers
   spare old cooked raw frozen ripe stale organic large big small chopped diced sliced grated
   shredded peeled melted boneless skinless`;
@@ -25,6 +26,10 @@ export const QUALIFIERS = listed(`tinned canned dried smoked ground minced crush
 
 /** After a food these name one product: "garlic powder" is not garlic and chilli powder. */
 export const PRODUCTS = listed('sauce oil powder juice flour seed seeds vinegar stock broth syrup');
+
+/** One food each, though both words are foods that a cook might list side by side. */
+export const COMPOUNDS =
+  /^(?:cream cheese|(?:soya?|rice) milk|garlic (?:bread|butter)|(?:garlic|celery|onion) salt|salad cream)$/;
 
 /** Plurals that are another food than their singular. */
 export const OWN_PLURALS = listed('peppers greens');

@@ -6,7 +6,7 @@ import type { Measures } from '../scaling/options';
 import { lineContext, rewordFor, type Tables } from '../scaling/scaleRecipe';
 import { isCoveredBy } from '../scaling/ticks';
 import { purchaseOf, type Purchase } from './purchase';
-import type { Need } from './sum';
+import { uncooked, type Need } from './sum';
 
 export interface ListedDish extends Pick<Dish, 'servings' | 'bought'> {
   recipe: Recipe;
@@ -36,9 +36,10 @@ export function shoppingList(
   const needsOf = (foodId: string, recipe: Recipe, servings?: number): Need[] =>
     recipe.ingredients.flatMap((ingredient) => {
       const food = tables.foods[ingredient.food];
-      if (!servings || !food || (food.boughtAs?.food ?? ingredient.food) !== foodId) return [];
+      if (!servings || !food || (food.boughtAs ?? food.cookedFrom ?? ingredient).food !== foodId)
+        return [];
       const line = scaleIngredient(ingredient, lineContext(tables, recipe, { servings, measures }));
-      return { ingredient, food, line };
+      return uncooked({ ingredient, food, line }, tables.foods, measures);
     });
 
   function lineOf([foodId, food]: [string, Food]): ShoppingLine | [] {

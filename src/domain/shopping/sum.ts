@@ -72,11 +72,26 @@ function atLeast(total: number, ingredient: Ingredient, food: Food, measures: Me
   }
 }
 
+const weighed: typeof atLeast = (grams, ingredient, food, measures) =>
+  atLeast(grams, { ...ingredient, unit: 'g', garnish: false }, food, measures);
+
+/** Cooked rice becomes the dry rice that makes it. Any other need stays as it is. */
+export function uncooked(need: Need, foods: Record<string, Food>, measures: Measures): Need {
+  const from = need.food.cookedFrom;
+  const food = from && foods[from.food];
+  if (!food) return need;
+  const ingredient = { ...need.ingredient, food: from.food, unit: 'g' } as const;
+  const { text, value } = weighed(totalOf([need]) / from.yields, ingredient, food, measures);
+  return { ingredient, food, line: { ...need.line, amount: text, quantity: value } };
+}
+
 /** For needs of one food and base unit, which is the unit of the result's value. */
 export function sumOf(needs: Needs, measures: Measures): Measure {
   const [{ ingredient, food, line }, ...others] = needs;
   const total = totalOf(needs);
   if (food.soldAs === 'can') return inWholeTins(total, measures);
+  if (food.soldAs === 'weight')
+    return weighed(total, ingredient, { ...food, gramsPerCup: undefined }, measures);
   if (others.length === 0)
     return { text: line.amount, value: line.quantity * sizeOf(ingredient.unit, food) };
   const isUsed = (unit: Unit) => needs.some((need) => need.ingredient.unit === unit);

@@ -42,6 +42,7 @@ export const recipes = {
   },
   typo: 'Searched for “{{searched}}” instead of “{{typed}}”.',
   timeLimit: 'Ready in {{minutes}} min or less.',
+  timeOver: 'These take over {{minutes}} min.',
   leftOut: 'Left out: dishes that list {{foods}}.',
   noneLeftOut: 'No dish lists that.',
   otherDairy: 'For no butter or cheese either, type “dairy-free”.',

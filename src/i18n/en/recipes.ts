@@ -30,6 +30,7 @@ export const recipe = {
   },
   iHaveEggs: 'I have … eggs',
   eggsAtHand: 'Eggs I have',
+  eggCount: 'The egg count',
   eggsHint: 'The servings follow the eggs that you have.',
   eggsEnough_one: 'Enough for {{count}} serving. Uses {{used}}, {{left}} left.',
   eggsEnough_other: 'Enough for {{count}} servings. Uses {{used}}, {{left}} left.',

@@ -16,7 +16,7 @@ function interpret(recipe: Recipe, typed: string): Answer {
   if (typed.trim() === '') return { hint: t('recipe.eggsHint') };
   const eggs = parseNumber(typed, { unit: /eggs?$/i, thousands: true });
   if (!eggs.ok)
-    return { error: t(`input.${eggs.fault}`, { field: t('recipe.eggsAtHand'), example: '6' }) };
+    return { error: t(`input.${eggs.fault}`, { field: t('recipe.eggCount'), example: '6' }) };
   if (!Number.isInteger(eggs.value)) return { error: t('recipe.eggsNotWhole') };
   const servings = servingsForEggs(recipe, eggs.value);
   const used = eggsNeeded(recipe, servings ?? 1);

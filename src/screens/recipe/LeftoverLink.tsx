@@ -9,9 +9,7 @@ import { leftoverText } from './recipeWords';
 function openFor({ recipeId, count }: Leftover) {
   const recipe = findRecipe(recipeId);
   const servings = recipe && servingsForEggs(recipe, count);
-  // A dish that is being cooked keeps the amounts that are already in the bowl.
-  const isCooking = !!kitchen.saved.getState().dishes[recipeId]?.place;
-  if (servings && !isCooking) kitchen.dishes.setServings(recipeId, servings);
+  if (servings) kitchen.cooking.scaleToSpare(recipeId, servings);
   openRecipe(recipeId);
 }
 

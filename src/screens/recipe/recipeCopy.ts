@@ -62,8 +62,8 @@ function roundsHeading({ rounds }: Passage, index: number) {
 const stepsOf = (recipe: Recipe, choices: Choices) =>
   writtenSteps((round) => scaledFor(recipe, choices, round).steps).flatMap((passage, index) => [
     ...block('subheading', roundsHeading(passage, index)),
-    ...passage.steps.flatMap(({ order, text, choosesDoneness }): Block[] => [
-      { kind: 'paragraph', spans: [{ text: `${order}. ` }, ...text] },
+    ...passage.steps.flatMap(({ order, detailed, choosesDoneness }): Block[] => [
+      { kind: 'paragraph', spans: [{ text: `${order}. ` }, ...detailed] },
       ...block('paragraph', choosesDoneness && boilingTimes(choices)),
     ]),
   ]);

@@ -49,7 +49,7 @@ export function noteText(note: Note, measures: Measures) {
     case 'typo':
       return t('recipes.typo', { typed: note.typed, searched: note.searched });
     case 'time':
-      return t('recipes.timeLimit', { minutes: note.minutes });
+      return t(note.isOver ? 'recipes.timeOver' : 'recipes.timeLimit', { minutes: note.minutes });
     case 'cannotTell':
       return t('recipes.cannotTell', { typed: note.typed });
     case 'leftOut': {

@@ -15,7 +15,10 @@ export function lineText({ name, amounts, includes, uses }: ShoppingLine) {
   if (amounts.length === 0)
     return { words: [{ text: allUses ? `${name}, ${allUses}` : name }], note: null };
   const notes = [
-    includes.length > 0 && t('shopping.includes', { amounts: plainText(sideBySide(includes)) }),
+    includes.length > 0 &&
+      t('shopping.includes', {
+        amounts: includes.map(({ amount, name }) => `${amount} ${name}`).join(', '),
+      }),
     allUses && t('shopping.extra', { uses: allUses }),
   ];
   return { words: sideBySide(amounts), note: notes.filter(Boolean).join('. ') || null };

@@ -105,6 +105,7 @@ test.each([
   ['15 minute meals', 15],
   ['ready in 20', 20],
   ['under 25', 25],
+  ['nothing over 25 min', 25],
   ['no more than ten minutes', 10],
   ['45 mins or less', 45],
   ['half an hour', 30],
@@ -118,6 +119,17 @@ test.each([
 });
 
 test.each([
+  ['over 30 min', 30],
+  ['more than 1 hour', 60],
+])('%j is over %i minutes', (query, minutes) => {
+  expect(find(query)).toEqual(
+    recipes.filter((each) => each.totalMinutes > minutes).map(({ id }) => id),
+  );
+  expect(said(query)).toBe(`These take over ${minutes} min.`);
+});
+
+test.each([
+  ...['cream cheese', 'garlic salt'],
   ...['zzz', '.*', '[(', '寿司', '🍣', 'constructor', '__proto__', 'salmon', 'black sauce'],
 ])('%j finds nothing', (query) => expect(find(query)).toEqual([]));
 

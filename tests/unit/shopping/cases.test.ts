@@ -7,11 +7,11 @@ const BRUNCH = { 'eggs-benedict': 6, shakshuka: 6, pancakes: 6 };
 
 test.each(
   [
-    [BRUNCH, /egg/, ['36 eggs. Covers 6 egg yolks']],
+    [BRUNCH, /egg/, ['36 eggs. Includes 6 egg yolks']],
     [BRUNCH, /butter/, ['330 g unsalted butter']],
     [BRUNCH, /butter/, ['3 sticks (24 tbsp) unsalted butter'], 'us'],
     [BRUNCH, /water/, []],
-    [{ hollandaise: 2, meringues: 2 }, /egg/, ['2 eggs. Covers 2 egg yolks + 2 egg whites']],
+    [{ hollandaise: 2, meringues: 2 }, /egg/, ['2 eggs. Includes 2 egg yolks, 2 egg whites']],
     [
       { 'egg-fried-rice': 2, 'tea-eggs': 4 },
       /soy/,
@@ -28,14 +28,24 @@ test.each(
     [{ shakshuka: 1, 'egg-curry': 1 }, /onion/, ['1 onion']],
     [{ pancakes: 8, 'tea-eggs': 3, 'soy-marinated-eggs': 1 }, /sugar/, ['120 g granulated sugar']],
     [{ pancakes: 1, 'chinese-steamed-egg': 7 }, /fine salt/, ['1¼ tsp fine salt']],
+    [
+      { avgolemono: 4, oyakodon: 4, 'egg-fried-rice': 4 },
+      /grain/,
+      ['485 g uncooked short-grain rice', '320 g uncooked long-grain rice'],
+    ],
+    [{ 'quiche-lorraine': 6 }, /Gruyère/, ['3 oz Gruyère'], 'us'],
     [{ shakshuka: 3 }, /onion/, ['2 onions']],
     [{ shakshuka: 2, 'egg-curry': 2 }, /tomato/, ['800 g (2 tins) of chopped tomatoes']],
     [{ shakshuka: 2, 'egg-curry': 2 }, /tomato/, ['2 cans (14 oz each) of chopped tomatoes'], 'us'],
-    [{ shakshuka: 1, 'egg-muffins': 4 }, /red pepper/, ['2 red peppers. Covers 160 g red pepper']],
+    [
+      { shakshuka: 1, 'egg-muffins': 4 },
+      /red pepper/,
+      ['2 red peppers. Includes 160 g red pepper'],
+    ],
     [
       { 'lemon-curd': 4, 'dutch-baby': 2 },
       /lemon/,
-      ['3 lemons. Covers 2 tsp lemon zest + 80 ml lemon juice + 2 lemon wedges'],
+      ['3 lemons. Includes 2 tsp lemon zest, 80 ml lemon juice, 2 lemon wedges'],
     ],
     [
       { 'egg-curry': 2, 'scotch-eggs': 4 },
