@@ -10,7 +10,7 @@ export const shopping = {
   undo: 'Undo removing {{title}}',
   recounted: 'Your shopping list now has {{title}} for {{now}}, not {{was}}.',
   share: 'Share the list',
-  includes: 'Includes {{amounts}}',
+  includes: 'Allows for {{amounts}}',
   extra: 'Plus extra: {{uses}}',
   emptyTitle: 'Nothing to buy yet',
   emptyMessage: 'Add dishes from their recipes, and the amounts are added up here.',

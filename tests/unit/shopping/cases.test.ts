@@ -7,11 +7,11 @@ const BRUNCH = { 'eggs-benedict': 6, shakshuka: 6, pancakes: 6 };
 
 test.each(
   [
-    [BRUNCH, /egg/, ['36 eggs. Includes 6 egg yolks']],
+    [BRUNCH, /egg/, ['36 eggs. Allows for 6 egg yolks']],
     [BRUNCH, /butter/, ['330 g unsalted butter']],
     [BRUNCH, /butter/, ['3 sticks (24 tbsp) unsalted butter'], 'us'],
     [BRUNCH, /water/, []],
-    [{ hollandaise: 2, meringues: 2 }, /egg/, ['2 eggs. Includes 2 egg yolks, 2 egg whites']],
+    [{ hollandaise: 2, meringues: 2 }, /egg/, ['2 eggs. Allows for 2 egg yolks, 2 egg whites']],
     [
       { 'egg-fried-rice': 2, 'tea-eggs': 4 },
       /soy/,
@@ -40,12 +40,12 @@ test.each(
     [
       { shakshuka: 1, 'egg-muffins': 4 },
       /red pepper/,
-      ['2 red peppers. Includes 160 g red pepper'],
+      ['2 red peppers. Allows for 160 g red pepper'],
     ],
     [
       { 'lemon-curd': 4, 'dutch-baby': 2 },
       /lemon/,
-      ['3 lemons. Includes 2 tsp lemon zest, 80 ml lemon juice, 2 lemon wedges'],
+      ['3 lemons. Allows for 2 tsp lemon zest, 80 ml lemon juice, 2 lemon wedges'],
     ],
     [
       { 'egg-curry': 2, 'scotch-eggs': 4 },
