@@ -27,6 +27,11 @@ function play(): void {
     .catch(() => {});
 }
 
+/** Each second, because a call or a media key pauses the sound and nothing resumes it. */
+const keepPlaying = createPulse(() => {
+  if (load().paused) play();
+});
+
 function onGesture(): void {
   if (wanted) play();
   else if (!unlocked && navigator.userActivation?.isActive) {
@@ -45,8 +50,8 @@ export const alarmSound: AlarmSound = {
   prepare: () => void load(),
   setSounding(on) {
     wanted = on;
-    if (on) play();
-    else if (audio) {
+    keepPlaying(on);
+    if (!on && audio) {
       audio.pause();
       audio.currentTime = 0;
     }

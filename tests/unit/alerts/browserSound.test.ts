@@ -45,6 +45,18 @@ test.each(['pointerup', 'keydown'])('a blocked sound starts at the first %s', as
   expect(audio.paused).toBe(true);
 });
 
+test('a sound that a call or a media key pauses is back in a second, until Stop', async () => {
+  const { alarmSound, audio, touch } = await reload();
+  touch();
+  alarmSound.setSounding(true);
+  audio.pause();
+  vi.advanceTimersByTime(1000);
+  expect(audio.paused).toBe(false);
+  alarmSound.setSounding(false);
+  vi.advanceTimersByTime(5000);
+  expect(audio.paused).toBe(true);
+});
+
 test('a touch does not start a sound that is no longer wanted', async () => {
   const { alarmSound, audio, touch } = await reload();
   alarmSound.setSounding(true);
