@@ -91,15 +91,30 @@ export function createDishes({ services: { clock }, saved }: Context) {
     setOnShoppingList: (recipeId: string, onShoppingList: boolean) =>
       change(recipeId, () => ({ onShoppingList })),
 
-    /** Each listed dish keeps the tick, so its share of what was bought goes when the dish does. */
+    /** What was bought for it before it left the list may have been eaten since. */
+    shopAnew: (recipeId: string) => change(recipeId, () => ({ onShoppingList: true, bought: {} })),
+
+    /**
+     * Each listed dish keeps the tick, so its share of what was bought goes when the dish does.
+     * A removed one loses its older tick, which Undo would bring back.
+     */
     setBought(foodIds: string[], isBought: boolean) {
-      const now = clock.now();
-      const tick = ({ bought, servings }: Dish) => ({
-        bought: withTicks(bought, foodIds, isBought ? servings : null),
+      const touchedAt = isoTime(clock.now());
+      const tick = (dish: Dish): Dish => ({
+        ...dish,
+        ...(dish.onShoppingList && { touchedAt }),
+        bought: withTicks(
+          dish.bought,
+          foodIds,
+          isBought && dish.onShoppingList ? dish.servings : null,
+        ),
       });
-      saved.update((state) =>
-        shoppingDishIds(state).reduce((rest, id) => changeDish(id, now, tick)(rest), state),
-      );
+      saved.update((state) => ({
+        ...state,
+        dishes: Object.fromEntries(
+          Object.entries(state.dishes).map(([id, dish]) => [id, tick(dish)]),
+        ),
+      }));
     },
   };
 }

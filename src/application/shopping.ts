@@ -17,7 +17,7 @@ export const shoppingListOf = ({ dishes, settings }: Pick<SavedState, 'dishes' |
 
 /** The dish takes on the ticks that still hold with it, so they outlast the dishes before it. */
 export function addToShoppingList(kitchen: ReturnType<typeof createKitchen>, recipeId: string) {
-  kitchen.dishes.setOnShoppingList(recipeId, true);
+  kitchen.dishes.shopAnew(recipeId);
   const lines = shoppingListOf(kitchen.saved.getState()).flatMap((group) => group.lines);
   kitchen.dishes.setBought(
     lines.flatMap(({ foodId, ticked }) => (ticked ? foodId : [])),

@@ -1,7 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved } from '@/application/kitchen';
-import { addToShoppingList } from '@/application/shopping';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
@@ -48,7 +47,7 @@ export function DishRow({ recipe, isListed, onRemove }: Props) {
           variant="outlined"
           title={t('common.undo')}
           aria-label={t('shopping.undo', { title })}
-          onPress={() => addToShoppingList(kitchen, id)}
+          onPress={() => kitchen.dishes.setOnShoppingList(id, true)}
         />
       )}
     </View>

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addToShoppingList, listedDishes, shoppingListOf } from '@/application/shopping';
 import { settle } from '../../doubles/manualClock';
@@ -67,6 +68,44 @@ test('a dish lapses 7 days after the last tick, and leaves no tick for the next 
   expect(dishesOn(phone)).toEqual([]);
   addToShoppingList(phone.app, 'pancakes');
   expect(tickedOn(phone)).toEqual([]);
+});
+
+test('a removed dish has its ticks after Undo, but not when it is added anew', async () => {
+  const phone = await shopping(['pancakes'], ['egg']);
+  phone.app.dishes.setOnShoppingList('pancakes', false);
+  phone.app.dishes.setOnShoppingList('pancakes', true);
+  expect(tickedOn(phone)).toEqual(['egg']);
+  phone.app.dishes.setOnShoppingList('pancakes', false);
+  addToShoppingList(phone.app, 'pancakes');
+  expect(tickedOn(phone)).toEqual([]);
+});
+
+test('a ticked line never shows more than the cook last ticked, nor follows an untick', async () => {
+  const ids = ['french-omelette', 'pancakes', 'meringues'];
+  const move = fc.tuple(
+    fc.constantFrom('tap', 'tap', 'removeOrUndo', 'removeOrUndo', 'add', 'count'),
+    fc.constantFrom(...ids),
+    fc.integer({ min: 1, max: 8 }),
+  );
+  const holds = fc.asyncProperty(fc.array(move, { minLength: 25 }), async (moves) => {
+    const phone = await shopping(ids);
+    const { dishes } = phone.app;
+    const eggs = () => linesOn(phone).find(({ foodId }) => foodId === 'egg');
+    let inBasket = 0;
+    for (const [kind, id, servings] of moves) {
+      const [before, isListed] = [eggs(), dishesOn(phone).includes(id)];
+      if (kind === 'removeOrUndo') dishes.setOnShoppingList(id, !isListed);
+      if (kind === 'add' && !isListed) addToShoppingList(phone.app, id);
+      if (kind === 'count') dishes.setServings(id, servings);
+      if (kind === 'tap' && before) {
+        dishes.setBought(['egg'], !before.ticked);
+        inBasket = before.ticked ? 0 : before.amounts[0].quantity;
+      }
+      const after = eggs();
+      expect(after?.ticked ? after.amounts[0].quantity : 0).toBeLessThanOrEqual(inBasket);
+    }
+  });
+  await fc.assert(holds, { seed: 22, numRuns: 40 });
 });
 
 test('two tabs keep each other’s dishes and ticks', async () => {
