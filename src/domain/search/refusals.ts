@@ -1,5 +1,5 @@
 import type { LookUp } from './nameIndex';
-import { isFood, type Book, type Name } from './names';
+import { isDish, isFood, type Book, type Name } from './names';
 import { joined, namesFood, only, phrasesOf, type Phrase } from './phrases';
 import type { Item } from './query';
 import { stemOf, wordsOf } from './words';
@@ -28,9 +28,9 @@ export function refusedOf(phrases: Phrase[], refusal: Item['refusal']): Phrase[]
   }
 }
 
-const keyOf = (words: string[]) => stemOf(words.join(''));
+const keyOf = (words: string[]) => words.map(stemOf).join('');
 
-/** Every name under which a dish lists a refused food. Null where the book cannot tell. */
+/** Every name under which a dish lists a refused food, or is that food. Null where the book cannot tell. */
 export function namesRefusedBy(
   phrase: Phrase,
   families: Book['families'],
@@ -40,8 +40,10 @@ export function namesRefusedBy(
     .filter(({ names }) => names.some((name) => keyOf(wordsOf(name)) === keyOf(phrase.words)))
     .flatMap(({ foods }) => foods.flatMap((food) => phrasesOf(wordsOf(food), lookUp)));
   if (relatives.length === 0 && !namesFood(phrase)) return null;
+  const isRefused = (name: Name) =>
+    name.reason.by === 'food' || (isDish(name) && keyOf(name.words) === keyOf(phrase.words));
   return [phrase, ...relatives].flatMap(({ hits }) => [
-    ...only(hits, ({ reason }, { whole }) => whole && reason.by === 'food').keys(),
+    ...only(hits, (name, { whole }) => whole && isRefused(name)).keys(),
   ]);
 }
 
