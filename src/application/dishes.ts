@@ -100,15 +100,11 @@ export function createDishes({ services: { clock }, saved }: Context) {
      */
     setBought(foodIds: string[], isBought: boolean) {
       const touchedAt = isoTime(clock.now());
-      const tick = (dish: Dish): Dish => ({
-        ...dish,
-        ...(dish.onShoppingList && { touchedAt }),
-        bought: withTicks(
-          dish.bought,
-          foodIds,
-          isBought && dish.onShoppingList ? dish.servings : null,
-        ),
-      });
+      const tick = (dish: Dish): Dish => {
+        if (!dish.onShoppingList) return { ...dish, bought: withTicks(dish.bought, foodIds, null) };
+        const bought = withTicks(dish.bought, foodIds, isBought ? dish.servings : null);
+        return { ...dish, bought, touchedAt };
+      };
       saved.update((state) => ({
         ...state,
         dishes: Object.fromEntries(

@@ -14,6 +14,9 @@ type Measured = Ingredient & { unit: 'g' | keyof typeof TEASPOONS_IN };
 export const isMeasured = (ingredient: Ingredient): ingredient is Measured =>
   ingredient.unit === 'g' || ingredient.unit in TEASPOONS_IN;
 
+/** Written as a plain number, where other units take fractions. */
+export const isFigure = ({ unit }: Ingredient) => unit === 'g' || unit === 'ml';
+
 function metricAmount(
   { unit }: Measured,
   food: Food,

@@ -1,6 +1,6 @@
 import type { Food } from '../food';
 import type { Ingredient } from '../recipe';
-import { isMeasured, listedMeasure, usListed, usMeasure } from './amount';
+import { isFigure, isMeasured, listedMeasure, usListed, usMeasure } from './amount';
 import { roundFigure } from './metric';
 import type { Measures } from './options';
 import { partTolerance, type Quantity } from './quantity';
@@ -29,9 +29,8 @@ const takenFrom = (
 /** From the unrounded amount, so it may be finer than the list's `roundTo`. */
 function metricPart(whole: Whole, part: Part): Measure {
   const { ingredient, food, exact, rounded, dealtTo } = whole;
-  const isFigure = ['g', 'ml'].includes(ingredient.unit);
   const measured = (share: number) =>
-    isFigure ? roundFigure(exact * share, partTolerance(share)) : exact * share;
+    isFigure(ingredient) ? roundFigure(exact * share, partTolerance(share)) : exact * share;
   const value = takenFrom(rounded, part, measured);
   const quantity = { exact: value, rounded: value };
   return { value, text: listedMeasure(ingredient, food, quantity, 'metric', dealtTo).text };

@@ -1,6 +1,6 @@
 import { BASE_UNITS, type BaseUnit, type Food } from '../food';
 import type { Ingredient, Unit } from '../recipe';
-import { listedMeasure, TEASPOONS_IN } from '../scaling/amount';
+import { isFigure, listedMeasure, TEASPOONS_IN } from '../scaling/amount';
 import { countOf } from '../scaling/fractions';
 import type { IngredientLine } from '../scaling/ingredientLine';
 import { formatGrams } from '../scaling/metric';
@@ -63,9 +63,8 @@ function inWholeTins(grams: number, measures: Measures): Measure {
 
 /** A recipe's measure may round down, so this takes the first one that holds the whole total. */
 function atLeast(total: number, ingredient: Ingredient, food: Food, measures: Measures): Measure {
-  const isFigure = ['g', 'ml'].includes(ingredient.unit);
   for (let exact = total / sizeOf(ingredient.unit, food); ; exact *= NEXT_TRY) {
-    const rounded = isFigure ? roundUp(exact, exact > 1000 ? 50 : 5) : exact;
+    const rounded = isFigure(ingredient) ? roundUp(exact, exact > 1000 ? 50 : 5) : exact;
     const { text, value } = listedMeasure(ingredient, food, { exact, rounded }, measures);
     const held = inBaseUnit(value, ingredient.unit, food);
     if (held >= total - EPSILON) return { text, value: held };

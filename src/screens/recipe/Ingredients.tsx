@@ -6,6 +6,7 @@ import { TickList, TickRow } from '@/components/recipes/TickList';
 import { tables } from '@/content/scaleRecipe';
 import type { IngredientLine } from '@/domain/scaling/ingredientLine';
 import { listLine } from '@/domain/scaling/listLine';
+import type { Measures } from '@/domain/scaling/options';
 import { isIngredientTicked } from '@/domain/scaling/ticks';
 import { t } from '@/i18n';
 import { layout, useSurfaces } from '@/theme';
@@ -25,10 +26,9 @@ interface Props {
 function IngredientRow({
   recipe,
   line,
-  note,
-}: Pick<ShownDish, 'recipe'> & { line: IngredientLine; note: string | null }) {
+  measures,
+}: Pick<ShownDish, 'recipe'> & { line: IngredientLine; measures: Measures }) {
   const tickedFor = useSaved(({ dishes }) => dishes[recipe.id]?.ticked[line.key]);
-  const measures = useSaved(({ settings }) => settings.measures);
   const ticked = isIngredientTicked(tables, recipe, line, { tickedFor, measures });
   return (
     <TickRow
@@ -36,7 +36,7 @@ function IngredientRow({
         { text: line.amount, kind: 'amount' },
         { text: listLine(line).slice(line.amount.length) },
       ]}
-      note={note}
+      note={eggNote(line, measures)}
       ticked={ticked}
       onChange={(checked) => kitchen.dishes.setTicked(recipe.id, line.key, checked)}
     />
@@ -52,12 +52,7 @@ export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Prop
         <IngredientOptions recipe={recipe} servings={servings} scroll={scroll} />
         <TickList>
           {scaled.ingredients.map((line) => (
-            <IngredientRow
-              key={line.key}
-              recipe={recipe}
-              line={line}
-              note={eggNote(line, scaled.measures)}
-            />
+            <IngredientRow key={line.key} recipe={recipe} line={line} measures={scaled.measures} />
           ))}
         </TickList>
         <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>

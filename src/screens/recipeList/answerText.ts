@@ -1,5 +1,6 @@
-import { inUsWords } from '@/content/scaleRecipe';
+import { tables } from '@/content/scaleRecipe';
 import type { Measures } from '@/domain/scaling/options';
+import { rewordFor } from '@/domain/scaling/scaleRecipe';
 import type { Note } from '@/domain/search/createSearch';
 import type { Reason } from '@/domain/search/names';
 import { t } from '@/i18n';
@@ -10,7 +11,7 @@ const listText = (parts: string[], joint: 'and' | 'or') =>
     ? t(`recipes.${joint}`, { first: parts.slice(0, -1).join(', '), last: parts.at(-1) ?? '' })
     : parts.join();
 
-const foodText = (food: string, measures: Measures) => (measures === 'us' ? inUsWords(food) : food);
+const foodText = (food: string, measures: Measures) => rewordFor(tables, measures)(food);
 
 function reasonText(reason: Reason, measures: Measures) {
   switch (reason.by) {
