@@ -21,3 +21,12 @@ export function createBackoff(clock: Clock, retry: () => unknown, longestWaitMs 
     },
   };
 }
+
+/** Wraps `task` so that it never rejects, and is run again after a failure until it succeeds. */
+export function withRetries(clock: Clock, task: () => Promise<unknown>) {
+  const backoff = createBackoff(clock, run);
+  function run(): Promise<void> {
+    return task().then(backoff.succeeded, backoff.failed);
+  }
+  return run;
+}

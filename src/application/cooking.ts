@@ -111,7 +111,11 @@ export function createCooking(
         action: 'stopCooking',
         timers: timersOf(before).filter((timer) => !isRinging(timer)),
         dishes: dish && { [recipeId]: dish },
-        watches: (state) => [timersOf(state).length, state.dishes[recipeId], state.logLength],
+        watches: (state) => [
+          timersOf(state).length,
+          state.dishes[recipeId],
+          state.progress.cookCount,
+        ],
         message: () => t('recipe.stopped', { title: recipeTitle(recipeId) }),
       });
     },

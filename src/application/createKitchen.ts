@@ -5,9 +5,10 @@ import type { Context } from './context';
 import { createCooking } from './cooking';
 import { createDishes } from './dishes';
 import { createLog } from './log/createLog';
+import { createDrafts } from './log/drafts';
 import { createRewards } from './rewards';
-import { createSaved, STATE_KEY } from './saved/createSaved';
-import { withSettings, type Settings } from './saved/state';
+import { createSaved } from './saved/createSaved';
+import { STATE_KEY, withSettings, type Settings } from './saved/state';
 import { createSession } from './session';
 import { createStatistics } from './statistics';
 import { createAlertResponses } from './timers/alertResponses';
@@ -33,7 +34,7 @@ export function createKitchen(services: KitchenServices) {
   const alertSync = createAlertSync(context);
   const timerActions = createTimerActions(context, ticker, rewards, alertSync.askOnce);
   const timers = createTimers(context, timerActions);
-  const { drafts, ...log } = createLog(context, rewards);
+  const log = createLog(context, rewards);
   const matchRinger = createRinger(context, createSystemStops(context, timers, alertSync));
   const alertResponses = createAlertResponses(context, timers, alertSync);
 
@@ -59,7 +60,7 @@ export function createKitchen(services: KitchenServices) {
     });
     storage.onOutsideChange((key) => {
       if (key === STATE_KEY) void saved.sync();
-      else if (key.startsWith('log/')) void log.view.refresh(key).then(log.latestNotes.refresh);
+      else if (key.startsWith('log/')) void log.sync();
     });
     refresh();
   }
@@ -75,6 +76,7 @@ export function createKitchen(services: KitchenServices) {
 
   return {
     open,
+    context,
     saved: saved.store,
     session,
     ticks: ticker.store,
@@ -87,7 +89,7 @@ export function createKitchen(services: KitchenServices) {
     rewards,
     statistics,
     log,
-    drafts,
+    drafts: createDrafts(context, log.sync),
 
     uses24HourClock: device.uses24HourClock,
 

@@ -52,12 +52,16 @@ export const moveTo = (recipeId: string, { step, round }: Stop, now: number) =>
 export const idleDishes = ({ dishes, timers }: SavedState) =>
   Object.entries(dishes).filter(([id]) => !timers.some(({ recipeId }) => recipeId === id));
 
-export const withoutLapsed = (state: SavedState, now: number) =>
-  idleDishes(state).reduce((rest, [id, dish]) => {
+/** A dish whose recipe has left the book lapses at once. */
+export function withoutLapsed(state: SavedState, now: number) {
+  const gone = Object.keys(state.dishes).filter((id) => !findRecipeEntry(id));
+  const inBook = gone.reduce(withoutDish, state);
+  return idleDishes(inBook).reduce((rest, [id, dish]) => {
     const left = afterIdling(dish, now);
     if (!left) return withoutDish(rest, id);
     return left === dish ? rest : { ...rest, dishes: { ...rest.dishes, [id]: left } };
-  }, state);
+  }, inBook);
+}
 
 export const shoppingDishIds = ({ dishes }: Pick<SavedState, 'dishes'>) =>
   Object.keys(dishes).filter((id) => dishes[id]?.onShoppingList);

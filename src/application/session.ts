@@ -10,6 +10,8 @@ export interface SessionState {
   alertsFailing: boolean;
   /** The timer that was started last. */
   newestTimerId: string | null;
+  /** The log entry that has just been saved, until Progress has shown it. */
+  newestEntryId: string | null;
   storageFault: StorageFault | null;
   /** A page of the log is from a newer release. */
   hasNewerLog: boolean;
@@ -22,6 +24,7 @@ export const createSession = () =>
     permission: null,
     alertsFailing: false,
     newestTimerId: null,
+    newestEntryId: null,
     storageFault: null,
     hasNewerLog: false,
     hasRecovered: false,

@@ -16,7 +16,7 @@ function startBackgroundWork() {
   startPictures();
   services.keepAppOffline();
   persistOnceEarned(kitchen.saved, services.persistStorage);
-  void kitchen.log.sweep();
+  void kitchen.log.open();
   // A browser is slow to answer this the first time, which should not be at the tap on Start.
   kitchen.uses24HourClock();
 }

@@ -6,4 +6,6 @@ export const recipeIndex = rows as RecipeEntry[];
 
 export const findRecipeEntry = (id: string | null) => recipeIndex.find((entry) => entry.id === id);
 
-export const recipeTitle = (id: string) => findRecipeEntry(id)?.title ?? id;
+/** A recipe that has left the book goes by its id: "French toast" for `french-toast`. */
+export const recipeTitle = (id: string) =>
+  findRecipeEntry(id)?.title ?? id.charAt(0).toUpperCase() + id.slice(1).replaceAll('-', ' ');

@@ -1,4 +1,5 @@
 import { timerAlerts } from './alerts/timerAlerts';
+import { backupFiles } from './backups/backupFiles';
 import { clock } from './clock/clock';
 import { device } from './device/device';
 import { imageSource } from './images/imageSource';
@@ -18,6 +19,7 @@ const statsUrl = process.env.EXPO_PUBLIC_STATS_URL?.trim();
 /** Metro takes a module's `.web` twin in the browser, and the plain file on a phone. */
 export const services = {
   alerts: timerAlerts,
+  backupFiles,
   clock,
   device,
   imageSource,

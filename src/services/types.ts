@@ -1,4 +1,5 @@
 import type { TimerAlerts } from './alerts/types';
+import type { BackupFiles } from './backups/types';
 import type { Clock } from './clock/types';
 import type { Device } from './device/types';
 import type { PhotoLibrary, PhotoStore } from './photos/types';
@@ -10,6 +11,7 @@ import type { KeyValueStorage } from './storage/types';
 /** What the kitchen needs from the device. Tests pass in-memory versions. */
 export interface KitchenServices {
   alerts: TimerAlerts;
+  backupFiles: BackupFiles;
   clock: Clock;
   device: Device;
   photoLibrary: PhotoLibrary;

@@ -1,4 +1,4 @@
-/** The last task to ask for the lock, for each map of entries. Tabs share one map. */
+/** The last task to ask for each lock, for each map of entries. Tabs share one map. */
 const locks = new WeakMap();
 
 export function memoryStorage(entries = new Map()) {
@@ -16,12 +16,9 @@ export function memoryStorage(entries = new Map()) {
     },
     remove: async (key) => void entries.delete(key),
     keys: async () => [...entries.keys()],
-    lock(task) {
-      const result = (locks.get(entries) ?? Promise.resolve()).then(task);
-      locks.set(
-        entries,
-        result.catch(() => {}),
-      );
+    lock(name, task) {
+      const result = (locks.get(entries)?.[name] ?? Promise.resolve()).then(task);
+      locks.set(entries, { ...locks.get(entries), [name]: result.catch(() => {}) });
       return result;
     },
     /** As when the process that holds the lock dies. */

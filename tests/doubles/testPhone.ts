@@ -2,6 +2,7 @@ import { createKitchen } from '@/application/createKitchen';
 import type { LibraryOutcome } from '@/services/photos/types';
 import { manualClock, settle } from './manualClock';
 import { memoryAlerts } from './memoryAlerts';
+import { memoryBackupFiles } from './memoryBackupFiles';
 import { memoryStorage } from './memoryStorage';
 
 /** How long Android lets an app with no screen work on a response. */
@@ -15,6 +16,8 @@ function memoryPhotoStore() {
     discarded,
     keep: async (uri, name) => void files.set(name, uri),
     open: async (name) => (files.has(name) ? { uri: files.get(name), release() {} } : null),
+    read: async (name) => (files.has(name) ? Buffer.from(files.get(name), 'latin1') : null),
+    write: async (name, bytes) => void files.set(name, Buffer.from(bytes).toString('latin1')),
     remove: async (name) => void files.delete(name),
     list: async () => [...files.keys()],
     discard: (uri) => void discarded.push(uri),
@@ -43,6 +46,7 @@ export function testPhone({
     clock,
     system: memoryAlerts(clock),
     storage: memoryStorage(entries),
+    backupFiles: memoryBackupFiles(),
     photoStore: memoryPhotoStore(),
     photoLibrary: { save: async (_uri): Promise<LibraryOutcome> => 'saved' },
     stats: memoryStatsSink(),
@@ -78,7 +82,7 @@ export function testPhone({
     async launch() {
       phone.load();
       await phone.app.open();
-      await phone.app.log.sweep();
+      await phone.app.log.open();
       await settle();
       return phone.app;
     },

@@ -35,7 +35,7 @@ function buttonsOf(words) {
 
 /** Runs in the page, and waits for the writes that are under way. */
 async function storedTimers() {
-  for (let turn = 0; turn < 3; turn++) await navigator.locks.request('storage', () => {});
+  for (let turn = 0; turn < 3; turn++) await navigator.locks.request('kitchen', () => {});
   return JSON.parse(localStorage.kitchen).timers.map(({ id, state, endsAt, remainingSec }) => [
     id,
     state,

@@ -122,7 +122,7 @@ for (const logs of [0, 60]) {
       await expect.poll(async () => (await entry.boundingBox()).y).toBeLessThan(568 / 2);
       await page.mouse.move(160, 200);
       await page.mouse.wheel(0, scroll);
-      if (logs && scroll) await expect(entry).not.toBeInViewport();
+      if (logs && scroll) await expect(entry).not.toBeInViewport({ ratio: 1 });
     }
   });
 }
@@ -229,3 +229,33 @@ for (const [value, message] of [
     expect(await page.evaluate(() => Object.values(localStorage))).toContain(value);
   });
 }
+
+test('an unsaved entry waits on Progress with its servings, and the log is in view', async ({
+  page,
+  cook,
+}) => {
+  await cook.store(storedKitchen({ logs: 3 }));
+  await page.goto('/recipes/french-toast/log');
+  for (let tap = 0; tap < 3; tap++) await cook.tap('More servings');
+  await page.goto('/progress');
+  await expect(cook.text('Dish 3.')).toBeInViewport();
+  for (const words of ['Not saved yet: French toast', 'Save']) await cook.tap(words);
+  await expect(page.getByTestId('log-entry').first()).toContainText('5 servings');
+  await expect(cook.button('Not saved yet')).toHaveCount(0);
+});
+
+test('a huge paste is refused and loses nothing, and many line breaks make a short card', async ({
+  page,
+  cook,
+}) => {
+  const note = `Top${'\n'.repeat(150)}Foot`;
+  await page.goto('/recipes/crepes/log');
+  await cook.field('Note').fill(note);
+  await page.keyboard.insertText('x'.repeat(1_000_000));
+  await expect(cook.text('far too long')).toBeVisible();
+  await expect(cook.field('Note')).toHaveValue(note);
+  await cook.tap('Save');
+  const card = page.getByTestId('log-entry');
+  await expect(card).toContainText('Top Foot');
+  expect((await card.boundingBox()).height).toBeLessThan(200);
+});

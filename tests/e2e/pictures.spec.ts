@@ -83,8 +83,28 @@ test('Settings counts wrong replies as failed, and Retry mends them', async ({ p
   // Stopping the clock leaves Retry as the only way to another attempt.
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
   host.faultFor = () => null;
-  await page.getByRole('button', { name: 'Retry' }).click();
+  // A wrong reply may still have been on its way at the first tap.
+  const retry = page.getByRole('button', { name: 'Retry' });
+  await expect(async () => {
+    if (await retry.count()) await retry.dispatchEvent('click');
+    await expect(retry).toHaveCount(0, { timeout: 3000 });
+  }).toPass();
   await expectAllDownloaded(page);
+});
+
+test('a placeholder that has given up offers Retry', async ({ page, host }) => {
+  host.faultFor = (path) => (path === DISH_FILE ? (Object.keys(faultyReplies)[0] as Fault) : null);
+  await page.clock.install();
+  await page.goto(`${host.url}/recipes/${DISH}`);
+  const retry = page.getByRole('button', { name: 'Retry' });
+  await expect(async () => {
+    await page.clock.fastForward(20_000);
+    expect(await retry.count()).toBe(1);
+  }).toPass({ intervals: [200] });
+  expect(host.pictureRequests.filter((path) => path === DISH_FILE)).toHaveLength(5);
+  host.faultFor = () => null;
+  await retry.click();
+  await expectDrawn(page, DISH);
 });
 
 test('a reply of 100 MB is dropped at the limit, and the placeholder stays', async ({

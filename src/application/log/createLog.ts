@@ -1,149 +1,124 @@
-import type { CookLog } from '@/domain/cookLog';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { newestFirst, type CookLog } from '@/domain/cookLog';
 import { NO_PROGRESS } from '@/domain/progress/progress';
-import type { Activity } from '@/domain/progress/rewards';
-import { createBackoff } from '../backoff';
-import { isoTime, type Context } from '../context';
-import { withRewards, type Rewards } from '../rewards';
-import { NewerFormatError } from '../saved/format';
-import type { Draft, SavedState } from '../saved/state';
-import { finishDish } from '../timers/changes';
-import { checkCounts, checkPages } from './checkLog';
-import { createDrafts, withoutDraft } from './drafts';
-import { createLatestNotes } from './latestNotes';
-import { createLogPages, pageKey, pageOf } from './logPages';
-import { createLogView } from './logView';
-import { createRecovery } from './recovery';
-import { createTrash, intoTrash, outOfTrash, photoName } from './trash';
+import { withRetries } from '../backoff';
+import type { Context } from '../context';
+import { createQueue } from '../queue';
+import type { Rewards } from '../rewards';
+import type { SavedState } from '../saved/state';
+import { withDraft } from './drafts';
+import { createLogPages } from './logPages';
+import { recount, recoverSetAside } from './recovery';
+import { saveDraft } from './saveDraft';
+import { eraseFiles, eraseRecords, intoTrash, isResetting } from './trash';
 
-type CookedDish = Pick<CookLog, 'recipeId' | 'servings'>;
+export interface LogState {
+  /** The whole log, newest first. */
+  entries: CookLog[];
+  status: 'unread' | 'read' | 'failed';
+}
 
-const succeeds = (work: Promise<unknown>) =>
-  work.then(
-    () => true,
-    () => false,
-  );
+/** An entry is hidden once it is deleted, and for as long as it is still a draft. */
+const hiddenIds = ({ trash, drafts }: SavedState) =>
+  new Set([...trash, ...Object.values(drafts).map(({ id }) => id)]);
 
-/** Each action resolves to whether it was stored. One that was not has changed nothing. */
+export type Log = ReturnType<typeof createLog>;
+
 export function createLog(context: Context, rewards: Rewards) {
   const { services, saved, session } = context;
-  const { clock, device, photoStore } = services;
-  const pages = createLogPages(context, (key, entries) => view.setPage(key, entries));
-  const view = createLogView(context, pages);
-  const trash = createTrash(context, pages);
-  const recovery = createRecovery(context, pages);
-  const latestNotes = createLatestNotes(context, pages);
-  const backoff = createBackoff(clock, sweep);
-  const saving = new Map<string, Promise<boolean>>();
+  const { clock, device, storage } = services;
+  const store = createStore<LogState>(() => ({ entries: [], status: 'unread' }));
+  const pages = createLogPages(context);
+  const enqueue = createQueue();
 
-  async function check() {
-    await recovery.kitchens();
-    await checkCounts(context, pages);
-    await recovery.pages();
-    await checkPages(context, pages);
+  function show() {
+    const state = saved.store.getState();
+    const hidden = hiddenIds(state);
+    const entries = pages
+      .list()
+      .filter(({ book }) => book === state.logBook || !isResetting(state))
+      .flatMap(({ key }) => pages.entriesOf(key))
+      .filter(({ id }) => !hidden.has(id))
+      .sort(newestFirst);
+    if (!shallow(entries, store.getState().entries)) store.setState({ entries });
   }
 
-  /** Erases what was deleted or half saved, brings back what can be read, and checks the counts. */
-  async function sweep() {
-    try {
-      const erased = await saved.withLock(async (state) => {
-        await trash.eraseRecords(state);
-        return state;
-      });
-      await trash.erasePhotos(erased);
-      await saved.withLock(check);
-      await view.refresh();
-      backoff.succeeded();
-    } catch (error) {
-      if (!(error instanceof NewerFormatError)) backoff.failed();
-    }
-    await latestNotes.refresh();
+  saved.store.subscribe((state, before) => {
+    if (state.logBook !== before.logBook || !shallow(hiddenIds(state), hiddenIds(before))) show();
+  });
+
+  /** Runs `task` on the log as it is stored now. The lock is the log's own, so no timer waits for it. */
+  function withLock<Value>(task: () => Promise<Value>) {
+    const readThenRun = () => saved.read().then(pages.read).then(task).finally(show);
+    return enqueue(() => storage.lock('log', readThenRun));
   }
 
-  async function append({ recipeId, servings }: CookedDish, draft: Draft | undefined) {
-    await check();
-    // A photo whose file has gone does not hold up the note.
-    const photo = draft?.photo ? await photoStore.open(draft.photo.name) : null;
-    const { logBook, logLength } = saved.store.getState();
-    const now = clock.now();
-    const id = device.uuid();
-    const number = logLength + 1;
-    const photoPath = photo && photoName(logBook, number, id);
-    const entry: CookLog = {
-      id,
-      number,
-      recipeId,
-      servings,
-      note: draft?.note.trim() ?? '',
-      photoPath,
-      frameId: (photo && draft?.photo?.frameId) ?? null,
-      createdAt: isoTime(now),
-    };
-    const item = { id, pageKey: pageKey(logBook, pageOf(number)), photoPath };
-
-    // A page of a newer release refuses here, before anything is written.
-    await pages.edit(item.pageKey, (entries) => entries);
-    // The entry starts out in the trash, so that a save that is cut short leaves nothing behind.
-    await saved.commit(intoTrash(item));
-    if (photo && photoPath) await photoStore.keep(photo.uri, photoPath).finally(photo.release);
-    await pages.edit(item.pageKey, (entries) => [...entries, entry]);
-
-    // This one write shows the entry, gives its eggs, closes its timers and ends its draft.
-    const logged: Activity = { type: 'dishLogged', recipeId };
-    const finish = (state: SavedState) => finishDish(withoutDraft(recipeId)(state), recipeId, now);
-    const before = saved.store.getState();
-    const { activities } = finish(before);
-    await saved.commit((current) => ({
-      ...outOfTrash([item])(withRewards(finish(current).state, [logged], now)),
-      logLength: number,
-    }));
-
-    view.setNewId(id);
-    rewards.announce([logged, ...activities], before.progress);
-  }
-
-  async function discard({ id, photoPath }: CookLog) {
-    const key = view.pageKeyOf(id);
-    if (!key) return;
-    const item = { id, pageKey: key, photoPath };
-    await saved.commit(intoTrash(item)).catch(async () => {
-      // Deleting has to work in full storage too, where only a write that shrinks an entry holds.
-      await trash.eraseEntry(item);
-      saved.update(intoTrash(item));
+  /** Reads the log and erases what has been deleted, or rejects. */
+  async function readAll() {
+    const erased = await withLock(async () => {
+      const state = saved.store.getState();
+      if (state.trash.length === 0 && !isResetting(state)) return null;
+      await eraseRecords(context, pages, state);
+      return state;
     });
+    if (erased) await eraseFiles(context, erased);
+    return store.getState().entries;
   }
 
-  async function reset() {
-    const logBook = device.uuid();
-    const emptyLog = { logBook, logLength: 0, trash: [], resetTo: logBook, losses: [] };
-    await saved.commit((state) => ({ ...state, ...emptyLog, progress: NO_PROGRESS, drafts: {} }));
-    session.setState({ hasNewerLog: false, hasRecovered: false });
-  }
+  const sync = withRetries(clock, readAll);
 
-  async function thenSweep(task: () => Promise<void>) {
-    const stored = await succeeds(saved.withLock(task));
-    await sweep();
-    return stored;
-  }
+  const firstRead = withRetries(clock, () =>
+    withLock(async () => {
+      await recoverSetAside(context, pages);
+      show();
+      recount(context, store.getState().entries);
+      store.setState({ status: 'read' });
+    }).catch((error: unknown) => {
+      store.setState({ status: 'failed' });
+      throw error;
+    }),
+  );
+
+  let opening: Promise<unknown> | undefined;
+  const open = () => (opening ??= Promise.all([firstRead(), sync()]));
 
   return {
-    view,
-    latestNotes,
-    drafts: createDrafts(context, sweep),
-    sweep,
-    openPhoto: photoStore.open,
+    store,
+    sync,
+    readAll,
+    append: (book: string, entries: CookLog[]) => withLock(() => pages.append(book, entries)),
+    open,
+    retry: firstRead,
+    openPhoto: services.photoStore.open,
 
-    /** Logs the dish with its draft. A second call while it is being saved joins the first. */
-    add(dish: CookedDish) {
-      const { recipeId } = dish;
-      const draft = saved.store.getState().drafts[recipeId];
-      const save =
-        saving.get(recipeId) ??
-        thenSweep(() => append(dish, draft)).finally(() => saving.delete(recipeId));
-      saving.set(recipeId, save);
-      return save;
+    /** Logs the recipe's draft, or a blank one. Resolves to false if the draft still waits. */
+    save(recipeId: string) {
+      void open();
+      const hasDraft = recipeId in saved.store.getState().drafts;
+      if (!hasDraft) saved.update(withDraft(recipeId, device.uuid()));
+      return withLock(() => saveDraft(context, pages, rewards, recipeId)).catch(() => false);
     },
 
-    remove: (entry: CookLog) => thenSweep(() => discard(entry)),
-    resetProgress: () => thenSweep(reset),
+    async remove({ id, photoPath }: CookLog) {
+      saved.update(intoTrash([id, photoPath]));
+      await saved.sync();
+      // On a full disk no write holds until a photo has gone.
+      const isFull = session.getState().storageFault === 'full';
+      if (isFull && photoPath) await services.photoStore.remove(photoPath).catch(() => {});
+      await sync();
+    },
+
+    /** Resolves to false, with nothing changed, while storage is failing. */
+    async resetProgress() {
+      await saved.sync();
+      if (session.getState().storageFault) return false;
+      const logBook = device.uuid();
+      const cleared = { progress: NO_PROGRESS, drafts: {}, trash: [], losses: [] };
+      saved.update((state) => ({ ...state, ...cleared, logBook, resetTo: logBook }));
+      await sync();
+      session.setState({ hasNewerLog: false, hasRecovered: false });
+      return true;
+    },
   };
 }

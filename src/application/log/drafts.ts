@@ -1,68 +1,132 @@
 import { createStore } from 'zustand/vanilla';
+import { findRecipeEntry } from '@/content/recipeIndex';
+import { t } from '@/i18n';
 import type { LibraryOutcome } from '@/services/photos/types';
 import type { Context } from '../context';
-import type { Change, Draft } from '../saved/state';
-import { draftPhotoName, draftTrash, intoTrash, outOfTrash, photoTrash } from './trash';
-
-/** More than any note that can be saved. A huge paste must not crowd the timers out of storage. */
-const MOST_CODE_UNITS = 4000;
+import type { Change, Draft, SavedState } from '../saved/state';
+import { intoTrash, photoName } from './trash';
 
 type Content = Omit<Draft, 'id'>;
-const EMPTY: Content = { note: '', photo: null };
 
-/** Whatever the change drops goes into the trash. `newId` is for a recipe that has no draft yet. */
-const changeDraft =
-  (recipeId: string, changes: Partial<Content>, newId = ''): Change =>
+/** What Log entry shows for a recipe that has no draft. */
+export const blankDraft = ({ dishes }: SavedState, recipeId: string): Content => ({
+  servings: dishes[recipeId]?.servings ?? findRecipeEntry(recipeId)?.baseServings ?? 1,
+  note: '',
+  photo: null,
+});
+
+/** `newId` is for a recipe that has no draft yet. */
+export const withDraft =
+  (recipeId: string, newId: string, changes: Partial<Content> = {}): Change =>
   (state) => {
-    const { [recipeId]: before, ...others } = state.drafts;
-    const after = { id: newId, ...EMPTY, ...before, ...changes };
-    if (after.note === '' && !after.photo) {
-      return before ? intoTrash(draftTrash(before))({ ...state, drafts: others }) : state;
-    }
-    const changed = { ...state, drafts: { ...others, [recipeId]: after } };
-    const former = before?.photo;
-    return former && former !== after.photo ? intoTrash(photoTrash(former.name))(changed) : changed;
+    const before = state.drafts[recipeId] ?? { id: newId, ...blankDraft(state, recipeId) };
+    const drafts = { ...state.drafts, [recipeId]: { ...before, ...changes } };
+    return intoTrash('photo' in changes ? [before.photo?.name] : [])({ ...state, drafts });
   };
 
-export const withoutDraft = (recipeId: string) => changeDraft(recipeId, EMPTY);
+export function withoutDraft(state: SavedState, recipeId: string): SavedState {
+  const { [recipeId]: _, ...drafts } = state.drafts;
+  return { ...state, drafts };
+}
 
-/** Each recipe's note and photo, from the first keystroke until they are saved or discarded. */
-export function createDrafts({ services, saved }: Context, sweep: () => Promise<void>) {
+function discarded(state: SavedState, recipeId: string) {
+  const draft = state.drafts[recipeId];
+  return intoTrash([draft?.id, draft?.photo?.name])(withoutDraft(state, recipeId));
+}
+
+function isBlank(state: SavedState, recipeId: string) {
+  const { servings, note, photo } = state.drafts[recipeId] ?? {};
+  return !note && !photo && servings === blankDraft(state, recipeId).servings;
+}
+
+/** Each recipe's unsaved entry, from its first change until it is saved or discarded. */
+export function createDrafts({ services, saved, toasts }: Context, emptyTrash: () => unknown) {
   const { device, photoLibrary, photoStore } = services;
+  const draftOf = (recipeId: string) => saved.store.getState().drafts[recipeId];
   /** What the photo library answered in this launch, by the photo's name. */
   const libraryOutcomes = createStore<Record<string, LibraryOutcome>>(() => ({}));
 
-  function change(recipeId: string, changes: Partial<Content>) {
+  function update(change: Change) {
     const { trash } = saved.store.getState();
-    saved.update(changeDraft(recipeId, changes, device.uuid()));
-    if (saved.store.getState().trash !== trash) void sweep();
+    saved.update(change);
+    if (saved.store.getState().trash !== trash) emptyTrash();
   }
 
-  async function keepPhoto(recipeId: string, uri: string, frameId: string) {
-    const name = draftPhotoName(device.uuid());
-    const attach = changeDraft(recipeId, { photo: { name, frameId } }, device.uuid());
-    // The photo starts out in the trash, so that a kill leaves no file that nothing names.
-    await saved.commit(intoTrash(photoTrash(name)));
-    await photoStore.keep(uri, name);
-    await saved.commit((state) => outOfTrash([photoTrash(name)])(attach(state)));
-    return name;
+  function edit(recipeId: string, changes: Partial<Content>) {
+    const change = withDraft(recipeId, device.uuid(), changes);
+    update((state) => {
+      const edited = change(state);
+      return isBlank(edited, recipeId) ? discarded(edited, recipeId) : edited;
+    });
+  }
+
+  /** The draft is stored first and the file named after it, so a kill leaves no file without an owner. */
+  async function attach(recipeId: string, frameId: string | null, copy: (name: string) => unknown) {
+    saved.update(withDraft(recipeId, device.uuid()));
+    await saved.sync();
+    const id = draftOf(recipeId)?.id ?? device.uuid();
+    const name = photoName(saved.store.getState().logBook, device.uuid(), id);
+    try {
+      await copy(name);
+      // The draft may have been discarded or reset meanwhile.
+      if (draftOf(recipeId)?.id === id) {
+        edit(recipeId, { photo: { name, frameId } });
+        return name;
+      }
+    } catch {
+      if (isBlank(saved.store.getState(), recipeId)) discard(recipeId);
+      toasts.show(t('photo.keepFailed'), 'error');
+    }
+    update(intoTrash([name]));
+    return null;
+  }
+
+  let undoRemoval: (() => void) | undefined;
+
+  function withdrawUndo() {
+    if (undoRemoval && toasts.store.getState()?.undo === undoRemoval) toasts.dismiss();
+  }
+
+  // After Save or Reset there is no entry for a removed photo to go back to.
+  saved.store.subscribe(({ progress, logBook }, before) => {
+    if (progress.cookCount !== before.progress.cookCount || logBook !== before.logBook)
+      withdrawUndo();
+  });
+
+  function discard(recipeId: string) {
+    withdrawUndo();
+    update((state) => discarded(state, recipeId));
   }
 
   return {
     libraryOutcomes,
-    discardShot: photoStore.discard,
-    setNote: (recipeId: string, note: string) =>
-      change(recipeId, { note: note.slice(0, MOST_CODE_UNITS) }),
-    removePhoto: (recipeId: string) => change(recipeId, { photo: null }),
-    discard: (recipeId: string) => change(recipeId, EMPTY),
+    setNote: (recipeId: string, note: string) => edit(recipeId, { note }),
+    setServings: (recipeId: string, servings: number) => edit(recipeId, { servings }),
+    discard,
 
-    /** Resolves to whether the draft has the photo, which does not depend on the photo library. */
-    async attachPhoto(recipeId: string, uri: string, frameId: string) {
-      const name = await saved.withLock(() => keepPhoto(recipeId, uri, frameId)).catch(() => null);
-      await sweep();
-      if (name) libraryOutcomes.setState({ [name]: await photoLibrary.save(uri) });
+    /**
+     * Takes over a temporary picture: a bare shot, or a framed one, which also goes to Photos.
+     * Resolves to whether the draft has it.
+     */
+    async attachPhoto(recipeId: string, uri: string, frameId: string | null) {
+      const name = await attach(recipeId, frameId, (file) => photoStore.keep(uri, file));
+      if (name && frameId) libraryOutcomes.setState({ [name]: await photoLibrary.save(uri) });
       photoStore.discard(uri);
       return name !== null;
+    },
+
+    /** The file goes at once. Undo writes it again, from memory. */
+    async removePhoto(recipeId: string) {
+      const photo = draftOf(recipeId)?.photo;
+      if (!photo) return;
+      const bytes = await photoStore.read(photo.name).catch(() => null);
+      edit(recipeId, { photo: null });
+      if (!bytes) return;
+      undoRemoval = () => {
+        withdrawUndo();
+        void attach(recipeId, photo.frameId, (name) => photoStore.write(name, bytes));
+      };
+      toasts.show(t('photo.removed'), 'info', undoRemoval);
     },
   };
 }

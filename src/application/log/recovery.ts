@@ -1,76 +1,91 @@
-import type { Context } from '../context';
-import { STATE_KEY } from '../saved/createSaved';
-import { decode, NewerFormatError, type Decoded, type Format } from '../saved/format';
+// Runs once at each launch, when the log is first read.
+import type { CookLog } from '@/domain/cookLog';
+import { EGGS_FOR } from '@/domain/progress/rewards';
+import { isoTime, type Context } from '../context';
+import { rebuildCounts } from '../saved/counts';
+import { decode, NewerFormatError, type Format } from '../saved/format';
+import { withLosses } from '../saved/losses';
 import { mergeKitchens } from '../saved/mergeKitchens';
 import { kitchenFormat, LOG_PAGE_FORMAT } from '../saved/schema';
 import { copiesAmong, setAside, type Copy } from '../saved/setAside';
-import { isResetting, pagesAmong, type LogPages } from './logPages';
-import { NOTE_INDEX_KEY } from './noteIndex';
+import { STATE_KEY } from '../saved/state';
+import { pagesAmong, type LogPages } from './logPages';
+import { isResetting } from './trash';
 
-/** Brings back what an earlier launch set aside whole. For use inside the lock. */
-export function createRecovery({ services, saved, session }: Context, pages: LogPages) {
-  const { storage, clock } = services;
+/** What 1.1.0 stored and nothing reads now. */
+const RETIRED_KEYS = ['log/notes', 'revision'];
 
-  /** Calls `recover` for each waiting copy that this release can read. */
-  async function eachReadable<Content extends object>(
-    format: Format<Content>,
-    isOfKind: (originalKey: string) => boolean,
-    recover: (decoded: Decoded<Content>, copy: Copy, text: string) => Promise<void>,
-  ) {
-    if (isResetting(saved.store.getState())) return;
-    for (const copy of copiesAmong(await storage.keys())) {
-      const text = !copy.isSalvaged && isOfKind(copy.originalKey) && (await storage.get(copy.key));
-      if (!text) continue;
-      try {
-        const decoded = decode(format, text);
-        if (decoded) await recover(decoded, copy, text);
-      } catch (error) {
-        if (!(error instanceof NewerFormatError)) throw error;
-      }
-    }
+function readable<Content extends object>(format: Format<Content>, text: string) {
+  try {
+    return decode(format, text);
+  } catch (error) {
+    if (error instanceof NewerFormatError) return null;
+    throw error;
   }
+}
 
-  return {
-    kitchens: () =>
-      eachReadable(
-        kitchenFormat(saved.defaults()),
-        (key) => key === STATE_KEY,
-        async ({ content: earlier, stored }, { key }) => {
-          const { logBook, recovered } = saved.store.getState();
-          // Its book tells a kitchen that is in use or already merged, whose eggs would count twice.
-          const book = typeof stored.logBook === 'string' ? stored.logBook : key;
-          if (book === logBook || recovered.includes(book)) return;
-          const now = clock.now();
-          await saved.commit((current) => ({
-            ...mergeKitchens(current, earlier, saved.defaults(), now),
-            recovered: [...current.recovered, book],
-          }));
-          session.setState({ hasRecovered: true });
-        },
-      ),
+async function recoverPage(context: Context, pages: LogPages, copy: Copy, text: string) {
+  const { services, saved, session } = context;
+  const page = readable(LOG_PAGE_FORMAT, text);
+  if (!page) return;
+  const { logBook, progress } = saved.store.getState();
+  const reached =
+    pagesAmong([copy.originalKey])[0]?.book === logBook ? progress.cookCount : Infinity;
+  const kept = pages.entriesOf(copy.originalKey);
+  // A number that is taken or not yet reached means that the log has been reset since.
+  const lost = page.content.entries.filter(
+    ({ number }) => number <= reached && !kept.some((entry) => entry.number === number),
+  );
+  if (lost.length > 0) {
+    await pages.replace(copy.originalKey, [...lost, ...kept]);
+    session.setState({ hasRecovered: true });
+  }
+  await setAside(services, copy.originalKey, text, true);
+  await services.storage.remove(copy.key);
+}
 
-    pages: () =>
-      eachReadable(
-        LOG_PAGE_FORMAT,
-        (key) => pagesAmong([key]).length > 0,
-        async ({ content }, { key, originalKey }, text) => {
-          const { logBook, logLength } = saved.store.getState();
-          const length = pagesAmong([originalKey])[0]?.book === logBook ? logLength : Infinity;
-          let isBack = false;
-          // Only here can a full page gain entries, which its index would not know of.
-          await storage.remove(NOTE_INDEX_KEY);
-          await pages.edit(originalKey, (entries) => {
-            // A number that is taken or not yet reached means that the log has been reset since.
-            const lost = content.entries.filter(
-              ({ number }) => number <= length && !entries.some((kept) => kept.number === number),
-            );
-            isBack = lost.length > 0;
-            return [...entries, ...lost].sort((a, b) => a.number - b.number);
-          });
-          if (isBack) session.setState({ hasRecovered: true });
-          await setAside(services, originalKey, text, true);
-          await storage.remove(key);
+function recoverKitchen({ services, saved, session }: Context, copy: Copy, text: string) {
+  const earlier = readable(kitchenFormat(saved.defaults()), text);
+  if (!earlier) return;
+  // A kitchen is known by its book. Merging one twice would count its eggs twice.
+  const book = typeof earlier.stored.logBook === 'string' ? earlier.stored.logBook : copy.key;
+  const now = services.clock.now();
+  const before = saved.store.getState();
+  saved.update((state) =>
+    book === state.logBook || state.recovered.includes(book)
+      ? state
+      : {
+          ...mergeKitchens(state, earlier.content, saved.defaults(), now),
+          recovered: [...state.recovered, book],
         },
-      ),
-  };
+  );
+  if (saved.store.getState() !== before) session.setState({ hasRecovered: true });
+}
+
+/** 1.0.0 set a whole kitchen or page aside for one bad field. This migration brings those back. */
+export async function recoverSetAside(context: Context, pages: LogPages) {
+  const { storage } = context.services;
+  const keys = await storage.keys();
+  for (const key of RETIRED_KEYS) if (keys.includes(key)) await storage.remove(key);
+  for (const copy of copiesAmong(keys).filter(({ isSalvaged }) => !isSalvaged)) {
+    const text = (await storage.get(copy.key)) ?? '';
+    if (isResetting(context.saved.store.getState())) return;
+    if (copy.originalKey === STATE_KEY) recoverKitchen(context, copy, text);
+    else await recoverPage(context, pages, copy, text);
+  }
+}
+
+/** Raises the dishes and eggs to what the log proves, as after the loss of the kitchen. */
+export function recount({ services, saved }: Context, entries: CookLog[]) {
+  // The lesser of the two, since a restore adds entries but not counts, and a number can be damaged.
+  const highestNumber = entries.reduce((most, { number }) => Math.max(most, number), 0);
+  const logged = Math.min(entries.length, highestNumber);
+  const at = isoTime(services.clock.now());
+  saved.update((state) => {
+    const { cookCount, eggs } = state.progress;
+    if (cookCount >= logged && eggs >= logged * EGGS_FOR.dishLogged) return state;
+    const progress = { ...state.progress, cookCount: Math.max(cookCount, logged) };
+    const tell = withLosses([{ kind: 'counts', key: STATE_KEY, count: 1 }]);
+    return tell({ ...state, progress: rebuildCounts(progress, at) });
+  });
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { downloadOrder, type PictureCatalogue } from '@/domain/pictures/catalogue';
-import { countAssets } from '@/domain/pictures/imageAsset';
+import { countAssets, hasGivenUp } from '@/domain/pictures/imageAsset';
 import { restoreAssets } from '@/domain/pictures/restoreAssets';
 import type { Clock } from '@/services/clock/types';
 import type { ImageSource } from '@/services/images/types';
@@ -30,6 +30,7 @@ export function createPictures(services: PictureServices, catalogue: PictureCata
   const { imageSource, network, clock } = services;
   const total = Object.keys(catalogue.remote).length;
   const status = createStore<PictureStatus>(() => ({ ready: 0, total, failed: 0, online: true }));
+  const givenUp = createStore(() => new Set<string>());
   const onScreenCounts = new Map<string, number>();
   const lostBeforeStart = new Set<string>();
   let queue: DownloadQueue | undefined;
@@ -61,6 +62,8 @@ export function createPictures(services: PictureServices, catalogue: PictureCata
       onReady: shown.open,
       onChange() {
         publish(countAssets(opened.assets()));
+        const spent = opened.assets().filter(hasGivenUp);
+        givenUp.setState(new Set(spent.map(({ key }) => key)), true);
         if (opened.isBusy()) records.saveSoon();
         else records.saveNow();
       },
@@ -87,6 +90,7 @@ export function createPictures(services: PictureServices, catalogue: PictureCata
 
   return {
     status,
+    givenUp,
     start: () => (starting ??= start()),
     retry: () => queue?.renewAttempts(),
     watch: shown.watch,

@@ -16,6 +16,8 @@ export const prioritisePicture = pictures.prioritise;
 
 export const usePictureStatus = (): PictureStatus => useStore(pictures.status);
 
+export const useHasGivenUp = (key: string) => useStore(pictures.givenUp, (keys) => keys.has(key));
+
 /** A null source means that the placeholder shows. */
 export function usePicture(key: string): {
   source: ImageSourcePropType | null;

@@ -2,15 +2,14 @@ import { createStore } from 'zustand/vanilla';
 import type { KitchenServices } from '@/services/types';
 import { createBackoff } from '../backoff';
 import { isoTime } from '../context';
+import { createQueue } from '../queue';
 import type { Session, StorageFault } from '../session';
 import { rebuildCounts } from './counts';
 import { decode, encode, NewerFormatError } from './format';
 import { kitchenLosses, withLosses } from './losses';
 import { kitchenFormat } from './schema';
 import { setAside } from './setAside';
-import { BLANK_STATE, firstState, type Change, type SavedState } from './state';
-
-export const STATE_KEY = 'kitchen';
+import { BLANK_STATE, firstState, STATE_KEY, type Change, type SavedState } from './state';
 
 export type Saved = ReturnType<typeof createSaved>;
 
@@ -19,12 +18,12 @@ export function createSaved(services: KitchenServices, session: Session) {
   const { storage, device, clock } = services;
   const store = createStore<SavedState>(() => BLANK_STATE);
   const backoff = createBackoff(clock, sync);
+  const enqueue = createQueue();
   const unwritten: Change[] = [];
   let first: SavedState | undefined;
   let knownText: string | null = null;
   /** The stored text, while it is damaged and has not been set aside yet. */
   let original: { text: string; isSalvaged: boolean } | null = null;
-  let queue: Promise<unknown> = Promise.resolve();
 
   const defaults = () => (first ??= firstState(device));
   const isDirty = () => unwritten.length > 0 || original !== null;
@@ -69,42 +68,35 @@ export function createSaved(services: KitchenServices, session: Session) {
     if (session.getState().storageFault !== 'full' || !isDirty()) setFault(null);
   }
 
-  async function write(change: Change) {
-    if (original) await setAside(services, STATE_KEY, original.text, original.isSalvaged);
-    const included = unwritten.length;
-    const text = encode(kitchenFormat(defaults()), change(store.getState()));
-    await storage.set(STATE_KEY, text);
-    knownText = text;
-    original = null;
-    unwritten.splice(0, included);
-    setFault(null);
-  }
-
-  async function flush() {
+  async function write() {
     try {
-      if (isDirty()) await write((state) => state);
+      if (original) await setAside(services, STATE_KEY, original.text, original.isSalvaged);
+      const included = unwritten.length;
+      const text = encode(kitchenFormat(defaults()), store.getState());
+      await storage.set(STATE_KEY, text);
+      knownText = text;
+      original = null;
+      unwritten.splice(0, included);
+      setFault(null);
     } catch (error) {
       setFault('full');
       throw error;
     }
   }
 
-  function enqueue<Value>(task: () => Promise<Value>) {
-    const result = queue.then(task);
-    queue = result.catch(() => {});
-    return result;
-  }
+  const readAndWrite = () => read().then(write);
 
-  const readThen = <Value>(task: (state: SavedState) => Promise<Value>) =>
-    storage.lock(() => read().then(() => task(store.getState())));
-
-  /** Takes up outside changes and writes ours. It never rejects: a fault shows in the session. */
-  function sync(): Promise<void> {
-    return enqueue(async () => {
+  /** Takes up another tab's changes and writes ours, or rejects. */
+  const flush = () =>
+    enqueue(async () => {
       // Reading alone needs no lock, so a launch does not wait for one.
       if (!isDirty()) await read();
-      if (isDirty()) await readThen(flush);
-    }).catch(() => {});
+      if (isDirty()) await storage.lock(STATE_KEY, readAndWrite);
+    });
+
+  /** As `flush`, but a fault only shows in the session. */
+  function sync(): Promise<void> {
+    return flush().catch(() => {});
   }
 
   /** Shows at once, and is written behind until the write holds. */
@@ -118,34 +110,8 @@ export function createSaved(services: KitchenServices, session: Session) {
   }
 
   storage.onClosing(() => {
-    if (isDirty())
-      read()
-        .then(flush)
-        .catch(() => {});
+    if (isDirty()) readAndWrite().catch(() => {});
   });
 
-  return {
-    store,
-    sync,
-    update,
-    defaults,
-
-    /** Runs `task` on up-to-date state, while nothing else in any tab is writing. */
-    withLock: <Value>(task: (state: SavedState) => Promise<Value>) => enqueue(() => readThen(task)),
-
-    /** Inside the lock: writes what `update` has left pending. */
-    flush,
-
-    /** Inside the lock: shows only once it is written. */
-    async commit(change: Change) {
-      await write(change);
-      store.setState(change(store.getState()));
-    },
-
-    /** Inside the lock: corrects damage that only other entries could show. */
-    repair(change: Change) {
-      if (knownText !== null) original ??= { text: knownText, isSalvaged: true };
-      update(change);
-    },
-  };
+  return { store, defaults, update, sync, flush, read: () => enqueue(read) };
 }

@@ -1,5 +1,6 @@
+import { dequal } from 'dequal/lite';
 import { safeParse, type GenericSchema } from 'valibot';
-import { isEqual, parseFields, type Fields } from './json';
+import { parseFields, type Fields } from './json';
 import { migrate, type Migration } from './migrate';
 
 /** A kind of stored entry. Its version is one more than the number of its migrations. */
@@ -32,7 +33,7 @@ function decodeAs<Content extends object>(
   const result = safeParse(schema, stored);
   if (!result.success) return null;
   const damaged = Object.entries(result.output)
-    .filter(([name, value]) => !isEqual(stored[name], value))
+    .filter(([name, value]) => !dequal(stored[name], value))
     .map(([name]) => name);
   return { content: result.output, stored, damaged };
 }

@@ -16,11 +16,3 @@ export function parseFields(text: string): Fields | null {
 /** How many items a list or a record holds. */
 export const sizeOf = (value: unknown) =>
   typeof value === 'object' && value !== null ? Object.keys(value).length : 0;
-
-export function isEqual(a: unknown, b: unknown): boolean {
-  if (Array.isArray(a) && Array.isArray(b)) {
-    return a.length === b.length && a.every((item, index) => isEqual(item, b[index]));
-  }
-  if (!isFields(a) || !isFields(b)) return a === b;
-  return Object.keys({ ...a, ...b }).every((key) => isEqual(a[key], b[key]));
-}

@@ -1,27 +1,6 @@
 import type { Decoded } from './format';
 import { sizeOf } from './json';
-import type { Change, SavedState } from './state';
-
-export const LOSS_KINDS = [
-  'kitchen',
-  'timers',
-  'timerDetails',
-  'dishes',
-  'settings',
-  'progress',
-  'drafts',
-  'logEntries',
-  'logPage',
-  'logMissing',
-] as const;
-export type LossKind = (typeof LOSS_KINDS)[number];
-
-export interface Loss {
-  kind: LossKind;
-  /** The stored entry that was damaged. */
-  key: string;
-  count: number;
-}
+import type { Change, Loss, LossKind, SavedState } from './state';
 
 /** Finding the same damage twice tells of it once. */
 export const withLosses =
@@ -33,8 +12,8 @@ export const withLosses =
     return unknown.length ? { ...state, losses: [...state.losses, ...unknown] } : state;
   };
 
-/** These only keep track of other data, and the log's own check puts them right. */
-const BOOKKEEPING = ['logBook', 'logLength', 'trash', 'resetTo', 'losses', 'recovered'];
+/** These only keep track of other data, so their loss is nothing to tell a cook. */
+const BOOKKEEPING = ['logBook', 'trash', 'resetTo', 'losses', 'recovered'];
 
 /** What the damage to the main entry has cost. Null stands for one that could not be read at all. */
 export function kitchenLosses(key: string, decoded: Decoded<SavedState> | null): Loss[] {

@@ -15,7 +15,8 @@ function editAt(value: unknown, [name, ...rest]: string[], change: Edit, parent:
   if (!isFields(value)) return value;
   const names = name === '*' ? Object.keys(value) : [name];
   const edited = names.map((key) => [key, editAt(value[key], rest, change, value)]);
-  return { ...value, ...Object.fromEntries(edited) };
+  const fields = Object.entries({ ...value, ...Object.fromEntries(edited) });
+  return Object.fromEntries(fields.filter(([, field]) => field !== undefined));
 }
 
 /**

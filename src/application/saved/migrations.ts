@@ -1,9 +1,9 @@
+import { findRecipeEntry } from '@/content/recipeIndex';
 import { isFields, type Fields } from './json';
 import { add, drop, edit, fieldsIn, type Migration } from './migrate';
 import { toRoutes } from './routeMigration';
 
 const toFormat2: Migration = [
-  add('logLength', ({ progress }) => (isFields(progress) ? progress.cookCount : undefined)),
   add('trash', () => []),
   add('resetTo', () => null),
   add('losses', () => []),
@@ -39,6 +39,17 @@ function boiledPots({ timers, eggToRate: toRate }: Fields) {
   return pots.map(([id, eggCount]) => ({ id, eggCount, toRate, iceBathUntil: null }));
 }
 
+/** Format 2 kept no servings with a draft, and showed those of its dish. */
+function draftsWithServings(drafts: unknown, { dishes }: Fields) {
+  if (!isFields(drafts)) return drafts;
+  const completed = Object.entries(drafts).map(([id, draft]) => {
+    const dish = isFields(dishes) && dishes[id];
+    const servings = isFields(dish) ? dish.servings : findRecipeEntry(id)?.baseServings;
+    return [id, isFields(draft) ? { servings, ...draft } : draft];
+  });
+  return Object.fromEntries(completed);
+}
+
 const toFormat3: Migration = [
   add('timers.*.egg.potId', ({ pot }) => `pot-${pot}`),
   // Whether it was paused or restarted is not known.
@@ -53,7 +64,11 @@ const toFormat3: Migration = [
   ...toRoutes,
   add('dishes.*.bought', () => ({})),
   add('dishes.*.onShoppingList', () => false),
-  ...['eggToRate', 'timers.*.egg.boiledAt', 'boil.size', 'boil.start'].map(drop),
+  edit('drafts', draftsWithServings),
+  edit('trash', (trash) =>
+    fieldsIn(trash).flatMap(({ id, photoPath }) => (photoPath ? [id, photoPath] : [id])),
+  ),
+  ...['logLength', 'eggToRate', 'timers.*.egg.boiledAt', 'boil.size', 'boil.start'].map(drop),
 ];
 
 export const KITCHEN_MIGRATIONS: Migration[] = [toFormat2, toFormat3];

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import type { SessionState } from '../session';
-import { LOSS_KINDS, type Loss } from './losses';
+import { LOSS_KINDS, type Loss } from './state';
 
 type Storage = Pick<SessionState, 'storageFault' | 'hasNewerLog' | 'hasRecovered'>;
 
@@ -15,7 +15,7 @@ export function reportText({ hasNewerLog, hasRecovered }: Storage, losses: Loss[
     const count = ofKind.reduce((sum, loss) => sum + loss.count, 0);
     return ofKind.length ? t(`storage.lost.${kind}`, { count }) : [];
   });
-  const wasSetAside = losses.some(({ kind }) => kind !== 'logMissing');
+  const wasSetAside = losses.some(({ kind }) => kind !== 'logMissing' && kind !== 'counts');
   return [
     ...lost,
     wasSetAside && t('storage.setAside'),

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { badges } from '@/content/badges';
-import { findRecipeEntry } from '@/content/recipeIndex';
 import {
   EGG_GRADES,
   MAX_ALTITUDE_METRES,
@@ -16,10 +15,9 @@ import { MEASURES, VIEW_MODES } from '@/domain/scaling/options';
 import { MAX_DURATION_SEC } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import type { Format } from './format';
-import { LOSS_KINDS } from './losses';
 import { KITCHEN_MIGRATIONS } from './migrations';
 import { listOf, recordOf, withDefaults } from './salvage';
-import type { SavedState } from './state';
+import { LOSS_KINDS, type SavedState } from './state';
 
 /** Far beyond any cook, and small enough to count up to. */
 const MAX_COUNT = 10_000_000;
@@ -35,7 +33,7 @@ const between = (least: number, most = MAX_COUNT) => v.pipe(numberIn(least, most
 const orNull = <Value>(schema: v.GenericSchema<unknown, Value>) =>
   v.fallback(v.nullable(schema), null);
 
-const id = textWhere((value) => /^[\w-]+$/.test(value));
+const id = textWhere((value) => /^[\w-]{1,100}$/.test(value));
 const count = between(0);
 const level = between(1, 7);
 const levels = v.pipe(
@@ -44,7 +42,8 @@ const levels = v.pipe(
 );
 const servings = between(MIN_SERVINGS, MAX_SERVINGS);
 const moment = textWhere((value) => /^\d{4}-.+T/.test(value) && !Number.isNaN(Date.parse(value)));
-const recipeId = textWhere((value) => findRecipeEntry(value) !== undefined);
+/** Any id will do: a recipe that a later release renames or drops is not damage. */
+const recipeId = id;
 const badgeId = textWhere((value) => badges.some((badge) => badge.id === value));
 
 const eggChoices = {
@@ -55,7 +54,7 @@ const eggChoices = {
   start: v.fallback(v.picklist(START_STATES), USUAL_EGG.start),
 };
 
-const adjustments = {
+export const adjustments = {
   tasteSec: v.fallback(
     v.pipe(between(MIN_TASTE_SEC, MAX_TASTE_SEC), v.multipleOf(TASTE_STEP_SEC)),
     0,
@@ -111,13 +110,13 @@ const dish = v.object({
   touchedAt: moment,
 });
 
-/** Unlike the name of any photo in the log, so that erasing a draft can never take one. */
-export const DRAFT_PHOTO_NAME = /^draft-[\w-]+\.jpg$/;
+const photoName = textWhere((value) => /^[\w-]+\.jpg$/.test(value));
 
 const draft = v.object({
   id,
+  servings: v.fallback(servings, MIN_SERVINGS),
   note: v.fallback(text, ''),
-  photo: orNull(v.object({ name: v.pipe(text, v.regex(DRAFT_PHOTO_NAME)), frameId: text })),
+  photo: orNull(v.object({ name: photoName, frameId: orNull(text) })),
 });
 
 const pot = v.object({ ...eggChoices, levels: v.pipe(levels, v.minLength(1)) });
@@ -140,6 +139,14 @@ const recipeProgress = (key: string) =>
     v.transform((own) => ({ ...own, recipeId: key, read: own.read || own.firstReadAt !== null })),
   );
 
+export const progressFields = {
+  eggs: count,
+  cookCount: count,
+  boiledLevels: levels,
+  recipes: recordOf(recipeId, recipeProgress),
+  badges: recordOf(badgeId, () => moment),
+};
+
 /** `first` is a new cook's state, which gives each field its default. */
 export const kitchenFormat = (first: SavedState): Format<SavedState> => ({
   migrations: KITCHEN_MIGRATIONS,
@@ -158,24 +165,17 @@ export const kitchenFormat = (first: SavedState): Format<SavedState> => ({
       measures: v.picklist(MEASURES),
       silentSwitchExplained: flag,
     }),
-    progress: withDefaults(first.progress, {
-      eggs: count,
-      cookCount: count,
-      boiledLevels: levels,
-      recipes: recordOf(recipeId, recipeProgress),
-      badges: recordOf(badgeId, () => moment),
-    }),
+    progress: withDefaults(first.progress, progressFields),
     drafts: recordOf(recipeId, () => draft),
     logBook: id,
-    logLength: count,
-    trash: listOf(v.object({ id, pageKey: text, photoPath: orNull(text) })),
+    trash: listOf(v.union([id, photoName])),
     resetTo: v.nullable(id),
     losses: listOf(v.object({ kind: v.picklist(LOSS_KINDS), key: text, count })),
     recovered: listOf(text),
   }),
 });
 
-const logEntry = v.object({
+export const logEntryFields = {
   id,
   number: between(1),
   recipeId: text,
@@ -184,9 +184,9 @@ const logEntry = v.object({
   photoPath: v.nullable(text),
   frameId: v.nullable(text),
   createdAt: moment,
-});
+};
 
 export const LOG_PAGE_FORMAT: Format<{ entries: CookLog[] }> = {
   migrations: [],
-  schema: v.object({ entries: listOf(logEntry) }),
+  schema: v.object({ entries: listOf(v.object(logEntryFields)) }),
 };

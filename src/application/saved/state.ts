@@ -6,7 +6,8 @@ import { NO_PROGRESS, type Progress } from '@/domain/progress/progress';
 import type { Measures, ViewMode } from '@/domain/scaling/options';
 import type { CustomTimer, Timer } from '@/domain/timers/timer';
 import type { Device } from '@/services/device/types';
-import type { Loss } from './losses';
+
+export const STATE_KEY = 'kitchen';
 
 export interface Settings {
   statsEnabled: boolean;
@@ -17,18 +18,35 @@ export interface Settings {
   silentSwitchExplained: boolean;
 }
 
-/** A log entry that is being written. It has a note, a photo or both. */
+/** A log entry that has not been saved yet. The entry will have the same id. */
 export interface Draft {
   id: string;
+  servings: number;
   note: string;
-  photo: { name: string; frameId: string } | null;
+  /** A shot has no frame until Save to Photos. */
+  photo: { name: string; frameId: string | null } | null;
 }
 
-export interface Trashed {
-  id: string;
-  /** The stored entry that holds it: a page of the log, or the main entry for a draft. */
-  pageKey: string;
-  photoPath: string | null;
+export const LOSS_KINDS = [
+  'kitchen',
+  'timers',
+  'timerDetails',
+  'dishes',
+  'settings',
+  'progress',
+  'counts',
+  'drafts',
+  'logEntries',
+  'logPage',
+  'logMissing',
+] as const;
+export type LossKind = (typeof LOSS_KINDS)[number];
+
+export interface Loss {
+  kind: LossKind;
+  /** The stored entry that was damaged. */
+  key: string;
+  count: number;
 }
 
 /** One stored entry, so that a timer's end and its eggs are written together or not at all. */
@@ -47,10 +65,8 @@ export interface SavedState {
   drafts: Record<string, Draft>;
   /** Names the pages and photos of new log entries. A reset starts a new book. */
   logBook: string;
-  /** The number of the book's latest entry, deleted or not. */
-  logLength: number;
-  /** Log entries and drafts that are hidden and still have to be erased. */
-  trash: Trashed[];
+  /** Ids of entries and drafts, and names of photos, that are deleted and still have to be erased. */
+  trash: string[];
   /** The book that a reset started, until all that came before it has been erased. */
   resetTo: string | null;
   /** What damage has cost, until the cook dismisses the notice. */
@@ -81,7 +97,6 @@ export const BLANK_STATE: SavedState = {
   progress: NO_PROGRESS,
   drafts: {},
   logBook: '',
-  logLength: 0,
   trash: [],
   resetTo: null,
   losses: [],

@@ -1,30 +1,27 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
 import { t } from '@/i18n';
 import { makeStyles, radius } from '@/theme';
 import { Notice } from './Notice';
+import { usePhotoUri } from './usePhotoUri';
 
-/** A cook's framed photo, which is always square, by its name in the photo store. */
-export function Photo({ name }: { name: string }) {
+/** A cook's photo, cropped square, by its name in the photo store. */
+export function Photo({ name, isFramed }: { name: string; isFramed: boolean }) {
   const styles = useStyles();
-  /** Null for a file that has gone or is no picture. */
-  const [uri, setUri] = useState<string | null>();
-  useEffect(() => {
-    const opening = kitchen.log.openPhoto(name).catch(() => null);
-    void opening.then((photo) => setUri(photo?.uri ?? null));
-    return () => void opening.then((photo) => photo?.release());
-  }, [name]);
+  const uri = usePhotoUri(name);
+  const [brokenName, setBrokenName] = useState<string>();
 
-  if (uri === null) return <Notice icon="camera-outline" message={t('photo.missing')} />;
+  if (uri === null || brokenName === name) {
+    return <Notice icon="camera-outline" message={t('photo.missing')} />;
+  }
   return (
     <View style={styles.square}>
       {uri && (
         <Image
           source={{ uri }}
-          aria-label={t('photo.description')}
+          aria-label={t(isFramed ? 'photo.framed' : 'photo.unframed')}
           accessible
-          onError={() => setUri(null)}
+          onError={() => setBrokenName(name)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,8 +1,12 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
+import { t } from '@/i18n';
 import { makeStyles, radius, size, spacing, typography, useColors } from '@/theme';
 import { AlertText } from './AlertText';
 import { Text } from './Text';
+
+/** More than any field can use. A longer paste is refused unread, since laying it out takes seconds. */
+const MOST_CODE_UNITS = 4000;
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -11,10 +15,18 @@ interface Props extends Omit<TextInputProps, 'style'> {
   style?: ViewProps['style'];
 }
 
-export function TextField({ label, hint, error, style, ...props }: Props) {
+export function TextField({ label, hint, error: ownError, style, onChangeText, ...props }: Props) {
   const colors = useColors();
   const styles = useInputStyles();
   const messageId = useId();
+  const [isRefused, setRefused] = useState(false);
+  const error = isRefused ? t('input.farTooLong') : ownError;
+
+  function change(text: string) {
+    setRefused(text.length > MOST_CODE_UNITS);
+    if (text.length <= MOST_CODE_UNITS) onChangeText?.(text);
+  }
+
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" aria-hidden>
@@ -22,6 +34,8 @@ export function TextField({ label, hint, error, style, ...props }: Props) {
       </Text>
       <TextInput
         {...props}
+        maxLength={MOST_CODE_UNITS * 2}
+        onChangeText={change}
         aria-label={label}
         aria-invalid={!!error}
         aria-describedby={error || hint ? messageId : undefined}

@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { kitchen } from '@/application/kitchen';
+import { useLog } from '@/application/kitchen';
+import { compactNote } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
 import { layout, useSurfaces } from '@/theme';
@@ -9,13 +8,14 @@ import { Text } from '../common/Text';
 
 export function LatestNote({ recipeId }: { recipeId: string }) {
   const surfaces = useSurfaces();
-  const entry = useStore(kitchen.log.latestNotes.store, (notes) => notes[recipeId]);
-  useEffect(() => void kitchen.log.latestNotes.load(recipeId), [recipeId]);
+  const entry = useLog(({ entries }) =>
+    entries.find((each) => each.recipeId === recipeId && each.note !== ''),
+  );
   if (!entry) return null;
   return (
     <View testID="latest-note" style={[surfaces.card, layout.padded]}>
       <Text variant="caption">{t('log.latestNote', { date: dayText(entry.createdAt) })}</Text>
-      <Text>{entry.note}</Text>
+      <Text>{compactNote(entry.note)}</Text>
     </View>
   );
 }

@@ -38,6 +38,9 @@ export const failedAsset = (asset: ImageAsset, lastError: string): ImageAsset =>
 
 export const isMissing = ({ state }: ImageAsset) => state !== 'bundled' && state !== 'ready';
 
+export const hasGivenUp = ({ state, attempts }: ImageAsset) =>
+  state === 'failed' && !retryWait(attempts);
+
 /** A picture stays among the failed while it is tried again, so that the count holds still. */
 export const countAssets = (assets: readonly ImageAsset[]) => ({
   ready: assets.filter(({ state }) => state === 'ready').length,

@@ -60,3 +60,25 @@ export const countOpening = (progress: Progress, recipeId: string, at: string) =
     openCount: openCount + 1,
     lastOpenedAt: at,
   }));
+
+const uniteRecipe = (own: RecipeProgress, other = own): RecipeProgress => ({
+  ...own,
+  read: own.read || other.read,
+  firstReadAt: [own.firstReadAt, other.firstReadAt].filter(Boolean).sort()[0] ?? null,
+  openCount: Math.max(own.openCount, other.openCount),
+});
+
+/** Every mark and badge of either, and the greater of each count. Doing it twice adds nothing. */
+export function uniteProgress(own: Progress, other: Progress): Progress {
+  const recipes = Object.entries(own.recipes).map(([id, recipe]) => [
+    id,
+    uniteRecipe(recipe, other.recipes[id]),
+  ]);
+  return {
+    eggs: Math.max(own.eggs, other.eggs),
+    cookCount: Math.max(own.cookCount, other.cookCount),
+    boiledLevels: [...new Set([...own.boiledLevels, ...other.boiledLevels])],
+    recipes: { ...other.recipes, ...Object.fromEntries(recipes) },
+    badges: { ...other.badges, ...own.badges },
+  };
+}

@@ -4,7 +4,7 @@ import { common, errors, home, input, tabs } from './common';
 import { log, photo, progress } from './progress';
 import { recipes } from './recipeList';
 import { recipe } from './recipes';
-import { privacy, settings } from './settings';
+import { backup, privacy, settings } from './settings';
 import { shopping } from './shopping';
 import { storage } from './storage';
 import { timers } from './timers';
@@ -18,6 +18,7 @@ export const en = {
   input,
   log,
   photo,
+  backup,
   privacy,
   progress,
   recipe,

@@ -9,6 +9,7 @@ export const progress = {
   howToEarn:
     'Read a recipe +{{recipeRead}} · Log a dish +{{dishLogged}} · Boil an egg +{{eggBoiled}}',
   badges: 'Badges',
+  badgeCount: '{{unlocked}} of {{total}} unlocked. Tap one to see how it is earned.',
   locked: 'locked',
   unlocked: 'unlocked',
   unlockedOn: 'Unlocked on {{date}}.',
@@ -30,6 +31,8 @@ export const log = {
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Tap “I made this” on a recipe to keep a note and a photo.',
   readFailed: 'The log could not be read.',
+  waiting: 'Not saved yet: {{title}}',
+  recipeGone: 'The book no longer has a recipe by this name.',
   entryTitle: 'Log entry',
   note: 'Note',
   noteExample: 'How did it turn out?',
@@ -44,7 +47,6 @@ export const log = {
   deleteTitle: 'Delete this entry?',
   deleteMessage: 'Its note and photo are removed. You keep the eggs.',
   deleteConfirm: 'Delete',
-  deleteFailed: 'The entry could not be deleted. Try again.',
 } as const;
 
 export const photo = {
@@ -53,16 +55,21 @@ export const photo = {
   retake: 'Retake',
   turn: 'Turn',
   remove: 'Remove photo',
+  removed: 'Photo removed',
+  addFrame: 'Add a frame',
   frames: 'Frame',
   saveToPhotos: 'Save to Photos',
-  description: 'Your framed photo',
+  framed: 'Your framed photo',
+  unframed: 'Your photo',
   missing: 'This photo is no longer on this device.',
-  leaveTitle: 'Discard this photo?',
-  leaveMessage: 'It has not been saved, or attached to your entry.',
   camera: {
     refused: {
       title: 'The camera is off',
-      message: 'The app needs the camera to photograph your dish. Photos never leave this device.',
+      message: 'The app needs the camera to photograph your dish. Photos are never uploaded.',
+    },
+    stopped: {
+      title: 'The camera has stopped',
+      message: 'It was disconnected, or another app has taken it.',
     },
     busy: {
       title: 'The camera is busy or missing',

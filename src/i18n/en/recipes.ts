@@ -40,6 +40,7 @@ export const recipe = {
   eggsNotWhole: 'Count whole eggs.',
   tools: 'Tools',
   steps: 'Steps',
+  retryPicture: 'Retry downloading the picture',
   stepOf: 'Step {{order}} of {{total}}',
   currentStep: 'The current step',
   goToStep: 'Makes this the current step',

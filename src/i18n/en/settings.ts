@@ -33,6 +33,34 @@ export const settings = {
   resetFailed: 'Your progress could not be reset. Nothing was changed.',
 } as const;
 
+export const backup = {
+  save: {
+    title: 'Save a backup',
+    about: 'Your log, photos and progress',
+    running: 'Saving…',
+  },
+  restore: {
+    title: 'Restore a backup',
+    about: 'Adds to what is here',
+    running: 'Restoring…',
+  },
+  downloaded: 'The backup is in your downloads.',
+  restored_zero: 'Backup restored, with its egg settings and measures. It had no new log entries.',
+  restored_one: 'Backup restored, with its egg settings and measures. 1 log entry was added.',
+  restored_other:
+    'Backup restored, with its egg settings and measures. {{count}} log entries were added.',
+  failed: { save: 'No backup was saved.', restore: 'Nothing was restored.' },
+  because: {
+    notWhole: 'The file is not a whole backup: it is cut short, damaged or not a zip.',
+    foreign: 'The zip is not a backup from this app.',
+    unsafe: 'The zip has an unsafe file name, which points outside its folder.',
+    newer: 'The backup is from a newer version of the app. Update the app first.',
+    tooLarge: 'It is too large: a backup unpacks to 2 GB at most, and each file to 32 MB.',
+    save: 'Storage may be full: free some space and try again.',
+    restore: 'Storage may be full, or the file out of reach. Free some space and try again.',
+  },
+} as const;
+
 export const privacy = {
   title: 'Privacy policy',
   sections: {
@@ -43,6 +71,10 @@ export const privacy = {
     photos: {
       title: 'Photos',
       text: 'The camera is on only while the photo screen is in view. Photos are framed on the device and never uploaded. The app can add a photo to your library but cannot read it, and it never uses the microphone.',
+    },
+    backups: {
+      title: 'Backups',
+      text: '“Save a backup” makes one zip file with your log, its photos, your progress and your settings. It goes only where you send it from the share sheet, or in a browser to your downloads. It is not encrypted, so anyone who has it can read it, and deleting or resetting in the app does not reach it. It holds no timers and nothing about statistics.',
     },
     pictures: {
       title: 'Recipe pictures',

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-// The camera's file uses it too, so it must be in the first.
+// The camera's file uses these too, so they must be in the first.
+import '@/components/common/usePhotoUri';
 import '@/components/layout/ConfirmDialog';
 import { lazyCode } from '@/components/layout/lazyCode';
 import { lazyScreen } from '@/components/layout/lazyScreen';

@@ -16,7 +16,7 @@ export function AttachedPhoto({ recipeId }: { recipeId: string }) {
       variant="outlined"
       icon="camera-outline"
       grow={photo ? 1 : undefined}
-      title={t(photo ? 'photo.retake' : 'photo.take')}
+      title={t(!photo ? 'photo.take' : photo.frameId ? 'photo.retake' : 'photo.addFrame')}
       onPress={() => navigation.navigate('PhotoFrame', { id: recipeId })}
     />
   );
@@ -29,7 +29,7 @@ export function AttachedPhoto({ recipeId }: { recipeId: string }) {
           message={t(`photo.library.${library}`)}
         />
       )}
-      <Photo name={photo.name} />
+      <Photo name={photo.name} isFramed={!!photo.frameId} />
       <View style={layout.wrap}>
         {takePhoto}
         <Button

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { servingsOf } from '@/application/dishes';
 import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { blankDraft } from '@/application/log/drafts';
 import { saveFailedText } from '@/application/saved/notices';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
@@ -12,16 +12,17 @@ import { Dock } from '@/components/layout/Dock';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
+import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import { MAX_NOTE_LENGTH, textLength } from '@/domain/input/text';
-import type { RecipeEntry } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { lengthError } from '@/i18n/lengthError';
 import { openTab } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/routes';
 import { layout } from '@/theme';
-import { withRecipeEntry } from '../errors/withRecipeEntry';
+import { withKnownRecipe } from '../errors/withKnownRecipe';
 import { AttachedPhoto } from './AttachedPhoto';
 import { DiscardButton } from './DiscardButton';
+import { useLeaveOnceSaved } from './useLeaveOnceSaved';
 
 function TimersToClose({ recipeId }: { recipeId: string }) {
   const labels = useSaved(({ timers }) =>
@@ -30,11 +31,13 @@ function TimersToClose({ recipeId }: { recipeId: string }) {
   return labels ? <Notice icon="timer-outline" message={t('log.willClose', { labels })} /> : null;
 }
 
-function LogEntry({ recipe, navigation }: ScreenProps<'LogEntry'> & { recipe: RecipeEntry }) {
-  const [servings, setServings] = useState(() => servingsOf(kitchen.saved.getState(), recipe));
+function LogEntry({ route, navigation }: ScreenProps<'LogEntry'>) {
+  const { id } = route.params;
   const [refusal, setRefusal] = useState<'note' | 'storage' | null>(null);
-  const draft = useSaved(({ drafts }) => drafts[recipe.id]);
+  const draft = useSaved(({ drafts }) => drafts[id]);
+  const servings = useSaved((state) => (state.drafts[id] ?? blankDraft(state, id)).servings);
   const saveFailed = useSession(saveFailedText);
+  useLeaveOnceSaved(draft?.id);
 
   const note = draft?.note ?? '';
   const length = textLength(note.trim());
@@ -42,12 +45,12 @@ function LogEntry({ recipe, navigation }: ScreenProps<'LogEntry'> & { recipe: Re
 
   function type(text: string) {
     setRefusal(null);
-    kitchen.drafts.setNote(recipe.id, text);
+    kitchen.drafts.setNote(id, text);
   }
 
   async function save() {
     if (noteError) return setRefusal('note');
-    if (!(await kitchen.log.add({ recipeId: recipe.id, servings }))) return setRefusal('storage');
+    if (!(await kitchen.log.save(id))) return setRefusal('storage');
     if (navigation.isFocused()) openTab('Progress');
   }
 
@@ -63,12 +66,18 @@ function LogEntry({ recipe, navigation }: ScreenProps<'LogEntry'> & { recipe: Re
     <Screen title={t('log.entryTitle')} dock={dock}>
       <Page>
         <View style={layout.row}>
-          <Picture imageKey={`${recipe.imageKey}-thumb`} style={pictureStyles.thumbnail} />
+          <Picture
+            imageKey={`${findRecipeEntry(id)?.imageKey ?? id}-thumb`}
+            style={pictureStyles.thumbnail}
+          />
           <Text variant="title" style={layout.fill}>
-            {recipe.title}
+            {recipeTitle(id)}
           </Text>
         </View>
-        <ServingsStepper servings={servings} onChange={setServings} />
+        <ServingsStepper
+          servings={servings}
+          onChange={(count) => kitchen.drafts.setServings(id, count)}
+        />
         <TextField
           multiline
           label={t('log.note')}
@@ -78,12 +87,12 @@ function LogEntry({ recipe, navigation }: ScreenProps<'LogEntry'> & { recipe: Re
           value={note}
           onChangeText={type}
         />
-        <TimersToClose recipeId={recipe.id} />
-        <AttachedPhoto recipeId={recipe.id} />
-        {draft && <DiscardButton recipeId={recipe.id} />}
+        <TimersToClose recipeId={id} />
+        <AttachedPhoto recipeId={id} />
+        {draft && <DiscardButton recipeId={id} />}
       </Page>
     </Screen>
   );
 }
 
-export const LogEntryScreen = withRecipeEntry<ScreenProps<'LogEntry'>>(LogEntry);
+export const LogEntryScreen = withKnownRecipe(LogEntry);

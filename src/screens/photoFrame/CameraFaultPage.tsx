@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/layout/Page';
 import { t } from '@/i18n';
 
-export type CameraFault = 'refused' | 'busy';
+export type CameraFault = 'refused' | 'busy' | 'stopped';
 
 export function CameraFaultPage({ fault, onRetry }: { fault: CameraFault; onRetry: () => void }) {
   const isRefused = fault === 'refused';

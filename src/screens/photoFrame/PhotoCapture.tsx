@@ -1,8 +1,9 @@
 import type { CameraView } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { kitchen, useSaved } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
+import { usePhotoUri } from '@/components/common/usePhotoUri';
 import { Dock } from '@/components/layout/Dock';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
@@ -13,9 +14,8 @@ import { radius } from '@/theme';
 import { useIsCameraAllowed } from './cameraAccess';
 import { CameraFaultPage, type CameraFault } from './CameraFaultPage';
 import { Compositor } from './Compositor';
-import { Framed, ShotImage, type Shot } from './Framed';
+import { Framed, ShotImage } from './Framed';
 import { FramePicker } from './FramePicker';
-import { LeaveGuard } from './LeaveGuard';
 import { ShotActions } from './ShotActions';
 import { useIsInView } from './useIsInView';
 import { Viewfinder } from './Viewfinder';
@@ -23,45 +23,46 @@ import { Viewfinder } from './Viewfinder';
 /** Leaves the frames in view on a wide screen. */
 const PREVIEW_SHARE_OF_HEIGHT = 0.5;
 
+/** Without `imageType` a browser gives a PNG. */
+const SHOT_OPTIONS = { quality: 0.9, imageType: 'jpg' } as const;
+
 export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFrame'>) {
   const { id } = route.params;
   const { height } = useWindowDimensions();
   const camera = useRef<CameraView>(null);
   const [frame, setFrame] = useState(frames[0]);
   const [isReady, setReady] = useState(false);
-  const [isShooting, setShooting] = useState(false);
-  const [shot, setShot] = useState<Shot | null>(null);
-  const [stage, setStage] = useState<'choosing' | 'saving' | 'attached'>('choosing');
-  const [startFault, setStartFault] = useState<CameraFault | null>(null);
+  const [stage, setStage] = useState<'choosing' | 'retaking' | 'shooting' | 'saving'>('choosing');
+  const [quarterTurns, setQuarterTurns] = useState(0);
+  const [cameraFault, setCameraFault] = useState<CameraFault | null>(null);
   const isAllowed = useIsCameraAllowed();
   const isInView = useIsInView();
-  const fault = isAllowed === false ? 'refused' : startFault;
+  const fault = isAllowed === false ? 'refused' : cameraFault;
 
-  const shotUri = shot?.uri;
-  useEffect(() => (shotUri ? () => kitchen.drafts.discardShot(shotUri) : undefined), [shotUri]);
-  // Leaving waits for a render, in which the guard is lifted.
-  useEffect(() => {
-    if (stage === 'attached' && isInView) navigation.popTo('LogEntry', { id });
-  }, [stage, isInView, navigation, id]);
+  // A shot belongs to the draft from the moment that it is taken, so leaving loses nothing.
+  const photo = useSaved(({ drafts }) => drafts[id]?.photo);
+  const uri = usePhotoUri(photo?.frameId ? undefined : photo?.name);
+  const shot = uri && stage !== 'retaking' && stage !== 'shooting' ? { uri, quarterTurns } : null;
 
   async function shoot() {
-    setShooting(true);
-    const picture = await camera.current?.takePictureAsync({ quality: 0.9 }).catch(() => null);
-    if (picture) setShot({ uri: picture.uri, quarterTurns: 0 });
-    else kitchen.toasts.show(t('photo.cameraFailed'), 'error');
-    setShooting(false);
+    setStage('shooting');
+    const picture = await camera.current?.takePictureAsync(SHOT_OPTIONS).catch(() => null);
+    if (!picture) kitchen.toasts.show(t('photo.cameraFailed'), 'error');
+    else if (await kitchen.drafts.attachPhoto(id, picture.uri, null)) setQuarterTurns(0);
+    setStage('choosing');
   }
 
-  async function attach(uri: string | null) {
-    if (uri && (await kitchen.drafts.attachPhoto(id, uri, frame.id))) return setStage('attached');
+  async function attach(framedUri: string | null) {
+    if (!framedUri) kitchen.toasts.show(t('photo.frameFailed'), 'error');
+    const isAttached = framedUri && (await kitchen.drafts.attachPhoto(id, framedUri, frame.id));
     setStage('choosing');
-    kitchen.toasts.show(t(uri ? 'photo.keepFailed' : 'photo.frameFailed'), 'error');
+    if (isAttached && navigation.isFocused()) navigation.popTo('LogEntry', { id });
   }
 
   if (fault && !shot) {
     return (
       <Screen title={t('photo.title')}>
-        <CameraFaultPage fault={fault} onRetry={() => setStartFault(null)} />
+        <CameraFaultPage fault={fault} onRetry={() => setCameraFault(null)} />
       </Screen>
     );
   }
@@ -69,8 +70,8 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
   const actions = shot ? (
     <ShotActions
       disabled={stage !== 'choosing'}
-      onRetake={() => setShot(null)}
-      onTurn={() => setShot({ ...shot, quarterTurns: (shot.quarterTurns + 1) % 4 })}
+      onRetake={() => setStage('retaking')}
+      onTurn={() => setQuarterTurns((quarterTurns + 1) % 4)}
       onSave={() => setStage('saving')}
     />
   ) : (
@@ -78,7 +79,7 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
       grow={1}
       icon="camera-outline"
       title={t('photo.take')}
-      disabled={!isReady || isShooting}
+      disabled={!isReady || uri === undefined || stage === 'shooting' || stage === 'saving'}
       onPress={shoot}
     />
   );
@@ -93,13 +94,12 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
         >
           {/* The camera runs on under a shot, so that a retake never starts on a dark first frame. */}
           {isAllowed && !fault && isInView && (
-            <Viewfinder ref={camera} onReadyChange={setReady} onFault={setStartFault} />
+            <Viewfinder ref={camera} onReadyChange={setReady} onFault={setCameraFault} />
           )}
           {shot && <ShotImage shot={shot} />}
         </Framed>
-        <FramePicker chosen={frame} onChoose={stage === 'choosing' ? setFrame : () => {}} />
+        <FramePicker chosen={frame} onChoose={stage === 'saving' ? () => {} : setFrame} />
       </Page>
-      <LeaveGuard active={shot !== null && stage !== 'attached'} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { CameraView, type CameraMountError } from 'expo-camera';
 import { useEffect, type Ref } from 'react';
-import { useCameraReady, useCameraRelease } from './cameraAccess';
+import { useCameraReady, useCameraStream } from './cameraAccess';
 import type { CameraFault } from './CameraFaultPage';
 import { framedStyles } from './Framed';
 
@@ -16,7 +16,7 @@ const faultOf = (error: CameraMountError) =>
 
 /** Holds the camera for exactly as long as it is mounted. */
 export function Viewfinder({ ref, onReadyChange, onFault }: Props) {
-  useCameraRelease();
+  useCameraStream(() => onFault('stopped'));
   const onCameraReady = useCameraReady({
     onReady: () => onReadyChange(true),
     onBusy: () => onFault('busy'),

@@ -16,8 +16,8 @@ export function useIsCameraAllowed(): boolean | null {
   return permission && permission.granted;
 }
 
-/** On a phone the preview itself lets go of the camera when it is unmounted. */
-export function useCameraRelease() {}
+/** A phone's preview releases the camera itself, and a shot from a stopped one fails. */
+export function useCameraStream(_onStopped: () => void) {}
 
 /** Gives the preview's `onCameraReady`. On Android, the only sign of a busy camera is that it never comes. */
 export function useCameraReady({ onReady, onBusy }: Record<'onReady' | 'onBusy', () => void>) {

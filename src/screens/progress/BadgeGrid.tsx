@@ -58,7 +58,7 @@ export function BadgeGrid() {
   const [opened, open] = useState<Badge | null>(null);
   return (
     <Section title={t('progress.badges')}>
-      <View style={layout.wrap}>
+      <View style={[surfaces.card, styles.grid]}>
         {badges.map((badge) => {
           const unlocked = badge.id in unlockedAt;
           const rule = ruleText(badge);
@@ -67,37 +67,28 @@ export function BadgeGrid() {
               key={badge.id}
               aria-label={`${badge.title}, ${rule}, ${t(unlocked ? 'progress.unlocked' : 'progress.locked')}`}
               onPress={() => open(badge)}
-              style={[surfaces.card, styles.tile]}
+              style={styles.tile}
             >
               <Medal badge={badge} unlocked={unlocked} />
-              <Text
-                variant="label"
-                color={unlocked ? 'text' : 'textLocked'}
-                style={layout.centredText}
-              >
-                {badge.title}
-              </Text>
-              <Text variant="caption" style={layout.centredText}>
-                {rule}
-              </Text>
             </Touchable>
           );
         })}
       </View>
+      <Text variant="caption">
+        {t('progress.badgeCount', {
+          unlocked: Object.keys(unlockedAt).length,
+          total: badges.length,
+        })}
+      </Text>
       {opened && <BadgeDetail badge={opened} onDismiss={() => open(null)} />}
     </Section>
   );
 }
 
-const useStyles = makeStyles((colors, fontScaled) => ({
-  tile: {
-    flexGrow: 1,
-    flexBasis: fontScaled(96),
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
-  },
+const useStyles = makeStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.xs },
+  // Six to a row, so that the log beneath is in view.
+  tile: { flexGrow: 1, flexBasis: '16%', alignItems: 'center', paddingVertical: spacing.xs },
   medal: {
     width: size.target,
     height: size.target,

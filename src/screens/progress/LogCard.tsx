@@ -8,7 +8,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
-import type { CookLog } from '@/domain/cookLog';
+import { compactNote, type CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
 import { openRecipe } from '@/navigation/actions';
@@ -18,24 +18,24 @@ export function LogCard({ entry }: { entry: CookLog }) {
   const surfaces = useSurfaces();
   const [isAsking, setAsking] = useState(false);
   const title = recipeTitle(entry.recipeId);
-  const imageKey = findRecipeEntry(entry.recipeId)?.imageKey ?? entry.recipeId;
-
-  async function remove() {
-    if (!(await kitchen.log.remove(entry))) kitchen.toasts.show(t('log.deleteFailed'), 'error');
-  }
+  const recipe = findRecipeEntry(entry.recipeId);
+  const open = () => (recipe ? openRecipe(recipe.id) : kitchen.toasts.show(t('log.recipeGone')));
 
   return (
     <View testID="log-entry">
-      <Touchable onPress={() => openRecipe(entry.recipeId)} style={[surfaces.card, layout.padded]}>
+      <Touchable onPress={open} style={[surfaces.card, layout.padded]}>
         <View style={[layout.row, styles.besideDelete]}>
-          <Picture imageKey={`${imageKey}-thumb`} style={pictureStyles.small} />
+          <Picture
+            imageKey={`${recipe?.imageKey ?? entry.recipeId}-thumb`}
+            style={pictureStyles.small}
+          />
           <View style={layout.fill}>
             <Text variant="label">{title}</Text>
             <Text variant="caption">{`${dayText(entry.createdAt)} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
           </View>
         </View>
-        {entry.note !== '' && <Text>{entry.note}</Text>}
-        {entry.photoPath && <Photo name={entry.photoPath} />}
+        {entry.note !== '' && <Text>{compactNote(entry.note)}</Text>}
+        {entry.photoPath && <Photo name={entry.photoPath} isFramed={!!entry.frameId} />}
       </Touchable>
       <IconButton
         icon="trash-outline"
@@ -48,7 +48,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
           title={t('log.deleteTitle')}
           message={t('log.deleteMessage')}
           confirmTitle={t('log.deleteConfirm')}
-          onConfirm={remove}
+          onConfirm={() => kitchen.log.remove(entry)}
           onDismiss={() => setAsking(false)}
         />
       )}

@@ -1,8 +1,7 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
-import { useStore } from 'zustand';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { kitchen, useLog } from '@/application/kitchen';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
@@ -15,14 +14,15 @@ import { BadgeGrid } from './BadgeGrid';
 import { LogCard } from './LogCard';
 import { ProgressSummary } from './ProgressSummary';
 import { useScrollToNewEntry } from './useScrollToNewEntry';
-
-const { view } = kitchen.log;
+import { WaitingDrafts } from './WaitingDrafts';
 
 const Summary = () => (
   <View style={layout.stack}>
     <ProgressSummary />
     <BadgeGrid />
-    <Section title={t('log.title')} />
+    <Section title={t('log.title')}>
+      <WaitingDrafts />
+    </Section>
   </View>
 );
 
@@ -31,9 +31,9 @@ type Row = CookLog | { id: 'summary' };
 
 function LogFoot() {
   const styles = useStyles();
-  const { entries, status } = useStore(view.store);
+  const { entries, status } = useLog((log) => log);
   if (status === 'failed') {
-    const action = { title: t('common.retry'), onPress: view.loadOlder };
+    const action = { title: t('common.retry'), onPress: kitchen.log.retry };
     return <Notice urgent message={t('log.readFailed')} action={action} />;
   }
   if (status === 'unread') return null;
@@ -43,18 +43,8 @@ function LogFoot() {
   );
 }
 
-/** Reads the log only once the tab is in view, and again when another browser tab adds to it. */
-function LogLoader() {
-  const cookCount = useSaved(({ progress }) => progress.cookCount);
-  const inView = useDeferredValue(useIsFocused());
-  useEffect(() => {
-    if (inView) void view.loadNewest();
-  }, [cookCount, inView]);
-  return null;
-}
-
 function Log() {
-  const entries = useStore(view.store, (state) => state.entries);
+  const entries = useLog((log) => log.entries);
   const { contentContainerStyle, ...page } = usePageProps();
   const list = useRef<FlatList<Row>>(null);
   useScrollToTop(list);
@@ -73,7 +63,6 @@ function Log() {
       initialNumToRender={2}
       maxToRenderPerBatch={4}
       windowSize={7}
-      onEndReached={entries.length ? view.loadOlder : undefined}
       ListFooterComponent={LogFoot}
     />
   );
@@ -82,7 +71,6 @@ function Log() {
 export const ProgressScreen = () => (
   <Screen tab="Progress" title={t('tabs.Progress')}>
     <Log />
-    <LogLoader />
   </Screen>
 );
 

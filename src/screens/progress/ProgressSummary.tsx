@@ -3,7 +3,7 @@ import { useSaved } from '@/application/kitchen';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
 import { recipeIndex } from '@/content/recipeIndex';
-import { EGGS_PER_LEVEL, levelOf, readCount } from '@/domain/progress/progress';
+import { EGGS_PER_LEVEL, levelOf } from '@/domain/progress/progress';
 import { EGGS_FOR } from '@/domain/progress/rewards';
 import { t } from '@/i18n';
 import { layout, makeStyles, radius, spacing } from '@/theme';
@@ -11,7 +11,9 @@ import { layout, makeStyles, radius, spacing } from '@/theme';
 export function ProgressSummary() {
   const styles = useStyles();
   const eggs = useSaved(({ progress }) => progress.eggs);
-  const read = useSaved(({ progress }) => readCount(progress));
+  const read = useSaved(
+    ({ progress }) => recipeIndex.filter(({ id }) => progress.recipes[id]?.read).length,
+  );
   const level = levelOf(eggs);
   const inLevel = eggs % EGGS_PER_LEVEL;
   return (

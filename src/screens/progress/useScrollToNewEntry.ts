@@ -1,14 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type RefObject } from 'react';
 import type { FlatList, LayoutChangeEvent } from 'react-native';
-import { useStore } from 'zustand';
-import { kitchen } from '@/application/kitchen';
+import { kitchen, useSession } from '@/application/kitchen';
 import { spacing } from '@/theme';
 
 /** Brings a just saved entry to the top, once it and the summary above it have been laid out. */
 export function useScrollToNewEntry<Row>(list: RefObject<FlatList<Row> | null>) {
-  const { view } = kitchen.log;
-  const newId = useStore(view.store, (state) => state.newId);
+  const newId = useSession((session) => session.newestEntryId);
   const isFocused = useIsFocused();
   const [summaryHeight, setSummaryHeight] = useState(0);
   const [laidOutId, setLaidOutId] = useState<string>();
@@ -17,12 +15,13 @@ export function useScrollToNewEntry<Row>(list: RefObject<FlatList<Row> | null>) 
     if (!isFocused || !summaryHeight || newId !== laidOutId) return;
     // The log's heading is the summary's last line, and stays in view.
     list.current?.scrollToOffset({ offset: summaryHeight - spacing.lg, animated: false });
-    view.setNewId(null);
-  }, [isFocused, summaryHeight, newId, laidOutId, list, view]);
+    kitchen.session.setState({ newestEntryId: null });
+  }, [isFocused, summaryHeight, newId, laidOutId, list]);
 
   // A browser lays out a screen that is under another with no height.
   return (rowId: string, { nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (rowId === 'summary') setSummaryHeight(layout.height);
-    else if (layout.height && rowId === view.store.getState().entries[0]?.id) setLaidOutId(rowId);
+    else if (layout.height && rowId === kitchen.log.store.getState().entries[0]?.id)
+      setLaidOutId(rowId);
   };
 }

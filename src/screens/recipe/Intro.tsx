@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Picture, pictureStyles } from '@/components/common/Picture';
+import { pictureStyles } from '@/components/common/Picture';
 import { Text } from '@/components/common/Text';
 import { LatestNote } from '@/components/recipes/LatestNote';
 import type { Recipe } from '@/domain/recipe';
 import type { ScaledRecipe } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { layout, radius } from '@/theme';
+import { RecipePicture } from './RecipePicture';
 import { factsText } from './recipeWords';
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
 
 export const Intro = ({ recipe, scaled, inView }: Props) => (
   <View style={layout.stack}>
-    <Picture
+    <RecipePicture
       imageKey={recipe.imageKey}
       inView={inView}
       style={[pictureStyles.wide, styles.picture]}

@@ -4,10 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
+import { findRecipe } from '@/content/cookbook';
 import type { Recipe } from '@/domain/recipe';
 import type { ScreenProps } from '@/navigation/routes';
 import { size } from '@/theme';
-import { withRecipe } from '../errors/withRecipe';
+import { NotFoundScreen } from '../errors/NotFoundScreen';
 import { Ingredients } from './Ingredients';
 import { OtherDishes } from './OtherDishes';
 import { RecipeDock } from './RecipeDock';
@@ -56,7 +57,10 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   );
 }
 
-export const RecipeScreen = withRecipe<ScreenProps<'Recipe'>>(RecipeDetail);
+export function RecipeScreen(props: ScreenProps<'Recipe'>) {
+  const recipe = findRecipe(props.route.params.id);
+  return recipe ? <RecipeDetail {...props} recipe={recipe} /> : <NotFoundScreen />;
+}
 
 const styles = StyleSheet.create({
   panes: {

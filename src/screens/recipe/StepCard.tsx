@@ -1,7 +1,7 @@
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { kitchen } from '@/application/kitchen';
 import { Button } from '@/components/common/Button';
-import { Picture, pictureStyles } from '@/components/common/Picture';
+import { pictureStyles } from '@/components/common/Picture';
 import { Stepper } from '@/components/common/Stepper';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -11,6 +11,7 @@ import { stopToTime } from '@/domain/route';
 import type { ViewMode } from '@/domain/scaling/options';
 import { t } from '@/i18n';
 import { fonts, layout, makeStyles, spacing, useFontScale, useSurfaces } from '@/theme';
+import { RecipePicture } from './RecipePicture';
 import { RichText } from './RichText';
 import type { ScrollTracker } from './scrollTracker';
 import { AnotherBatch, StepTimers } from './StepTimers';
@@ -108,7 +109,11 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
         <View style={styles.beside}>
           <RichText spans={step[viewMode]} variant={variant} style={layout.fill} />
           {isCompact && (
-            <Picture imageKey={step.imageKey} inView={inView} style={pictureStyles.thumbnail} />
+            <RecipePicture
+              imageKey={step.imageKey}
+              inView={inView}
+              style={pictureStyles.thumbnail}
+            />
           )}
         </View>
         {rounds > 1 && <AnotherBatch dish={dish} stop={stop} step={step} />}
@@ -116,7 +121,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
         {hasLargeText && modeButton}
       </View>
       {!isCompact && (
-        <Picture imageKey={step.imageKey} inView={inView} style={pictureStyles.wide} />
+        <RecipePicture imageKey={step.imageKey} inView={inView} style={pictureStyles.wide} />
       )}
     </View>
   );

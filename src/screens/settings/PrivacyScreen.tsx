@@ -4,7 +4,7 @@ import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { t } from '@/i18n';
 
-const SECTIONS = ['device', 'photos', 'pictures', 'statistics', 'turningOff'] as const;
+const SECTIONS = ['device', 'photos', 'backups', 'pictures', 'statistics', 'turningOff'] as const;
 
 export const PrivacyScreen = () => (
   <Screen title={t('privacy.title')}>

@@ -7,12 +7,14 @@ const RELEASE_DELAY_MS = 5000;
 export function cacheFolder(name: string) {
   const prefix = `/${name}/`;
   const openCache = () => caches.open(name);
+  const get = async (file: string) => (await openCache()).match(prefix + file);
   return {
-    put: async (file: string, content: Blob) =>
+    get,
+    put: async (file: string, content: Blob | ReadableStream) =>
       (await openCache()).put(prefix + file, new Response(content)),
 
     async open(file: string): Promise<OpenPicture | null> {
-      const kept = await (await openCache()).match(prefix + file);
+      const kept = await get(file);
       if (!kept) return null;
       const uri = URL.createObjectURL(await kept.blob());
       return {
@@ -22,7 +24,8 @@ export function cacheFolder(name: string) {
     },
 
     async list() {
-      const requests = await (await openCache()).keys();
+      // Plain HTTP has no Cache API, and so no files.
+      const requests = 'caches' in globalThis ? await (await openCache()).keys() : [];
       return requests.map(({ url }) => new URL(url).pathname.slice(prefix.length));
     },
 

@@ -1,3 +1,5 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
 /** A stored picture that is ready to be shown, until it is released. */
 export interface OpenPicture {
   uri: string;

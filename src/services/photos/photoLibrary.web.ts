@@ -1,8 +1,9 @@
+import { download } from '../files/download';
 import type { PhotoLibrary } from './types';
 
 export const photoLibrary: PhotoLibrary = {
   async save(uri) {
-    Object.assign(document.createElement('a'), { href: uri, download: 'egg-dish.jpg' }).click();
+    download(uri, 'egg-dish.jpg');
     return 'downloaded';
   },
 };

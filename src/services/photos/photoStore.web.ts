@@ -1,11 +1,16 @@
 import { cacheFolder } from '../files/cacheFolder';
 import type { PhotoStore } from './types';
 
-const { put, ...folder } = cacheFolder('photos');
+const { get, put, ...folder } = cacheFolder('photos');
 
 export const photoStore: PhotoStore = {
   ...folder,
   keep: async (dataUri, name) => put(name, await (await fetch(dataUri)).blob()),
+  async read(name) {
+    const kept = await get(name);
+    return kept ? new Uint8Array(await kept.arrayBuffer()) : null;
+  },
+  write: (name, bytes) => put(name, new Blob([bytes], { type: 'image/jpeg' })),
   // A temporary picture is a data URI here, which goes with its last reference.
   discard() {},
 };

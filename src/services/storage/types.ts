@@ -4,8 +4,8 @@ export interface KeyValueStorage {
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
   keys(): Promise<readonly string[]>;
-  /** Runs `task` while no other browser tab runs one, and after all that their tasks wrote. */
-  lock<Value>(task: () => Promise<Value>): Promise<Value>;
+  /** Runs `task` while no other browser tab holds this lock, and after all that its holders wrote. */
+  lock<Value>(name: string, task: () => Promise<Value>): Promise<Value>;
   /** Reports writes by another browser tab. Returns a function that unsubscribes. */
   onOutsideChange(listener: (key: string) => void): () => void;
   /** The page is being left: reads and writes still finish, but the lock will never come. */

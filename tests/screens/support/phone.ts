@@ -5,10 +5,11 @@ import { testPhone } from '../../doubles/testPhone';
 /** Everything that outlives a launch: the shared doubles, and what only screens ask of a phone. */
 export function newPhone({ stored = [], region = 'GB', online = true, ...display }) {
   const entries = new Map(stored.map(({ name, value }) => [name, value]));
-  const { clock, system, storage, photoStore, stats, sound } = testPhone({ entries });
+  const { backupFiles, clock, system, storage, photoStore, stats, sound } = testPhone({ entries });
   let lastId = 0;
 
   const phone = {
+    backupFiles,
     clock,
     system,
     storage,
@@ -39,6 +40,7 @@ export function newPhone({ stored = [], region = 'GB', online = true, ...display
     /** What stands in for `@/services` during one launch. */
     services: (presence) => ({
       alerts: system.connect(undefined, { openSettings: async () => void phone.settingsOpened++ }),
+      backupFiles: phone.backupFiles,
       clock,
       device: {
         uuid: () => `id-${++lastId}`,

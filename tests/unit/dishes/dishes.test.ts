@@ -64,7 +64,7 @@ describe('Stop cooking', () => {
     ['begun again', (app) => app.cooking.nextStep(TOAST)],
     ['timed again', (app) => startStep(app, TOAST, 3)],
     ['set to other servings', (app) => app.dishes.setServings(TOAST, 3)],
-    ['logged', (app) => app.log.add({ recipeId: TOAST, servings: 2 })],
+    ['logged', (app) => app.log.save(TOAST)],
   ])('has no Undo once the dish is %s', async (_, act) => {
     const phone = await cooking(6);
     phone.app.cooking.nextStep('crepes');

@@ -10,14 +10,14 @@ import { MAX_PICTURE_BYTES } from '@/services/images/verifyPicture';
 import { faultyReplies, type Fault } from '../../doubles/faultyReplies';
 import { launch } from './launch';
 import { memoryCaches } from './memoryCaches';
-import { phoneDisk } from './phoneFileSystem';
+import { phoneDisk } from '../../doubles/phoneFileSystem';
 import { pictureServer } from './pictureServer';
 
 const bundledPicture = vi.hoisted(() => ({ uri: '' }));
 
 vi.mock('react-native', () => ({ Image: { resolveAssetSource: () => bundledPicture } }));
 vi.mock('@/content/pictures/bundled', () => ({ bundledPictures: { hero: 1 } }));
-vi.mock('expo-file-system', () => import('./phoneFileSystem'));
+vi.mock('expo-file-system', () => import('../../doubles/phoneFileSystem'));
 vi.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   ...({

@@ -51,7 +51,7 @@ test('statistics go out only while the switch is on, under one id, without the c
   statistics.setEnabled(true);
   const { statsId } = phone.state().settings;
   phone.app.drafts.setNote('crepes', 'A secret');
-  await log.add({ recipeId: 'crepes', servings: 2 });
+  await log.save('crepes');
   statistics.setEnabled(false);
   rewards.markRead('crepes');
   statistics.setEnabled(true);
@@ -77,7 +77,7 @@ test.each([
   const phone = await launchedPhone();
   phone.stats.send = send;
   phone.app.statistics.setEnabled(true);
-  expect(await phone.app.log.add({ recipeId: 'crepes', servings: 2 })).toBe(true);
+  expect(await phone.app.log.save('crepes')).toBe(true);
   expect(phone.app.toasts.store.getState().tone).toBe('reward');
   expect(phone.state().settings.lastSyncAt).toBeNull();
 });

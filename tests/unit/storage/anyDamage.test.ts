@@ -42,7 +42,7 @@ function extentOf([field, ...rest]: string[]) {
   return [field, ...rest.slice(0, field === 'progress' ? 2 : 1)];
 }
 
-const visible = ({ logBook: _book, logLength: _length, losses: _losses, ...state }) => state;
+const visible = ({ logBook: _book, losses: _losses, ...state }) => state;
 
 /** Leaves out what a migration works out from several fields, and so loses with any of them. */
 const asStored = ({ boiledPots: _pots, timers, dishes, ...state }) => ({
@@ -74,7 +74,8 @@ describe.each(SAMPLES)('in format $kitchen.version', (sample) => {
           const text = typeof entry === 'string' ? entry : JSON.stringify(entry);
           // The app may write over a main entry that only looks different, such as a new label.
           const mustStay =
-            key !== 'kitchen' || (path[0] === key && phone.state().losses.length > 0);
+            key !== 'kitchen' ||
+            (path[0] === key && phone.state().losses.some(({ kind }) => kind !== 'counts'));
           if (mustStay) expect([...phone.storage.entries.values()], key).toContain(text);
         }
       });

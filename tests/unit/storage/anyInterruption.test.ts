@@ -25,11 +25,12 @@ const ACTIONS = {
   type: async ({ app }, step) => (app.drafts.setNote('shakshuka', `Step ${step}.`), true),
   attach: ({ app }, step) => app.drafts.attachPhoto('shakshuka', `Photo ${step}`, 'nest'),
   discard: async ({ app }) => (app.drafts.discard('shakshuka'), true),
-  save: ({ app }) => app.log.add({ recipeId: 'shakshuka', servings: 2 }),
+  save: ({ app }) => app.log.save('shakshuka'),
   reset: ({ app }) => app.log.resetProgress(),
   async remove(phone) {
     const [newest] = await wholeLog(phone);
-    return newest ? phone.app.log.remove(newest) : true;
+    if (newest) await phone.app.log.remove(newest);
+    return true;
   },
   async read({ app }) {
     app.rewards.markRead('pancakes');
@@ -37,20 +38,19 @@ const ACTIONS = {
   },
 };
 
-/** All that the cook can see, and every note and photo that is on the device. */
+/** All that the cook can see, and every note that is on the device. */
 async function outcome(phone) {
   const log = await wholeLog(phone);
   const { eggs, cookCount } = phone.state().progress;
+  const drafts = Object.values(phone.state().drafts);
   return {
     eggs,
     cookCount,
     timers: phone.timers().map(({ id }) => id),
     shown: log.map(({ note, photoPath }) => [note, phone.photoStore.files.has(photoPath)]),
-    drafts: Object.values(phone.state().drafts).map(({ note, photo }) => [
-      note,
-      phone.photoStore.files.get(photo?.name),
-    ]),
-    photos: phone.photoStore.files.size,
+    drafts: drafts
+      .filter(({ note, photo }) => note || photo)
+      .map(({ note, photo }) => [note, phone.photoStore.files.get(photo?.name)]),
     notes: [...new Set(storedText(phone).match(/(Note|Step) \d+\.|Less cumin/g))].sort(),
   };
 }
@@ -100,7 +100,17 @@ async function run(start, actions, at = Infinity, how = 'kill') {
   await phone.kill();
   isArmed = false;
   await phone.launch();
-  return { writes: counted, done: done.length, beforeRelaunch, result: await outcome(phone) };
+  const seen = await outcome(phone);
+  // A photo whose copy was cut short belongs to its draft, and must go with it.
+  phone.app.drafts.discard('shakshuka');
+  await settle();
+  const result = { ...seen, photos: phone.photoStore.files.size };
+  return {
+    writes: counted,
+    done: done.length,
+    beforeRelaunch: { ...result, ...beforeRelaunch },
+    result,
+  };
 }
 
 test.each(Object.keys(STARTS))(

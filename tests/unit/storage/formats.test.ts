@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { decode, encode, NewerFormatError } from '@/application/saved/format';
 import { add, edit, migrate } from '@/application/saved/migrate';
 import { KITCHEN_MIGRATIONS } from '@/application/saved/migrations';
-import { asEntries, LATEST, openQuietly, pageKey, SAMPLES, wholeLog } from './samples';
+import { findRecipeEntry } from '@/content/recipeIndex';
+import { asEntries, LATEST, openQuietly, pageKey, SAMPLES, storedText, wholeLog } from './samples';
 
 test('every format of the main entry has a sample', () => {
   expect(SAMPLES.map(({ kitchen }) => kitchen.version - 1)).toEqual([
@@ -43,7 +44,6 @@ test('format 1 keeps all that it held, and is written as the latest format', asy
         place: { step: 2, round: 1 },
       },
     },
-    logLength: 3,
   });
 
   phone.app.setSettings({ viewMode: 'detailed' });
@@ -58,6 +58,22 @@ test('format 2 keeps its pot’s finished egg and its question', async () => {
   expect(boiledPots).toMatchObject([
     { id: timers[0].egg.potId, eggCount: 1, toRate: SAMPLES[1].kitchen.eggToRate },
   ]);
+});
+
+test('format 2 keeps its draft, and finishes a Delete that was cut short', async () => {
+  const { kitchen } = SAMPLES[1];
+  const { id, photoPath } = SAMPLES[1][pageKey(0)].entries[0];
+  const trash = [{ id, pageKey: pageKey(0), photoPath }];
+  const phone = await openQuietly({
+    ...SAMPLES[1],
+    kitchen: { ...kitchen, trash },
+    'log/notes': {},
+  });
+  expect(phone.state().drafts).toEqual({
+    shakshuka: { ...kitchen.drafts.shakshuka, servings: findRecipeEntry('shakshuka').baseServings },
+  });
+  expect(storedText(phone)).not.toContain('Brioche');
+  expect([...phone.storage.entries.keys()]).toEqual(['kitchen', pageKey(0)]);
 });
 
 const link = (order, round = null) => ({ order, action: 'Go on', round });

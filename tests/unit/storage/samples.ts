@@ -1,3 +1,4 @@
+import { createBackups } from '@/application/backup/createBackups';
 import { testPhone } from '../../doubles/testPhone';
 import formatOne from '../../fixtures/format-1.json';
 import formatTwo from '../../fixtures/format-2.json';
@@ -58,11 +59,20 @@ export async function openQuietly(stored) {
 }
 
 export async function wholeLog({ app }) {
-  const shown = () => app.log.view.store.getState().entries;
-  for (let count = -1; shown().length > count; await app.log.view.loadOlder()) {
-    count = shown().length;
-  }
-  return shown();
+  await app.log.open();
+  return app.log.store.getState().entries;
+}
+
+export async function backupOf({ app, backupFiles }) {
+  await createBackups(app.context, app.log).save();
+  return backupFiles.saved.at(-1);
+}
+
+/** Resolves to what the cook is told. */
+export async function restore({ app, backupFiles, message }, zip) {
+  backupFiles.picked = zip;
+  await createBackups(app.context, app.log).restore();
+  return message();
 }
 
 export const storedText = (phone) => [...phone.storage.entries.values()].join('\n');
@@ -74,5 +84,5 @@ export async function logDish(
 ) {
   app.drafts.setNote(recipeId, note);
   if (photo && !(await app.drafts.attachPhoto(recipeId, photo, 'nest'))) return false;
-  return app.log.add({ recipeId, servings: 2 });
+  return app.log.save(recipeId);
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { recipeTitle } from '@/content/recipeIndex';
 import { settle } from '../../doubles/manualClock';
 import { launchedPhone } from '../../doubles/testPhone';
 import {
@@ -90,14 +91,22 @@ test('once reads work again the notice goes, and no alert was cancelled meanwhil
   expect(standingAlerts(phone)).toHaveLength(1);
 });
 
-test('an entry can be deleted from storage in which nothing can grow', async () => {
+test.each([
+  [
+    'a quota',
+    (phone, key, text, full) =>
+      storedText(phone).length + text.length - phone.storage.entries.get(key).length > full,
+  ],
+  ['a disk', (phone) => phone.photoStore.files.size === 60],
+])('an entry can be deleted when %s is full', async (_what, isFull) => {
   const phone = await openQuietly(fullKitchen());
-  const { set, entries } = phone.storage;
+  const { set } = phone.storage;
+  const full = storedText(phone).length;
   phone.storage.set = async (key, text) => {
-    if (text.length > (entries.get(key)?.length ?? 0)) throw new Error('The disk is full');
+    if (isFull(phone, key, text, full)) throw new Error('The disk is full');
     await set(key, text);
   };
-  expect(await phone.app.log.remove((await wholeLog(phone))[0])).toBe(true);
+  await phone.app.log.remove((await wholeLog(phone))[0]);
   await settle();
   expect(storedText(phone)).not.toContain('Note 60.');
   expect([phone.photoStore.files.size, fault(phone)]).toEqual([59, null]);
@@ -121,16 +130,34 @@ test('nine timers, full storage and one more in each of two tabs: none vanishes'
 
 test('two tabs that write at the same moment keep each other’s changes', async () => {
   const entries = new Map();
-  const tabs = [await launchedPhone({ entries }), await launchedPhone({ entries })];
+  const tabs = [
+    await launchedPhone({ entries }),
+    await launchedPhone({ entries, idPrefix: 'tab-2' }),
+  ];
   const [first, second] = tabs;
   first.app.rewards.markRead('crepes');
   second.app.rewards.markRead('pancakes');
   second.app.rewards.markRead('crepes');
-  await Promise.all(tabs.map((tab) => logDish(tab)));
+  await Promise.all([logDish(first), logDish(second, { recipeId: 'frittata' })]);
   await first.relaunch();
   expect(first.state().progress).toMatchObject({
     eggs: 30,
     recipes: { crepes: { read: true }, pancakes: { read: true } },
   });
   expect(await wholeLog(first)).toMatchObject([{ number: 2 }, { number: 1 }]);
+});
+
+test('what names a recipe that a later release has renamed is kept, and is no damage', async () => {
+  const text = JSON.stringify(LATEST).replace(/french-toast|shakshuka/g, 'old-$&');
+  const { kitchen } = JSON.parse(text);
+  const phone = await openQuietly(JSON.parse(text));
+  const { timers, progress, drafts } = kitchen;
+  expect(phone.state()).toMatchObject({ timers, progress, drafts, losses: [] });
+  expect(phone.state().dishes).toEqual({});
+  await phone.app.log.save('old-shakshuka');
+  expect((await wholeLog(phone)).map(({ recipeId }) => recipeTitle(recipeId))).toEqual([
+    'Old shakshuka',
+    'Old shakshuka',
+    'Old french toast',
+  ]);
 });

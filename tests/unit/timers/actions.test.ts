@@ -213,7 +213,7 @@ describe('Undo', () => {
 
   test.each([
     ['the step is started anew', (app) => startStep(app, toast.id, 2)],
-    ['the dish is logged', (app) => app.log.add({ recipeId: toast.id, servings: 2 })],
+    ['the dish is logged', (app) => app.log.save(toast.id)],
   ])('is withdrawn when %s', async (_, act) => {
     const phone = await launchedPhone();
     const { id } = startStep(phone.app, toast.id, 2);

@@ -132,7 +132,7 @@ const ACTIONS = {
       ([, each]) => each.recipeId === recipeId && each.state !== 'ringing',
     );
     if (n % 3) phone.app.cooking.stopCooking(recipeId);
-    else world.logged += Number(await phone.app.log.add({ recipeId, servings: 2 }));
+    else world.logged += Number(await phone.app.log.save(recipeId));
     model.finish(recipeId);
     const offer = phone.undoOffer();
     if (offer && !formerByOffer.has(offer)) formerByOffer.set(offer, { timers });

@@ -7,7 +7,9 @@ import type * as Expo from 'expo-file-system';
 
 const PROGRESS_INTERVAL_MS = 100;
 
-export const phoneDisk = { documents: '', isFull: false };
+export const phoneDisk = { documents: '', cache: '', picked: '', isFull: false };
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 class Entry {
   path: string;
@@ -52,6 +54,29 @@ export class File
     options?.onProgress?.({ bytesWritten, totalBytes: bytesWritten });
     return new File(target);
   }
+  static async pickFileAsync() {
+    return { result: new File(phoneDisk.picked), canceled: false };
+  }
+  create() {
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
+  /** Throws when there is no file, as on iOS. */
+  open(mode: string) {
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
+    return {
+      offset: 0,
+      size: fs.statSync(this.path).size,
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+      },
+      writeBytes: (bytes: Uint8Array) => void fs.writeSync(descriptor, bytes),
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+  async copy(target: File) {
+    fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
@@ -71,6 +96,9 @@ export class Directory extends Entry implements Pick<Expo.Directory, 'create'> {
   create(options?: Expo.DirectoryCreateOptions) {
     if (!(this.exists && options?.idempotent)) fs.mkdirSync(this.path);
   }
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
   /** Throws when there is no folder. */
   list() {
     return fs.readdirSync(this.path).map((name) => new File(this, name));
@@ -78,6 +106,9 @@ export class Directory extends Entry implements Pick<Expo.Directory, 'create'> {
 }
 
 export const Paths = {
+  get cache() {
+    return new Directory(phoneDisk.cache);
+  },
   get document() {
     return new Directory(phoneDisk.documents);
   },

@@ -1,4 +1,0 @@
-import { findRecipe } from '@/content/cookbook';
-import { withRecipeFrom } from './withRecipeEntry';
-
-export const withRecipe = withRecipeFrom(findRecipe);
