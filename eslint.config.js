@@ -51,7 +51,10 @@ module.exports = defineConfig([
       'import/namespace': 'off',
     },
   },
-  { files: ['src/services/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    files: ['src/{application,services}/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   {
     files: ['src/domain/**'],
     rules: {

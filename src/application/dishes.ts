@@ -1,9 +1,10 @@
 import { findRecipeEntry } from '@/content/recipeIndex';
 import { afterIdling, type Dish } from '@/domain/dish';
+import { isoTime } from '@/domain/isoTime';
 import { MAX_SERVINGS, MIN_SERVINGS, type RecipeEntry } from '@/domain/recipe';
 import { isSameStop, onRoute, routeOf, type Stop } from '@/domain/route';
 import type { Timer } from '@/domain/timers/timer';
-import { isoTime, type Context } from './context';
+import type { Context } from './context';
 import type { Change, SavedState } from './saved/state';
 
 type DishState = Pick<SavedState, 'dishes' | 'settings'>;

@@ -1,8 +1,9 @@
 import { badges } from '@/content/badges';
+import { isoTime } from '@/domain/isoTime';
 import { countOpening, type Progress } from '@/domain/progress/progress';
 import { reward, type Activity } from '@/domain/progress/rewards';
 import { t } from '@/i18n';
-import { isoTime, type Context } from './context';
+import type { Context } from './context';
 import type { SavedState } from './saved/state';
 import type { Statistics } from './statistics';
 

@@ -1,8 +1,8 @@
-// Brings in every recipe, so it stays out of `createKitchen` and the browser's first script.
+// Brings in every recipe, so it stays out of `createApp` and the browser's first script.
 import { recipes } from '@/content/cookbook';
 import { tables } from '@/content/scaleRecipe';
 import { shoppingList, type ListedDish } from '@/domain/shopping/shoppingList';
-import type { createKitchen } from './createKitchen';
+import type { createApp } from './createApp';
 import type { SavedState } from './saved/state';
 
 /** In the book's order, so a dish that comes back has the place that it had. */
@@ -16,10 +16,10 @@ export const shoppingListOf = ({ dishes, settings }: Pick<SavedState, 'dishes' |
   shoppingList(tables, listedDishes(dishes), settings.measures);
 
 /** The dish takes on the ticks that still hold with it, so they outlast the dishes before it. */
-export function addToShoppingList(kitchen: ReturnType<typeof createKitchen>, recipeId: string) {
-  kitchen.dishes.shopAnew(recipeId);
-  const lines = shoppingListOf(kitchen.saved.getState()).flatMap((group) => group.lines);
-  kitchen.dishes.setBought(
+export function addToShoppingList(app: ReturnType<typeof createApp>, recipeId: string) {
+  app.dishes.shopAnew(recipeId);
+  const lines = shoppingListOf(app.saved.getState()).flatMap((group) => group.lines);
+  app.dishes.setBought(
     lines.flatMap(({ foodId, ticked }) => (ticked ? foodId : [])),
     true,
   );

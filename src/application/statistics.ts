@@ -1,6 +1,7 @@
+import { isoTime } from '@/domain/isoTime';
 import { levelOf, readCount } from '@/domain/progress/progress';
 import type { Activity } from '@/domain/progress/rewards';
-import { isoTime, type Context } from './context';
+import type { Context } from './context';
 import { withSettings } from './saved/state';
 
 export type Statistics = ReturnType<typeof createStatistics>;

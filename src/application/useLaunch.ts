@@ -2,7 +2,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { services } from '@/services';
 import { loadFonts } from '@/theme/fonts';
-import { kitchen } from './kitchen';
+import { app } from './app';
 import { persistOnceEarned } from './persistOnceEarned';
 import { startPictures } from './pictures';
 
@@ -10,15 +10,15 @@ import { startPictures } from './pictures';
 const BACKGROUND_WORK_DELAY_MS = 600;
 
 void preventAutoHideAsync();
-const launch = Promise.allSettled([kitchen.open(), loadFonts()]);
+const launch = Promise.allSettled([app.open(), loadFonts()]);
 
 function startBackgroundWork() {
   startPictures();
   services.keepAppOffline();
-  persistOnceEarned(kitchen.saved, services.persistStorage);
-  void kitchen.log.open();
+  persistOnceEarned(app.saved, services.persistStorage);
+  void app.log.open();
   // A browser is slow to answer this the first time, which should not be at the tap on Start.
-  kitchen.uses24HourClock();
+  app.uses24HourClock();
 }
 
 /** True once the stored state has been read and a screen can be drawn. */

@@ -1,6 +1,6 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import type { Timer } from '@/domain/timers/timer';
 import type { RootRoutes, TabRoutes } from './routes';
@@ -68,7 +68,7 @@ const isTimerOverRecipe = ({ name }: Route, index: number, routes: Route[]) =>
 
 /** Lands on the dish's current step, unless another is named. */
 export function openRecipe(id: string, step?: number) {
-  const current = kitchen.saved.getState().dishes[id]?.place?.step;
+  const current = app.saved.getState().dishes[id]?.place?.step;
   open('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
 }
 

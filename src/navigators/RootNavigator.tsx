@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { useReducedMotion } from '@/components/common/useReducedMotion';
 import { navigation, openTimer } from '@/navigation/actions';
 import { linking } from '@/navigation/linking';
@@ -33,7 +33,7 @@ export function RootNavigator() {
   const { background } = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const animation = useReducedMotion() ? 'none' : 'default';
-  useEffect(() => (isReady ? kitchen.onAlertTap(openTimer) : undefined), [isReady]);
+  useEffect(() => (isReady ? app.onAlertTap(openTimer) : undefined), [isReady]);
   useFetchLateScreens();
 
   return (

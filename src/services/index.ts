@@ -9,7 +9,7 @@ import { keepAppOffline } from './offline/keepAppOffline';
 import { persistStorage } from './offline/persistStorage';
 import { photoLibrary } from './photos/photoLibrary';
 import { photoStore } from './photos/photoStore';
-import { presence } from './presence/presence';
+import { appState } from './appState/appState';
 import { alarmSound } from './sound/alarmSound';
 import { httpStatsSink } from './stats/httpStatsSink';
 import { storage } from './storage/storage';
@@ -29,7 +29,7 @@ export const services = {
   persistStorage,
   photoLibrary,
   photoStore,
-  presence,
+  appState,
   sound: alarmSound,
   stats: statsUrl ? httpStatsSink(statsUrl) : null,
   storage,

@@ -1,4 +1,4 @@
-import { createKitchen } from '@/application/createKitchen';
+import { createApp } from '@/application/createApp';
 import type { LibraryOutcome } from '@/services/photos/types';
 import { manualClock, settle } from './manualClock';
 import { memoryAlerts } from './memoryAlerts';
@@ -40,7 +40,7 @@ export function testPhone({
   const clock = manualClock();
   let lastId = 0;
   let inFront = true;
-  let onPresence = () => {};
+  let onAppState = () => {};
 
   const phone = {
     clock,
@@ -55,7 +55,7 @@ export function testPhone({
 
     /** Loads the app's code and no more, as the system does before it hands over a response. */
     load() {
-      phone.app = createKitchen({
+      phone.app = createApp({
         ...phone,
         alerts: phone.system.connect(carry, traits),
         device: {
@@ -64,11 +64,11 @@ export function testPhone({
           uses24HourClock: () => true,
           share: async () => 'shared',
         },
-        presence: {
+        appState: {
           isInFront: () => inFront,
           onChange(listener) {
-            onPresence = listener;
-            return () => (onPresence = () => {});
+            onAppState = listener;
+            return () => (onAppState = () => {});
           },
         },
         sound: {
@@ -119,7 +119,7 @@ export function testPhone({
 
     async setInFront(value) {
       inFront = value;
-      onPresence();
+      onAppState();
       await settle();
     },
 

@@ -133,7 +133,7 @@ for (const [file, path] of Object.entries({
   });
 }
 
-test('a first visit during a deploy keeps no wrong file, and the next visit mends it', async ({
+test('a first visit during a deploy keeps no wrong file, and the next visit repairs it', async ({
   page,
   host,
 }) => {

@@ -71,7 +71,7 @@ test('each picture is asked for once, and none after a relaunch', async ({ page,
   expect(host.pictureRequests).toHaveLength(TOTAL);
 });
 
-test('Settings counts wrong replies as failed, and Retry mends them', async ({ page, host }) => {
+test('Settings counts wrong replies as failed, and Retry repairs them', async ({ page, host }) => {
   const faults = (Object.keys(faultyReplies) as Fault[]).filter((name) => name !== 'a stall');
   const paths = Object.entries(remote).map(([key, hash]) => `/pictures/${key}.${hash}.webp`);
   host.faultFor = (path) => faults[paths.indexOf(path)] ?? null;

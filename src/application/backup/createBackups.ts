@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { badges } from '@/content/badges';
+import { isoTime } from '@/domain/isoTime';
 import { unlockBadges } from '@/domain/progress/badges';
 import { uniteProgress } from '@/domain/progress/progress';
 import { t } from '@/i18n';
 import type { PickedFile } from '@/services/backups/types';
-import { isoTime, type Context } from '../context';
+import type { Context } from '../context';
 import type { Log } from '../log/createLog';
 import { intoTrash, photoName } from '../log/trash';
 import { BackupError } from './manifest';

@@ -1,5 +1,5 @@
-// Brings in the zip library, so it stays out of `createKitchen` and the browser's first script.
-import { kitchen } from '../kitchen';
+// Brings in the zip library, so it stays out of `createApp` and the browser's first script.
+import { app } from '../app';
 import { createBackups } from './createBackups';
 
-export const backups = createBackups(kitchen.context, kitchen.log);
+export const backups = createBackups(app.context, app.log);

@@ -1,7 +1,8 @@
 // Runs once at each launch, when the log is first read.
 import type { CookLog } from '@/domain/cookLog';
+import { isoTime } from '@/domain/isoTime';
 import { EGGS_FOR } from '@/domain/progress/rewards';
-import { isoTime, type Context } from '../context';
+import type { Context } from '../context';
 import { rebuildCounts } from '../saved/counts';
 import { decode, NewerFormatError, type Format } from '../saved/format';
 import { withLosses } from '../saved/losses';

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal/lite';
 import { MAX_NOTE_LENGTH, textLength } from '@/domain/input/text';
+import { isoTime } from '@/domain/isoTime';
 import type { Activity } from '@/domain/progress/rewards';
-import { isoTime, type Context } from '../context';
+import type { Context } from '../context';
 import { withRewards, type Rewards } from '../rewards';
 import type { SavedState } from '../saved/state';
 import { finishDish } from '../timers/changes';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { KitchenServices } from '@/services/types';
+import { isoTime } from '@/domain/isoTime';
+import type { AppServices } from '@/services/types';
 import { createBackoff } from '../backoff';
-import { isoTime } from '../context';
 import { createQueue } from '../queue';
 import type { Session, StorageFault } from '../session';
 import { rebuildCounts } from './counts';
@@ -14,7 +14,7 @@ import { BLANK_STATE, firstState, STATE_KEY, type Change, type SavedState } from
 export type Saved = ReturnType<typeof createSaved>;
 
 /** The stored state. Every write is preceded by a read, so nothing unseen is overwritten. */
-export function createSaved(services: KitchenServices, session: Session) {
+export function createSaved(services: AppServices, session: Session) {
   const { storage, device, clock } = services;
   const store = createStore<SavedState>(() => BLANK_STATE);
   const backoff = createBackoff(clock, sync);

@@ -1,8 +1,8 @@
 import { dequal } from 'dequal/lite';
+import { isoTime } from '@/domain/isoTime';
 import { readCount, uniteProgress, type Progress } from '@/domain/progress/progress';
 import { EGGS_FOR } from '@/domain/progress/rewards';
 import { inListOrder, remainingMs } from '@/domain/timers/timer';
-import { isoTime } from '../context';
 import { rebuildCounts } from './counts';
 import type { SavedState } from './state';
 

@@ -1,6 +1,6 @@
 // Format 2 counted a dish's round from its timers. Format 3 keeps one stop for the cook and for each timer.
 import { findRecipeEntry } from '@/content/recipeIndex';
-import { isoTime } from '../context';
+import { isoTime } from '@/domain/isoTime';
 import { isFields, type Fields } from './json';
 import { add, drop, edit, fieldsIn, type Migration } from './migrate';
 

@@ -1,4 +1,4 @@
-import type { KitchenServices } from '@/services/types';
+import type { AppServices } from '@/services/types';
 
 /** `salvaged/` marks a copy whose readable part is in use, and so must not be brought back again. */
 const COPY_KEY = /^set-aside\/(salvaged\/)?(\d+)\/(.+)$/;
@@ -20,7 +20,7 @@ export const copiesAmong = (keys: readonly string[]): Copy[] =>
 
 /** Keeps a damaged entry exactly as it was. A second attempt makes no second copy. */
 export async function setAside(
-  { storage, clock }: KitchenServices,
+  { storage, clock }: AppServices,
   originalKey: string,
   text: string,
   isSalvaged: boolean,

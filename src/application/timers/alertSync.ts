@@ -34,7 +34,7 @@ export type AlertSync = ReturnType<typeof createAlertSync>;
 
 /** The only caller of the system's alerts: it makes them match the timers. */
 export function createAlertSync({ services, saved, session }: Context) {
-  const { clock, presence } = services;
+  const { clock, appState } = services;
   const timersNow = () => saved.store.getState().timers;
   const seenIds = new Set<string>();
   let needsCountdowns = false;
@@ -84,7 +84,7 @@ export function createAlertSync({ services, saved, session }: Context) {
 
   async function runCountdowns() {
     const listedIds = await alerts.listLive();
-    return countdownMatcher.match(timersNow(), listedIds, presence.isInFront());
+    return countdownMatcher.match(timersNow(), listedIds, appState.isInFront());
   }
 
   // Two loops, so that a countdown never holds up an alarm.

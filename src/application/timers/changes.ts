@@ -52,28 +52,28 @@ export interface Outcome {
 function moveOne(outcome: Outcome, id: string, move: Move, now: number): Outcome {
   const stored = outcome.state.timers.find((timer) => timer.id === id);
   if (!stored) return outcome;
-  const former = advanceTimer(stored, now);
-  const { timer: moved, isCompleted } = moveTimer(former, move, now);
-  if (moved === former) return outcome;
+  const before = advanceTimer(stored, now);
+  const { timer: moved, isCompleted } = moveTimer(before, move, now);
+  if (moved === before) return outcome;
 
   const after =
     move === 'restart' ? { ...moved, label: labelFor(moved, moved.durationSec) } : moved;
   let state = mapTimers((timer) => (timer === stored ? after : timer))(outcome.state);
-  const { recipeId, egg } = former;
+  const { recipeId, egg } = before;
   state = touchDish(state, recipeId, now);
   if (!isCompleted) return { ...outcome, state };
 
   const { place, isAt } = dishRoute(state, recipeId);
-  if (recipeId && isAt(place)(former)) {
+  if (recipeId && isAt(place)(before)) {
     state = changeDish(recipeId, now, (dish) => ({
       place: dish.place && { ...dish.place, rang: true },
     }))(state);
   }
-  if (!egg || !earnsEggs(former)) return { ...outcome, state };
+  if (!egg || !earnsEggs(before)) return { ...outcome, state };
 
   const boiled: Activity = { type: 'eggBoiled', level: egg.level };
   // A restarted egg is still in the water, and so is not asked about.
-  const ended = move === 'restart' ? moved : former;
+  const ended = move === 'restart' ? moved : before;
   const boiledPots = withBoiledEgg(state.boiledPots, ended, egg, now);
   return {
     state: withRewards({ ...state, boiledPots }, [boiled], now),

@@ -38,8 +38,8 @@ export function createCountdownMatcher(
 
   /** Gives a timer its countdown, or none. The one that it had before is no longer wanted. */
   function assign(timerId: string, countdown: Held | null) {
-    const former = held.get(timerId);
-    if (former && former.id !== countdown?.id) unwantedIds.add(former.id);
+    const previous = held.get(timerId);
+    if (previous && previous.id !== countdown?.id) unwantedIds.add(previous.id);
     if (countdown) held.set(timerId, countdown);
     else held.delete(timerId);
     record(timerId, countdown?.id ?? null);
@@ -61,11 +61,11 @@ export function createCountdownMatcher(
       const countdown = countdownOf(timer);
       // The lock screen gives the end as a time of day, which follows the time zone.
       const content = JSON.stringify([countdown, new Date(countdown.endsAt).getHours()]);
-      const former = held.get(timer.id);
-      const tries = isListed(timer) ? 0 : (former?.unlistedTries ?? 0) + 1;
-      let id = former?.id ?? null;
-      if (former?.content !== content || (tries > 0 && tries <= MOST_UNLISTED_TRIES)) {
-        if (former) former.content = undefined;
+      const previous = held.get(timer.id);
+      const tries = isListed(timer) ? 0 : (previous?.unlistedTries ?? 0) + 1;
+      let id = previous?.id ?? null;
+      if (previous?.content !== content || (tries > 0 && tries <= MOST_UNLISTED_TRIES)) {
+        if (previous) previous.content = undefined;
         id = await alerts.startLive(timer.id, countdown, id);
       }
       if (id && tries > 0 && tries < MOST_UNLISTED_TRIES) isConfirmed = false;

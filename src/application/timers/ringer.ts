@@ -8,10 +8,10 @@ const POLL_MS = 500;
  * the system's alert: each follows a volume of its own, and the app can read neither.
  */
 export function createRinger(
-  { services: { alerts, clock, presence, sound }, saved }: Context,
+  { services: { alerts, clock, appState, sound }, saved }: Context,
   followSystemStops: () => Promise<void>,
 ) {
-  const shouldRing = () => presence.isInFront() && saved.store.getState().timers.some(isRinging);
+  const shouldRing = () => appState.isInFront() && saved.store.getState().timers.some(isRinging);
   let ringing = false;
   let prepared = false;
   let cancelPoll = () => {};

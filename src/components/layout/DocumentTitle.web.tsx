@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { shownSeconds, soonestFirst } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { countdownText } from '../timers/Countdown';
@@ -9,14 +9,14 @@ import type { Props } from './DocumentTitle';
 export function DocumentTitle({ title }: Props) {
   useEffect(() => {
     function name() {
-      const [timer] = soonestFirst(kitchen.saved.getState().timers);
+      const [timer] = soonestFirst(app.saved.getState().timers);
       const text = timer?.endsAt
-        ? `${countdownText(timer, shownSeconds(timer, kitchen.ticks.getState().now))} · ${timer.label}`
+        ? `${countdownText(timer, shownSeconds(timer, app.ticks.getState().now))} · ${timer.label}`
         : `${title} · ${t('common.appName')}`;
       if (document.title !== text) document.title = text;
     }
     name();
-    return kitchen.ticks.subscribe(name);
+    return app.ticks.subscribe(name);
   }, [title]);
   return null;
 }

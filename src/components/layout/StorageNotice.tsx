@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { app, useSaved, useSession } from '@/application/app';
 import { faultText, reportText } from '@/application/saved/notices';
 import { t } from '@/i18n';
 import { layout, spacing } from '@/theme';
@@ -23,7 +23,7 @@ export function StorageNotice() {
         <Notice
           urgent
           message={report}
-          action={{ title: t('common.gotIt'), onPress: kitchen.dismissStorageReport }}
+          action={{ title: t('common.gotIt'), onPress: app.dismissStorageReport }}
         />
       )}
     </ScrollView>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { t } from '@/i18n';
 import { layout, makeStyles, radius, shadows, size, spacing } from '@/theme';
 import { AlertText } from '../common/AlertText';
@@ -16,9 +16,9 @@ const ICONS = { info: 'information-circle-outline', reward: 'egg', error: 'alert
 /** The one message. It takes every tap on it, so that none reaches what it hides. */
 export function Toast({ alarmsBelow }: { alarmsBelow: number }) {
   const styles = useStyles();
-  const toast = useStore(kitchen.toasts.store);
+  const toast = useStore(app.toasts.store);
   const bottom = useCoveredHeight() + spacing.sm;
-  const { dismiss } = kitchen.toasts;
+  const { dismiss } = app.toasts;
   return (
     <MoveGuard
       movesWith={toast && `${alarmsBelow} ${toast.message}`}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { dishRoute } from '@/application/dishes';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import type { SavedState } from '@/application/saved/state';
 import { stopText } from '@/application/timers/wording';
 import { recipeTitle } from '@/content/recipeIndex';

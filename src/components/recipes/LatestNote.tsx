@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useLog } from '@/application/kitchen';
+import { useLog } from '@/application/app';
 import { compactNote } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';

@@ -1,5 +1,5 @@
 import type { ViewProps } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { MEASURES } from '@/domain/scaling/options';
 import { t } from '@/i18n';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -11,7 +11,7 @@ export function MeasuresSwitch({ style }: Pick<ViewProps, 'style'>) {
       label={t('recipe.measures')}
       values={MEASURES}
       value={measures}
-      onChange={(chosen) => kitchen.setSettings({ measures: chosen })}
+      onChange={(chosen) => app.setSettings({ measures: chosen })}
       title={(system) => t(`recipe.systems.${system}`)}
       style={style}
     />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import type { RecipeEntry } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';

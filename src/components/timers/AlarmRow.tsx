@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { navigation, openTimer } from '@/navigation/actions';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { needsHomeScreen } from '@/application/device';
-import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { app, useSaved, useSession } from '@/application/app';
 import type { SessionState } from '@/application/session';
 import { t } from '@/i18n';
 import { Notice } from '../common/Notice';
@@ -10,9 +10,9 @@ import { Notice } from '../common/Notice';
 export function permissionAction(
   permission: Exclude<SessionState['permission'], 'granted' | null>,
 ) {
-  const onPress = () => void kitchen.alerts.enable();
+  const onPress = () => void app.alerts.enable();
   if (permission === 'unasked') return { title: t('timers.allowAlerts'), onPress };
-  return kitchen.alerts.canOpenSettings ? { title: t('common.openSettings'), onPress } : undefined;
+  return app.alerts.canOpenSettings ? { title: t('common.openSettings'), onPress } : undefined;
 }
 
 /** Says what will not happen while timers run, and leads to the setting. */
@@ -33,7 +33,7 @@ export function useAlertNotice(hasTimers: boolean): ComponentProps<typeof Notice
   }
   if (failing) return { urgent: true, message: t('timers.notice.failing') };
   if (permission !== 'ringerOnly' || explained) return null;
-  const onPress = () => kitchen.setSettings({ silentSwitchExplained: true });
+  const onPress = () => app.setSettings({ silentSwitchExplained: true });
   return {
     message: t('timers.notice.silentSwitch'),
     action: { title: t('common.gotIt'), onPress },

@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { followUpOf, type FollowUp } from '@/application/timers/followUp';
 import { nextText, withTime } from '@/application/timers/wording';
 import { ICE_BATH_SEC } from '@/domain/boil/boilTime';
@@ -29,11 +29,11 @@ export function FollowUpButton({ followUp, brief, onLeave, onStarted, ...props }
 
   function follow() {
     if (followUp.kind === 'iceBath') {
-      const started = kitchen.timers.startIceBath(followUp.potId);
+      const started = app.timers.startIceBath(followUp.potId);
       return onStarted?.(started);
     }
     onLeave?.();
-    kitchen.cooking.followAlarm(followUp);
+    app.cooking.followAlarm(followUp);
     openRecipe(followUp.recipeId);
   }
 

@@ -1,4 +1,4 @@
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import type { Move } from '@/domain/timers/moves';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
@@ -25,7 +25,7 @@ export function MoveButton({ timer, move, afterMove, ...props }: Props) {
       repeatable={move === 'extend'}
       aria-label={`${title} ${timer.label}`}
       onPress={() => {
-        kitchen.timers.move(timer.id, move);
+        app.timers.move(timer.id, move);
         afterMove?.();
       }}
     />

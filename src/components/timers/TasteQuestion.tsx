@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { findDoneness } from '@/content/doneness';
 import type { BoiledPot } from '@/domain/boil/boiledPot';
 import { VERDICTS, type Verdict } from '@/domain/boil/taste';
@@ -38,7 +38,7 @@ export function TasteQuestion({ pot, style }: { pot: BoiledPot } & Pick<ViewProp
             variant="outlined"
             grow={1}
             title={t(`boil.verdicts.${verdict}`)}
-            onPress={() => setAnswer(kitchen.boiling.rate(pot.id, verdict))}
+            onPress={() => setAnswer(app.boiling.rate(pot.id, verdict))}
             style={styles.answer}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useShallow } from 'zustand/react/shallow';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { nextAlarmRows } from '@/domain/timers/alarmRows';
 import { isRinging, type Timer } from '@/domain/timers/timer';
 import { useIsCramped } from '../layout/useIsCramped';

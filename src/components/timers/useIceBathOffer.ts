@@ -1,4 +1,4 @@
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import type { FollowUp } from '@/application/timers/followUp';
 import { isOver, offersIceBath, type BoiledPot } from '@/domain/boil/boiledPot';
 import { useTicking } from './useTicking';

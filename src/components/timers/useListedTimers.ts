@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { inListOrder, type Timer } from '@/domain/timers/timer';
 
 /**
@@ -13,9 +13,9 @@ export function useListedTimers() {
 
   useFocusEffect(
     useCallback(() => {
-      setSeen(kitchen.timers.undo.store.getState().flatMap((offer) => offer.timers));
+      setSeen(app.timers.undo.store.getState().flatMap((offer) => offer.timers));
       // Not at each drawing, since an alert's Stop can ring and end a timer between two.
-      const unsubscribe = kitchen.saved.subscribe((state, before) => {
+      const unsubscribe = app.saved.subscribe((state, before) => {
         if (state.timers !== before.timers)
           setSeen((all) => inListOrder([...all, ...before.timers]));
       });

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 
 /**
  * Redraws only when the value that is read from the time changes, and never on a covered screen:
@@ -11,7 +11,7 @@ export function useTicking<Part>(select: (now: number) => Part) {
   const screen = use(NavigationContext);
   const subscribe = useCallback(
     (redraw: () => void) => {
-      const stopTicks = kitchen.ticks.subscribe(() => screen?.isFocused() !== false && redraw());
+      const stopTicks = app.ticks.subscribe(() => screen?.isFocused() !== false && redraw());
       const stopFocus = screen?.addListener('focus', redraw);
       return () => {
         stopTicks();
@@ -20,5 +20,5 @@ export function useTicking<Part>(select: (now: number) => Part) {
     },
     [screen],
   );
-  return useSyncExternalStore(subscribe, () => select(kitchen.ticks.getState().now));
+  return useSyncExternalStore(subscribe, () => select(app.ticks.getState().now));
 }

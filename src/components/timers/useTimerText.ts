@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { alarmText, originText } from '@/application/timers/wording';
 import type { Timer } from '@/domain/timers/timer';
 

@@ -70,6 +70,6 @@ export const boil = {
   seaLevel: 'sea level',
   altitudeField: { metric: 'Altitude in metres', us: 'Altitude in feet' },
   altitudeHint: 'Water boils cooler higher up, so eggs take longer. Leave it empty for sea level.',
-  mendAltitude: 'Correct the altitude above, then start.',
+  correctAltitude: 'Correct the altitude above, then start.',
   tooHigh: 'Altitude can be {{most}} at most.',
 } as const;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Stepper } from '@/components/common/Stepper';
@@ -14,7 +14,7 @@ import { layout, spacing, useSurfaces } from '@/theme';
 import type { AltitudeField } from './useAltitudeField';
 
 const signedText = (seconds: number) => `${seconds < 0 ? '−' : '+'}${clockText(seconds)}`;
-const setTaste = (tasteSec: number) => kitchen.boiling.adjust({ tasteSec });
+const setTaste = (tasteSec: number) => app.boiling.adjust({ tasteSec });
 
 function TasteStepper({ tasteSec }: { tasteSec: number }) {
   const step = { seconds: TASTE_STEP_SEC };

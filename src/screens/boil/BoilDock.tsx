@@ -1,4 +1,4 @@
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
@@ -50,7 +50,7 @@ export function BoilDock({ choice, forDish, wanting, isBare }: Props) {
               : withTime(t('timers.form.start'), wanting ? null : picked.seconds)
           }
           disabled={!!wanting}
-          onPress={() => showStarted(kitchen.timers.startPot(pot, forDish))}
+          onPress={() => showStarted(app.timers.startPot(pot, forDish))}
         />
       )}
     </Dock>

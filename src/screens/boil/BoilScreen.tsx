@@ -24,7 +24,7 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
   const altitude = useAltitudeField();
   const isTextHuge = useIsTextHuge();
   const { levels } = choice.pot;
-  const wanting = choice.sizeField.wanting ?? (altitude.error && t('boil.mendAltitude'));
+  const wanting = choice.sizeField.wanting ?? (altitude.error && t('boil.correctAltitude'));
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { eggText } from '@/application/timers/wording';
 import { Text } from '@/components/common/Text';
 import { t } from '@/i18n';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { MAX_ALTITUDE_METRES } from '@/domain/boil/boilTime';
 import { METRES_IN, parseAltitude } from '@/domain/input/altitude';
 import { t } from '@/i18n';
@@ -38,7 +38,7 @@ export function useAltitudeField() {
       setEdit({ text: typed, metresBefore });
       const result = parseAltitude(typed, unit);
       // On the way to a refused "16000" came a valid "1600", which must not stay in force.
-      kitchen.boiling.adjust({ altitudeMetres: result.ok ? result.value : metresBefore });
+      app.boiling.adjust({ altitudeMetres: result.ok ? result.value : metresBefore });
     },
   };
 }

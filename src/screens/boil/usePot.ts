@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { potEggs } from '@/application/timers/plans';
 import { USUAL_EGG } from '@/domain/boil/boilTime';
 import { useSizeField } from './useSizeField';
@@ -9,9 +9,7 @@ export type PotChoice = ReturnType<typeof usePot>;
 /** The pot that is being set up, at first the one started last. */
 export function usePot() {
   const boil = useSaved((state) => state.boil);
-  const [last] = useState(
-    () => kitchen.saved.getState().recentPots[0] ?? { ...USUAL_EGG, levels: [] },
-  );
+  const [last] = useState(() => app.saved.getState().recentPots[0] ?? { ...USUAL_EGG, levels: [] });
   const sizeField = useSizeField(last.size);
   const [start, setStart] = useState(last.start);
   /** The next level that is tapped replaces those that were picked, and joins those that were added. */

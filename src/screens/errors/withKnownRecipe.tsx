@@ -1,11 +1,11 @@
 import { useState, type ComponentType } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { findRecipeEntry } from '@/content/recipeIndex';
 import { NotFoundScreen } from './NotFoundScreen';
 
 /** An unsaved entry can still be finished after its recipe has left the book. */
 const isKnown = (id: string) =>
-  !!findRecipeEntry(id) || Object.keys(kitchen.saved.getState().drafts).includes(id);
+  !!findRecipeEntry(id) || Object.keys(app.saved.getState().drafts).includes(id);
 
 /** Shows "not found" in place of a log screen whose address names no recipe. */
 export const withKnownRecipe = <Props extends { route: { params: { id: string } } }>(

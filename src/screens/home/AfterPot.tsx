@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { earnedText } from '@/application/timers/wording';
 import { Text } from '@/components/common/Text';
 import { useHasLargeText, useLinesHeight } from '@/components/layout/largeText';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { potEggs } from '@/application/timers/plans';
 import { choiceText, eggText } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
@@ -39,7 +39,7 @@ function RecentPot({ pot }: { pot: Pot }) {
         variant="accent"
         title={t('common.again')}
         aria-label={t('common.againWith', { what: `${eggs}. ${conditions}` })}
-        onPress={() => showStarted(kitchen.timers.startPot(pot))}
+        onPress={() => showStarted(app.timers.startPot(pot))}
         style={styles.again}
       />
     </View>

@@ -1,4 +1,4 @@
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { Section } from '@/components/common/Section';
 import { RecipeRow } from '@/components/recipes/RecipeRow';
 import { findRecipeEntry } from '@/content/recipeIndex';

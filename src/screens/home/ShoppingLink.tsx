@@ -1,5 +1,5 @@
 import { shoppingDishIds } from '@/application/dishes';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { t } from '@/i18n';
 import { openShopping } from '@/navigation/actions';

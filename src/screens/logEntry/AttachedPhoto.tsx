@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Photo } from '@/components/common/Photo';
@@ -10,7 +10,7 @@ import { layout } from '@/theme';
 
 export function AttachedPhoto({ recipeId }: { recipeId: string }) {
   const photo = useSaved(({ drafts }) => drafts[recipeId]?.photo);
-  const library = useStore(kitchen.drafts.libraryOutcomes, (all) => photo && all[photo.name]);
+  const library = useStore(app.drafts.libraryOutcomes, (all) => photo && all[photo.name]);
   const takePhoto = (
     <Button
       variant="outlined"
@@ -36,7 +36,7 @@ export function AttachedPhoto({ recipeId }: { recipeId: string }) {
           variant="outlined"
           grow={1}
           title={t('photo.remove')}
-          onPress={() => kitchen.drafts.removePhoto(recipeId)}
+          onPress={() => app.drafts.removePhoto(recipeId)}
         />
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { t } from '@/i18n';
@@ -14,7 +14,7 @@ export function DiscardButton({ recipeId }: { recipeId: string }) {
           title={t('log.discardTitle')}
           message={t('log.discardMessage')}
           confirmTitle={t('log.discard')}
-          onConfirm={() => kitchen.drafts.discard(recipeId)}
+          onConfirm={() => app.drafts.discard(recipeId)}
           onDismiss={() => setAsking(false)}
         />
       )}

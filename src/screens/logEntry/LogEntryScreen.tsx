@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { kitchen, useSaved, useSession } from '@/application/kitchen';
+import { app, useSaved, useSession } from '@/application/app';
 import { blankDraft } from '@/application/log/drafts';
 import { saveFailedText } from '@/application/saved/notices';
 import { Button } from '@/components/common/Button';
@@ -45,12 +45,12 @@ function LogEntry({ route, navigation }: ScreenProps<'LogEntry'>) {
 
   function type(text: string) {
     setRefusal(null);
-    kitchen.drafts.setNote(id, text);
+    app.drafts.setNote(id, text);
   }
 
   async function save() {
     if (noteError) return setRefusal('note');
-    if (!(await kitchen.log.save(id))) return setRefusal('storage');
+    if (!(await app.log.save(id))) return setRefusal('storage');
     if (navigation.isFocused()) openTab('Progress');
   }
 
@@ -76,7 +76,7 @@ function LogEntry({ route, navigation }: ScreenProps<'LogEntry'>) {
         </View>
         <ServingsStepper
           servings={servings}
-          onChange={(count) => kitchen.drafts.setServings(id, count)}
+          onChange={(count) => app.drafts.setServings(id, count)}
         />
         <TextField
           multiline

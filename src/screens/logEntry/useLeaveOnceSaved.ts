@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useLog } from '@/application/kitchen';
+import { useLog } from '@/application/app';
 import { openTab } from '@/navigation/actions';
 
 /** Goes to Progress when another tab saves this draft, where a blank form would invite a second entry. */

@@ -1,7 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { usePhotoUri } from '@/components/common/usePhotoUri';
 import { Dock } from '@/components/layout/Dock';
@@ -47,14 +47,14 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
   async function shoot() {
     setStage('shooting');
     const picture = await camera.current?.takePictureAsync(SHOT_OPTIONS).catch(() => null);
-    if (!picture) kitchen.toasts.show(t('photo.cameraFailed'), 'error');
-    else if (await kitchen.drafts.attachPhoto(id, picture.uri, null)) setQuarterTurns(0);
+    if (!picture) app.toasts.show(t('photo.cameraFailed'), 'error');
+    else if (await app.drafts.attachPhoto(id, picture.uri, null)) setQuarterTurns(0);
     setStage('choosing');
   }
 
   async function attach(framedUri: string | null) {
-    if (!framedUri) kitchen.toasts.show(t('photo.frameFailed'), 'error');
-    const isAttached = framedUri && (await kitchen.drafts.attachPhoto(id, framedUri, frame.id));
+    if (!framedUri) app.toasts.show(t('photo.frameFailed'), 'error');
+    const isAttached = framedUri && (await app.drafts.attachPhoto(id, framedUri, frame.id));
     setStage('choosing');
     if (isAttached && navigation.isFocused()) navigation.popTo('LogEntry', { id });
   }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';

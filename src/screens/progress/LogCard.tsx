@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { IconButton } from '@/components/common/IconButton';
 import { Photo } from '@/components/common/Photo';
 import { Picture, pictureStyles } from '@/components/common/Picture';
@@ -19,7 +19,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
   const [isAsking, setAsking] = useState(false);
   const title = recipeTitle(entry.recipeId);
   const recipe = findRecipeEntry(entry.recipeId);
-  const open = () => (recipe ? openRecipe(recipe.id) : kitchen.toasts.show(t('log.recipeGone')));
+  const open = () => (recipe ? openRecipe(recipe.id) : app.toasts.show(t('log.recipeGone')));
 
   return (
     <View testID="log-entry">
@@ -48,7 +48,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
           title={t('log.deleteTitle')}
           message={t('log.deleteMessage')}
           confirmTitle={t('log.deleteConfirm')}
-          onConfirm={() => kitchen.log.remove(entry)}
+          onConfirm={() => app.log.remove(entry)}
           onDismiss={() => setAsking(false)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
-import { kitchen, useLog } from '@/application/kitchen';
+import { app, useLog } from '@/application/app';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
@@ -33,7 +33,7 @@ function LogFoot() {
   const styles = useStyles();
   const { entries, status } = useLog((log) => log);
   if (status === 'failed') {
-    const action = { title: t('common.retry'), onPress: kitchen.log.retry };
+    const action = { title: t('common.retry'), onPress: app.log.retry };
     return <Notice urgent message={t('log.readFailed')} action={action} />;
   }
   if (status === 'unread') return null;

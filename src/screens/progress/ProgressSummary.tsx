@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';
 import { recipeIndex } from '@/content/recipeIndex';

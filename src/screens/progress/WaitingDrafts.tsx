@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { recipeTitle } from '@/content/recipeIndex';
 import { t } from '@/i18n';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type RefObject } from 'react';
 import type { FlatList, LayoutChangeEvent } from 'react-native';
-import { kitchen, useSession } from '@/application/kitchen';
+import { app, useSession } from '@/application/app';
 import { spacing } from '@/theme';
 
 /** Brings a just saved entry to the top, once it and the summary above it have been laid out. */
@@ -15,13 +15,13 @@ export function useScrollToNewEntry<Row>(list: RefObject<FlatList<Row> | null>) 
     if (!isFocused || !summaryHeight || newId !== laidOutId) return;
     // The log's heading is the summary's last line, and stays in view.
     list.current?.scrollToOffset({ offset: summaryHeight - spacing.lg, animated: false });
-    kitchen.session.setState({ newestEntryId: null });
+    app.session.setState({ newestEntryId: null });
   }, [isFocused, summaryHeight, newId, laidOutId, list]);
 
   // A browser lays out a screen that is under another with no height.
   return (rowId: string, { nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (rowId === 'summary') setSummaryHeight(layout.height);
-    else if (layout.height && rowId === kitchen.log.store.getState().entries[0]?.id)
+    else if (layout.height && rowId === app.log.store.getState().entries[0]?.id)
       setLaidOutId(rowId);
   };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { TextField } from '@/components/common/TextField';
 import { parseNumber } from '@/domain/input/number';
 import type { Recipe } from '@/domain/recipe';
@@ -43,7 +43,7 @@ export function EggsAtHand({ recipe, servings: chosen }: { recipe: Recipe; servi
       value={typed}
       onChangeText={(text) => {
         setField({ typed: text, before });
-        kitchen.dishes.setServings(recipe.id, interpret(recipe, text).servings ?? before);
+        app.dishes.setServings(recipe.id, interpret(recipe, text).servings ?? before);
       }}
     />
   );

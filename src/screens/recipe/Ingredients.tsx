@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { TickList, TickRow } from '@/components/recipes/TickList';
@@ -38,7 +38,7 @@ function IngredientRow({
       ]}
       note={eggNote(line, measures)}
       ticked={ticked}
-      onChange={(checked) => kitchen.dishes.setTicked(recipe.id, line.key, checked)}
+      onChange={(checked) => app.dishes.setTicked(recipe.id, line.key, checked)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { findRecipe } from '@/content/cookbook';
 import { servingsForEggs } from '@/domain/scaling/eggsNeeded';
@@ -9,7 +9,7 @@ import { leftoverText } from './recipeWords';
 function openFor({ recipeId, count }: Leftover) {
   const recipe = findRecipe(recipeId);
   const servings = recipe && servingsForEggs(recipe, count);
-  if (servings) kitchen.cooking.scaleToSpare(recipeId, servings);
+  if (servings) app.cooking.scaleToSpare(recipeId, servings);
   openRecipe(recipeId);
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Dock } from '@/components/layout/Dock';
@@ -31,7 +31,7 @@ export function RecipeDock({ dish: { recipe, route, place }, showsTimers, scroll
   const madeThis = { title: t('recipe.madeThis'), onPress: () => openLogEntry(recipe.id) };
 
   function goOn() {
-    kitchen.cooking.nextStep(recipe.id);
+    app.cooking.nextStep(recipe.id);
     // A step that repeats by itself stays the current one, and may have been scrolled away.
     if (place && next?.step === place.step) scroll.showStep(place.step);
   }
@@ -53,7 +53,7 @@ export function RecipeDock({ dish: { recipe, route, place }, showsTimers, scroll
           icon="arrow-back"
           label={t('recipe.previousStep')}
           disabled={!previous}
-          onPress={() => previous && kitchen.cooking.goTo(recipe.id, previous)}
+          onPress={() => previous && app.cooking.goTo(recipe.id, previous)}
           style={styles.previous}
         />
       ) : (

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
 import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
@@ -44,7 +44,7 @@ export function RecipePage({ dish, scroll, needsSteps, children }: Props) {
   function onMoved() {
     const names = scroll.look();
     if (names.join() !== inView.join()) setInView(names);
-    if (scroll.hasReached(stepName(steps.length))) kitchen.rewards.markRead(recipe.id);
+    if (scroll.hasReached(stepName(steps.length))) app.rewards.markRead(recipe.id);
   }
 
   function onScrolled() {
@@ -110,7 +110,7 @@ export function RecipePage({ dish, scroll, needsSteps, children }: Props) {
                     <Button
                       variant="plain"
                       title={t('recipe.stopCooking')}
-                      onPress={() => kitchen.cooking.stopCooking(recipe.id)}
+                      onPress={() => app.cooking.stopCooking(recipe.id)}
                     />
                     {place && place !== route.at(-1) && (
                       <Button

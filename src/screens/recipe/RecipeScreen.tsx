@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import { findRecipe } from '@/content/cookbook';
@@ -24,8 +24,8 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   const dish = useDish(recipe);
   const isWide = useWindowDimensions().width >= size.twoPanes;
 
-  useEffect(() => kitchen.rewards.countOpening(id), [id]);
-  useFocusEffect(useCallback(() => kitchen.dishes.revisit(id), [id]));
+  useEffect(() => app.rewards.countOpening(id), [id]);
+  useFocusEffect(useCallback(() => app.dishes.revisit(id), [id]));
   usePrinting(recipe);
 
   const ingredients = <Ingredients dish={dish} scroll={scroll} />;
@@ -40,7 +40,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
           servings={dish.servings}
           onChange={(count) => {
             scroll.remember();
-            kitchen.dishes.setServings(id, count);
+            app.dishes.setServings(id, count);
           }}
         />
       }

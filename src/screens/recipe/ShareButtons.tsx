@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import type { Recipe } from '@/domain/recipe';
 import { t } from '@/i18n';
@@ -13,7 +13,7 @@ export function ShareButtons({ recipe }: { recipe: Recipe }) {
       icon="share-outline"
       grow={1}
       title={title}
-      onPress={() => kitchen.share(asText(copy(recipe, kitchen.saved.getState())))}
+      onPress={() => app.share(asText(copy(recipe, app.saved.getState())))}
     />
   );
   return (

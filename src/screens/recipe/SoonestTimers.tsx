@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { Chip } from '@/components/common/Chip';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { TimerChip } from '@/components/timers/TimerChip';

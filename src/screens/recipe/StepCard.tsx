@@ -1,5 +1,5 @@
 import { Platform, useWindowDimensions, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { pictureStyles } from '@/components/common/Picture';
 import { Stepper } from '@/components/common/Stepper';
@@ -52,7 +52,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
 
   function correctRound(by: number) {
     scroll.remember();
-    kitchen.cooking.goTo(recipe.id, { step: order, round: round + by });
+    app.cooking.goTo(recipe.id, { step: order, round: round + by });
   }
 
   // The switch above step 1 is far away by now.
@@ -62,7 +62,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
       title={t(`recipe.leaveMode.${viewMode}`)}
       onPress={() => {
         scroll.showStep(order);
-        kitchen.setSettings({ viewMode: isCompact ? 'detailed' : 'compact' });
+        app.setSettings({ viewMode: isCompact ? 'detailed' : 'compact' });
       }}
     />
   );
@@ -80,7 +80,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
               role={HEADING_TAP_ROLE}
               accessibilityHint={t(isCurrent ? 'recipe.currentStep' : 'recipe.goToStep')}
               onPress={() =>
-                isCurrent ? scroll.showStep(order) : kitchen.cooking.followHeading(recipe.id, order)
+                isCurrent ? scroll.showStep(order) : app.cooking.followHeading(recipe.id, order)
               }
               style={styles.heading}
             >

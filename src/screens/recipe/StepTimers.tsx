@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
@@ -54,9 +54,7 @@ export function StepTimers(props: Props) {
           variant={stop === place && !isAgain ? 'filled' : 'outlined'}
           icon={timer ? 'timer-outline' : 'egg'}
           title={inRound(start ?? t('recipe.chooseDoneness'), stop)}
-          onPress={
-            timer ? () => kitchen.cooking.startStep(recipe.id, stop, timer) : openBoilForDish
-          }
+          onPress={timer ? () => app.cooking.startStep(recipe.id, stop, timer) : openBoilForDish}
           style={styles.start}
         />
       )}
@@ -89,7 +87,7 @@ export function AnotherBatch(props: Props) {
           variant="plain"
           icon="add"
           title={inRound(t('recipe.anotherBatch'), batch)}
-          onPress={() => kitchen.cooking.startStep(recipe.id, batch, timer)}
+          onPress={() => app.cooking.startStep(recipe.id, batch, timer)}
         />
       )}
       {last.some((amount) => !amountsOf(step).includes(amount)) && (

@@ -1,4 +1,4 @@
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { VIEW_MODES } from '@/domain/scaling/options';
 import { t } from '@/i18n';
@@ -8,7 +8,7 @@ export const ViewModeSwitch = () => (
     label={t('recipe.viewMode')}
     values={VIEW_MODES}
     value={useSaved(({ settings }) => settings.viewMode)}
-    onChange={(viewMode) => kitchen.setSettings({ viewMode })}
+    onChange={(viewMode) => app.setSettings({ viewMode })}
     title={(mode) => t(`recipe.viewModes.${mode}`)}
   />
 );

@@ -1,5 +1,5 @@
 import { dishRoute, servingsOf } from '@/application/dishes';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { scaleRecipe } from '@/content/scaleRecipe';
 import type { Recipe } from '@/domain/recipe';
 import type { ScaleChoice } from '@/domain/scaling/scaleRecipe';

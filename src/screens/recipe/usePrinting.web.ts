@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import type { Recipe } from '@/domain/recipe';
 import { fonts } from '@/theme';
 import { recipeCopy, type Block } from './recipeCopy';
@@ -37,7 +37,7 @@ function printInPlaceOfApp(recipe: Recipe) {
   const write = () =>
     sheet.replaceChildren(
       element('style', STYLE),
-      ...recipeCopy(recipe, kitchen.saved.getState()).map(elementOf),
+      ...recipeCopy(recipe, app.saved.getState()).map(elementOf),
     );
   // Browsers differ in which of these comes before the pages are laid out.
   const medium = matchMedia('print');

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import type { Recipe } from '@/domain/recipe';
 import type { ScreenProps } from '@/navigation/routes';
 import { createScrollTracker } from './scrollTracker';

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, type ViewToken } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { usePageProps } from '@/components/layout/Page';

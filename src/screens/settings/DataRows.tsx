@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { backups } from '@/application/backup';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { t } from '@/i18n';
@@ -23,8 +23,8 @@ export function BackupRow({ job }: { job: keyof typeof ICONS }) {
 }
 
 async function reset() {
-  if (await kitchen.log.resetProgress()) kitchen.toasts.show(t('settings.resetDone'));
-  else kitchen.toasts.show(t('settings.resetFailed'), 'error');
+  if (await app.log.resetProgress()) app.toasts.show(t('settings.resetDone'));
+  else app.toasts.show(t('settings.resetFailed'), 'error');
 }
 
 export function ResetRow() {

@@ -1,4 +1,4 @@
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Icon } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
@@ -21,7 +21,7 @@ export function SettingsScreen() {
         </Section>
         <Section title={t('settings.device')}>
           <NotificationStatus />
-          <Touchable onPress={() => showStarted(kitchen.timers.tryAlarm())}>
+          <Touchable onPress={() => showStarted(app.timers.tryAlarm())}>
             <Row icon="alarm" title={t('settings.tryAlarm')} detail={t('settings.tryAlarmAbout')} />
           </Touchable>
           <PictureStatus />

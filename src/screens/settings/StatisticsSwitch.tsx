@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Touchable } from '@/components/common/Touchable';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
@@ -12,14 +12,14 @@ export function StatisticsSwitch() {
   const { statsEnabled, lastSyncAt } = useSaved(({ settings }) => settings);
   const detail = [
     t('settings.statisticsAbout'),
-    !kitchen.statistics.hasEndpoint && t('settings.noEndpoint'),
+    !app.statistics.hasEndpoint && t('settings.noEndpoint'),
     lastSyncAt && t('settings.lastSent', { date: dayText(lastSyncAt) }),
   ];
   return (
     <Touchable
       role="switch"
       aria-checked={statsEnabled}
-      onPress={() => kitchen.statistics.setEnabled(!statsEnabled)}
+      onPress={() => app.statistics.setEnabled(!statsEnabled)}
     >
       <Row
         icon="stats-chart-outline"

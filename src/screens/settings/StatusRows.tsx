@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { needsHomeScreen } from '@/application/device';
-import { useSession } from '@/application/kitchen';
+import { useSession } from '@/application/app';
 import { retryPictures, startPictures, usePictureStatus } from '@/application/pictures';
 import { Button } from '@/components/common/Button';
 import { permissionAction } from '@/components/timers/AlertNotice';

@@ -1,4 +1,4 @@
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { addToShoppingList } from '@/application/shopping';
 import { Button } from '@/components/common/Button';
 import { t } from '@/i18n';
@@ -12,7 +12,7 @@ export function AddToShoppingList({ recipeId }: { recipeId: string }) {
       variant="outlined"
       icon={isListed ? 'checkmark-circle' : 'basket'}
       title={t(isListed ? 'shopping.added' : 'shopping.add')}
-      onPress={isListed ? openShopping : () => addToShoppingList(kitchen, recipeId)}
+      onPress={isListed ? openShopping : () => addToShoppingList(app, recipeId)}
     />
   );
 }

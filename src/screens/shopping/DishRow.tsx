@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { servingsOf } from '@/application/dishes';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
@@ -40,14 +40,14 @@ export function DishRow({ recipe, isListed, onRemove }: Props) {
         <ServingsStepper
           dish={title}
           servings={servings}
-          onChange={(count) => kitchen.dishes.setServings(id, count)}
+          onChange={(count) => app.dishes.setServings(id, count)}
         />
       ) : (
         <Button
           variant="outlined"
           title={t('common.undo')}
           aria-label={t('shopping.undo', { title })}
-          onPress={() => kitchen.dishes.setOnShoppingList(id, true)}
+          onPress={() => app.dishes.setOnShoppingList(id, true)}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { listedDishes, shoppingListOf } from '@/application/shopping';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -30,7 +30,7 @@ export function ShoppingScreen() {
 
   function remove(id: string) {
     setRemovedIds((ids) => [...ids, id]);
-    kitchen.dishes.setOnShoppingList(id, false);
+    app.dishes.setOnShoppingList(id, false);
   }
 
   const share = groups.length > 0 && (
@@ -38,7 +38,7 @@ export function ShoppingScreen() {
       ringed
       icon="share-outline"
       label={t('shopping.share')}
-      onPress={() => kitchen.share(sharedList(listedDishes(dishes), groups))}
+      onPress={() => app.share(sharedList(listedDishes(dishes), groups))}
     />
   );
 
@@ -75,7 +75,7 @@ export function ShoppingScreen() {
                     key={line.foodId}
                     {...lineText(line)}
                     ticked={line.ticked}
-                    onChange={(ticked) => kitchen.dishes.setBought([line.foodId], ticked)}
+                    onChange={(ticked) => app.dishes.setBought([line.foodId], ticked)}
                   />
                 ))}
               </TickList>

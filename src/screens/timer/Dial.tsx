@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { choiceText } from '@/application/timers/wording';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Text } from '@/components/common/Text';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Checkbox } from '@/components/common/Checkbox';
@@ -35,7 +35,7 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
   const left = useTicking((now) => Math.max(0, shownSeconds(timer, now)));
   // Read once, so that the sheet keeps its height when one of them rings.
   const [hasCompany] = useState(() =>
-    potOf(kitchen.saved.getState().timers, timer).some(
+    potOf(app.saved.getState().timers, timer).some(
       ({ id, state }) => id !== timer.id && state === 'running',
     ),
   );
@@ -47,7 +47,7 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
 
   function save({ label, durationSec }: CustomTimer) {
     const secondsLeft = nudgedSec === null ? durationSec : nudgedSec && nudgedLeft;
-    kitchen.timers.edit(timer.id, { label, secondsLeft, wholePot });
+    app.timers.edit(timer.id, { label, secondsLeft, wholePot });
     onDismiss();
   }
   const form = useTimerForm({ label: timer.label, ...asFields(inRange(left)) }, save);

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Text } from '@/components/common/Text';
 import { useTicking } from '@/components/timers/useTicking';
 import type { Timer } from '@/domain/timers/timer';
@@ -14,7 +14,7 @@ export function ReadyAt({ timer: { endsAt } }: { timer: Timer }) {
   const when = useTicking((now) =>
     endsAt
       ? t(isSameDay(endsAt, now) ? 'timers.readyAt' : 'timers.readyTomorrow', {
-          time: timeOfDayText(endsAt, kitchen.uses24HourClock()).replace(' ', '\u00a0'),
+          time: timeOfDayText(endsAt, app.uses24HourClock()).replace(' ', '\u00a0'),
         })
       : t('timers.paused'),
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { MoveGuard } from '@/components/common/MoveGuard';
 import { useHasLargeText } from '@/components/layout/largeText';
 import { FollowUpButton, useFollowUp } from '@/components/timers/FollowUpButton';
@@ -16,7 +16,7 @@ export function Moves({ timer }: { timer: Timer }) {
 
   /** A pot that has given an egg ends on its finished screen. */
   function leaveIfOver() {
-    const { timers, boiledPots } = kitchen.saved.getState();
+    const { timers, boiledPots } = app.saved.getState();
     const hasBoiled = boiledPots.some(({ id }) => id === timer.egg?.potId);
     if (potOf(timers, timer).length === 0 && !hasBoiled) goBack();
   }

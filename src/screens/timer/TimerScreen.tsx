@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import { IconButton } from '@/components/common/IconButton';
 import { useHasLargeText } from '@/components/layout/largeText';
 import { Page } from '@/components/layout/Page';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { followTimer } from '@/domain/boil/pot';
 
-const findTimer = (id: string) => kitchen.saved.getState().timers.find((timer) => timer.id === id);
+const findTimer = (id: string) => app.saved.getState().timers.find((timer) => timer.id === id);
 
 /** The timer with this id, then the rest of its pot, and at last the one that ended, as last seen. */
 export function useShownTimer(id: string) {
@@ -12,7 +12,7 @@ export function useShownTimer(id: string) {
   // A covered screen is not drawn, and an alert's Stop can ring and end a timer between two drawings.
   useEffect(
     () =>
-      kitchen.saved.subscribe(({ timers }, before) =>
+      app.saved.subscribe(({ timers }, before) =>
         setShown((shown) => {
           const next = shown.timer && followTimer(shown.timer, before.timers, timers);
           return next === shown.timer ? shown : { ...shown, timer: next };

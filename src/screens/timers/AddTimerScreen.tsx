@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { customLabel, withTime } from '@/application/timers/wording';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
@@ -18,7 +18,7 @@ import { layout } from '@/theme';
 const PRESET_MINUTES = [1, 3, 5, 10, 15, 30, 60];
 
 function start({ label, durationSec }: CustomTimer) {
-  if (kitchen.timers.startCustom(label, durationSec)) openTab('Timers');
+  if (app.timers.startCustom(label, durationSec)) openTab('Timers');
 }
 
 function RecentTimers() {

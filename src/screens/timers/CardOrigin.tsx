@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSaved } from '@/application/kitchen';
+import { useSaved } from '@/application/app';
 import type { FollowUp } from '@/application/timers/followUp';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';

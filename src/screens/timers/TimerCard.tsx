@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { kitchen, useSaved } from '@/application/kitchen';
+import { app, useSaved } from '@/application/app';
 import { hasRoom } from '@/application/timers/limit';
 import { closedBy } from '@/application/timers/undo';
 import { earnedText } from '@/application/timers/wording';
@@ -26,7 +26,7 @@ const MAIN_WIDTH = 80;
 /** Each control has a place of its own and every row a fixed height, so nothing on it ever moves. */
 export function TimerCard({ timer, hasEnded }: Props) {
   const surfaces = useSurfaces();
-  const offer = useStore(kitchen.timers.undo.store, (offers) =>
+  const offer = useStore(app.timers.undo.store, (offers) =>
     offers.find(({ timers }) => timers.some(({ id }) => id === timer.id)),
   );
   const followUp = useFollowUp(timer);

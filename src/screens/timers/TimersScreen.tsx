@@ -1,7 +1,7 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { Platform, type ScrollView } from 'react-native';
-import { kitchen } from '@/application/kitchen';
+import { app } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { MoveGuard } from '@/components/common/MoveGuard';
@@ -17,7 +17,7 @@ import { layout } from '@/theme';
 import { HeaderAlarm } from './HeaderAlarm';
 import { TimerCard } from './TimerCard';
 
-const newestId = () => kitchen.session.getState().newestTimerId;
+const newestId = () => app.session.getState().newestTimerId;
 
 /**
  * Scrolls to the foot for a cook who comes back with a new timer. An ice bath that is started from a
@@ -47,7 +47,7 @@ export function TimersScreen() {
   const notice = useAlertNotice(rows.length > 0);
   const page = useShowNewest();
   useScrollToTop(page);
-  useFocusEffect(kitchen.timers.undo.showOnCards);
+  useFocusEffect(app.timers.undo.showOnCards);
   const add = (
     <Button variant="outlined" icon="add" title={t('timers.add')} onPress={openAddTimer} />
   );

@@ -1,5 +1,5 @@
 import { ALERT_OFFSETS_SEC } from '@/domain/timers/alertRepeats';
-import { presence } from '../presence/presence.web';
+import { appState } from '../appState/appState.web';
 import { closeNotification, listenToWorker, showNotification } from './browserNotification';
 import { onResponse } from './responses';
 import type { Alert, AlertPermission, TimerAlerts } from './types';
@@ -44,7 +44,7 @@ function catchUp(alert: TabAlert): void {
 }
 
 listenToWorker();
-presence.onChange(() => standing.forEach(catchUp));
+appState.onChange(() => standing.forEach(catchUp));
 
 export const timerAlerts: TimerAlerts = {
   openSettings: null,

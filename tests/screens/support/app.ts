@@ -17,7 +17,7 @@ export async function startApp(phone, path) {
   const system = connectSystem(phone, path);
   const layout = fakeLayout(phone);
   mockCamera(phone);
-  jest.doMock('@/services', () => ({ services: phone.services(system.presence) }));
+  jest.doMock('@/services', () => ({ services: phone.services(system.appState) }));
 
   const native = jest.requireActual('react-native');
   const testing = jest.requireActual('@testing-library/react-native');
@@ -33,7 +33,7 @@ export async function startApp(phone, path) {
     }
   }
 
-  /** Runs `action`, then lets the interface catch up. The kitchen's clock stands still meanwhile. */
+  /** Runs `action`, then lets the interface catch up. The app's clock stands still meanwhile. */
   async function act(action) {
     await testing.act(async () => {
       await action();

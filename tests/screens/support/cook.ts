@@ -115,7 +115,7 @@ export async function launch({ path = undefined, prepare = (_phone) => {}, ...op
       await cook.tap('Start');
     },
 
-    /** The only thing that moves the kitchen's clock, `relaunch` aside. */
+    /** The only thing that moves the app's clock, `relaunch` aside. */
     wait: (seconds) =>
       app.act(async () => {
         await phone.clock.advance(seconds * 1000);

@@ -38,7 +38,7 @@ export function newPhone({ stored = [], region = 'GB', online = true, ...display
     wakeLocks: 0,
 
     /** What stands in for `@/services` during one launch. */
-    services: (presence) => ({
+    services: (appState) => ({
       alerts: system.connect(undefined, { openSettings: async () => void phone.settingsOpened++ }),
       backupFiles: phone.backupFiles,
       clock,
@@ -64,7 +64,7 @@ export function newPhone({ stored = [], region = 'GB', online = true, ...display
         },
       },
       photoStore,
-      presence,
+      appState,
       sound: {
         prepare() {},
         setSounding: (on) => (sound.sounding = on),

@@ -33,7 +33,7 @@ export function connectSystem(phone, launchPath) {
   UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined);
 
   const system = {
-    presence: {
+    appState: {
       isInFront: () => phone.inFront,
       onChange(listener) {
         const subscription = listen('change', listener);

@@ -1,5 +1,5 @@
 import { vi } from 'vitest';
-import { createKitchen } from '@/application/createKitchen';
+import { createApp } from '@/application/createApp';
 import { clock } from '@/services/clock/clock';
 import { testPhone } from '../../../doubles/testPhone';
 import { fakePhone } from './phone';
@@ -22,13 +22,13 @@ export async function appOnPhone(os, prepare = (_phone) => {}) {
   }
 
   async function load() {
-    const own = (process = { due: [], onPresence() {} });
+    const own = (process = { due: [], onAppState() {} });
     function after(milliseconds, call) {
       const due = { call };
       const cancel = clock.after(milliseconds, () => (own.due.push(due), runTimeouts()));
       return () => (cancel(), void (due.call = null));
     }
-    phone.app = createKitchen({
+    phone.app = createApp({
       storage: system.storage,
       photoStore,
       photoLibrary,
@@ -41,9 +41,9 @@ export async function appOnPhone(os, prepare = (_phone) => {}) {
         uses24HourClock: () => true,
         share: vi.fn(),
       },
-      presence: {
+      appState: {
         isInFront: () => phone.inFront,
-        onChange: (listener) => ((own.onPresence = listener), () => {}),
+        onChange: (listener) => ((own.onAppState = listener), () => {}),
       },
       sound: { prepare() {}, setSounding: phone.setAppSound, setVibrating() {} },
     });
@@ -53,7 +53,7 @@ export async function appOnPhone(os, prepare = (_phone) => {}) {
     phone.inFront = inFront;
     system.comeToFront(inFront);
     runTimeouts();
-    process?.onPresence();
+    process?.onAppState();
   }
 
   const phone = {

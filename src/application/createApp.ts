@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import type { KitchenServices } from '@/services/types';
+import type { AppServices } from '@/services/types';
 import { createBoiling } from './boiling';
 import type { Context } from './context';
 import { createCooking } from './cooking';
@@ -21,8 +21,8 @@ import { createTimerActions } from './timers/timerActions';
 import { createToasts } from './toasts';
 
 /** Builds the app's state and actions on the given services, and keeps the two in step. */
-export function createKitchen(services: KitchenServices) {
-  const { alerts, clock, device, presence, storage } = services;
+export function createApp(services: AppServices) {
+  const { alerts, clock, device, appState, storage } = services;
   const session = createSession();
   const saved = createSaved(services, session);
   const toasts = createToasts(clock);
@@ -54,7 +54,7 @@ export function createKitchen(services: KitchenServices) {
       if (state.timers !== before.timers) void matchRinger();
     });
     alertSync.start();
-    presence.onChange(() => {
+    appState.onChange(() => {
       refresh();
       void saved.sync();
     });

@@ -1,4 +1,4 @@
-export interface Presence {
+export interface AppStateSource {
   /** True while the app can run its timers and make a sound. */
   isInFront(): boolean;
   /** Called when the cook leaves or comes back, or the device wakes. Returns a function that unsubscribes. */

@@ -1,10 +1,10 @@
-import type { Presence } from './types';
+import type { AppStateSource } from './types';
 
 const BEAT_MS = 2000;
 /** A hidden tab's timeouts run up to a second late. Anything more means that the device slept. */
 const SLACK_MS = 1500;
 
-export const presence: Presence = {
+export const appState: AppStateSource = {
   // A hidden tab keeps running, and its sound is the alarm.
   isInFront: () => true,
 

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
-import type { Presence } from './types';
+import type { AppStateSource } from './types';
 
-export const presence: Presence = {
+export const appState: AppStateSource = {
   isInFront: () => AppState.currentState !== 'background',
   onChange(listener) {
     const subscription = AppState.addEventListener('change', listener);

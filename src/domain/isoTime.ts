@@ -1,0 +1,1 @@
+export const isoTime = (epochMs: number) => new Date(epochMs).toISOString();
