@@ -45,7 +45,22 @@ export const EVERY_SCREEN = {
   'delete entry': ['/progress', 'Delete entry'],
   'log entry': ['/recipes/french-toast/log'],
   'photo frame': ['/recipes/french-toast/photo', 'Take photo'],
-  'discard photo': ['/recipes/french-toast/photo', 'Take photo', 'Back'],
+  'removed photo': [
+    '/recipes/french-toast/log',
+    'Take photo',
+    'Take photo',
+    'Turn',
+    'Back',
+    'Remove photo',
+  ],
+  'progress with an unsaved entry': [
+    '/progress',
+    'Fried eggs',
+    'I made this',
+    'More servings',
+    'Back',
+    'Back',
+  ],
   'log entry with a photo': [
     '/recipes/french-toast/photo',
     'Take photo',
