@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import ts from 'typescript';
-import { generateSW, type ManifestTransform } from 'workbox-build';
+import { build } from 'esbuild';
+import { getManifest, type ManifestTransform } from 'workbox-build';
 
-const HASHED_FOLDERS = ['_expo/static/', 'assets/'];
-const WORKER_EVENTS = join(__dirname, '../src/services/offline/workerEvents.ts');
+const WORKER = join(__dirname, '../src/services/offline/serviceWorker.ts');
 
 /**
  * A host in mid-deploy answers 200 with index.html, or with the last release's file. With a checksum
@@ -24,32 +23,24 @@ const withChecksums =
 
 /** Adds sw.js to an exported browser build, and says how much it keeps offline. */
 export async function writeServiceWorker(folder: string) {
-  const worker = join(folder, 'sw.js');
-  const { count, size, warnings } = await generateSW({
-    swDest: worker,
+  const { manifestEntries, count, size, warnings } = await getManifest({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // This replaces Workbox's default, which would skip Expo's assets/node_modules.
     globIgnores: ['pictures/**', 'icons/**', 'metadata.json'],
-    // Hashed files keep their revision too. Without one Workbox trusts the HTTP cache, where a wrong
-    // reply may stay for a year.
     manifestTransforms: [withChecksums(folder)],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
-    navigateFallback: 'index.html',
-    skipWaiting: true,
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    mode: 'production',
   });
   // Workbox only warns when it leaves a file out.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
-  const events = ts.transpile(await readFile(WORKER_EVENTS, 'utf8'), {
-    target: ts.ScriptTarget.ES2020,
-    removeComments: true,
+  await build({
+    entryPoints: [WORKER],
+    outfile: join(folder, 'sw.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    define: { FILES: JSON.stringify(manifestEntries) },
   });
-  const folders = `const HASHED_FOLDERS = ${JSON.stringify(HASHED_FOLDERS)};`;
-  await writeFile(worker, [folders, events, await readFile(worker, 'utf8')].join('\n'));
   return { count, size };
 }

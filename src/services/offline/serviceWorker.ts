@@ -1,0 +1,109 @@
+// scripts/service-worker.ts bundles this into sw.js.
+import { cacheNames } from 'workbox-core';
+import {
+  addPlugins,
+  matchPrecache,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from 'workbox-precaching';
+import { createPartialResponse } from 'workbox-range-requests';
+
+interface WorkerEvent {
+  waitUntil(work: Promise<unknown>): void;
+}
+
+interface WorkerEvents {
+  install: WorkerEvent & { addRoutes?(routes: object[]): Promise<void> };
+  activate: WorkerEvent;
+  fetch: { request: Request; respondWith(reply: Promise<Response>): void };
+  notificationclick: WorkerEvent & { notification: Notification };
+}
+
+// TypeScript's own worker types cannot share a project with those of the DOM.
+declare const self: {
+  registration: ServiceWorkerRegistration;
+  skipWaiting(): Promise<void>;
+  clients: {
+    claim(): Promise<void>;
+    matchAll(options: {
+      type: 'window';
+    }): Promise<{ focus(): Promise<unknown>; postMessage(message: object): void }[]>;
+    openWindow(url: string): Promise<unknown>;
+  };
+  addEventListener<Name extends keyof WorkerEvents>(
+    name: Name,
+    listener: (event: WorkerEvents[Name]) => void,
+  ): void;
+};
+
+/** Written in by the build. */
+declare const FILES: PrecacheEntry[];
+
+const OUTGOING_RELEASE = 'outgoing-release';
+
+/** These have a hash of their content in their names, so the address alone is their key in the cache. */
+const isHashed = ({ url }: { url: string }) =>
+  /^\/(_expo\/static|assets)\//.test(new URL(url, location.origin).pathname);
+
+/** Workbox drops the old files when a release takes over, but an open page may still need them. */
+async function keepOutgoingRelease() {
+  await caches.delete(OUTGOING_RELEASE);
+  const outgoing = await caches.open(OUTGOING_RELEASE);
+  const precache = await caches.open(cacheNames.precache);
+  for (const request of (await precache.keys()).filter(isHashed)) {
+    const reply = await precache.match(request);
+    // The keys of 1.1.0 have a revision in their query.
+    if (reply) await outgoing.put(new URL(request.url).pathname, reply);
+  }
+}
+
+/** With these the browser reads a file from the cache without waking the worker. They serve no ranges. */
+const staticRoutes = () =>
+  FILES.filter((file) => isHashed(file) && !file.url.endsWith('.wav')).map(({ url }) => ({
+    condition: { urlPattern: { pathname: `/${url}` } },
+    source: { cacheName: cacheNames.precache },
+  }));
+
+async function hashedFile(request: Request) {
+  const kept = await caches.match(new URL(request.url).pathname, { ignoreVary: true });
+  if (!kept) return fetch(request);
+  // Safari plays a sound only from a 206 reply, and Chromium needs one to seek in it.
+  return request.headers.has('Range') ? createPartialResponse(request, kept) : kept;
+}
+
+const page = async (request: Request) => (await matchPrecache('index.html')) ?? fetch(request);
+
+async function focusApp(clickedTag: string) {
+  const [lastFocused] = await self.clients.matchAll({ type: 'window' });
+  lastFocused?.postMessage({ clickedTag });
+  await (lastFocused ? lastFocused.focus() : self.clients.openWindow('/timers'));
+}
+
+self.addEventListener('install', (event) => {
+  void self.skipWaiting();
+  if (self.registration.active) event.waitUntil(keepOutgoingRelease());
+  // A browser that lacks or refuses them is served by the listener below.
+  if (event.addRoutes) event.waitUntil(event.addRoutes(staticRoutes()).catch(() => {}));
+});
+
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+
+self.addEventListener('fetch', (event) => {
+  if (isHashed(event.request)) event.respondWith(hashedFile(event.request));
+});
+
+// The HTTP cache may hold a wrong reply from a half-finished deploy, for a year.
+addPlugins([
+  { requestWillFetch: async ({ request }) => new Request(request, { cache: 'reload' }) },
+]);
+precacheAndRoute(FILES.map((file) => (isHashed(file) ? { ...file, revision: null } : file)));
+
+// The first listener that answers wins, so this gets only the paths that are no file.
+self.addEventListener('fetch', (event) => {
+  if (event.request.mode === 'navigate') event.respondWith(page(event.request));
+});
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(focusApp(event.notification.tag));
+});
