@@ -18,21 +18,25 @@ export function lazyScreen<Code, Props extends object>(
   pick: (code: Code) => ComponentType<Props>,
   header: (props: Props) => HeaderProps,
 ) {
+  // Only a browser fails. Metro remembers a wrong reply until the page is reloaded, but offline a
+  // reload would lose the page, and its alarms with it.
+  const tryAgain = () => (navigator.onLine ? location.reload() : load());
+
   return function LazyScreen(props: Props) {
-    const { code, status } = useStore(store);
+    const { code, hasFailed } = useStore(store);
     useFocusEffect(load);
 
     if (code) return createElement(pick(code), props);
     return (
       <Screen {...header(props)}>
-        {status === 'failed' && (
+        {hasFailed && (
           <Page>
             <EmptyState
               icon="cloud-download-outline"
               title={t('errors.loadTitle')}
               message={t('errors.loadMessage')}
             >
-              <Button title={t('errors.tryAgain')} onPress={load} />
+              <Button title={t('errors.tryAgain')} onPress={tryAgain} />
             </EmptyState>
           </Page>
         )}
