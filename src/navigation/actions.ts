@@ -10,19 +10,20 @@ export const navigation = createNavigationContainerRef<RootRoutes>();
 type Route = { name: string; params?: { id?: string } };
 
 /**
- * Shows a screen over the one that the cook is on, so that Back returns there. An earlier copy of
- * it leaves the stack, which therefore never grows with going to and fro.
+ * Pushes a recipe or a timer, and takes an earlier copy of it out of the stack: Back returns to where
+ * the cook was, and going to and fro piles nothing up. `getId` would move that copy to the top
+ * instead, and a native stack breaks when it is reordered (react-navigation#12346).
  */
-function open<Name extends keyof RootRoutes>(
-  name: Name,
-  params: (RootRoutes[Name] & Route['params']) | undefined,
-  passesOver: (route: Route, index: number, routes: Route[]) => boolean = () => false,
+function pushOnce(
+  name: 'Recipe' | 'Timer',
+  params: RootRoutes['Recipe' | 'Timer'],
+  alsoDrops: (route: Route, index: number, routes: Route[]) => boolean = () => false,
 ) {
   const state = navigation.getRootState();
   if (!state) return;
   const isCopy = (route: Route) =>
     route.name === name && (name === 'Timer' || route.params?.id === params?.id);
-  const kept = state.routes.filter((route, index) => !passesOver(route, index, state.routes));
+  const kept = state.routes.filter((route, index) => !alsoDrops(route, index, state.routes));
   const top = kept.at(-1);
   const shown = top && isCopy(top) ? { ...top, params } : { name, params };
   const under = kept.filter((route) => !isCopy(route));
@@ -40,26 +41,29 @@ function open<Name extends keyof RootRoutes>(
   reset(under);
 }
 
+/** Goes back to the screen if it is in the stack already. */
+const POP = { pop: true };
+
 export const openTab = (screen: keyof TabRoutes, params?: TabRoutes['Recipes']) =>
-  navigation.navigate('Tabs', { screen, params } as RootRoutes['Tabs'], { pop: true });
+  navigation.navigate('Tabs', { screen, params } as RootRoutes['Tabs'], POP);
 
 export const goBack = () => (navigation.canGoBack() ? navigation.goBack() : openTab('Home'));
 
-export const openBoil = () => open('Boil', undefined);
+export const openBoil = () => navigation.navigate('Boil', undefined, POP);
 
-export const openBoilForDish = () => open('Boil', { forDish: true });
+export const openBoilForDish = () => navigation.navigate('Boil', { forDish: true }, POP);
 
-export const openAddTimer = () => open('AddTimer', undefined);
+export const openAddTimer = () => navigation.navigate('AddTimer', undefined, POP);
 
-export const openShopping = () => open('Shopping', undefined);
+export const openShopping = () => navigation.navigate('Shopping', undefined, POP);
 
-export const openTimer = (id: string) => open('Timer', { id });
+export const openTimer = (id: string) => pushOnce('Timer', { id });
 
-export const openLogEntry = (id: string) => open('LogEntry', { id });
+export const openLogEntry = (id: string) => navigation.navigate('LogEntry', { id }, POP);
 
 /** Opens a timer that has just started, if it did, in place of the screen that set it up. */
 export function showStarted(timer: Timer | undefined) {
-  if (timer) open('Timer', { id: timer.id }, ({ name }) => name === 'Boil');
+  if (timer) pushOnce('Timer', { id: timer.id }, ({ name }) => name === 'Boil');
 }
 
 /** A timer between two recipes was only the way from one to the other. */
@@ -69,7 +73,7 @@ const isTimerOverRecipe = ({ name }: Route, index: number, routes: Route[]) =>
 /** Lands on the dish's current step, unless another is named. */
 export function openRecipe(id: string, step?: number) {
   const current = app.saved.getState().dishes[id]?.place?.step;
-  open('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
+  pushOnce('Recipe', { id, step: step ?? current }, isTimerOverRecipe);
 }
 
 /** A timer leads back to its step, and changes nothing. */

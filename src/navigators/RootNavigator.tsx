@@ -24,9 +24,6 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-/** Each recipe gets a screen of its own. */
-const recipeIdOf = ({ params }: { params: { id: string } }) => params.id;
-
 /** `getComponent` puts off evaluating a screen's code until it is first shown. */
 export function RootNavigator() {
   const [isReady, setReady] = useState(false);
@@ -49,9 +46,13 @@ export function RootNavigator() {
         <Stack.Screen name="Boil" getComponent={() => BoilScreen} />
         <Stack.Screen name="AddTimer" getComponent={() => AddTimerScreen} />
         <Stack.Screen name="Timer" getComponent={() => TimerScreen} />
-        <Stack.Screen name="Recipe" getId={recipeIdOf} getComponent={() => RecipeScreen} />
-        <Stack.Screen name="LogEntry" getId={recipeIdOf} getComponent={() => LogEntryScreen} />
-        <Stack.Screen name="PhotoFrame" getId={recipeIdOf} getComponent={() => PhotoFrameScreen} />
+        <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+        <Stack.Screen
+          name="LogEntry"
+          getId={({ params }) => params.id}
+          getComponent={() => LogEntryScreen}
+        />
+        <Stack.Screen name="PhotoFrame" getComponent={() => PhotoFrameScreen} />
         <Stack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />

@@ -59,7 +59,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
 
 export function RecipeScreen(props: ScreenProps<'Recipe'>) {
   const recipe = findRecipe(props.route.params.id);
-  return recipe ? <RecipeDetail {...props} recipe={recipe} /> : <NotFoundScreen />;
+  return recipe ? <RecipeDetail key={recipe.id} {...props} recipe={recipe} /> : <NotFoundScreen />;
 }
 
 const styles = StyleSheet.create({
