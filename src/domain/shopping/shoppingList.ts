@@ -33,19 +33,28 @@ export function shoppingList(
 ): ShoppingGroup[] {
   const wording = { measures, reword: rewordFor(tables, measures) };
 
-  const needsOf = (foodId: string, recipe: Recipe, servings?: number): Need[] =>
-    recipe.ingredients.flatMap((ingredient) => {
-      const food = tables.foods[ingredient.food];
-      if (!servings || !food || (food.boughtAs ?? food.cookedFrom ?? ingredient).food !== foodId)
-        return [];
-      const line = scaleIngredient(ingredient, lineContext(tables, recipe, { servings, measures }));
-      return uncooked({ ingredient, food, line }, tables.foods, measures);
-    });
+  /** What the dishes take at the servings that `servingsFor` gives, by the food that is bought. */
+  function needsByFood(servingsFor: (dish: ListedDish, foodId: string) => number | undefined) {
+    const needs: Record<string, Need[]> = {};
+    for (const dish of dishes) {
+      for (const ingredient of dish.recipe.ingredients) {
+        const food = tables.foods[ingredient.food];
+        const foodId = (food?.boughtAs ?? food?.cookedFrom ?? ingredient).food;
+        const servings = servingsFor(dish, foodId);
+        if (!food || !servings) continue;
+        const context = lineContext(tables, dish.recipe, { servings, measures });
+        const line = scaleIngredient(ingredient, context);
+        (needs[foodId] ??= []).push(uncooked({ ingredient, food, line }, tables.foods, measures));
+      }
+    }
+    return needs;
+  }
+  const needed = needsByFood(({ servings }) => servings);
+  const bought = needsByFood((dish, foodId) => dish.bought[foodId]);
 
   function lineOf([foodId, food]: [string, Food]): ShoppingLine | [] {
-    const needs = dishes.flatMap(({ recipe, servings }) => needsOf(foodId, recipe, servings));
-    if (!food.aisle || needs.length === 0) return [];
-    const met = dishes.flatMap(({ recipe, bought }) => needsOf(foodId, recipe, bought[foodId]));
+    const [needs, met = []] = [needed[foodId], bought[foodId]];
+    if (!food.aisle || !needs) return [];
     const wanted = purchaseOf(food, needs, wording);
     const had = purchaseOf(food, met, wording);
     return {
