@@ -6,7 +6,10 @@ import { pageOf } from './pages';
 import { recipePath } from './recipeFiles';
 import { amountRefsOf } from './templateFaults';
 
-/** Counts that read alike share an entry, and an action that never varies is plain text. */
+/**
+ * Serving counts with the same wording share an entry, and an action that never varies is plain
+ * text.
+ */
 function actionsOf(recipe: Recipe): ActionWording[] {
   const counts = SERVING_COUNTS.map((upTo) => ({
     upTo,

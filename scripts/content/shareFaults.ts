@@ -1,4 +1,5 @@
-// The cook never divides, and the steps use up exactly what the list has.
+// Checks that no step leaves a division to the cook, and that the steps use up exactly the listed
+// amounts.
 import { foods } from '@/content/foods';
 import type { Ingredient, Recipe } from '@/domain/recipe';
 import { VIEW_MODES, type ViewMode } from '@/domain/scaling/options';

@@ -50,7 +50,7 @@ function* textsOf(page: Page): Generator<[place: string, text: string]> {
   yield ['tip', read(page.finishTip)];
 }
 
-/** The first word of an oven has to be that it is switched on. */
+/** The first step that mentions the oven must say to heat it. */
 function* ovenFaults({ stops }: Page) {
   const first = stops.find(({ detailed }) => /\boven\b(?! gloves)|\bBake\b/.test(read(detailed)));
   if (first && !/heat(?:ing)? the oven to \d|oven heats to \d/i.test(read(first.detailed))) {
@@ -58,7 +58,10 @@ function* ovenFaults({ stops }: Page) {
   }
 }
 
-/** Without a thermometer among the tools, a food's temperature is an aside to a cue. */
+/**
+ * Unless the tools list a thermometer, a food's temperature may appear only in brackets, after a
+ * cue.
+ */
 function* thermometerFaults({ stops, tools }: Page) {
   if (tools.some((tool) => /thermometer/i.test(tool))) return;
   for (const { order, detailed } of stops) {

@@ -12,7 +12,7 @@ export function createBoiling({ saved }: Context) {
     adjust: (adjustments: Partial<BoilAdjustments>) =>
       saved.update((state) => ({ ...state, boil: { ...state.boil, ...adjustments } })),
 
-    /** Answers how a pot's egg came out. Returns the words for what it will take next time. */
+    /** Records how a pot's egg came out. Returns the message that gives its time from now on. */
     rate(potId: BoiledPot['id'], verdict: Verdict) {
       const { boiledPots, boil } = saved.store.getState();
       const egg = boiledPots.find(({ id }) => id === potId)?.toRate;

@@ -31,7 +31,7 @@ export function createCooking(
 ) {
   const goTo = (recipeId: string, stop: Stop) => saved.update(moveTo(recipeId, stop, clock.now()));
 
-  /** A jump that leaves `skipped` undone says so, and can be taken back. */
+  /** Goes to `stop`. If a stop is `skipped` on the way, a toast names it and offers Undo. */
   function jumpTo(recipeId: string, stop: Stop, skipped?: RouteStop) {
     const dish = current().dishes[recipeId];
     if (!dish || !skipped) return goTo(recipeId, stop);
@@ -47,7 +47,7 @@ export function createCooking(
   return {
     goTo,
 
-    /** For another dish's spare whites or yolks. One that is being cooked keeps what is in its bowl. */
+    /** Sets the servings to use up another dish's spare whites or yolks, unless cooking has begun. */
     scaleToSpare(recipeId: string, servings: number) {
       const dish = current().dishes[recipeId];
       if (dish?.place || dish?.servings === servings) return;
@@ -76,7 +76,7 @@ export function createCooking(
       goTo(recipeId, next);
     },
 
-    /** Previous step takes back any tap on a heading, except one that leaves rounds undone. */
+    /** Offers Undo only if the tap skips later rounds. Otherwise the Previous step button is enough. */
     followHeading(recipeId: string, step: number) {
       const { route, place } = dishRoute(current(), recipeId);
       const stop = nearestStop(route, place, step);
@@ -87,7 +87,7 @@ export function createCooking(
     followAlarm({ recipeId, alarmId, ...next }: NextStep) {
       moveAll(({ id, egg }) => alarmId === (egg?.potId ?? id), 'stop');
       const { route, place } = dishRoute(current(), recipeId);
-      // The last of them is the alarm's own.
+      // The last stop in between is the alarm's own, so it does not count as skipped.
       jumpTo(recipeId, next, stopsBetween(route, place, next).slice(0, -1)[0]);
     },
 

@@ -31,7 +31,7 @@ export const withoutDish = (state: SavedState, recipeId: string): SavedState => 
 
 const UNTOUCHED = { ticked: {}, bought: {}, onShoppingList: false, place: null };
 
-/** Starts the dish if it is not under way. Any change shows that it is not idle. */
+/** Creates the dish if there is none. Every change renews `touchedAt`. */
 export const changeDish =
   (recipeId: string, now: number, change: (dish: Dish) => Partial<Dish>): Change =>
   (state) => {
@@ -96,12 +96,12 @@ export function createDishes({ services: { clock }, saved }: Context) {
     setOnShoppingList: (recipeId: string, onShoppingList: boolean) =>
       change(recipeId, () => ({ onShoppingList })),
 
-    /** What was bought for it before it left the list may have been eaten since. */
+    /** Adds the dish to the list without its old ticks, as that food may have been eaten since. */
     shopAnew: (recipeId: string) => change(recipeId, () => ({ onShoppingList: true, bought: {} })),
 
     /**
-     * Each listed dish keeps the tick, so its share of what was bought goes when the dish does.
-     * A removed one loses its older tick, which Undo would bring back.
+     * Stores the tick on every listed dish, so that removing a dish removes its share of what was
+     * bought. Dishes off the list lose their older tick, or Undo would bring it back.
      */
     setBought(foodIds: string[], isBought: boolean) {
       const touchedAt = isoTime(clock.now());

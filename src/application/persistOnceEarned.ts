@@ -2,8 +2,8 @@ import type { StoreApi } from 'zustand';
 import type { SavedState } from './saved/state';
 
 /**
- * Firefox puts the request to the cook, so it waits until there is something to keep. Every
- * recipe read, egg boiled and dish logged earns eggs.
+ * Asks for persistent storage only once the cook has earned eggs, and so has something to keep,
+ * because Firefox shows a prompt for it.
  */
 export function persistOnceEarned(
   saved: Pick<StoreApi<SavedState>, 'getState' | 'subscribe'>,

@@ -15,7 +15,10 @@ export const listedDishes = (dishes: SavedState['dishes']): ListedDish[] =>
 export const shoppingListOf = ({ dishes, settings }: Pick<SavedState, 'dishes' | 'settings'>) =>
   shoppingList(tables, listedDishes(dishes), settings.measures);
 
-/** The dish takes on the ticks that still hold with it, so they outlast the dishes before it. */
+/**
+ * Copies to the new dish the ticks that still cover the larger totals, so that they stay when the
+ * other dishes are removed.
+ */
 export function addToShoppingList(app: ReturnType<typeof createApp>, recipeId: string) {
   app.dishes.shopAnew(recipeId);
   const lines = shoppingListOf(app.saved.getState()).flatMap((group) => group.lines);

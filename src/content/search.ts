@@ -1,4 +1,4 @@
-// Brings in every recipe, the foods and MiniSearch, so call it only once something is typed.
+// This module loads every recipe, the foods and MiniSearch, so use it only once something is typed.
 import type { Category } from '@/domain/recipe';
 import { createSearch } from '@/domain/search/createSearch';
 import { t } from '@/i18n';

@@ -1,7 +1,7 @@
 import type { Stop } from './route';
 
 export interface Place extends Stop {
-  /** Its own timer has rung. */
+  /** This stop's timer has rung and been ended. */
   rang: boolean;
 }
 
@@ -20,10 +20,10 @@ export interface Dish {
 
 const HOUR_MS = 60 * 60 * 1000;
 const PLACE_LAPSES_MS = 12 * HOUR_MS;
-/** Friday's shopping is still there on Sunday. */
+/** A week, so that a shopping list made days ahead is still there. */
 const DISH_LAPSES_MS = 7 * 24 * HOUR_MS;
 
-/** When an idle dish next loses something. */
+/** When an idle dish loses its place or, if it has none, is forgotten. In epoch milliseconds. */
 export const lapsesAt = ({ place, touchedAt }: Dish) =>
   Date.parse(touchedAt) + (place ? PLACE_LAPSES_MS : DISH_LAPSES_MS);
 

@@ -68,9 +68,9 @@ export interface Food {
   aisle: Aisle | null;
   /** On the shopping list, where `name` does not say which kind suits every recipe. */
   shopName?: string;
-  /** One and several pieces of it, on the shopping list. */
+  /** The singular and plural for pieces of this food on the shopping list. */
   countedAs?: string[];
   boughtAs?: BoughtAs;
-  /** It is bought uncooked, as `food`, of which a gram `yields` so many. */
+  /** For a food that is bought uncooked as `food`, one gram of which `yields` so many grams cooked. */
   cookedFrom?: { food: string; yields: number };
 }

@@ -15,7 +15,7 @@ export type EggPart = 'whole' | 'yolk' | 'white';
 
 export interface Ingredient {
   recipeId: string;
-  /** What the texts call it: `{butter}`. */
+  /** The placeholder for this ingredient in the recipe's texts: `{butter}`. */
   key: string;
   /** Its entry in the table of foods. */
   food: string;
@@ -30,7 +30,7 @@ export interface Ingredient {
   scalable: boolean;
   roundTo: number;
   egg?: EggPart;
-  /** The ratio to this egg matters, so its row also gives a weight. */
+  /** For eggs whose ratio to the other ingredients matters. Their row also gives a weight. */
   weighed?: boolean;
   /** Its US measure may be rounder than others. */
   garnish?: boolean;
@@ -48,7 +48,7 @@ export interface Step {
   /** For the base servings, at sea level. */
   timerSeconds: number | null;
   timerLabel?: string;
-  /** For a time that the quantity changes. */
+  /** Replaces `timerSeconds` where the time depends on the servings. */
   timerByCount?: { upTo: number; seconds: number }[];
   /** The doneness to which the step boils eggs, so that the boil rule gives its time. */
   boilLevel?: number;
@@ -101,7 +101,10 @@ export interface Recipe {
   finishTip: string;
 }
 
-/** A step's action: one text, or one for each run of counts, with `us` where that differs. */
+/**
+ * A step's action: one text, or one for each range of servings, with `us` where the US wording
+ * differs.
+ */
 export type ActionWording = string | (Variant & { us?: string })[];
 
 /** What lists, timers and the log know of a recipe without loading it. */

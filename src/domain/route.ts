@@ -40,7 +40,10 @@ export const isSameStop = (a?: Stop | null, b?: Stop | null) =>
 const indexOn = (route: Route, stop?: Stop | null) =>
   route.findLastIndex(({ step, round }) => step === stop?.step && round <= stop.round);
 
-/** The route's own stop, or the one that many on. Before cooking begins, the first is one on. */
+/**
+ * Finds `stop` on the route, or the stop `offset` after it. With no `stop`, an offset of 1 gives
+ * the first.
+ */
 export const onRoute = (route: Route, stop?: Stop | null, on = 0): RouteStop | undefined =>
   route[indexOn(route, stop) + on];
 
@@ -48,13 +51,16 @@ export const onRoute = (route: Route, stop?: Stop | null, on = 0): RouteStop | u
 export const stopsBetween = (route: Route, from: Stop | undefined, to: Stop) =>
   from ? route.slice(indexOn(route, from) + 1, indexOn(route, to)) : [];
 
-/** Where a step's heading leads from the cook's place. */
+/** The stop that a tap on a step's heading goes to, given the cook's place. */
 export function nearestStop(route: Route, place: RouteStop | undefined, step: number) {
   const isPastRounds = place?.rounds === 1 && step < place.step;
   return onRoute(route, { step, round: isPastRounds ? Infinity : (place?.round ?? 1) });
 }
 
-/** The stop that a step's timer is for. Within the rounds, a step that is behind comes again next. */
+/**
+ * The stop that a step's timer is for. During the rounds, a step before the cook's place is timed
+ * for the next round.
+ */
 export const stopToTime = (route: Route, place: RouteStop | undefined, step: number) =>
   place && place.rounds > 1 && step < place.step
     ? onRoute(route, { step, round: place.round + 1 })

@@ -50,7 +50,7 @@ export function createPictures(services: PictureServices, catalogue: PictureCata
     const records = createAssetRecords(services, () => opened.assets());
     const [saved, files] = await Promise.all([records.read(), imageSource.list().catch(() => [])]);
     const { assets, unusedFiles } = restoreAssets(catalogue, saved, files);
-    // A file that will not go now is tried again at the next launch.
+    // A file that cannot be deleted now is tried again at the next launch.
     await Promise.allSettled(unusedFiles.map((file) => imageSource.remove(file)));
 
     const opened: DownloadQueue = createDownloadQueue({

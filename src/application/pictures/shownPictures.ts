@@ -6,7 +6,7 @@ interface Shown {
   listeners: Set<() => void>;
   picture: OpenPicture | null;
   source: { uri: string } | null;
-  /** Tells the latest opening from earlier ones that are still on their way. */
+  /** A counter by which `open` recognises a result that has become stale. */
   opening: number;
 }
 

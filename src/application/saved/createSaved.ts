@@ -64,7 +64,8 @@ export function createSaved(services: AppServices, session: Session) {
     } finally {
       if (store.getState().logBook === '') rebase(defaults());
     }
-    // Only now that the timers are known, since a fault is what protects their alerts.
+    // Cleared only after loading: while the fault is set, alertSync leaves unknown timers' alerts
+    // alone.
     if (session.getState().storageFault !== 'full' || !isDirty()) setFault(null);
   }
 
@@ -99,7 +100,10 @@ export function createSaved(services: AppServices, session: Session) {
     return flush().catch(() => {});
   }
 
-  /** Shows at once, and is written behind until the write holds. */
+  /**
+   * Applies a change in memory at once, and writes it in the background, retrying until it is
+   * stored.
+   */
   function update(change: Change) {
     const before = store.getState();
     const after = change(before);

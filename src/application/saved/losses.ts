@@ -2,7 +2,7 @@ import type { Decoded } from './format';
 import { sizeOf } from './json';
 import type { Change, Loss, LossKind, SavedState } from './state';
 
-/** Finding the same damage twice tells of it once. */
+/** Adds the losses that are not listed yet, so that the same damage is reported once. */
 export const withLosses =
   (found: Loss[]): Change =>
   (state) => {
@@ -15,7 +15,7 @@ export const withLosses =
 /** These only keep track of other data, so their loss is nothing to tell a cook. */
 const BOOKKEEPING = ['logBook', 'trash', 'resetTo', 'losses', 'recovered'];
 
-/** What the damage to the main entry has cost. Null stands for one that could not be read at all. */
+/** The losses in a damaged `SavedState`. `decoded` is null if it could not be read at all. */
 export function kitchenLosses(key: string, decoded: Decoded<SavedState> | null): Loss[] {
   const loss = (kind: LossKind, count = 1) => ({ kind, key, count });
   if (!decoded) return [loss('kitchen')];

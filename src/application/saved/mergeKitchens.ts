@@ -24,7 +24,7 @@ function mergeProgress(current: Progress, earlier: Progress, at: string): Progre
   return rebuildCounts({ ...merged, eggs }, at);
 }
 
-/** Adds a kitchen that was set aside to the one that the cook has built up since. */
+/** Merges a `SavedState` that was set aside as damaged into the current one. */
 export function mergeKitchens(
   current: SavedState,
   earlier: SavedState,

@@ -29,7 +29,7 @@ const textWhere = (holds: (value: string) => boolean) => v.pipe(text, v.check(ho
 const numberIn = (least: number, most: number) =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 const between = (least: number, most = MAX_COUNT) => v.pipe(numberIn(least, most), v.integer());
-/** For a detail that is not worth losing its owner over. */
+/** A damaged value becomes null, so that the object that holds it is kept. */
 const orNull = <Value>(schema: v.GenericSchema<unknown, Value>) =>
   v.fallback(v.nullable(schema), null);
 

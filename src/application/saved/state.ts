@@ -49,13 +49,16 @@ export interface Loss {
   count: number;
 }
 
-/** One stored entry, so that a timer's end and its eggs are written together or not at all. */
+/**
+ * The "kitchen": one stored entry, so that a timer's end and its reward are written together or not
+ * at all.
+ */
 export interface SavedState {
   /** Only the active ones, oldest first. */
   timers: Timer[];
   dishes: Record<string, Dish>;
   boil: BoilAdjustments;
-  /** Newest first, as are the timers below. */
+  /** Newest first, as is `recentTimers`. */
   recentPots: Pot[];
   recentTimers: CustomTimer[];
   boiledPots: BoiledPot[];
@@ -63,15 +66,15 @@ export interface SavedState {
   progress: Progress;
   /** By recipe. */
   drafts: Record<string, Draft>;
-  /** Names the pages and photos of new log entries. A reset starts a new book. */
+  /** The id in the keys of new log pages and in the names of new photos. A reset makes a new one. */
   logBook: string;
   /** Ids of entries and drafts, and names of photos, that are deleted and still have to be erased. */
   trash: string[];
-  /** The book that a reset started, until all that came before it has been erased. */
+  /** The `logBook` that a reset made, until all older data has been erased. */
   resetTo: string | null;
   /** What damage has cost, until the cook dismisses the notice. */
   losses: Loss[];
-  /** The books of the set-aside kitchens that have been merged in. */
+  /** The `logBook` of each set-aside state that has been merged in, so that none is merged twice. */
   recovered: string[];
 }
 

@@ -36,7 +36,10 @@ export function createAlertResponses(
       check();
     });
 
-  /** The usual retries wait on timeouts, which stand still once the system has let the app go. */
+  /**
+   * Retries before the handler returns, since the system may then suspend the app and its back-off
+   * timeouts.
+   */
   async function flush() {
     for (let tries = 1; ; tries++) {
       const [alertsMatch] = await Promise.all([alertSync.request(), saved.sync()]);

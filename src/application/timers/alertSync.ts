@@ -72,7 +72,8 @@ export function createAlertSync({ services, saved, session }: Context) {
     const { toSchedule, toCancel } = alertChanges(wanted, listed, clock.now(), alerts);
     for (const alert of wanted)
       if (!toSchedule.includes(alert)) recordAlert(alert.timerId, alert.timerId);
-    // Side by side, so that one call cannot hold up another timer's, and all to their end.
+    // In parallel and with allSettled, so that one timer's slow or failed call does not affect
+    // another's.
     const calls = await Promise.allSettled([
       ...toCancel.map((id) => alerts.cancel(id).then(() => recordAlert(id, null))),
       ...toSchedule.map(async ({ timerId, fireAt, label, body }) =>

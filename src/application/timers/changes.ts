@@ -33,7 +33,7 @@ export const addTimers =
       : moveTo(recipeId, stop, now)(added);
   };
 
-/** Withdraws the offer of one pot, or of all. */
+/** Withdraws the ice bath offer of one pot, or of all. */
 export const withoutIceBath =
   (potId?: string): Change =>
   (state) => ({
@@ -45,7 +45,7 @@ export const withoutIceBath =
 
 export interface Outcome {
   state: SavedState;
-  /** What happened just now. */
+  /** The activities that this change has rewarded. */
   activities: Activity[];
 }
 

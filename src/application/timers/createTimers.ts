@@ -26,7 +26,10 @@ export function createTimers(
   { services: { clock, device }, saved }: Context,
   { current, start, moveAll, undo }: TimerActions,
 ) {
-  /** Undo must not double a step's timer that was started anew, nor the number of a new pot. */
+  /**
+   * What withdraws a timer's Undo: a new timer for its stop, a new pot with its number, or its dish
+   * starting or ending.
+   */
   const watchFor =
     ({ recipeId, stop, egg }: Timer) =>
     ({ timers, dishes }: SavedState) => [

@@ -8,14 +8,17 @@ import type { SavedState } from '../saved/state';
 export interface NextStep extends RouteStop {
   kind: 'nextStep';
   recipeId: string;
-  /** The timer's id, or for an egg its pot's, as going on takes all of its eggs out. */
+  /** The timer's id or, for an egg, its pot's id, since Next stops all of the pot's ringing eggs. */
   alarmId: string;
 }
 
-/** What an alarm leads on to. */
+/** The action that an alarm offers besides Stop. */
 export type FollowUp = NextStep | { kind: 'iceBath'; potId: string };
 
-/** Of a pot's eggs only the last leads on, until the ice bath has been started. */
+/**
+ * In a pot only the last egg has a follow-up. Once the pot is over, any of its eggs has, until the
+ * ice bath starts.
+ */
 function leadsOn({ timers, boiledPots }: SavedState, timer: Timer) {
   const pot = boiledPots.find(({ id }) => id === timer.egg?.potId);
   return !timer.egg || isLastEgg(timers, timer) || (!!pot?.iceBathUntil && isOver(pot, timers));

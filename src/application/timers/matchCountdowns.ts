@@ -2,7 +2,10 @@ import { clockText } from '@/domain/timers/clockText';
 import { isRinging, soonestFirst, type Timer } from '@/domain/timers/timer';
 import type { Countdown, TimerAlerts } from '@/services/alerts/types';
 
-/** Android can show a countdown and never list it, so after these it is taken on trust. */
+/**
+ * Android can show a countdown and never list it, so after this many tries it is assumed to be
+ * showing.
+ */
 const MOST_UNLISTED_TRIES = 4;
 
 interface Held {
@@ -74,7 +77,10 @@ export function createCountdownMatcher(
       return id !== null;
     }
 
-    /** An unlisted countdown may hold no room, so this goes on to the first that surely does. */
+    /**
+     * Frees a slot by ending the countdowns of the last timers. An unlisted one may hold no slot,
+     * so they are ended up to the first that is listed.
+     */
     async function makeRoom(later: Timer[]) {
       const holders = later.filter(({ id }) => held.has(id));
       const losers = holders.slice(Math.max(0, holders.findLastIndex(isListed)));
@@ -105,7 +111,10 @@ export function createCountdownMatcher(
   return {
     adopt,
     match,
-    /** For when a late call may have changed any of them. */
+    /**
+     * Makes `match` send every countdown again, since a call that timed out may have changed any of
+     * them.
+     */
     forgetContents: () => held.forEach(({ id }, timerId) => held.set(timerId, { id })),
   };
 }

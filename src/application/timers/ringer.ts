@@ -21,7 +21,7 @@ export function createRinger(
       prepared = true;
       sound.prepare();
     }
-    // The system's own Stop tells the app nothing, so it asks before it rings and while it does.
+    // The system's own Stop sends no event, so the app polls for it before and while ringing.
     if (alerts.hasOwnStop && shouldRing()) {
       await followSystemStops();
       cancelPoll();

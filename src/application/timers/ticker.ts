@@ -47,7 +47,10 @@ export function createTicker({ services: { clock }, saved }: Context) {
     ]);
   }
 
-  /** Matching on the end keeps a timer that another tab has moved from moving twice. */
+  /**
+   * Shifts the timers' ends if the clock was set. Only ends in `known` move, since another tab may
+   * have shifted the rest.
+   */
   function followClock(known: Timer[]) {
     const jump = takeJump();
     const ends = known.map(({ endsAt }) => endsAt);
@@ -83,7 +86,7 @@ export function createTicker({ services: { clock }, saved }: Context) {
     store,
     tick,
     followTimers,
-    /** How far the settings of the clock have moved the timers' ends since launch. */
+    /** How far changes to the device's clock have moved the timers' ends since launch. */
     totalShift: () => totalShift,
   };
 }

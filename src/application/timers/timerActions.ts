@@ -10,7 +10,10 @@ import { createUndo } from './undo';
 
 export type TimerActions = ReturnType<typeof createTimerActions>;
 
-/** What every action on timers is made of. These only change state; the system's alerts follow from it. */
+/**
+ * The steps that timer and cooking actions share. They only change state; alertSync updates the
+ * system's alerts.
+ */
 export function createTimerActions(
   context: Context,
   ticker: Ticker,
@@ -32,7 +35,8 @@ export function createTimerActions(
     const { timers } = current();
     if (!checkRoom(plans.length)) return undefined;
     const now = clock.now();
-    // The time keeps it behind the cards of ended timers, which are no longer stored.
+    // Starts from the current time, to sort after ended timers, which are still shown but no longer
+    // stored.
     const first = Math.max(now, ...timers.map(({ listOrder }) => listOrder + 1));
     const started = plans.map((plan, index) => startTimer(plan, device.uuid(), first + index, now));
     saved.update((state) => alongside(addTimers(started, now)(state)));

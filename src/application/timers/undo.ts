@@ -9,10 +9,10 @@ import type { Ticker } from './ticker';
 
 interface Undoable {
   action: 'restart' | 'close' | 'stopCooking' | 'jump' | 'scale';
-  /** What it brings back. Any other change to these timers withdraws it. */
+  /** The timers that Undo restores. Any other change to them withdraws the offer. */
   timers: Timer[];
   dishes?: Record<string, Dish>;
-  /** What else must stay as it is. */
+  /** Selects other state whose change withdraws the offer. */
   watches: (state: SavedState) => unknown;
   message: (timers: Timer[]) => string;
 }
@@ -26,7 +26,10 @@ export interface UndoOffer extends Undoable {
 export const closedBy = ({ timers }: UndoOffer, active: Timer[]) =>
   timers.filter(({ id }) => !active.some((timer) => timer.id === id));
 
-/** An offer stands while it is in view, as the message or on a card, and nothing has overtaken it. */
+/**
+ * An Undo offer lasts while it is visible, as a toast or on a timer's card, and the state that it
+ * watches is unchanged.
+ */
 export function createUndo(
   { services: { clock }, saved, toasts }: Context,
   ticker: Ticker,
@@ -35,7 +38,10 @@ export function createUndo(
   const store = createStore<UndoOffer[]>(() => []);
   let areCardsInView = false;
 
-  /** An offer keeps its times by the clock as it was at launch, so that setting the clock changes none. */
+  /**
+   * Offers hold end times by the clock as it was at launch, so that setting the clock does not
+   * withdraw them.
+   */
   const byFirstClock = (timer: Timer) => shiftEnd(timer, -ticker.totalShift());
 
   function watched({ timers, watches }: Undoable) {
@@ -71,7 +77,7 @@ export function createUndo(
     if (!checkRoom(closedBy(offer, active).length)) return;
     const shift = ticker.totalShift();
     const timers = offer.timers.map((timer) => {
-      // The countdown that stands now is the one that must be replaced.
+      // Keeps the id of the current lock-screen countdown, so that it is the one updated.
       const { liveActivityId = null } = active.find(({ id }) => id === timer.id) ?? {};
       return restored({ ...shiftEnd(timer, shift), liveActivityId }, clock.now());
     });
@@ -85,8 +91,8 @@ export function createUndo(
   }
 
   /**
-   * Several Restarts go back to the time from before the first. And since the dial brings a pot's
-   * next egg under the thumb, one message covers all of its eggs that are closed.
+   * Whether a new action joins an earlier offer. Several Restarts undo to before the first. Closes
+   * in one pot share a toast, since the Timer screen puts the next egg's Close on the same spot.
    */
   function isContinuedBy(earlier: UndoOffer, { action, timers: [timer] }: Undoable) {
     const [first] = earlier.timers;

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { acceptsPress, notePointer } from './touchGuards';
 
-/** Takes the taps that miss its siblings. Keys and screen readers have a button for the same. */
+/** Catches the taps that miss its siblings. Keyboards and screen readers use a separate button. */
 export function Backdrop({ onPress }: { onPress: () => void }) {
   const id = useId();
   return (

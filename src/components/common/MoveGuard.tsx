@@ -3,7 +3,10 @@ import { use, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { noteMoved } from './touchGuards';
 
-/** A view that the app moves or refills when `movesWith` changes. Touches on it then wait a moment. */
+/**
+ * Ignores touches for a moment after `movesWith` changes, so that a tap cannot hit content that has
+ * just moved there.
+ */
 export function MoveGuard({ movesWith, ...props }: ViewProps & { movesWith: unknown }) {
   const screen = use(NavigationContext);
   const view = useRef<View>(null);

@@ -16,7 +16,10 @@ interface Props extends HeaderProps {
   bar?: ReactNode;
   dock?: ReactNode;
   staysAwake?: boolean;
-  /** A timer that the screen lets the cook stop by itself, or `true` for all of them. */
+  /**
+   * The id of a timer that has its own Stop on this screen, or `true` for all. The ringing bar
+   * leaves it out.
+   */
   showsTimer?: string | true;
   children: ReactNode;
 }

@@ -13,7 +13,7 @@ import { useCoveredHeight } from './Page';
 
 const ICONS = { info: 'information-circle-outline', reward: 'egg', error: 'alert-circle' } as const;
 
-/** The one message. It takes every tap on it, so that none reaches what it hides. */
+/** The current toast. It catches every tap on it, so that none reaches the controls beneath. */
 export function Toast({ alarmsBelow }: { alarmsBelow: number }) {
   const styles = useStyles();
   const toast = useStore(app.toasts.store);

@@ -26,7 +26,7 @@ interface Props extends Pick<ViewProps, 'style'> {
 export function AlarmRow({ timer, more, inHeader, onLeave, style }: Props) {
   const isWide = useWindowDimensions().width >= size.oneRowDock;
   const bar = useBarText();
-  // It may have been given a minute since.
+  // `timer` is as it was when it rang, and may have been stopped or extended since.
   const active = useSaved(({ timers }) => timers.find(({ id }) => id === timer.id));
   const rings = !!active && isRinging(active);
   const { title, body } = useAlarmText(timer);

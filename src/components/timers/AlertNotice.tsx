@@ -15,7 +15,10 @@ export function permissionAction(
   return app.alerts.canOpenSettings ? { title: t('common.openSettings'), onPress } : undefined;
 }
 
-/** Says what will not happen while timers run, and leads to the setting. */
+/**
+ * Warns that background alerts may be missing, late or silent, with a button to fix it where
+ * possible.
+ */
 export function useAlertNotice(hasTimers: boolean): ComponentProps<typeof Notice> | null {
   const explained = useSaved(({ settings }) => settings.silentSwitchExplained);
   const permission = useSession((session) => session.permission);
@@ -25,7 +28,7 @@ export function useAlertNotice(hasTimers: boolean): ComponentProps<typeof Notice
   if (permission !== 'granted' && permission !== 'ringerOnly') {
     const action = permissionAction(permission);
     const inBrowser = needsHomeScreen() ? 'needsHomeScreen' : 'blockedInBrowser';
-    // An iPhone asks two questions, and one of them may have had its yes.
+    // iOS asks for alarms and notifications separately, so one of them may be allowed already.
     const isHalfAsked = permission === 'unasked' && Platform.OS === 'ios';
     const off = isHalfAsked ? 'unaskedOnIos' : action ? 'off' : inBrowser;
     const cause = permission === 'inexact' || permission === 'muted' ? permission : off;

@@ -15,7 +15,7 @@ export function useFollowUp(timer?: Timer) {
 
 interface Props extends Omit<ButtonProps, 'title' | 'onPress'> {
   followUp: FollowUp;
-  /** Shows only its first words. */
+  /** Shows the short title: "Next" or "Ice bath". */
   brief?: boolean;
   /** Called before another screen is opened. */
   onLeave?: () => void;

@@ -14,7 +14,8 @@ export function useListedTimers() {
   useFocusEffect(
     useCallback(() => {
       setSeen(app.timers.undo.store.getState().flatMap((offer) => offer.timers));
-      // Not at each drawing, since an alert's Stop can ring and end a timer between two.
+      // Subscribes to the store, since an alert's Stop can ring and end a timer between two
+      // renders.
       const unsubscribe = app.saved.subscribe((state, before) => {
         if (state.timers !== before.timers)
           setSeen((all) => inListOrder([...all, ...before.timers]));

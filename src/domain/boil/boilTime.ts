@@ -37,7 +37,7 @@ export interface EggChoice {
 
 export const USUAL_EGG: EggChoice = { size: 'M', start: 'fridge' };
 
-/** What holds for every egg in this kitchen. */
+/** Corrections that apply to every egg the cook boils. */
 export interface BoilAdjustments {
   altitudeMetres: number;
   /** The correction for this cook's pan, hob and eggs. */

@@ -3,7 +3,7 @@ import { endsAtIn, shownSeconds, type Egg, type Timer } from '../timers/timer';
 const ICE_BATH_OFFER_SEC = 600;
 const MOST_LATE_SEC = 60;
 
-/** A pot from which at least one egg has come after its alarm. */
+/** A pot in which at least one egg's timer has rung and been ended. */
 export interface BoiledPot {
   id: string;
   eggCount: number;
@@ -13,7 +13,7 @@ export interface BoiledPot {
   iceBathUntil: string | null;
 }
 
-/** Only such an egg says anything about the times. */
+/** True if the egg came out on time. Rating any other egg would say nothing about the boiling times. */
 const hadOwnTime = (timer: Timer, egg: Egg, now: number) =>
   egg.onSchedule &&
   timer.runSec === timer.durationSec &&

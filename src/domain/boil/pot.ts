@@ -1,7 +1,7 @@
 import { soonestFirst, type Timer } from '../timers/timer';
 import type { EggChoice } from './boilTime';
 
-/** What goes into one pan of water. Altitude and taste belong to the kitchen, not to the pot. */
+/** What goes into one pan of water. Altitude and taste apply to all pots: see `BoilAdjustments`. */
 export interface Pot extends EggChoice {
   /** Softest first. */
   levels: number[];
@@ -16,7 +16,10 @@ export const potOf = (timers: Timer[], { egg }: Timer) =>
 export const isLastEgg = (timers: Timer[], timer: Timer) =>
   potOf(timers, timer).at(-1)?.id === timer.id;
 
-/** What a dial shows after a change: the pot's soonest egg if its own has ended or one has come back. */
+/**
+ * The timer that the Timer screen shows after a change: the same one, unless it has ended or Undo
+ * has added an egg to its pot. Then it is the pot's soonest egg, if any is left.
+ */
 export function followTimer(shown: Timer, before: Timer[], after: Timer[]) {
   const pot = potOf(after, shown);
   const hasGrown = pot.length > potOf(before, shown).length;

@@ -15,7 +15,8 @@ export function parseAltitude(
 ): Result<number, NumberFault | 'tooHigh'> {
   const tidy = tidyNumber(typed);
   if (!tidy.ok) return tidy;
-  // Below the sea, water boils hardly any hotter. A lone minus is on its way there.
+  // Negative altitudes count as sea level, as water boils hardly any hotter there. A lone minus is
+  // a half-typed one.
   if (/^[-−–]$/.test(tidy.value)) return accept(0);
   const text = tidy.value;
   const inFeet = FEET.test(text) || (fieldUnit === 'ft' && !METRES.test(text));

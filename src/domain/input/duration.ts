@@ -19,7 +19,7 @@ function parseMinutes(typed: string) {
     : parseNumber(typed, { unit: /m(in(ute)?s?)?$/i });
 }
 
-/** A keypad with no colon makes "7.30" of 7:30. A quarter and a whole are plainly decimals. */
+/** On a keypad with no colon, "7.30" may mean 7:30. ".25" and ".00" are taken as decimals. */
 const CLOCK_OR_DECIMAL = /^(\d*)[.,](?!00|25)([0-5]\d)(?!\d)/;
 
 function twoReadings(typed: string) {

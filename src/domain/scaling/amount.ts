@@ -29,7 +29,7 @@ function metricAmount(
   return { text, value: value / TEASPOONS_IN[unit] };
 }
 
-/** Its value is in the recipe's own unit. */
+/** The result's `value` is in the recipe's own unit. */
 export function usMeasure(
   { unit }: Measured,
   food: Food,
@@ -54,8 +54,9 @@ export function usMeasure(
 }
 
 /**
- * What is dealt out is listed as its servings' measures added up, since ⅓ cup does not give six 1 tbsp
- * each. Butter keeps to the marks on its wrapper.
+ * The US amount for the ingredient list. An ingredient that is split into portions is listed as
+ * their sum, since ⅓ cup does not give six servings 1 tbsp each. Butter keeps to the marks on its
+ * wrapper.
  */
 export function usListed(ingredient: Measured, food: Food, exact: number, dealtTo = 1): Measure {
   const tolerance = ingredient.garnish ? GARNISH_TOLERANCE : TOLERANCE;
@@ -71,7 +72,7 @@ export function listedMeasure(
   food: Food,
   { exact, rounded }: Quantity,
   measures: Measures,
-  /** The servings, where the steps measure it out by the round or the serving. */
+  /** The servings if the steps split this ingredient by round or serving, and otherwise 1. */
   dealtTo = 1,
 ): Measure {
   if (ingredient.unit === 'pinch')

@@ -9,7 +9,7 @@ function listedEggs({ ingredients, baseServings }: Recipe, servings: number) {
   return { whole: listed('whole'), yolks: listed('yolk'), whites: listed('white') };
 }
 
-/** As the list has them. One separated egg gives both a yolk and a white. */
+/** Counts the ingredient list's rounded amounts. One separated egg gives both a yolk and a white. */
 export function eggsNeeded(recipe: Recipe, servings: number): number {
   const { whole, yolks, whites } = listedEggs(recipe, servings);
   return whole + Math.max(yolks, whites);

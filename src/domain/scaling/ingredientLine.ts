@@ -20,7 +20,7 @@ export interface IngredientLine {
   plural: boolean;
   /** Which way a fraction of an egg was rounded. */
   eggRounded: 'up' | 'down' | null;
-  /** Where the ratio to the egg matters. */
+  /** Only for an ingredient that is marked `weighed`. */
   eggWeight?: EggWeight;
 }
 
@@ -30,7 +30,10 @@ export interface LineContext {
   servings: number;
   measures: Measures;
   reword: Reword;
-  /** What the steps measure out by the round or the serving. Its parts have to add up to it. */
+  /**
+   * The ingredients that the steps split by round or serving. The parts must add up to the listed
+   * amount.
+   */
   dealtOut?: Ingredient[];
 }
 

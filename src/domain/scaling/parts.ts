@@ -6,7 +6,7 @@ import type { Measures } from './options';
 import { partTolerance, type Quantity } from './quantity';
 import type { Measure } from './us';
 
-/** What one round or one dish takes of an ingredient. */
+/** The part of an ingredient that one round or one portion takes. */
 export interface Part {
   share: number;
   /** For the last round, the shares of those before it. It takes what they leave. */
@@ -36,7 +36,7 @@ function metricPart(whole: Whole, part: Part): Measure {
   return { value, text: listedMeasure(ingredient, food, quantity, 'metric', dealtTo).text };
 }
 
-/** Its value is in the recipe's own unit. */
+/** The result's `value` is in the recipe's own unit. */
 export function partOf(whole: Whole, part: Part, measures: Measures): Measure {
   const { ingredient, food, exact, dealtTo } = whole;
   if (measures === 'metric' || !isMeasured(ingredient)) return metricPart(whole, part);

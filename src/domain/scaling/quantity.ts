@@ -23,16 +23,19 @@ export const nearest = (values: number[], exact: number) =>
 export const TOLERANCE = 0.07;
 export const GARNISH_TOLERANCE = 0.15;
 
-/** The last part takes the errors of all the others, which may come to this much of it. */
+/** The last part absorbs the rounding errors of the others, and may be off by this fraction. */
 const LAST_PART_TOLERANCE = 0.2;
 
-/** The more often a share is dealt out, the closer its measure has to be. */
+/** The more times a share is measured out, the smaller its rounding error must be. */
 export function partTolerance(share: number): number {
   const dealt = share * (Math.ceil(1 / share - EPSILON) - 1);
   return Math.min(TOLERANCE, (LAST_PART_TOLERANCE * (1 - dealt)) / dealt);
 }
 
-/** The first of `choices`, which go from round to fussy, that is close; failing that, the nearest. */
+/**
+ * The first of `choices`, ordered from coarse to fine, that is within the tolerance; failing that,
+ * the nearest.
+ */
 export const roundest = (choices: number[], exact: number, tolerance = TOLERANCE) =>
   choices.find((choice) => Math.abs(choice - exact) <= exact * tolerance + EPSILON) ??
   nearest(choices, exact);

@@ -104,7 +104,7 @@ function volumeSpan(
   };
 }
 
-/** What a reference without forms reads as. Only amounts come back marked. */
+/** The text for a plain `{reference}`, one with no `|` choices. Only amounts get a `kind`. */
 export function resolve(reference: string, context: TextContext): Span {
   const { recipe, servings, measures, seconds, mode, isYield } = context;
   const parsed = parse(reference, context);

@@ -5,7 +5,7 @@ import { forCount } from './times';
 const VARIANT = /\{@([^{}]+)\}/g;
 const PLAIN_REFERENCE = /\{([^{}|]+)\}/g;
 const INNERMOST_CHOICE = /\{([^{}|]+)\|([^{}|]*)\|([^{}|]*)\}/g;
-/** A plain reference waits in angle brackets while the choices around it are made. */
+/** `{name}` is rewritten as `<name>` while the `{name|a|b}` choices around it are resolved. */
 const WAITING_REFERENCE = /<([^<>]+)>/;
 
 function choose(template: string, context: TextContext): string {

@@ -27,7 +27,7 @@ export function formatDuration(seconds: number, mode: ViewMode): string {
 
 const upToFive = (minutes: number) => Math.max(5, Math.ceil(minutes / 5 - EPSILON) * 5);
 
-/** The base's total, moved by what this count adds or saves in rounds, timers and handwork. */
+/** The base servings' total time, adjusted for the rounds, timers and untimed work at `servings`. */
 export function totalTimes(
   recipe: Recipe,
   servings: number,

@@ -12,7 +12,7 @@ const TSP_PER_QUART = 4 * TSP_PER_CUP;
 /** In teaspoons: a cup's marks at 0, ¼, ⅓, ½, ⅔, ¾ and 1. */
 const CUP_MARKS = [0, 12, 16, 24, 32, 36, 48];
 
-/** In teaspoons, from round to fussy. Half a tablespoon is a measure only beside a whole one. */
+/** In teaspoons, from coarse to fine. Half a tablespoon is a measure only beside a whole one. */
 function spoonChoices(teaspoons: number): number[] {
   if (teaspoons < 1) return [nearest([1 / 8, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1], teaspoons)];
   const tablespoons = atSteps(teaspoons, [TSP_PER_TBSP, TSP_PER_TBSP / 2]);
@@ -38,7 +38,7 @@ export function inCups(teaspoons: number, tolerance: number): Measure {
   const marks = CUP_MARKS.map((mark) => mark + TSP_PER_CUP * Math.floor(teaspoons / TSP_PER_CUP));
   const mark = nearest(marks.filter(Boolean), teaspoons);
   const quarter = QUARTER_CUP * Math.floor(teaspoons / QUARTER_CUP);
-  // A tablespoon short of a mark. Only what is dealt out has to come that close.
+  // A tablespoon short of the next quarter cup. Only a tight tolerance, as for portions, picks it.
   const scant = quarter + 3 * TSP_PER_TBSP;
   const others =
     teaspoons < HALF_CUP

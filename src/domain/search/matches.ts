@@ -8,7 +8,8 @@ export interface Match {
   reasons: Reason[];
 }
 
-// In the ranking the role outweighs a word that is only begun, which outweighs a longer name.
+// A lower cost ranks higher. The name's role counts most, then a prefix-only match, then the name's
+// length.
 const COST_OF_ROLE = 100;
 const COST_OF_BEGINNING = 20;
 const NO_NAME = ROLES.length * COST_OF_ROLE;
@@ -20,7 +21,10 @@ const rankCost: Cost = (name, { whole }) =>
   (whole ? 0 : COST_OF_BEGINNING) +
   (isDish(name) ? name.words.length : 0);
 
-/** What is in a dish says more than a nickname: "bacon and egg pasta" has bacon only as a substitute. */
+/**
+ * The order in which roles are chosen to explain a match. A dish's other name is last, since it can
+ * mislead: "bacon and egg pasta" has bacon only as a substitute.
+ */
 const CLEAREST: Role[] = [
   'title',
   'food',
@@ -34,7 +38,7 @@ const CLEAREST: Role[] = [
 const reasonCost: Cost = ({ role, words }, { whole }) =>
   (whole || role === 'title' ? 0 : NO_NAME) + CLEAREST.indexOf(role) * COST_OF_ROLE + words.length;
 
-/** Each dish's cheapest name. */
+/** For each recipe, the matching name with the lowest cost. */
 function bestOf(hits: Hits, costOf: Cost) {
   const best = new Map<string, { reason: Reason; cost: number }>();
   hits.forEach((hit, name) => {

@@ -3,7 +3,7 @@ import { isDish, ROLES, type Name } from './names';
 import { participlesOf, slipsOf, stemOf } from './words';
 
 export interface Hit {
-  /** The typed word is all there, and no mere beginning. */
+  /** The typed word matches a whole word, not just a prefix. */
   whole: boolean;
   /** The name has these very letters, and no other form of the word. */
   literal: boolean;
@@ -13,7 +13,7 @@ export interface Hit {
 
 export type Hits = Map<Name, Hit>;
 
-/** The names that hold a word or begin a word with it. */
+/** Finds the names that contain the word, whole or as a prefix. */
 export type LookUp = (word: string) => Hits;
 
 /** The shortest words in which one and two wrong letters are forgiven. */

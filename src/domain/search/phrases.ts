@@ -33,7 +33,7 @@ export const joined = ([first, ...rest]: Phrase[]): Phrase =>
 
 export const textOf = ({ words }: Phrase) => words.join(' ');
 
-/** A beginning or a describing word will not do: "nut" is not nutmeg, nor "fat" full-fat milk. */
+/** A prefix or an adjective does not count: "nut" is not nutmeg, nor "fat" full-fat milk. */
 export const namesFood = ({ hits }: Phrase) =>
   only(hits, (name, { whole, noun }) => isFood(name) && whole && noun).size > 0;
 

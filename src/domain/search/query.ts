@@ -79,7 +79,7 @@ export function readQuery(typed: string): Query | null {
   return { items: itemsOf(split(withPlainRefusals(rest))), time };
 }
 
-// Not the describing words, whose beginnings can be foods: "cream", "chop".
+// Leaves out adjectives such as "creamy" and "chopped", whose prefixes can be foods.
 const UNSEARCHED = [...JOINING, 'without', 'under', 'recipes', 'dishes'];
 
 /** "Feta wit" is "feta", so that the list does not empty while "with" is typed. */

@@ -8,7 +8,10 @@ const namesTitle = (phrases: Phrase[]) =>
   phrases.length > 1 &&
   only(joined(phrases).hits, ({ role }, { noun }) => role === 'title' && noun).size > 0;
 
-/** Further along a list, all is refused but what is plainly a dish: "no milk or ham, quick". */
+/**
+ * In the later items of a "no" list, only foods and unknown words are refused: "no milk or ham,
+ * quick" still asks for quick dishes.
+ */
 const refusedAlong = (phrases: Phrase[]) =>
   namesTitle(phrases)
     ? []

@@ -18,7 +18,7 @@ const AT_MOST =
 const OVER = 'over|more than|longer than';
 const NUMBER = `\\d+(?:\\.\\d+)?|(?:${[...NUMBERS.keys()].join('|')})\\b`;
 const HOURS = 'h|hrs?|hours?';
-// With every beginning of the word, so that the list holds still while it is typed.
+// Includes the prefixes of "minutes", so that the results do not flicker while it is typed.
 const MINUTES = 'm|mi|mins?|minu|minuts?|minutes?';
 const TIME = new RegExp(
   `\\b(?:${AT_MOST} |(${OVER}) )?(${NUMBER})[ -]?(?:(${HOURS})(?: ?(\\d+) ?(?:${MINUTES})?)?|${MINUTES})\\b(?: or less| max)?`,

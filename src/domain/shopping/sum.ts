@@ -9,7 +9,7 @@ import { EPSILON } from '../scaling/quantity';
 import { ML_PER_TSP, SMALLEST_SPOON, TSP_PER_CUP } from '../scaling/spoons';
 import { GRAMS_PER_OUNCE, inCans, OUNCES_PER_CAN, type Measure } from '../scaling/us';
 
-/** One row of one dish's own list. */
+/** One row of one dish's ingredient list. */
 export interface Need {
   ingredient: Ingredient;
   food: Food;
@@ -20,7 +20,7 @@ export type Needs = [Need, ...Need[]];
 
 const GRAMS_PER_TIN = { metric: 400, us: OUNCES_PER_CAN * GRAMS_PER_OUNCE };
 const TEASPOONS: Partial<Record<Unit, number>> = { ...TEASPOONS_IN, pinch: SMALLEST_SPOON };
-/** Finer than the gap between any two measures, so that none is passed over. */
+/** The factor by which `atLeast` raises an amount. Small enough to skip no measure. */
 const NEXT_TRY = 1.002;
 
 export const roundUp = (value: number, step = 1) => Math.ceil(value / step - EPSILON) * step;

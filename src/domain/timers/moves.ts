@@ -36,8 +36,8 @@ function runAgain(timer: Timer, seconds: number, now: number): Timer {
 }
 
 /**
- * An edit says when the food went in, so the run keeps its length unless more than that is left.
- * A timer that it takes past zero rings.
+ * An edit corrects when the food went in, so `runSec` stays unless more than that is now left. A
+ * timer that the edit takes past zero rings.
  */
 export function addTime(timer: Timer, seconds: number, now: number): Timer {
   if (isRinging(timer)) return runAgain(timer, seconds, now);
@@ -64,7 +64,7 @@ const withEgg = (timer: Timer, change: Partial<Egg>): Timer => ({
 
 const offSchedule = (timer: Timer) => withEgg(timer, { onSchedule: false });
 
-/** A timer as Undo brings it back, after a move that may have given its eggs. */
+/** A timer as Undo brings it back. If it had rung, the undone move has given its reward already. */
 export const restored = (timer: Timer, now: number) =>
   advanceTimer(withEgg(timer, { isRewarded: timer.rang }), now);
 

@@ -13,9 +13,9 @@ export interface Egg extends BoilConditions {
   potId: string;
   /** The number that the cook knows its pot by. */
   pot: number;
-  /** It was not held by the clamp, and has not been paused, restarted or given more time. */
+  /** The egg's time was not clamped, and its timer has not been paused, restarted or extended. */
   onSchedule: boolean;
-  /** This run's eggs were given before an Undo brought it back. */
+  /** This run earned its reward before an Undo brought it back, so it earns no second one. */
   isRewarded: boolean;
 }
 
@@ -38,11 +38,11 @@ export interface Timer extends TimerPlan {
   listOrder: number;
   state: TimerState;
   endsAt: string | null;
-  /** Counts only while paused. */
+  /** Used only while paused. Otherwise `endsAt` gives the time left. */
   remainingSec: number;
   /** The most time that can be left: the run since its start or its last ring, with what was added. */
   runSec: number;
-  /** The time that was cooked before that, overtime included. */
+  /** The time cooked before `runSec` began, overtime included. */
   earlierSec: number;
   /** This run has reached zero, even if a minute was added since. */
   rang: boolean;
@@ -85,7 +85,7 @@ export const shownSeconds = (timer: Timer, now: number) =>
 export const cookedSeconds = (timer: Timer, now: number) =>
   timer.earlierSec + timer.runSec - shownSeconds(timer, now);
 
-/** Ending this run now would give its eggs. */
+/** True if ending this run now would earn reward eggs. */
 export const earnsEggs = ({ egg, rang }: Timer) => !!egg && rang && !egg.isRewarded;
 
 /** In the order of starting. Of two with one id, the later is kept. */

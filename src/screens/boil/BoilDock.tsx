@@ -11,9 +11,9 @@ import type { PotChoice } from './usePot';
 interface Props {
   choice: PotChoice;
   forDish?: boolean;
-  /** What Start is waiting for. */
+  /** The message that says why Start is disabled. */
   wanting: string | null;
-  /** The sum is on the page. */
+  /** With huge text the page shows `PotSum`, which keeps the dock low. */
   isBare: boolean;
 }
 

@@ -37,7 +37,7 @@ export function useAltitudeField() {
       const metresBefore = edit?.metresBefore ?? metres;
       setEdit({ text: typed, metresBefore });
       const result = parseAltitude(typed, unit);
-      // On the way to a refused "16000" came a valid "1600", which must not stay in force.
+      // Typing an invalid "16000" passes through a valid "1600", which must not stay saved.
       app.boiling.adjust({ altitudeMetres: result.ok ? result.value : metresBefore });
     },
   };

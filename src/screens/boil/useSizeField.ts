@@ -17,7 +17,7 @@ export function useSizeField(initial: EggSize) {
   const parsed = parseWeight(grams);
 
   function errorText() {
-    // One digit is only on its way to a weight.
+    // A single digit is a half-typed weight, not an error.
     if (parsed.ok || /^\s*\d?\s*$/.test(grams)) return null;
     return parsed.fault === 'tooLight' || parsed.fault === 'tooHeavy'
       ? t(`boil.${parsed.fault}`, RANGE)
@@ -31,7 +31,7 @@ export function useSizeField(initial: EggSize) {
     setGrams,
     size: option !== 'weight' ? option : parsed.ok ? parsed.value : USUAL_EGG.size,
     error: errorText(),
-    /** What Start is waiting for. */
+    /** The message that says why Start is disabled. */
     wanting: option === 'weight' && !parsed.ok ? t('boil.needsWeight', RANGE) : null,
   };
 }

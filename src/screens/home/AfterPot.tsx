@@ -11,7 +11,10 @@ import { useIceBathOffer } from '@/components/timers/useIceBathOffer';
 import { isOver, type BoiledPot } from '@/domain/boil/boiledPot';
 import { layout, size, spacing } from '@/theme';
 
-/** The last pot that is over, while it has something to offer or ask, and then until the cook leaves. */
+/**
+ * The last finished pot, while it offers an ice bath or a rating, and after that until the cook
+ * leaves Home.
+ */
 export function useFinishedPot() {
   const pot = useSaved(({ boiledPots, timers }) =>
     boiledPots.findLast((each) => isOver(each, timers)),

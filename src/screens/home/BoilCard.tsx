@@ -16,7 +16,7 @@ import { layout, makeStyles, size, spacing } from '@/theme';
 import { AfterPot } from './AfterPot';
 
 const JAMMY_YOLK = 'yolk-3';
-/** What follows a pot takes the picture's place, so that nothing moves when an egg is stopped. */
+/** `AfterPot` replaces the picture at this height, so that nothing moves when an egg is stopped. */
 const PICTURE_HEIGHT = 148;
 
 function RecentPot({ pot }: { pot: Pot }) {

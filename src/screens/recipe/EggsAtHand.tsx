@@ -29,7 +29,7 @@ export function EggsAtHand({ recipe, servings: chosen }: { recipe: Recipe; servi
   // `before` is what an empty or refused field goes back to.
   const [{ typed, before }, setField] = useState({ typed: '', before: chosen });
   const { servings, hint, error } = interpret(recipe, typed);
-  // The stepper has moved, and the field gives way to it.
+  // The servings were changed elsewhere, so the field is cleared.
   if ((servings ?? before) !== chosen) setField({ typed: '', before: chosen });
 
   return (

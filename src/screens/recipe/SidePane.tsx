@@ -5,7 +5,10 @@ import { useIsCramped } from '@/components/layout/useIsCramped';
 import { radius, size, spacing } from '@/theme';
 import { SoonestTimers } from './SoonestTimers';
 
-/** Stands beside the steps on a wide screen. The timers stay at its foot, where they move no tick. */
+/**
+ * Stands beside the steps on a wide screen. Timers are at the bottom, so a new one moves no
+ * checkbox.
+ */
 export const SidePane = ({ children }: { children: ReactNode }) => (
   <View style={styles.pane}>
     <Page>{children}</Page>

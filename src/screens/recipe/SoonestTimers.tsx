@@ -9,8 +9,8 @@ import { t } from '@/i18n';
 import { layout, makeStyles } from '@/theme';
 
 /**
- * The timers that end first, and the number of the others. Ringing ones come last, as they have their bar, but
- * they stay, so that the dock keeps its height under it.
+ * The timers that end first, and a count of the rest. Ringing ones are picked last, as the ringing
+ * bar shows them, but still included so that the dock keeps its height.
  */
 export function SoonestTimers({ most, style }: Pick<ViewProps, 'style'> & { most: number }) {
   const styles = useStyles();

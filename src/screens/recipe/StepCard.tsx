@@ -42,7 +42,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
   const isEnlarged = useFontScale() < LARGE_ENOUGH && isCurrent;
   const variant = !isEnlarged ? 'body' : isSmall ? 'mediumBody' : 'largeBody';
   const isCompact = viewMode === 'compact';
-  // A step that is behind is read for the round that it comes again in, as its timer is.
+  // A repeated step before the cook's place shows the next round's amounts, to match its timer.
   const stop = stopToTime(route, place, order);
   const step = stop && dish.stepIn(order, stop.round);
   if (!step) return null;
@@ -55,7 +55,7 @@ export function StepCard({ dish, order, viewMode, inView, scroll }: Props) {
     app.cooking.goTo(recipe.id, { step: order, round: round + by });
   }
 
-  // The switch above step 1 is far away by now.
+  // The current step has its own view mode button, as the switch above step 1 may be scrolled away.
   const modeButton = isCurrent && (
     <Button
       variant="plain"

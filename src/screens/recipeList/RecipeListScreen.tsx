@@ -17,7 +17,8 @@ function Search({ params }: { params: Props['route']['params'] }) {
   };
   const [filters, setFilters] = useState(linked);
   const [followed, setFollowed] = useState(params);
-  // Each tap on a category brings new params and a fresh search. The tab bar hands the old ones back.
+  // A tap on a Home category brings new params, which reset the filters. The tab bar passes the
+  // same object, which keeps them.
   if (params !== followed) {
     setFollowed(params);
     setFilters(linked);

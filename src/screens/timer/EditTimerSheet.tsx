@@ -33,7 +33,7 @@ const asFields = (seconds: number) => ({
  */
 export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: () => void }) {
   const left = useTicking((now) => Math.max(0, shownSeconds(timer, now)));
-  // Read once, so that the sheet keeps its height when one of them rings.
+  // Read once, so that the sheet keeps its height when another egg of the pot rings.
   const [hasCompany] = useState(() =>
     potOf(app.saved.getState().timers, timer).some(
       ({ id, state }) => id !== timer.id && state === 'running',

@@ -14,7 +14,10 @@ import { dockStyles, TwoRowDock } from './TwoRowDock';
 export function Moves({ timer }: { timer: Timer }) {
   const style = useHasLargeText() ? styles.half : styles.quarter;
 
-  /** A pot that has given an egg ends on its finished screen. */
+  /**
+   * Goes back after Close, unless the pot has eggs left, or a boiled egg to show the finished view
+   * for.
+   */
   function leaveIfOver() {
     const { timers, boiledPots } = app.saved.getState();
     const hasBoiled = boiledPots.some(({ id }) => id === timer.egg?.potId);

@@ -6,8 +6,8 @@ import { useIsCramped } from '@/components/layout/useIsCramped';
 import { size, spacing } from '@/theme';
 
 /**
- * One height for a running and a finished timer, so that another alarm's Stop above it stays where
- * it is. With large text the upper row is left to the page.
+ * Has the same height for a running and a finished timer, so that the ringing bar above it does not
+ * move. With large text the page shows the upper row instead.
  */
 export function TwoRowDock({ upper, children }: { upper: ReactNode; children: ReactNode }) {
   const hasUpper = !useHasLargeText();

@@ -17,7 +17,10 @@ interface Props {
   followUp: FollowUp | null;
 }
 
-/** The foot of a recipe's timer: the way back to it, and after the alarm the way on. */
+/**
+ * The bottom row of a recipe timer's card: a link to the recipe and, after the alarm, the follow-up
+ * button.
+ */
 export function CardOrigin({ timer, hasEnded, followUp }: Props) {
   const origin = useOriginText(timer);
   const { title } = useAlarmText(timer);

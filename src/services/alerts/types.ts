@@ -38,7 +38,7 @@ export interface AlertResponse {
   action: 'open' | 'stop' | 'extend';
 }
 
-/** Any call may reject or never answer. The caller then looks at what stands and tries again. */
+/** Any call may reject or never answer. The caller then lists the alerts and tries again. */
 export interface TimerAlerts {
   /**
    * Sets the timer's one alert and its repeats, in place of any that it had. With a time that has
@@ -49,11 +49,11 @@ export interface TimerAlerts {
   cancel(notificationId: string): Promise<void>;
   /** Every alert that has not been cancelled. */
   list(): Promise<ListedAlert[]>;
-  /** An alert takes the sound from the one before it, and does not give it back. */
+  /** Only the latest alert sounds, and an earlier one does not resume when it ends. */
   readonly hasOneSound: boolean;
   /** The system has a Stop of its own, which shows only in `list`. */
   readonly hasOwnStop: boolean;
-  /** Updates the countdown `liveActivityId` if it stands. Null where the system refuses one. */
+  /** Starts a countdown, or updates `liveActivityId` if it still exists. Null if the system refuses. */
   startLive(
     timerId: string,
     countdown: Countdown,

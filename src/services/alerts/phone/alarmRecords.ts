@@ -4,7 +4,7 @@ import type { Alert } from '../types';
 import { type AlarmBackend, BACKEND_NAMES } from './types';
 
 export interface AlarmRecord extends Alert {
-  /** Null until the system has taken all of it, and once it is found broken. */
+  /** Null until the alarm is fully scheduled, and again once it is found broken. */
   setAs: { backend: AlarmBackend['name']; ringsAt: number; permission: string } | null;
   isFromEarlierLaunch?: boolean;
 }
@@ -29,7 +29,10 @@ const storedEntry = v.pipe(
   v.object({ version: v.literal(1), alarms: v.record(v.string(), v.nullable(storedRecord)) }),
 );
 
-/** Null where something may stand but nobody knows what, and undefined once this launch has removed it. */
+/**
+ * By timer. Null means that the system may hold an alarm in an unknown state, and undefined that
+ * this launch removed it.
+ */
 const records = new Map<string, AlarmRecord | null | undefined>();
 let reading: Promise<void> | undefined;
 

@@ -24,7 +24,10 @@ function isWanted({ timerId, fireAt, label, body }: Alert) {
   return latest?.fireAt === fireAt && latest.label === label && latest.body === body;
 }
 
-/** Sets before it removes, so that a kill halfway leaves an alarm. Null where none is allowed. */
+/**
+ * Schedules in one backend before cancelling in the other, so that a kill halfway leaves an alarm.
+ * Null without permission.
+ */
 async function replaceAlarm(alert: Alert) {
   const systemAlarms = await loadSystemAlarms();
   const permission = await permissionStatus();
@@ -41,7 +44,7 @@ async function replaceAlarm(alert: Alert) {
   try {
     setAs = await setBy(systemAlarms);
   } finally {
-    // A failure is still thrown: the fallback may be silent, and only stands in until a retry holds.
+    // The error is still thrown, so that the caller retries: the fallback may be silent.
     setAs ??= await setBy(fallback);
     for (const backend of [systemAlarms, fallback]) {
       if (alarm.isWanted() && backend?.name !== setAs?.backend)
@@ -51,7 +54,7 @@ async function replaceAlarm(alert: Alert) {
   return setAs;
 }
 
-/** A list that fails must not keep alarms from being set or cancelled. */
+/** Stands in for a failed `list` call, which must not keep alarms from being set or cancelled. */
 const onTrust = (): Held => ({ timerIds: [], statusOf: () => 'standing' });
 
 /** A phone's alarms, through whichever backend takes them, with a record of each. */
@@ -92,7 +95,8 @@ export const alarms: Pick<TimerAlerts, 'schedule' | 'cancel' | 'list'> = {
       const held = setAs.backend === fallback.name ? inFallback : inSystem;
       const status = held?.statusOf(timerId, setAs.ringsAt) ?? 'broken';
       if (status === 'broken') {
-        // Or an alarm that vanished by itself would later pass for a stopped one.
+        // Recorded as broken, or an alarm that vanished by itself would later look stopped by the
+        // cook.
         alarmRecords.set(timerId, { ...alert, setAs: null });
         return broken;
       }

@@ -6,7 +6,7 @@ import { notificationAlarms } from './notificationAlarms';
 import { alarmTimerId } from './repeatingAlarms';
 
 async function onTap({ notification, actionIdentifier }: Notifications.NotificationResponse) {
-  // The library would hand it out again after a reload, and add a second minute.
+  // Otherwise the library replays this response after a reload, and +1 min is applied twice.
   Notifications.clearLastNotificationResponse();
   const timerId = alarmTimerId(notification.request.identifier);
   if (timerId) await reportResponse({ timerId, action: alarmButton(actionIdentifier) ?? 'open' });

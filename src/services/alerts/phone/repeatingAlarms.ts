@@ -41,9 +41,11 @@ export function repeatingAlarms(notifier: Notifier): RepeatingBackend {
     async schedule(alarm) {
       if (!alarm.mayNotify) return false;
       const all = repeats(alarm.timerId, alarm.ringsAt);
-      // An alarm that is only made to sound again keeps its Stop on the lock screen meanwhile.
+      // An alarm that is already ringing is not dismissed, so that its Stop stays on the lock
+      // screen.
       if (alarm.fireAt > Date.now()) await notifier.dismiss(idsOf(alarm.timerId));
-      // Each replaces the one of its id. The alert goes first, in case the app is killed halfway.
+      // Posting replaces the notification with the same id. The earliest goes first, in case the
+      // app is killed halfway.
       for (const [index, { id, time }] of all.entries()) {
         if (alarm.isWanted()) await notifier.post(id, alarm, time, all[index + 1]?.time);
       }
@@ -67,7 +69,7 @@ export function repeatingAlarms(notifier: Notifier): RepeatingBackend {
       const now = Date.now();
       const pendingIds = await notifier.pendingIds();
       const ids = [...pendingIds, ...(await notifier.shownIds())];
-      // One that is overdue was cleared by a force stop, and will never come.
+      // A pending notification that is overdue was cleared by a force stop, and will never come.
       const isInOrder = ({ id, time }: { id: string; time: number }) =>
         pendingIds.includes(id) ? time > now - DELIVERY_MS : time < now + DELIVERY_MS;
       return {

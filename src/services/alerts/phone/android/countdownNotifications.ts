@@ -27,7 +27,8 @@ function chronometer({ endsAt, pausedTimeLeft }: Countdown): NotificationAndroid
     showChronometer: true,
     chronometerDirection: 'down',
     timestamp: endsAt,
-    // Or it would count on past zero. The library refuses a timeout that is not positive.
+    // Without a timeout the chronometer counts past zero. The library refuses one that is not
+    // positive.
     timeoutAfter: Math.max(1, endsAt - Date.now()),
   };
 }
@@ -35,7 +36,7 @@ function chronometer({ endsAt, pausedTimeLeft }: Countdown): NotificationAndroid
 async function mayShowCountdown(): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   if (authorizationStatus !== AuthorizationStatus.AUTHORIZED) return false;
-  // Silent for want of a sound: some lock screens hide a channel of lower importance.
+  // Silent by having no sound, not by low importance, which some lock screens hide.
   await notifee.createChannel({
     id: CHANNEL,
     name: t('alerts.countdownChannel'),

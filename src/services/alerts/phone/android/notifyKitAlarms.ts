@@ -12,7 +12,10 @@ import { appearance, escapeHtml } from './appearance';
 
 const GAP_MS = 1000;
 
-/** Android's alarm. It repeats although each loops, since the shade or any other sound ends a loop. */
+/**
+ * Android's alarm. Its sound loops, but opening the shade or any other sound ends the loop, so it
+ * also repeats.
+ */
 export const notifyKitAlarms = repeatingAlarms({
   name: 'notifyKit',
   offsetsSec: ANDROID_OFFSETS_SEC,
@@ -31,7 +34,7 @@ export const notifyKitAlarms = repeatingAlarms({
           groupId: `alarm:${alarm.timerId}`,
           loopSound: true,
           lightUpScreen: true,
-          // Each leaves before the next comes, and the last rings until it is stopped.
+          // Each repeat times out before the next comes, and the last rings until it is stopped.
           ...(nextTime && { timeoutAfter: nextTime - timestamp - GAP_MS }),
           // With no `launchActivity`, a button neither opens the app nor asks for an unlock.
           actions: ALARM_BUTTONS.map((button) => ({

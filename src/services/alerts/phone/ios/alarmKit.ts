@@ -19,7 +19,8 @@ let hasAsked = false;
 
 async function authorization(): Promise<Authorization> {
   const state = (await native?.authorize(false)) ?? 'unavailable';
-  // A question that could not be put must not leave notifications looking unasked.
+  // If AlarmKit's prompt failed to show, count it as denied, or the permission would stay
+  // "unasked".
   return state === 'notDetermined' && hasAsked ? 'denied' : state;
 }
 
