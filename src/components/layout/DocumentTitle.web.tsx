@@ -8,15 +8,15 @@ import type { Props } from './DocumentTitle';
 /** The soonest countdown, or else the screen's name. */
 export function DocumentTitle({ title }: Props) {
   useEffect(() => {
-    function name() {
+    function updateTitle() {
       const [timer] = soonestFirst(app.saved.getState().timers);
       const text = timer?.endsAt
         ? `${countdownText(timer, shownSeconds(timer, app.ticks.getState().now))} · ${timer.label}`
         : `${title} · ${t('common.appName')}`;
       if (document.title !== text) document.title = text;
     }
-    name();
-    return app.ticks.subscribe(name);
+    updateTitle();
+    return app.ticks.subscribe(updateTitle);
   }, [title]);
   return null;
 }

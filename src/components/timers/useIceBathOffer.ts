@@ -5,6 +5,6 @@ import { useTicking } from './useTicking';
 
 export function useIceBathOffer(pot?: BoiledPot): FollowUp | null {
   const isInTime = useTicking((now) => !!pot && offersIceBath(pot, now));
-  const isOut = useSaved(({ timers }) => !!pot && isOver(pot, timers));
-  return pot && isInTime && isOut ? { kind: 'iceBath', potId: pot.id } : null;
+  const isPotOver = useSaved(({ timers }) => !!pot && isOver(pot, timers));
+  return pot && isInTime && isPotOver ? { kind: 'iceBath', potId: pot.id } : null;
 }

@@ -12,20 +12,20 @@ interface Props {
   choice: PotChoice;
   forDish?: boolean;
   /** The message that says why Start is disabled. */
-  wanting: string | null;
+  disabledReason: string | null;
   /** With huge text the page shows `PotSum`, which keeps the dock low. */
-  isBare: boolean;
+  isTextHuge: boolean;
 }
 
-export function BoilDock({ choice, forDish, wanting, isBare }: Props) {
+export function BoilDock({ choice, forDish, disabledReason, isTextHuge }: Props) {
   const { pot, eggs, picked, added, add } = choice;
-  const button = isBare ? { inBar: true, lines: 1 } : {};
-  const details = wanting ? (
+  const button = isTextHuge ? { inBar: true, lines: 1 } : {};
+  const details = disabledReason ? (
     <Text variant="caption" color="textDanger">
-      {wanting}
+      {disabledReason}
     </Text>
   ) : (
-    !(isBare && picked) && <PotSum choice={choice} />
+    !(isTextHuge && picked) && <PotSum choice={choice} />
   );
 
   return (
@@ -47,9 +47,9 @@ export function BoilDock({ choice, forDish, wanting, isBare }: Props) {
           title={
             eggs.length > 1
               ? t('boil.startMany', { timers: eggs.length })
-              : withTime(t('timers.form.start'), wanting ? null : picked.seconds)
+              : withTime(t('timers.form.start'), disabledReason ? null : picked.seconds)
           }
-          disabled={!!wanting}
+          disabled={!!disabledReason}
           onPress={() => showStarted(app.timers.startPot(pot, forDish))}
         />
       )}

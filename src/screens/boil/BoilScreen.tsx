@@ -24,7 +24,8 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
   const altitude = useAltitudeField();
   const isTextHuge = useIsTextHuge();
   const { levels } = choice.pot;
-  const wanting = choice.sizeField.wanting ?? (altitude.error && t('boil.correctAltitude'));
+  const disabledReason =
+    choice.sizeField.disabledReason ?? (altitude.error && t('boil.correctAltitude'));
 
   return (
     <Screen
@@ -34,8 +35,8 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
         <BoilDock
           choice={choice}
           forDish={route.params?.forDish}
-          wanting={wanting}
-          isBare={isTextHuge}
+          disabledReason={disabledReason}
+          isTextHuge={isTextHuge}
         />
       }
     >
@@ -49,7 +50,7 @@ export function BoilScreen({ route }: ScreenProps<'Boil'>) {
                 <DonenessCard
                   doneness={doneness}
                   time={
-                    choice.sizeField.wanting
+                    choice.sizeField.disabledReason
                       ? null
                       : boilTime(doneness.baseSeconds, choice.conditions)
                   }

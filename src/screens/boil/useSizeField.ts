@@ -32,6 +32,6 @@ export function useSizeField(initial: EggSize) {
     size: option !== 'weight' ? option : parsed.ok ? parsed.value : USUAL_EGG.size,
     error: errorText(),
     /** The message that says why Start is disabled. */
-    wanting: option === 'weight' && !parsed.ok ? t('boil.needsWeight', RANGE) : null,
+    disabledReason: option === 'weight' && !parsed.ok ? t('boil.needsWeight', RANGE) : null,
   };
 }

@@ -30,18 +30,18 @@ export function RecipeDock({ dish: { recipe, route, place }, showsTimers, scroll
   const [previous, next] = [onRoute(route, place, -1), onRoute(route, place, 1)];
   const madeThis = { title: t('recipe.madeThis'), onPress: () => openLogEntry(recipe.id) };
 
-  function goOn() {
+  function goToNextStep() {
     app.cooking.nextStep(recipe.id);
     // A step that repeats by itself stays the current one, and may have been scrolled away.
     if (place && next?.step === place.step) scroll.showStep(place.step);
   }
 
-  const goingOn = next && {
+  const nextButton = next && {
     title: !place
       ? t('recipe.startCooking')
       : t(next.round > place.round ? 'recipe.nextRound' : 'recipe.nextStep', { ...next }),
     repeatable: !!place,
-    onPress: goOn,
+    onPress: goToNextStep,
   };
 
   return (
@@ -64,7 +64,7 @@ export function RecipeDock({ dish: { recipe, route, place }, showsTimers, scroll
         key={place ? 'next' : 'start'}
         inBar
         lines={2}
-        {...(goingOn ?? madeThis)}
+        {...(nextButton ?? madeThis)}
         style={[layout.fill, { height: twoLines }]}
       />
     </Dock>

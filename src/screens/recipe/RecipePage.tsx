@@ -42,13 +42,13 @@ export function RecipePage({ dish, scroll, needsSteps, children }: Props) {
   useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode, place?.round]);
 
   function onMoved() {
-    const names = scroll.look();
+    const names = scroll.updateVisibleBlocks();
     if (names.join() !== inView.join()) setInView(names);
     if (scroll.hasReached(stepName(steps.length))) app.rewards.markRead(recipe.id);
   }
 
   function onScrolled() {
-    scroll.release();
+    scroll.unpinIfScrolled();
     onMoved();
   }
 

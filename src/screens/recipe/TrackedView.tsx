@@ -7,5 +7,5 @@ export const TrackedView = ({
   name,
   ...props
 }: ViewProps & { scroll: ScrollTracker; name: string }) => (
-  <View {...props} collapsable={false} ref={(view) => scroll.mark(name, view)} />
+  <View {...props} collapsable={false} ref={(view) => scroll.register(name, view)} />
 );

@@ -16,14 +16,14 @@ export function createScrollTracker() {
   const blocks = new Map<string, View>();
   let scroller: ScrollView | null = null;
   let anchor: { name: string; share: number; line: number } | null = null;
-  let held: string | null = null;
+  let pinned: string | null = null;
   let lastRead: string | undefined;
-  let secondTry = 0;
+  let retryFrame = 0;
 
   const rect = (name: string) => blocks.get(name)?.getBoundingClientRect();
 
   /** The page's blocks, from the top down. */
-  const placed = () =>
+  const measureBlocks = () =>
     [...blocks]
       .filter(([name]) => name !== 'viewport' && name !== 'content')
       .map(([name, view]) => {
@@ -33,7 +33,7 @@ export function createScrollTracker() {
       .sort((a, b) => a.top - b.top);
 
   /** Scrolls so that the point at `share` of a block's height is `line` below the top. */
-  function bring(name: string, share: number, line: number) {
+  function alignBlock(name: string, share: number, line: number) {
     const [block, content] = [rect(name), rect('content')];
     if (!block || !content) return;
     const y = block.top - content.top + block.height * share - line;
@@ -42,18 +42,19 @@ export function createScrollTracker() {
 
   function scrollTo(name: string) {
     if (!blocks.has(name)) return;
-    held = name;
-    bring(name, 0, TOP_LINE);
+    pinned = name;
+    alignBlock(name, 0, TOP_LINE);
     // A phone has mounted a new layout only by the next frame.
-    cancelAnimationFrame(secondTry);
-    if (Platform.OS !== 'web') secondTry = requestAnimationFrame(() => bring(name, 0, TOP_LINE));
+    cancelAnimationFrame(retryFrame);
+    if (Platform.OS !== 'web')
+      retryFrame = requestAnimationFrame(() => alignBlock(name, 0, TOP_LINE));
   }
 
   return {
     setScroller: (view: ScrollView | null) => void (scroller = view),
 
-    /** Besides the blocks of the page, `viewport` and `content` must be marked. */
-    mark(name: string, view: View | null) {
+    /** Besides the blocks of the page, `viewport` and `content` must be registered. */
+    register(name: string, view: View | null) {
       if (view) blocks.set(name, view);
       else blocks.delete(name);
     },
@@ -63,11 +64,11 @@ export function createScrollTracker() {
     showLastRead: () => void (lastRead && scrollTo(lastRead)),
 
     /** Call when the page has scrolled. Returns the names of the blocks in view. */
-    look() {
+    updateVisibleBlocks() {
       const viewport = rect('viewport');
       // A browser gives a covered screen no size.
       if (!viewport?.height) return [];
-      const inView = placed().filter(
+      const inView = measureBlocks().filter(
         ({ top, bottom }) => top < viewport.bottom && bottom > viewport.top,
       );
       lastRead = inView.find(({ bottom }) => bottom > viewport.top + IN_VIEW_MARGIN)?.name;
@@ -75,10 +76,10 @@ export function createScrollTracker() {
     },
 
     /** Call when the cook may have scrolled, which lets go of a block that was brought to the top. */
-    release() {
-      const [block, viewport] = [held && rect(held), rect('viewport')];
+    unpinIfScrolled() {
+      const [block, viewport] = [pinned && rect(pinned), rect('viewport')];
       if (block && viewport?.height && Math.abs(block.top - viewport.top - TOP_LINE) > 2)
-        held = null;
+        pinned = null;
     },
 
     hasReached(name: string) {
@@ -90,22 +91,22 @@ export function createScrollTracker() {
     remember() {
       const [viewport, content] = [rect('viewport'), rect('content')];
       anchor = null;
-      if (held || !viewport || !content || content.top >= viewport.top) return;
+      if (pinned || !viewport || !content || content.top >= viewport.top) return;
       const line = viewport.height * READING_LINE;
       const y = viewport.top + line;
-      const nearest = placed().find(({ bottom }) => bottom > y);
+      const nearest = measureBlocks().find(({ bottom }) => bottom > y);
       if (nearest) anchor = { name: nearest.name, share: (y - nearest.top) / nearest.height, line };
     },
 
     /** Call when the page has changed its size, as it also does when a font arrives late. */
     restore() {
-      if (held) bring(held, 0, TOP_LINE);
+      if (pinned) alignBlock(pinned, 0, TOP_LINE);
       if (!anchor) return;
       const { name, share, line } = anchor;
       anchor = null;
-      bring(name, share, line);
+      alignBlock(name, share, line);
       // Android scrolls before it has mounted a taller page, and so stops short the first time.
-      if (Platform.OS === 'android') requestAnimationFrame(() => bring(name, share, line));
+      if (Platform.OS === 'android') requestAnimationFrame(() => alignBlock(name, share, line));
     },
   };
 }

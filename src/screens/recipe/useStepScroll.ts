@@ -23,10 +23,10 @@ export function useStepScroll({ id, steps }: Recipe, { route, navigation }: Scre
     if (!isFocused) return;
     const before = shown.current;
     shown.current = { current, width };
-    const hasTurned = before?.width !== width;
+    const hasWidthChanged = before?.width !== width;
     if (linked) scroll.showStep(linked);
-    else if (current && (hasTurned || before?.current !== current)) scroll.showStep(current);
-    else if (hasTurned) scroll.showLastRead();
+    else if (current && (hasWidthChanged || before?.current !== current)) scroll.showStep(current);
+    else if (hasWidthChanged) scroll.showLastRead();
   }, [scroll, current, linked, width, isFocused]);
 
   // The address then names no step, so a reload lands on the current one.

@@ -36,7 +36,7 @@ interface Props extends RecipeFilters {
 }
 
 export function Results({ onChange, ...filters }: Props) {
-  const known = useSaved(({ progress }) => progress.recipes);
+  const recipeProgress = useSaved(({ progress }) => progress.recipes);
   const measures = useSaved(({ settings }) => settings.measures);
   const { contentContainerStyle, ...page } = usePageProps();
   const [viewable, setViewable] = useState<ViewToken<RecipeEntry>[]>([]);
@@ -47,9 +47,9 @@ export function Results({ onChange, ...filters }: Props) {
 
   const { matches, notes } = answerTo(filters.query);
   const found = matches.flatMap(({ id }) => findRecipeEntry(id) ?? []);
-  const shown = filterRecipes(found, filters, (id) => !!known[id]?.read);
+  const shown = filterRecipes(found, filters, (id) => !!recipeProgress[id]?.read);
   const whys = new Map(matches.map(({ id, reasons }) => [id, whyText(reasons, measures)]));
-  const doubt = notes.find(({ about }) => about === 'cannotTell');
+  const cannotTellNote = notes.find(({ about }) => about === 'cannotTell');
 
   return (
     <FlatList
@@ -71,14 +71,14 @@ export function Results({ onChange, ...filters }: Props) {
         <Summary
           recipes={shown.length}
           filters={countFilters(filters)}
-          notes={doubt ? [] : notes.map((note) => noteText(note, measures))}
+          notes={cannotTellNote ? [] : notes.map((note) => noteText(note, measures))}
         />
       }
       ListEmptyComponent={
         <EmptyState
           icon="search"
-          title={t(doubt ? 'recipes.cannotTellTitle' : 'recipes.emptyTitle')}
-          message={doubt ? noteText(doubt, measures) : t('recipes.emptyMessage')}
+          title={t(cannotTellNote ? 'recipes.cannotTellTitle' : 'recipes.emptyTitle')}
+          message={cannotTellNote ? noteText(cannotTellNote, measures) : t('recipes.emptyMessage')}
         >
           <Button
             variant="outlined"

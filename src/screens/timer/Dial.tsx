@@ -57,7 +57,7 @@ function Caption({ timer }: { timer: Timer }) {
   const height = useLinesHeight(2);
   const { egg, label } = timer;
   const { title, body } = useAlarmText(timer);
-  const waiting = egg
+  const runningText = egg
     ? choiceText(egg, measures)
     : t('timers.setFor', { time: clockText(timer.durationSec) });
   const ringing = isRinging(timer);
@@ -69,7 +69,7 @@ function Caption({ timer }: { timer: Timer }) {
         numberOfLines={2}
         style={layout.centredText}
       >
-        {!ringing ? waiting : egg && title !== label ? title : body}
+        {!ringing ? runningText : egg && title !== label ? title : body}
       </Text>
     </View>
   );

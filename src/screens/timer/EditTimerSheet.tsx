@@ -21,7 +21,7 @@ import { layout } from '@/theme';
 
 const NUDGE_SEC = 15;
 
-const inRange = (seconds: number) => Math.min(MAX_DURATION_SEC, Math.max(1, seconds));
+const clampSeconds = (seconds: number) => Math.min(MAX_DURATION_SEC, Math.max(1, seconds));
 const asFields = (seconds: number) => ({
   minutes: String(Math.floor(seconds / 60)),
   seconds: String(seconds % 60),
@@ -34,7 +34,7 @@ const asFields = (seconds: number) => ({
 export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: () => void }) {
   const left = useTicking((now) => Math.max(0, shownSeconds(timer, now)));
   // Read once, so that the sheet keeps its height when another egg of the pot rings.
-  const [hasCompany] = useState(() =>
+  const [hasOtherEggs] = useState(() =>
     potOf(app.saved.getState().timers, timer).some(
       ({ id, state }) => id !== timer.id && state === 'running',
     ),
@@ -43,24 +43,24 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
   /** Null once a time has been typed. */
   const [nudgedSec, setNudgedSec] = useState<number | null>(0);
   const [hasCaret, setHasCaret] = useState(false);
-  const nudgedLeft = inRange(left + (nudgedSec ?? 0));
+  const nudgedLeft = clampSeconds(left + (nudgedSec ?? 0));
 
   function save({ label, durationSec }: CustomTimer) {
     const secondsLeft = nudgedSec === null ? durationSec : nudgedSec && nudgedLeft;
     app.timers.edit(timer.id, { label, secondsLeft, wholePot });
     onDismiss();
   }
-  const form = useTimerForm({ label: timer.label, ...asFields(inRange(left)) }, save);
+  const form = useTimerForm({ label: timer.label, ...asFields(clampSeconds(left)) }, save);
   const seconds = nudgedSec === null ? form.seconds : nudgedSec ? nudgedLeft : left;
   const values =
     nudgedSec === null || hasCaret ? form.values : { ...form.values, ...asFields(seconds ?? 0) };
 
-  function hold() {
+  function freezeFields() {
     if (nudgedSec !== null) form.change(asFields(nudgedLeft));
     setHasCaret(true);
   }
 
-  function type(change: Partial<TimerFormValues>) {
+  function changeFields(change: Partial<TimerFormValues>) {
     if (change.label !== undefined) return form.change(change);
     setNudgedSec(null);
     // "7:30" and "7.5" bring their own seconds.
@@ -71,9 +71,9 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
   const nudge = (by: number) => ({
     repeatable: true,
     title: t(by < 0 ? 'timers.form.less' : 'timers.form.more', { seconds: NUDGE_SEC }),
-    disabled: seconds === null || inRange(seconds + by) === inRange(seconds),
+    disabled: seconds === null || clampSeconds(seconds + by) === clampSeconds(seconds),
     onPress() {
-      const after = inRange((seconds ?? 0) + by);
+      const after = clampSeconds((seconds ?? 0) + by);
       if (nudgedSec !== null) setNudgedSec(after - left);
       form.change(asFields(after));
     },
@@ -82,14 +82,14 @@ export function EditTimerSheet({ timer, onDismiss }: { timer: Timer; onDismiss: 
   return (
     <BottomSheet title={t('timers.edit')} onDismiss={onDismiss}>
       <TimerFields
-        form={{ ...form, values, change: type }}
-        timeProps={{ onFocus: hold, onBlur: () => setHasCaret(false) }}
+        form={{ ...form, values, change: changeFields }}
+        timeProps={{ onFocus: freezeFields, onBlur: () => setHasCaret(false) }}
       />
       <View style={layout.wrap}>
         <Button variant="outlined" grow={1} {...nudge(-NUDGE_SEC)} />
         <Button variant="outlined" grow={1} {...nudge(NUDGE_SEC)} />
       </View>
-      {hasCompany && (
+      {hasOtherEggs && (
         <Checkbox checked={wholePot} onChange={setWholePot}>
           <Text style={layout.shrink}>{t('timers.form.wholePot')}</Text>
         </Checkbox>

@@ -59,7 +59,7 @@ export function FinishedDock({ timer, pot }: Props) {
             inBar
             followUp={followUp}
             onStarted={showStarted}
-            style={dockStyles.wayOn}
+            style={dockStyles.followUp}
           />
         )}
         <Button

@@ -62,7 +62,7 @@ export function TimerDock({ timer }: { timer: Timer }) {
             followUp={followUp}
             variant="outlined"
             onStarted={showStarted}
-            style={dockStyles.wayOn}
+            style={dockStyles.followUp}
           />
         )}
         {ringing ? (

@@ -41,10 +41,10 @@ export function TimerScreen({ route: { params }, navigation }: ScreenProps<'Time
   const pot = useSaved(({ boiledPots }) => boiledPots.find((each) => each.id === ended));
 
   // An alarm, and the end, bring the top of the page back into view.
-  const needsLook = active ? isRinging(active) && id : ended;
+  const scrollToTopKey = active ? isRinging(active) && id : ended;
   useEffect(() => {
-    if (needsLook) page.current?.scrollTo({ y: 0, animated: false });
-  }, [needsLook]);
+    if (scrollToTopKey) page.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollToTopKey]);
 
   if (!active && !ended) return <NotFoundScreen />;
 

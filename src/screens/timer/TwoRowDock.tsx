@@ -24,7 +24,7 @@ export function TwoRowDock({ upper, children }: { upper: ReactNode; children: Re
 
 export const dockStyles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: spacing.sm, height: size.hugeButton },
-  wayOn: { flex: 3, paddingHorizontal: spacing.sm },
+  followUp: { flex: 3, paddingHorizontal: spacing.sm },
   main: { flex: 2, paddingHorizontal: spacing.xs },
 });
 
