@@ -15,13 +15,13 @@ import { titleFaults, wordFaults } from './wordFaults';
 /** The link opens the other recipe at the servings that use up what this one leaves. */
 function* leftoverFaults(recipe: Recipe, { servings }: Page) {
   const spare = spareEggParts(recipe, servings);
-  const user = findRecipe(recipe.leftoverRecipeId ?? null);
+  const leftoverRecipe = findRecipe(recipe.leftoverRecipeId ?? null);
   if (!spare) {
     if (recipe.leftoverRecipeId) yield 'it has a leftoverRecipeId, but leaves nothing';
-  } else if (!user?.ingredients.every(({ egg }) => !egg || egg === spare.part)) {
+  } else if (!leftoverRecipe?.ingredients.every(({ egg }) => !egg || egg === spare.part)) {
     yield `leftoverRecipeId should name a recipe that uses the spare ${spare.part}s, and no other egg`;
-  } else if (!SERVING_COUNTS.some((count) => eggsNeeded(user, count) === spare.count)) {
-    yield `no count of "${user.id}" uses up the spare ${spare.part}s`;
+  } else if (!SERVING_COUNTS.some((count) => eggsNeeded(leftoverRecipe, count) === spare.count)) {
+    yield `no count of "${leftoverRecipe.id}" uses up the spare ${spare.part}s`;
   }
 }
 

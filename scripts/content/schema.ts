@@ -13,12 +13,15 @@ const servings = upTo(MAX_SERVINGS);
 const seconds = upTo(86_400);
 const foodId = v.picklist(Object.keys(foods), ({ received }) => `${received} is not in foods.json`);
 
-const risesToTheMost = (entries: { upTo: number }[]) =>
+const risesToMaxServings = (entries: { upTo: number }[]) =>
   entries.at(-1)?.upTo === MAX_SERVINGS &&
   entries.every((entry, index) => entry.upTo > (entries[index - 1]?.upTo ?? 0));
 
 const byCount = <Entry extends { upTo: number }>(entry: v.GenericSchema<Entry>) =>
-  v.pipe(v.array(entry), v.check<Entry[], string>(risesToTheMost, `upTo rises to ${MAX_SERVINGS}`));
+  v.pipe(
+    v.array(entry),
+    v.check<Entry[], string>(risesToMaxServings, `upTo rises to ${MAX_SERVINGS}`),
+  );
 
 const ingredient = v.strictObject({
   recipeId: text,

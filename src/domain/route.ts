@@ -44,8 +44,8 @@ const indexOn = (route: Route, stop?: Stop | null) =>
  * Finds `stop` on the route, or the stop `offset` after it. With no `stop`, an offset of 1 gives
  * the first.
  */
-export const onRoute = (route: Route, stop?: Stop | null, on = 0): RouteStop | undefined =>
-  route[indexOn(route, stop) + on];
+export const onRoute = (route: Route, stop?: Stop | null, offset = 0): RouteStop | undefined =>
+  route[indexOn(route, stop) + offset];
 
 /** What going from one stop straight to a later one passes over. */
 export const stopsBetween = (route: Route, from: Stop | undefined, to: Stop) =>

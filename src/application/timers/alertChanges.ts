@@ -8,16 +8,18 @@ export function alertChanges(
   { hasOneSound }: Pick<TimerAlerts, 'hasOneSound'>,
 ) {
   const rings = ({ fireAt }: Alert) => fireAt <= now;
-  const serves = (found: ListedAlert, alert: Alert) =>
+  const isUpToDate = (found: ListedAlert, alert: Alert) =>
     found.timerId === alert.timerId &&
     found.status !== 'broken' &&
     found.fireAt === alert.fireAt &&
     (found.status === 'stopped' || (found.label === alert.label && found.body === alert.body));
 
-  const kept = wanted.filter((alert) => listed.some((found) => serves(found, alert)));
+  const kept = wanted.filter((alert) => listed.some((found) => isUpToDate(found, alert)));
   const endsARing = listed.some(
     (found) =>
-      found.status === 'standing' && rings(found) && !kept.some((alert) => serves(found, alert)),
+      found.status === 'standing' &&
+      rings(found) &&
+      !kept.some((alert) => isUpToDate(found, alert)),
   );
   const soundsAgain = hasOneSound && endsARing ? kept.find(rings) : undefined;
 

@@ -58,10 +58,10 @@ export function createAlertSync({ services, saved, session }: Context) {
   /** While the stored timers cannot be read, an unknown alert may well belong to one of them. */
   function ownAlerts(listed: ListedAlert[]) {
     const { storageFault } = session.getState();
-    const isBlind = storageFault === 'unreadable' || storageFault === 'newer';
-    if (!isBlind) seenIds.clear();
+    const areTimersUnknown = storageFault === 'unreadable' || storageFault === 'newer';
+    if (!areTimersUnknown) seenIds.clear();
     for (const { id } of timersNow()) seenIds.add(id);
-    return isBlind ? listed.filter(({ timerId }) => seenIds.has(timerId)) : listed;
+    return areTimersUnknown ? listed.filter(({ timerId }) => seenIds.has(timerId)) : listed;
   }
 
   async function runAlerts() {

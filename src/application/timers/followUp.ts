@@ -19,20 +19,20 @@ export type FollowUp = NextStep | { kind: 'iceBath'; potId: string };
  * In a pot only the last egg has a follow-up. Once the pot is over, any of its eggs has, until the
  * ice bath starts.
  */
-function leadsOn({ timers, boiledPots }: SavedState, timer: Timer) {
+function hasFollowUp({ timers, boiledPots }: SavedState, timer: Timer) {
   const pot = boiledPots.find(({ id }) => id === timer.egg?.potId);
   return !timer.egg || isLastEgg(timers, timer) || (!!pot?.iceBathUntil && isOver(pot, timers));
 }
 
 /** The stop that follows a timer's own. */
 export const nextStopOf = (state: SavedState, timer: Timer) =>
-  timer.stop && leadsOn(state, timer)
+  timer.stop && hasFollowUp(state, timer)
     ? onRoute(dishRoute(state, timer.recipeId).route, timer.stop, 1)
     : undefined;
 
 /** For a timer that is ringing, or as it was when it was ended. */
 export function followUpOf(state: SavedState, timer: Timer): FollowUp | null {
-  if (!isRinging(timer) || !leadsOn(state, timer)) return null;
+  if (!isRinging(timer) || !hasFollowUp(state, timer)) return null;
   const { id, recipeId, egg } = timer;
   const next = nextStopOf(state, timer);
   if (next && recipeId && state.dishes[recipeId])

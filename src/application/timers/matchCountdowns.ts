@@ -8,7 +8,7 @@ import type { Countdown, TimerAlerts } from '@/services/alerts/types';
  */
 const MOST_UNLISTED_TRIES = 4;
 
-interface Held {
+interface ShownCountdown {
   id: string;
   /** What it was last told to show, which the system cannot say. */
   content?: string;
@@ -30,7 +30,7 @@ export function createCountdownMatcher(
   alerts: TimerAlerts,
   record: (timerId: string, liveActivityId: string | null) => void,
 ) {
-  const held = new Map<string, Held>();
+  const held = new Map<string, ShownCountdown>();
   const unwantedIds = new Set<string>();
 
   function adopt(timers: Timer[]) {
@@ -40,7 +40,7 @@ export function createCountdownMatcher(
   }
 
   /** Gives a timer its countdown, or none. The one that it had before is no longer wanted. */
-  function assign(timerId: string, countdown: Held | null) {
+  function assign(timerId: string, countdown: ShownCountdown | null) {
     const previous = held.get(timerId);
     if (previous && previous.id !== countdown?.id) unwantedIds.add(previous.id);
     if (countdown) held.set(timerId, countdown);
@@ -83,10 +83,10 @@ export function createCountdownMatcher(
      */
     async function makeRoom(later: Timer[]) {
       const holders = later.filter(({ id }) => held.has(id));
-      const losers = holders.slice(Math.max(0, holders.findLastIndex(isListed)));
-      for (const { id } of losers) assign(id, null);
+      const evicted = holders.slice(Math.max(0, holders.findLastIndex(isListed)));
+      for (const { id } of evicted) assign(id, null);
       await endUnwanted();
-      return losers.length > 0;
+      return evicted.length > 0;
     }
 
     const wanted = soonestFirst(timers.filter((timer) => !isRinging(timer)));

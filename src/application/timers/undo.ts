@@ -42,33 +42,33 @@ export function createUndo(
    * Offers hold end times by the clock as it was at launch, so that setting the clock does not
    * withdraw them.
    */
-  const byFirstClock = (timer: Timer) => shiftEnd(timer, -ticker.totalShift());
+  const byLaunchClock = (timer: Timer) => shiftEnd(timer, -ticker.totalShift());
 
   function watched({ timers, watches }: Undoable) {
     const state = saved.store.getState();
     const own = state.timers.filter(({ id }) => timers.some((timer) => timer.id === id));
     const runs = own
-      .map(byFirstClock)
+      .map(byLaunchClock)
       .map(({ label, state, endsAt, remainingSec }) => [label, state, endsAt ?? remainingSec]);
     return JSON.stringify([runs, watches(state)]);
   }
 
-  const isMessage = ({ undo }: UndoOffer) => toasts.store.getState()?.undo === undo;
+  const isInToast = ({ undo }: UndoOffer) => toasts.store.getState()?.undo === undo;
 
-  function withdrawSpent() {
+  function withdrawStale() {
     const offers = store.getState();
-    const spent = offers.filter(
-      (offer) => offer.watched !== watched(offer) || !(areCardsInView || isMessage(offer)),
+    const stale = offers.filter(
+      (offer) => offer.watched !== watched(offer) || !(areCardsInView || isInToast(offer)),
     );
-    if (spent.length === 0) return;
+    if (stale.length === 0) return;
     store.setState(
-      offers.filter((offer) => !spent.includes(offer)),
+      offers.filter((offer) => !stale.includes(offer)),
       true,
     );
-    if (spent.some(isMessage)) toasts.dismiss();
+    if (stale.some(isInToast)) toasts.dismiss();
   }
-  saved.store.subscribe(withdrawSpent);
-  toasts.store.subscribe(withdrawSpent);
+  saved.store.subscribe(withdrawStale);
+  toasts.store.subscribe(withdrawStale);
 
   function undo(offer: UndoOffer) {
     ticker.tick();
@@ -82,7 +82,7 @@ export function createUndo(
       return restored({ ...shiftEnd(timer, shift), liveActivityId }, clock.now());
     });
     store.setState((offers) => offers.filter((each) => each !== offer), true);
-    if (isMessage(offer)) toasts.dismiss();
+    if (isInToast(offer)) toasts.dismiss();
     saved.update((state) => ({
       ...state,
       timers: inListOrder([...state.timers, ...timers]),
@@ -100,7 +100,7 @@ export function createUndo(
     if (action === 'restart') return first.id === timer?.id;
     return (
       action === 'close' &&
-      isMessage(earlier) &&
+      isInToast(earlier) &&
       !!first.egg &&
       first.egg.potId === timer?.egg?.potId
     );
@@ -113,7 +113,7 @@ export function createUndo(
     offer(act: () => void, undoable: Undoable) {
       const earlier = store.getState().find((each) => isContinuedBy(each, undoable));
       const timers = inListOrder([
-        ...undoable.timers.map(byFirstClock),
+        ...undoable.timers.map(byLaunchClock),
         ...(earlier?.timers ?? []),
       ]);
       act();
@@ -136,7 +136,7 @@ export function createUndo(
       toasts.dismiss();
       return () => {
         areCardsInView = false;
-        withdrawSpent();
+        withdrawStale();
       };
     },
   };

@@ -14,7 +14,7 @@ export interface BoiledPot {
 }
 
 /** True if the egg came out on time. Rating any other egg would say nothing about the boiling times. */
-const hadOwnTime = (timer: Timer, egg: Egg, now: number) =>
+const cameOutOnTime = (timer: Timer, egg: Egg, now: number) =>
   egg.onSchedule &&
   timer.runSec === timer.durationSec &&
   timer.state === 'ringing' &&
@@ -29,7 +29,7 @@ export function withBoiledEgg(pots: BoiledPot[], timer: Timer, egg: Egg, now: nu
     {
       id,
       eggCount: (before?.eggCount ?? 0) + 1,
-      toRate: before?.toRate ?? (hadOwnTime(timer, egg, now) ? { size, start, level } : null),
+      toRate: before?.toRate ?? (cameOutOnTime(timer, egg, now) ? { size, start, level } : null),
       iceBathUntil: endsAtIn(ICE_BATH_OFFER_SEC, now),
     },
   ];

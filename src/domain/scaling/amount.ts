@@ -58,12 +58,12 @@ export function usMeasure(
  * their sum, since ⅓ cup does not give six servings 1 tbsp each. Butter keeps to the marks on its
  * wrapper.
  */
-export function usListed(ingredient: Measured, food: Food, exact: number, dealtTo = 1): Measure {
+export function usListed(ingredient: Measured, food: Food, exact: number, portions = 1): Measure {
   const tolerance = ingredient.garnish ? GARNISH_TOLERANCE : TOLERANCE;
-  if (dealtTo === 1 || food.soldAs === 'stick')
+  if (portions === 1 || food.soldAs === 'stick')
     return usMeasure(ingredient, food, exact, tolerance);
-  const each = usMeasure(ingredient, food, exact / dealtTo, tolerance);
-  return usMeasure(ingredient, food, each.value * dealtTo, 0);
+  const each = usMeasure(ingredient, food, exact / portions, tolerance);
+  return usMeasure(ingredient, food, each.value * portions, 0);
 }
 
 /** Metric prints the rounded quantity, and US converts from the unrounded one. */
@@ -73,12 +73,12 @@ export function listedMeasure(
   { exact, rounded }: Quantity,
   measures: Measures,
   /** The servings if the steps split this ingredient by round or serving, and otherwise 1. */
-  dealtTo = 1,
+  portions = 1,
 ): Measure {
   if (ingredient.unit === 'pinch')
     return { text: isPlural(rounded) ? `${rounded} pinches of` : 'a pinch of', value: rounded };
   if (!isMeasured(ingredient)) return { text: formatFraction(rounded), value: rounded };
   return measures === 'us'
-    ? usListed(ingredient, food, exact, dealtTo)
-    : metricAmount(ingredient, food, rounded, dealtTo > 1);
+    ? usListed(ingredient, food, exact, portions)
+    : metricAmount(ingredient, food, rounded, portions > 1);
 }

@@ -34,7 +34,7 @@ export interface LineContext {
    * The ingredients that the steps split by round or serving. The parts must add up to the listed
    * amount.
    */
-  dealtOut?: Ingredient[];
+  portioned?: Ingredient[];
 }
 
 /** The same egg is one size up on a US carton. */
@@ -47,18 +47,18 @@ function eggRounding({ exact, rounded }: Quantity): IngredientLine['eggRounded']
 
 export function scaleIngredient(
   ingredient: Ingredient,
-  { foods, baseServings, servings, measures, reword, dealtOut }: LineContext,
+  { foods, baseServings, servings, measures, reword, portioned }: LineContext,
   part?: Part,
 ): IngredientLine {
   const { key, unit, egg, note } = ingredient;
   const food = foods[ingredient.food];
   if (!food) throw new Error(`"${ingredient.food}" is not in the table of foods`);
   const whole = scaleQuantity(ingredient, baseServings, servings);
-  const dealtTo = dealtOut?.includes(ingredient) ? servings : 1;
+  const portions = portioned?.includes(ingredient) ? servings : 1;
   const measureOf = (all: Quantity) =>
     part
-      ? partOf({ ...all, ingredient, food, dealtTo }, part, measures)
-      : listedMeasure(ingredient, food, all, measures, dealtTo);
+      ? partOf({ ...all, ingredient, food, portions }, part, measures)
+      : listedMeasure(ingredient, food, all, measures, portions);
   const { text, value } = whole ? measureOf(whole) : { text: '', value: 0 };
   const plural = unit === 'piece' && isPlural(value);
   const name = reword(plural ? (ingredient.plural ?? ingredient.name) : ingredient.name);

@@ -16,7 +16,7 @@ export interface Part {
 interface Whole extends Quantity {
   ingredient: Ingredient;
   food: Food;
-  dealtTo: number;
+  portions: number;
 }
 
 const takenFrom = (
@@ -28,23 +28,23 @@ const takenFrom = (
 
 /** From the unrounded amount, so it may be finer than the list's `roundTo`. */
 function metricPart(whole: Whole, part: Part): Measure {
-  const { ingredient, food, exact, rounded, dealtTo } = whole;
+  const { ingredient, food, exact, rounded, portions } = whole;
   const measured = (share: number) =>
     isFigure(ingredient) ? roundFigure(exact * share, partTolerance(share)) : exact * share;
   const value = takenFrom(rounded, part, measured);
   const quantity = { exact: value, rounded: value };
-  return { value, text: listedMeasure(ingredient, food, quantity, 'metric', dealtTo).text };
+  return { value, text: listedMeasure(ingredient, food, quantity, 'metric', portions).text };
 }
 
 /** The result's `value` is in the recipe's own unit. */
 export function partOf(whole: Whole, part: Part, measures: Measures): Measure {
-  const { ingredient, food, exact, dealtTo } = whole;
+  const { ingredient, food, exact, portions } = whole;
   if (measures === 'metric' || !isMeasured(ingredient)) return metricPart(whole, part);
-  if (dealtTo === 1)
+  if (portions === 1)
     return usMeasure(ingredient, food, exact * part.share, partTolerance(part.share));
 
   // The list's US measure may be some way off the exact amount, and it is what the cook has set out.
-  const listed = usListed(ingredient, food, exact, dealtTo).value;
+  const listed = usListed(ingredient, food, exact, portions).value;
   const nearest = (amount: number) => usMeasure(ingredient, food, amount, 0);
   return nearest(takenFrom(listed, part, (share) => nearest(listed * share).value));
 }

@@ -63,7 +63,7 @@ export interface ScaledRecipe {
   leftover: Leftover | null;
 }
 
-const isDealtOut =
+const isPortioned =
   (recipe: Recipe, servings: number) =>
   ({ key, scalable }: Ingredient, index: number) =>
     scalable &&
@@ -93,7 +93,7 @@ export const lineContext = (
   servings,
   measures,
   reword: rewordFor(tables, measures),
-  dealtOut: recipe.ingredients.filter(isDealtOut(recipe, servings)),
+  portioned: recipe.ingredients.filter(isPortioned(recipe, servings)),
 });
 
 /** Each ingredient is scaled once, from the base, and every text reads that one result. */

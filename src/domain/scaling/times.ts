@@ -25,7 +25,7 @@ export function formatDuration(seconds: number, mode: ViewMode): string {
     .join(' ');
 }
 
-const upToFive = (minutes: number) => Math.max(5, Math.ceil(minutes / 5 - EPSILON) * 5);
+const roundUpToFive = (minutes: number) => Math.max(5, Math.ceil(minutes / 5 - EPSILON) * 5);
 
 /** The base servings' total time, adjusted for the rounds, timers and untimed work at `servings`. */
 export function totalTimes(
@@ -43,7 +43,7 @@ export function totalTimes(
     added += (runs * (seconds - (step.timerSeconds ?? 0))) / 60;
     if (step.waiting) waiting += (runs * seconds) / 60;
   }
-  const totalMinutes = added ? upToFive(recipe.totalMinutes + added) : recipe.totalMinutes;
-  const handsOnMinutes = waiting > totalMinutes / 2 ? upToFive(totalMinutes - waiting) : null;
+  const totalMinutes = added ? roundUpToFive(recipe.totalMinutes + added) : recipe.totalMinutes;
+  const handsOnMinutes = waiting > totalMinutes / 2 ? roundUpToFive(totalMinutes - waiting) : null;
   return { totalMinutes, handsOnMinutes };
 }

@@ -1,7 +1,7 @@
 import { matchesOf, type Match } from './matches';
 import { indexNames, type LookUp } from './nameIndex';
 import { collectNames, type Book } from './names';
-import { only, phrasesOf, textOf, type Phrase } from './phrases';
+import { filterHits, phrasesOf, textOf, type Phrase } from './phrases';
 import { readQuery, withoutHalfTyped, type Query } from './query';
 import { foodsOf, namesRefusedBy, refusedOf } from './refusals';
 import type { TimeLimit } from './timeLimit';
@@ -71,7 +71,10 @@ export function createSearch(book: Book): (typed: string) => Answer {
       words: item.words.map((word) => typos.get(word) ?? word),
     }));
     const { matches, notes } = answer({ ...query, items }, (word) =>
-      only(index.lookUp(word), (_, { whole }) => whole || ![...typos.values()].includes(word)),
+      filterHits(
+        index.lookUp(word),
+        (_, { whole }) => whole || ![...typos.values()].includes(word),
+      ),
     );
     if (matches.length === 0 && !notes.some(({ about }) => about === 'leftOut')) return null;
     const said = [...typos].map(([typed, searched]): Note => ({ about: 'typo', typed, searched }));

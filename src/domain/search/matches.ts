@@ -1,6 +1,6 @@
 import type { Hit, Hits } from './nameIndex';
 import { isDish, isFood, ROLES, type Name, type Reason, type Role } from './names';
-import { joined, namesFood, only, textOf, type Phrase } from './phrases';
+import { joined, namesFood, filterHits, textOf, type Phrase } from './phrases';
 import { PRODUCTS } from './words';
 
 export interface Match {
@@ -11,14 +11,14 @@ export interface Match {
 // A lower cost ranks higher. The name's role counts most, then a prefix-only match, then the name's
 // length.
 const COST_OF_ROLE = 100;
-const COST_OF_BEGINNING = 20;
+const COST_OF_PREFIX = 20;
 const NO_NAME = ROLES.length * COST_OF_ROLE;
 
 type Cost = (name: Name, hit: Hit) => number;
 
 const rankCost: Cost = (name, { whole }) =>
   ROLES.indexOf(name.role) * COST_OF_ROLE +
-  (whole ? 0 : COST_OF_BEGINNING) +
+  (whole ? 0 : COST_OF_PREFIX) +
   (isDish(name) ? name.words.length : 0);
 
 /**
@@ -54,12 +54,13 @@ function bestOf(hits: Hits, costOf: Cost) {
  * Drops the foods that a phrase only describes. "Rice" is not rice wine, and before another word
  * "white" is not white pepper. A last phrase may be a name that is still being typed.
  */
-function meant(phrase: Phrase, at: number, item: Phrase[]): Hits {
+function likelyHits(phrase: Phrase, at: number, item: Phrase[]): Hits {
   const { hits } = phrase;
   const before = item[at - 1];
-  if (before && namesFood(before) && PRODUCTS.includes(textOf(phrase))) return only(hits, isDish);
+  if (before && namesFood(before) && PRODUCTS.includes(textOf(phrase)))
+    return filterHits(hits, isDish);
   const isLast = at === item.length - 1;
-  const likely = only(
+  const likely = filterHits(
     hits,
     (name, { noun, literal }) =>
       noun || !isFood(name) || (isLast && literal && name.role === 'food'),
@@ -69,8 +70,8 @@ function meant(phrase: Phrase, at: number, item: Phrase[]): Hits {
 
 /** Those of `ids` that have every item, the best first and equals in their order. */
 export function matchesOf(items: Phrase[][], ids: string[]): Match[] {
-  const wanted = items.flatMap((item) => item.map(meant));
-  const asOneDish = bestOf(only(joined(items.flat()).hits, isDish), rankCost);
+  const wanted = items.flatMap((item) => item.map(likelyHits));
+  const asOneDish = bestOf(filterHits(joined(items.flat()).hits, isDish), rankCost);
   const ranks = wanted.map((hits) => bestOf(hits, rankCost));
   const explanations = wanted.map((hits) => bestOf(hits, reasonCost));
   const dishCost = (id: string) => asOneDish.get(id)?.cost ?? NO_NAME;

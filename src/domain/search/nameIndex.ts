@@ -1,6 +1,6 @@
 import MiniSearch, { type Query } from 'minisearch';
 import { isDish, ROLES, type Name } from './names';
-import { participlesOf, slipsOf, stemOf } from './words';
+import { participlesOf, typoVariantsOf, stemOf } from './words';
 
 export interface Hit {
   /** The typed word matches a whole word, not just a prefix. */
@@ -74,7 +74,7 @@ export function indexNames(names: Name[]) {
           name.words.filter((each) => terms.includes(each) || terms.includes(stemOf(each))),
         );
     const oneOff = [
-      ...near(stemmed(slipsOf(word))),
+      ...near(stemmed(typoVariantsOf(word))),
       ...(word.length >= ONE_TYPO_FROM ? near(misspelt(word, 1)) : []),
       ...(isDistinct ? near({ queries: [word, word.replace(/s$/, '')], fuzzy: 1 }) : []),
     ];

@@ -8,10 +8,10 @@ export interface Phrase {
   hits: Hits;
 }
 
-export const only = (hits: Hits, keep: (name: Name, hit: Hit) => boolean): Hits =>
+export const filterHits = (hits: Hits, keep: (name: Name, hit: Hit) => boolean): Hits =>
   new Map([...hits].filter(([name, hit]) => keep(name, hit)));
 
-function both(first: Hits, second: Hits): Hits {
+function intersectHits(first: Hits, second: Hits): Hits {
   const hits: Hits = new Map();
   first.forEach(({ whole, literal, noun }, name) => {
     const other = second.get(name);
@@ -27,7 +27,10 @@ function both(first: Hits, second: Hits): Hits {
 
 export const joined = ([first, ...rest]: Phrase[]): Phrase =>
   rest.reduce(
-    (sum, { words, hits }) => ({ words: [...sum.words, ...words], hits: both(sum.hits, hits) }),
+    (sum, { words, hits }) => ({
+      words: [...sum.words, ...words],
+      hits: intersectHits(sum.hits, hits),
+    }),
     first ?? { words: [], hits: new Map() },
   );
 
@@ -35,7 +38,7 @@ export const textOf = ({ words }: Phrase) => words.join(' ');
 
 /** A prefix or an adjective does not count: "nut" is not nutmeg, nor "fat" full-fat milk. */
 export const namesFood = ({ hits }: Phrase) =>
-  only(hits, (name, { whole, noun }) => isFood(name) && whole && noun).size > 0;
+  filterHits(hits, (name, { whole, noun }) => isFood(name) && whole && noun).size > 0;
 
 /** Words that name one food together stay together, so "egg white" is never egg and white pepper. */
 export function phrasesOf(words: string[], lookUp: LookUp): Phrase[] {
@@ -43,7 +46,7 @@ export function phrasesOf(words: string[], lookUp: LookUp): Phrase[] {
   for (const word of words) {
     const next = { words: [word], hits: lookUp(word) };
     const longer = joined([...phrases.slice(-1), next]);
-    if (only(longer.hits, isFood).size > 0 || COMPOUNDS.test(textOf(longer)))
+    if (filterHits(longer.hits, isFood).size > 0 || COMPOUNDS.test(textOf(longer)))
       phrases.splice(-1, 1, longer);
     else phrases.push(next);
   }
@@ -56,7 +59,7 @@ export function phrasesOf(words: string[], lookUp: LookUp): Phrase[] {
     .filter((phrase, at) => !onlyDescribes(phrase, at))
     .map((phrase) =>
       OWN_PLURALS.includes(textOf(phrase))
-        ? { ...phrase, hits: only(phrase.hits, (_, { literal }) => literal) }
+        ? { ...phrase, hits: filterHits(phrase.hits, (_, { literal }) => literal) }
         : phrase,
     );
 }

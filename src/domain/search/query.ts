@@ -1,6 +1,6 @@
 import { MAX_QUERY_LENGTH } from './filters';
 import { takeTimeLimit, type TimeLimit } from './timeLimit';
-import { counts, JOINING, LISTING, plain, SKIPPED, split } from './words';
+import { isSearchable, JOINING, LISTING, plain, SKIPPED, split } from './words';
 
 /** One of the things that a query lists: "red pepper and feta" has two. */
 export interface Item {
@@ -45,7 +45,7 @@ function listsOf(words: string[]) {
   for (const word of words) {
     const item = lists.at(-1)?.at(-1);
     // In "no dishes with ham", the refusal still waits for its food.
-    const isWaiting = item?.joint === 'no' && !item.words.some(counts);
+    const isWaiting = item?.joint === 'no' && !item.words.some(isSearchable);
     if (isWaiting || ![...JOINING, 'no', 'free'].includes(word)) item?.words.push(word);
     else if (LISTING.includes(word)) lists.at(-1)?.push({ words: [], joint: word });
     else lists.push([{ words: [], joint: word }]);
@@ -64,9 +64,9 @@ function itemsOf(words: string[]): Item[] {
   return items
     .map((item) =>
       // "Not frozen" must not pass for no refusal at all, nor "no raw egg" for "no egg".
-      item.refusal === 'after' && (!item.words.some(counts) || item.words[0] === 'raw')
+      item.refusal === 'after' && (!item.words.some(isSearchable) || item.words[0] === 'raw')
         ? item
-        : { ...item, words: item.words.filter(counts) },
+        : { ...item, words: item.words.filter(isSearchable) },
     )
     .filter((item) => item.words.length > 0);
 }

@@ -1,12 +1,12 @@
 import type { LookUp } from './nameIndex';
 import { isDish, isFood, type Book, type Name } from './names';
-import { joined, namesFood, only, phrasesOf, type Phrase } from './phrases';
+import { joined, namesFood, filterHits, phrasesOf, type Phrase } from './phrases';
 import type { Item } from './query';
 import { stemOf, wordsOf } from './words';
 
 const namesTitle = (phrases: Phrase[]) =>
   phrases.length > 1 &&
-  only(joined(phrases).hits, ({ role }, { noun }) => role === 'title' && noun).size > 0;
+  filterHits(joined(phrases).hits, ({ role }, { noun }) => role === 'title' && noun).size > 0;
 
 /**
  * In the later items of a "no" list, only foods and unknown words are refused: "no milk or ham,
@@ -46,7 +46,7 @@ export function namesRefusedBy(
   const isRefused = (name: Name) =>
     name.reason.by === 'food' || (isDish(name) && keyOf(name.words) === keyOf(phrase.words));
   return [phrase, ...relatives].flatMap(({ hits }) => [
-    ...only(hits, (name, { whole }) => whole && isRefused(name)).keys(),
+    ...filterHits(hits, (name, { whole }) => whole && isRefused(name)).keys(),
   ]);
 }
 

@@ -41,10 +41,10 @@ export const plain = (text: string) =>
 export const split = (plainText: string) =>
   plainText.replace(LIST_MARKS, ' and ').split(SPACE_OR_PUNCTUATION).filter(Boolean);
 
-export const counts = (word: string) =>
+export const isSearchable = (word: string) =>
   !JOINING.includes(word) && !SKIPPED.includes(word) && !/^\d+(?:k?g|ml|oz|lb)?$/.test(word);
 
-export const wordsOf = (name: string) => split(plain(name)).filter(counts);
+export const wordsOf = (name: string) => split(plain(name)).filter(isSearchable);
 
 /** What a singular and its plural share: "berri", "tomato", "quich". */
 export const stemOf = (word: string) =>
@@ -55,7 +55,7 @@ export const participlesOf = (word: string) =>
   /(?:ing|y)$/.test(word) ? [`${word.replace(/ing$/, '').replace(/y$/, 'i')}ed`] : [];
 
 /** The word with each letter doubled, and with each pair of neighbouring letters changed round. */
-export const slipsOf = (word: string) =>
+export const typoVariantsOf = (word: string) =>
   word
     .split('')
     .flatMap((letter, at) => [

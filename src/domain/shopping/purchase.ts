@@ -26,7 +26,7 @@ interface Wording {
 
 const keyOf = (need: Need) => `${need.ingredient.food} ${baseUnitOf(need)}`;
 
-function alike(needs: Need[]): Needs[] {
+function groupByFoodAndUnit(needs: Need[]): Needs[] {
   const groups = new Map<string, Needs>();
   needs.forEach((need) => groups.set(keyOf(need), [need, ...(groups.get(keyOf(need)) ?? [])]));
   return [...groups.values()];
@@ -54,7 +54,7 @@ const piecesFor = (needs: Need[]) =>
 function wholePieces(needs: Need[]): Measure {
   const shared = needs.filter(({ food }) => food.boughtAs?.shared);
   const own = needs.filter((need) => !shared.includes(need));
-  const value = roundUp(piecesFor(own) + Math.max(0, ...alike(shared).map(piecesFor)));
+  const value = roundUp(piecesFor(own) + Math.max(0, ...groupByFoodAndUnit(shared).map(piecesFor)));
   return { text: formatFraction(value), value };
 }
 
@@ -66,14 +66,14 @@ export function purchaseOf(bought: Food, needs: Need[], { measures, reword }: Wo
     name: reword(nameOf(food, unit, value)),
   });
   const sums = (some: Need[]) =>
-    alike(some).map((group) =>
+    groupByFoodAndUnit(some).map((group) =>
       amountOf(group[0].food, baseUnitOf(group[0]), sumOf(group, measures)),
     );
 
   const measured = needs.filter(({ line }) => line.amount);
   const counted = measured.filter(isCounted);
   // One jar is enough for any seasoning "to taste", but deep-frying takes more than a spoonful.
-  const judged = bought.aisle === 'spices' ? [] : needs.filter(({ line }) => !line.amount);
+  const unmeasured = bought.aisle === 'spices' ? [] : needs.filter(({ line }) => !line.amount);
   return {
     name: reword(shopName(bought)),
     amounts: [
@@ -81,6 +81,6 @@ export function purchaseOf(bought: Food, needs: Need[], { measures, reword }: Wo
       ...sums(measured.filter((need) => !isCounted(need))),
     ],
     includes: sums(measured.filter(isPartOfPiece)),
-    uses: [...new Set(judged.flatMap(({ line }) => line.note ?? []))],
+    uses: [...new Set(unmeasured.flatMap(({ line }) => line.note ?? []))],
   };
 }

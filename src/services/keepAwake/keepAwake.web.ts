@@ -1,7 +1,7 @@
 import type { KeepAwake } from './types';
 
 /** A hidden tab loses its lock, and after a load WebKit grants one only during a tap or a key press. */
-const CHANCES = ['visibilitychange', 'pointerup', 'click', 'keydown'];
+const RETRY_EVENTS = ['visibilitychange', 'pointerup', 'click', 'keydown'];
 
 export const keepAwake: KeepAwake = () => {
   const ended = new AbortController();
@@ -17,7 +17,7 @@ export const keepAwake: KeepAwake = () => {
   }
 
   void request();
-  for (const name of CHANCES) {
+  for (const name of RETRY_EVENTS) {
     document.addEventListener(name, request, { capture: true, signal: ended.signal });
   }
   return () => {

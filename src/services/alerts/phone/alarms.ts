@@ -6,7 +6,7 @@ import { alarmKitAlarms } from './ios/alarmKitAlarms';
 import { loadNotifyKit } from './nativeModules';
 import { notificationAlarms as fallback } from './notificationAlarms';
 import { mayNotify, permissionStatus } from './permission';
-import type { AlarmBackend, Held } from './types';
+import type { AlarmBackend, AlarmSnapshot } from './types';
 
 /** The system refuses a date that has passed, and Android mutes a sound within a second of the last. */
 const LEAD_MS = 1000;
@@ -55,7 +55,7 @@ async function replaceAlarm(alert: Alert) {
 }
 
 /** Stands in for a failed `list` call, which must not keep alarms from being set or cancelled. */
-const onTrust = (): Held => ({ timerIds: [], statusOf: () => 'standing' });
+const assumeStanding = (): AlarmSnapshot => ({ timerIds: [], statusOf: () => 'standing' });
 
 /** A phone's alarms, through whichever backend takes them, with a record of each. */
 export const alarms: Pick<TimerAlerts, 'schedule' | 'cancel' | 'list'> = {
@@ -83,8 +83,8 @@ export const alarms: Pick<TimerAlerts, 'schedule' | 'cancel' | 'list'> = {
     const records = await alarmRecords.all();
     const [permission, inFallback, inSystem] = await Promise.all([
       permissionStatus(),
-      fallback.list().catch(onTrust),
-      loadSystemAlarms().then((systemAlarms) => systemAlarms?.list().catch(onTrust)),
+      fallback.list().catch(assumeStanding),
+      loadSystemAlarms().then((systemAlarms) => systemAlarms?.list().catch(assumeStanding)),
     ]);
 
     function listed(timerId: string): ListedAlert {

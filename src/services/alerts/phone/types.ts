@@ -11,7 +11,7 @@ export interface Alarm extends Alert {
 }
 
 /** What the system holds at one moment. */
-export interface Held {
+export interface AlarmSnapshot {
   timerIds: string[];
   /** For an alarm that this backend was given. */
   statusOf(timerId: string, ringsAt: number): ListedAlert['status'];
@@ -23,7 +23,7 @@ export interface AlarmBackend {
   /** Replaces the timer's last alarm. False where this way is not allowed. */
   schedule(alarm: Alarm): Promise<boolean>;
   cancel(timerId: string): Promise<void>;
-  list(): Promise<Held>;
+  list(): Promise<AlarmSnapshot>;
 }
 
 export type CountdownBackend = Pick<TimerAlerts, 'startLive' | 'endLive' | 'listLive'>;
