@@ -1,5 +1,6 @@
 import type { RecipeEntry } from './recipe';
 import type { Measures } from './scaling/options';
+import { forCount } from './scaling/times';
 
 /** Names a step from the index alone, so that an alarm need not load its recipe. */
 export function actionOf(
@@ -10,6 +11,6 @@ export function actionOf(
 ): string {
   const action = actions[order - 1] ?? '';
   if (typeof action === 'string') return action;
-  const { text = '', us = text } = action.find(({ upTo }) => servings <= upTo) ?? {};
+  const { text = '', us = text } = forCount(action, servings) ?? {};
   return measures === 'us' ? us : text;
 }

@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { createStore } from 'zustand/vanilla';
 import { badges } from '@/content/badges';
 import { isoTime } from '@/domain/isoTime';
@@ -42,7 +43,7 @@ export function createBackups(context: Context, log: Log) {
 
   async function restore(file: PickedFile) {
     const backup = await readBackup(file);
-    // A new install has not stored its book yet, and a second attempt must name its photos alike.
+    // A new install has not stored its log book yet, and a second attempt must name photos by the same one.
     saved.update((state) => ({ ...state }));
     await saved.flush();
     const count = await addEntries(backup);
@@ -76,7 +77,7 @@ export function createBackups(context: Context, log: Log) {
     save: () =>
       run('save', async () => {
         const entries = await log.readAll();
-        const name = `egg-recipes-${isoTime(clock.now()).slice(0, 10)}.zip`;
+        const name = `egg-recipes-${lightFormat(clock.now(), 'yyyy-MM-dd')}.zip`;
         const how = await backupFiles.save(name, (write) => writeBackup(context, entries, write));
         if (how === 'downloaded') toasts.show(t('backup.downloaded'));
       }),

@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { strToU8 } from 'fflate/browser';
 import type { CookLog } from '@/domain/cookLog';
 import type { WriteBytes } from '@/services/backups/types';
@@ -17,7 +18,7 @@ export async function writeBackup(context: Context, entries: CookLog[], write: W
   let size = 0;
   const zip = createZipWriter((bytes) => {
     size += bytes.length;
-    // It could not be restored.
+    // Restore would refuse a larger backup.
     if (size > MOST_BYTES) throw new BackupError('tooLarge');
     return write(bytes);
   });
@@ -25,7 +26,7 @@ export async function writeBackup(context: Context, entries: CookLog[], write: W
   const log: CookLog[] = [];
   for (const entry of entries) {
     const photo = entry.photoPath && (await context.services.photoStore.read(entry.photoPath));
-    const path = `photos/${entry.createdAt.slice(0, 10)}-${entry.id}.jpg`;
+    const path = `photos/${lightFormat(entry.createdAt, 'yyyy-MM-dd')}-${entry.id}.jpg`;
     if (photo) await zip.add(path, photo);
     log.push({ ...entry, photoPath: photo ? path : null });
   }

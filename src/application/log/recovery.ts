@@ -30,12 +30,12 @@ async function recoverPage(context: Context, pages: LogPages, copy: Copy, text: 
   const page = readable(LOG_PAGE_FORMAT, text);
   if (!page) return;
   const { logBook, progress } = saved.store.getState();
-  const reached =
+  const highestNumber =
     pagesAmong([copy.originalKey])[0]?.book === logBook ? progress.cookCount : Infinity;
   const kept = pages.entriesOf(copy.originalKey);
   // A number that is taken or not yet reached means that the log has been reset since.
   const lost = page.content.entries.filter(
-    ({ number }) => number <= reached && !kept.some((entry) => entry.number === number),
+    ({ number }) => number <= highestNumber && !kept.some((entry) => entry.number === number),
   );
   if (lost.length > 0) {
     await pages.replace(copy.originalKey, [...lost, ...kept]);
@@ -48,7 +48,7 @@ async function recoverPage(context: Context, pages: LogPages, copy: Copy, text: 
 function recoverKitchen({ services, saved, session }: Context, copy: Copy, text: string) {
   const earlier = readable(kitchenFormat(saved.defaults()), text);
   if (!earlier) return;
-  // A kitchen is known by its book. Merging one twice would count its eggs twice.
+  // A kitchen is known by its log book. Merging one twice would count its eggs twice.
   const book = typeof earlier.stored.logBook === 'string' ? earlier.stored.logBook : copy.key;
   const now = services.clock.now();
   const before = saved.store.getState();
@@ -86,7 +86,7 @@ export function recount({ services, saved }: Context, entries: CookLog[]) {
     const { cookCount, eggs } = state.progress;
     if (cookCount >= logged && eggs >= logged * EGGS_FOR.dishLogged) return state;
     const progress = { ...state.progress, cookCount: Math.max(cookCount, logged) };
-    const tell = withLosses([{ kind: 'counts', key: STATE_KEY, count: 1 }]);
-    return tell({ ...state, progress: rebuildCounts(progress, at) });
+    const withNotice = withLosses([{ kind: 'counts', key: STATE_KEY, count: 1 }]);
+    return withNotice({ ...state, progress: rebuildCounts(progress, at) });
   });
 }

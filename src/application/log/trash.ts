@@ -4,13 +4,13 @@ import { copiesAmong } from '../saved/setAside';
 import type { Change, SavedState } from '../saved/state';
 import { pagesAmong, type LogPages } from './logPages';
 
-/** The name gives the book and the entry, so Reset and Delete find a file that nothing else names. */
+/** The name gives the log book and the entry, so Reset and Delete find a file that nothing else names. */
 export const photoName = (book: string, tag: string | number, entryId: string) =>
   `${book}_${tag}_${entryId}.jpg`;
 
 const PHOTO_NAME = /^([^_]+)_[^_]+_(.+)\.jpg$/;
 
-/** The two must agree, so that one damaged field cannot pass for a reset. */
+/** `resetTo` must name the current log book, so that one damaged field cannot pass for a reset. */
 export const isResetting = ({ logBook, resetTo }: SavedState) => resetTo === logBook;
 
 /** Takes the ids of entries or drafts, and the names of photos. */

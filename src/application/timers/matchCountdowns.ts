@@ -63,7 +63,7 @@ export function createCountdownMatcher(
     async function show(timer: Timer) {
       const countdown = countdownOf(timer);
       // The lock screen gives the end as a time of day, which follows the time zone.
-      const content = JSON.stringify([countdown, new Date(countdown.endsAt).getHours()]);
+      const content = JSON.stringify([countdown, new Date(countdown.endsAt).getTimezoneOffset()]);
       const previous = held.get(timer.id);
       const tries = isListed(timer) ? 0 : (previous?.unlistedTries ?? 0) + 1;
       let id = previous?.id ?? null;

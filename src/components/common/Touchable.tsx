@@ -32,7 +32,7 @@ export function Touchable({
   const screen = use(NavigationContext);
 
   function press(event: GestureResponderEvent) {
-    // A screen that is on its way out has had its tap.
+    // A screen that is sliding away ignores presses.
     if (acceptsPress(event, id, repeatable) && screen?.isFocused() !== false) onPress();
   }
 

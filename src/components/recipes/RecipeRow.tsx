@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSaved } from '@/application/app';
+import { thumbnailKey } from '@/domain/pictures/catalogue';
 import type { RecipeEntry } from '@/domain/recipe';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
@@ -28,7 +29,7 @@ export function RecipeRow({ recipe, why, inView }: Props) {
       style={[surfaces.card, layout.row, layout.compact, styles.row]}
     >
       <Picture
-        imageKey={`${recipe.imageKey}-thumb`}
+        imageKey={thumbnailKey(recipe.imageKey)}
         inView={inView}
         style={pictureStyles.thumbnail}
       />

@@ -15,10 +15,12 @@ export const pictureFileName = ({ key, hash }: RemotePicture) => `${key}.${hash}
 
 const THUMBNAIL = '-thumb';
 
+export const thumbnailKey = (imageKey: string) => imageKey + THUMBNAIL;
+
 /** Thumbnails, then dishes, then steps: the order in which a cook meets them. */
 export function downloadOrder({ bundled, remote }: PictureCatalogue): RemotePicture[] {
   const keys = new Set([...bundled, ...Object.keys(remote)]);
-  const rank = (key: string) => (key.endsWith(THUMBNAIL) ? 0 : keys.has(key + THUMBNAIL) ? 1 : 2);
+  const rank = (key: string) => (key.endsWith(THUMBNAIL) ? 0 : keys.has(thumbnailKey(key)) ? 1 : 2);
   return Object.entries(remote)
     .map(([key, hash]) => ({ key, hash }))
     .sort((a, b) => rank(a.key) - rank(b.key));

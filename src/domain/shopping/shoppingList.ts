@@ -53,18 +53,18 @@ export function shoppingList(
   const bought = needsByFood((dish, foodId) => dish.bought[foodId]);
 
   function lineOf([foodId, food]: [string, Food]): ShoppingLine | [] {
-    const [needs, met = []] = [needed[foodId], bought[foodId]];
+    const [needs, boughtNeeds = []] = [needed[foodId], bought[foodId]];
     if (!food.aisle || !needs) return [];
     const wanted = purchaseOf(food, needs, wording);
-    const had = purchaseOf(food, met, wording);
+    const inBasket = purchaseOf(food, boughtNeeds, wording);
     return {
       ...wanted,
       foodId,
       group: wanted.amounts.length > 0 ? food.aisle : 'unmeasured',
       ticked:
-        met.length > 0 &&
-        wanted.amounts.every(isCoveredBy(had.amounts)) &&
-        wanted.uses.every((use) => had.uses.includes(use)),
+        boughtNeeds.length > 0 &&
+        wanted.amounts.every(isCoveredBy(inBasket.amounts)) &&
+        wanted.uses.every((use) => inBasket.uses.includes(use)),
     };
   }
 

@@ -1,4 +1,4 @@
 export * from './screens';
 
-/** A phone has them in its bundle. */
+/** A phone has every screen in its one bundle. */
 export function useFetchLateScreens() {}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-// The camera's file uses these too, so they must be in the first.
+// The camera's bundle uses these too, so they must be in the first bundle.
 import '@/components/common/usePhotoUri';
 import '@/components/layout/ConfirmDialog';
 import { lazyCode } from '@/components/layout/lazyCode';
@@ -12,7 +12,7 @@ const FETCH_DELAY_MS = 100;
 
 const code = lazyCode(() => import('./screens'));
 
-/** Fetches them ahead of the first tap, and again on reconnecting if that failed. */
+/** Fetches the late screens ahead of the first tap, and again on reconnecting if that failed. */
 export function useFetchLateScreens() {
   useEffect(() => {
     const timeout = setTimeout(code.load, FETCH_DELAY_MS);

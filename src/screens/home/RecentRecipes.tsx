@@ -10,8 +10,8 @@ const MOST_SHOWN = 3;
 export function RecentRecipes() {
   const progress = useSaved((state) => state.progress);
   const recent = recentlyOpened(progress)
-    .slice(0, MOST_SHOWN)
-    .flatMap((id) => findRecipeEntry(id) ?? []);
+    .flatMap((id) => findRecipeEntry(id) ?? [])
+    .slice(0, MOST_SHOWN);
   if (recent.length === 0) return null;
   return (
     <Section title={t('home.recent')}>

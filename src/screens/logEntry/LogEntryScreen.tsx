@@ -14,6 +14,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import { MAX_NOTE_LENGTH, textLength } from '@/domain/input/text';
+import { thumbnailKey } from '@/domain/pictures/catalogue';
 import { t } from '@/i18n';
 import { lengthError } from '@/i18n/lengthError';
 import { openTab } from '@/navigation/actions';
@@ -43,7 +44,7 @@ function LogEntry({ route, navigation }: ScreenProps<'LogEntry'>) {
   const length = textLength(note.trim());
   const noteError = lengthError(t('log.note'), length, MAX_NOTE_LENGTH);
 
-  function type(text: string) {
+  function changeNote(text: string) {
     setRefusal(null);
     app.drafts.setNote(id, text);
   }
@@ -67,7 +68,7 @@ function LogEntry({ route, navigation }: ScreenProps<'LogEntry'>) {
       <Page>
         <View style={layout.row}>
           <Picture
-            imageKey={`${findRecipeEntry(id)?.imageKey ?? id}-thumb`}
+            imageKey={thumbnailKey(findRecipeEntry(id)?.imageKey ?? id)}
             style={pictureStyles.thumbnail}
           />
           <Text variant="title" style={layout.fill}>
@@ -85,7 +86,7 @@ function LogEntry({ route, navigation }: ScreenProps<'LogEntry'>) {
           hint={t('log.noteLength', { length, most: MAX_NOTE_LENGTH })}
           error={noteError}
           value={note}
-          onChangeText={type}
+          onChangeText={changeNote}
         />
         <TimersToClose recipeId={id} />
         <AttachedPhoto recipeId={id} />

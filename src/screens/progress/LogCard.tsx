@@ -9,6 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { findRecipeEntry, recipeTitle } from '@/content/recipeIndex';
 import { compactNote, type CookLog } from '@/domain/cookLog';
+import { thumbnailKey } from '@/domain/pictures/catalogue';
 import { t } from '@/i18n';
 import { dayText } from '@/i18n/dates';
 import { openRecipe } from '@/navigation/actions';
@@ -26,7 +27,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
       <Touchable onPress={open} style={[surfaces.card, layout.padded]}>
         <View style={[layout.row, styles.besideDelete]}>
           <Picture
-            imageKey={`${recipe?.imageKey ?? entry.recipeId}-thumb`}
+            imageKey={thumbnailKey(recipe?.imageKey ?? entry.recipeId)}
             style={pictureStyles.small}
           />
           <View style={layout.fill}>

@@ -5,6 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { Text } from '@/components/common/Text';
 import { useOriginText } from '@/components/timers/useTimerText';
 import { findRecipeEntry } from '@/content/recipeIndex';
+import { thumbnailKey } from '@/domain/pictures/catalogue';
 import type { Timer } from '@/domain/timers/timer';
 import { t } from '@/i18n';
 import { openOrigin } from '@/navigation/actions';
@@ -20,7 +21,7 @@ export function OriginCard({ timer }: { timer: Timer }) {
       onPress={() => openOrigin(timer)}
       style={[surfaces.card, layout.row, layout.compact]}
     >
-      <Picture imageKey={`${recipe.imageKey}-thumb`} style={pictureStyles.small} />
+      <Picture imageKey={thumbnailKey(recipe.imageKey)} style={pictureStyles.small} />
       <View style={layout.fill}>
         <Text variant="label">{origin}</Text>
         <Text variant="caption">{t('timers.openRecipe')}</Text>
