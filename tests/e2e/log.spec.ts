@@ -93,7 +93,7 @@ test('Save says in view why a long note is refused, however the page is scrolled
   await page.goto('/recipes/crepes/log');
   await cook.field('Note').fill('x'.repeat(239));
   for (const words of ['Take photo', 'Take photo', 'Save to Photos']) await cook.tap(words);
-  await cook.button('Remove photo').scrollIntoViewIfNeeded();
+  await cook.button('Discard').scrollIntoViewIfNeeded();
   await expect(cook.text('39 too many')).not.toBeInViewport();
   await cook.tap('Save');
   await expect(cook.text('39 too many').last()).toBeInViewport({ ratio: 1 });

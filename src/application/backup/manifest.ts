@@ -35,9 +35,12 @@ export const MANIFEST = v.object({
 
 export type Manifest = v.InferOutput<typeof MANIFEST>;
 
+type Reason =
+  'notWhole' | 'lacksPhoto' | 'unsupported' | 'foreign' | 'unsafe' | 'newer' | 'tooLarge';
+
 /** Its reason names the message that the cook is shown. */
 export class BackupError extends Error {
-  constructor(readonly reason: 'notWhole' | 'foreign' | 'unsafe' | 'newer' | 'tooLarge') {
+  constructor(readonly reason: Reason) {
     super(reason);
   }
 }

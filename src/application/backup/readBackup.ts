@@ -15,8 +15,8 @@ import { listZip, type ZipEntry } from './zip';
 
 const LEAVES_ITS_FOLDER = /^\/|^\w:|(^|\/)\.\.(\/|$)/;
 
-function notWhole(): never {
-  throw new BackupError('notWhole');
+function notWhole(error?: unknown): never {
+  throw error instanceof BackupError ? error : new BackupError('notWhole');
 }
 
 function checkSize(files: ZipEntry[], most: number) {
@@ -49,7 +49,8 @@ export async function readBackup(zip: PickedFile) {
 
   const unclaimed = new Map(files.map((file) => [file.name, file]));
   function claimPhoto(path: string) {
-    const file = unclaimed.get(folder + path) ?? notWhole();
+    const file = unclaimed.get(folder + path);
+    if (!file) throw new BackupError('lacksPhoto');
     unclaimed.delete(file.name);
     checkSize([file], MOST_FILE_BYTES);
     return () => file.read().catch(notWhole);

@@ -1,6 +1,7 @@
 import { Inflate, strFromU8, Zip, ZipPassThrough } from 'fflate/browser';
 import type { PickedFile, WriteBytes } from '@/services/backups/types';
 import type { Bytes } from '@/services/files/types';
+import { BackupError } from './manifest';
 
 /** Writes one file at a time, uncompressed, since photos do not shrink. */
 export function createZipWriter(write: WriteBytes) {
@@ -40,6 +41,8 @@ const DIRECTORY_HEADER_LENGTH = 46;
 const LOCAL_HEADER_LENGTH = 30;
 const MOST_DIRECTORY_BYTES = 16 * 2 ** 20;
 const STORED = 0;
+const ENCRYPTED_FLAG = 1;
+const ZIP64_MARK = 0xffffffff;
 /** Deflate expands a thousandfold at most, so a false size is found out within 16 MB. */
 const INFLATE_STEP = 16 * 2 ** 10;
 
@@ -85,12 +88,14 @@ export async function listZip(file: PickedFile): Promise<ZipEntry[]> {
   let end = tailLength - END.length;
   while (end >= 0 && tail.long(end) !== END.signature) end--;
   if (end < 0) throw new Error('The zip has no directory');
+  if (tail.long(end + 16) === ZIP64_MARK) throw new BackupError('unsupported');
   const directoryLength = Math.min(tail.long(end + 12), MOST_DIRECTORY_BYTES);
   const { bytes, short, long } = await readRecord(file, tail.long(end + 16), directoryLength);
 
   let next = 0;
   return Array.from({ length: tail.short(end + 10) }, () => {
     const at = next;
+    if (short(at + 8) & ENCRYPTED_FLAG) throw new BackupError('unsupported');
     const [method, checksum, offset] = [short(at + 10), long(at + 16), long(at + 42)];
     const [packedSize, size] = [long(at + 20), long(at + 24)];
     const nameEnd = at + DIRECTORY_HEADER_LENGTH + short(at + 28);

@@ -87,7 +87,13 @@ export function createLog(context: Context, rewards: Rewards) {
     store,
     sync,
     readAll,
-    append: (book: string, entries: CookLog[]) => withLock(() => pages.append(book, entries)),
+
+    append: (book: string, entries: CookLog[]) =>
+      withLock(() => {
+        if (book !== saved.store.getState().logBook) throw new Error('The log has been reset');
+        return pages.append(book, entries);
+      }),
+
     open,
     retry: firstRead,
     openPhoto: services.photoStore.open,

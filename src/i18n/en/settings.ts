@@ -36,12 +36,12 @@ export const settings = {
 export const backup = {
   save: {
     title: 'Save a backup',
-    about: 'Your log, photos and progress',
+    about: 'Your saved entries, photos and progress',
     running: 'Saving…',
   },
   restore: {
     title: 'Restore a backup',
-    about: 'Adds to what is here',
+    about: 'Adds its entries, and takes its egg settings and measures',
     running: 'Restoring…',
   },
   downloaded: 'The backup is in your downloads.',
@@ -52,6 +52,8 @@ export const backup = {
   failed: { save: 'No backup was saved.', restore: 'Nothing was restored.' },
   because: {
     notWhole: 'The file is not a whole backup: it is cut short, damaged or not a zip.',
+    lacksPhoto: 'The backup is not whole: one of its photos is missing.',
+    unsupported: 'The zip has a password, or is a Zip64. Unzip it and zip it again plainly.',
     foreign: 'The zip is not a backup from this app.',
     unsafe: 'The zip has an unsafe file name, which points outside its folder.',
     newer: 'The backup is from a newer version of the app. Update the app first.',

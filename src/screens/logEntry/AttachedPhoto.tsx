@@ -29,7 +29,6 @@ export function AttachedPhoto({ recipeId }: { recipeId: string }) {
           message={t(`photo.library.${library}`)}
         />
       )}
-      <Photo name={photo.name} isFramed={!!photo.frameId} />
       <View style={layout.wrap}>
         {takePhoto}
         <Button
@@ -39,6 +38,7 @@ export function AttachedPhoto({ recipeId }: { recipeId: string }) {
           onPress={() => app.drafts.removePhoto(recipeId)}
         />
       </View>
+      <Photo name={photo.name} isFramed={!!photo.frameId} />
     </View>
   );
 }

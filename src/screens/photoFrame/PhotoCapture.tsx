@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
 import { usePhotoUri } from '@/components/common/usePhotoUri';
 import { Dock } from '@/components/layout/Dock';
 import { Page } from '@/components/layout/Page';
@@ -99,6 +100,7 @@ export default function PhotoCapture({ navigation, route }: ScreenProps<'PhotoFr
           {shot && <ShotImage shot={shot} />}
         </Framed>
         <FramePicker chosen={frame} onChoose={stage === 'saving' ? () => {} : setFrame} />
+        {shot && <Text variant="caption">{t('photo.shotKept')}</Text>}
       </Page>
     </Screen>
   );

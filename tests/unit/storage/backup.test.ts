@@ -118,7 +118,8 @@ test.each([
   ['a file that is cut short', backup.subarray(0, -30), /not a whole backup/],
   ['a changed note', flipped(backup.indexOf('Note 30.')), /not a whole backup/],
   ['a changed photo', flipped(backup.indexOf('entry-30.jpg') + 13), /not a whole backup/],
-  ['a missing photo', withEntry({ photoPath: 'photos/gone.jpg' }), /not a whole backup/],
+  ['a missing photo', withEntry({ photoPath: 'photos/gone.jpg' }), /photos is missing/],
+  ['a zip with a password', flipped(backup.indexOf('PK\x01\x02') + 8), /password/],
   ['an id with ../', withEntry({ id: '../../kitchen' }), /not a whole backup/],
   ['a huge note', withEntry({ note: 'x'.repeat(1e6) }), /not a whole backup/],
   ['another app’s zip', zipSync({ 'word/document.xml': strToU8('<a/>') }), /from this app/],
@@ -146,6 +147,17 @@ test('with any bit changed, a backup restores whole or not at all', async () => 
     expect(allowed).toContainEqual(await seen(phone));
   });
   await fc.assert(property, { seed: 20270106, numRuns: 150 });
+});
+
+test('a Reset in the middle of a restore leaves no entry without its photo', async () => {
+  const phone = await launchedPhone();
+  const { write, files } = phone.photoStore;
+  phone.photoStore.write = async (name, bytes) => {
+    if (name.includes('entry-30')) await phone.app.log.resetProgress();
+    return write(name, bytes);
+  };
+  expect(await restore(phone, backup)).toMatch(/^Nothing was restored/);
+  expect([await wholeLog(phone), files.size]).toEqual([[], 0]);
 });
 
 test('storage that fills halfway takes back what was added', async () => {
