@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { prioritisePicture, usePicture } from '@/application/pictures';
 import { layout, makeStyles, radius, size } from '@/theme';
+import { CoverImage } from './CoverImage';
 import { Icon } from './Icon';
 
 interface Props {
@@ -23,7 +24,7 @@ export function Picture({ imageKey, style, inView = true }: Props) {
   return (
     <View aria-hidden testID={`picture-${imageKey}`} style={[styles.frame, style]}>
       {source ? (
-        <Image source={source} onError={reportBroken} fadeDuration={0} style={styles.image} />
+        <CoverImage source={source} onError={reportBroken} />
       ) : (
         <View
           testID="picture-placeholder"
@@ -44,6 +45,5 @@ export const pictureStyles = StyleSheet.create({
 
 const useStyles = makeStyles((colors) => ({
   frame: { overflow: 'hidden' },
-  image: { width: '100%', height: '100%' },
   placeholder: { backgroundColor: colors.track },
 }));

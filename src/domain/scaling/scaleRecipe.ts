@@ -80,6 +80,9 @@ function stepSeconds(step: Step, { servings, boil }: ScaleChoice, { donenessLeve
   return boilTime(doneness.baseSeconds, { ...boil, ...USUAL_EGG }).seconds;
 }
 
+export const timesWith = (tables: Tables, recipe: Recipe, choice: ScaleChoice) =>
+  totalTimes(recipe, choice.servings, (step) => stepSeconds(step, choice, tables));
+
 export const rewordFor = ({ inUsWords }: Tables, measures: Measures): Reword =>
   measures === 'us' ? inUsWords : (text) => text;
 
@@ -111,11 +114,10 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
     seconds: null,
   };
   const plain = (template: string) => plainText(renderText(template, context));
-  const secondsOf = (step: Step) => stepSeconds(step, choice, tables);
   const spare = spareEggParts(recipe, servings);
 
   function scaleStep(step: Step): ScaledStep {
-    const seconds = secondsOf(step);
+    const seconds = stepSeconds(step, choice, tables);
     const rounds = stepRounds(recipe, step.order, servings);
     const forStep = { ...context, seconds, round: Math.min(round, rounds.count) };
     return {
@@ -141,7 +143,7 @@ export function scaleWith(tables: Tables, recipe: Recipe, choice: ScaleChoice): 
       .filter(Boolean),
     steps: recipe.steps.map(scaleStep),
     finishTip: renderText(recipe.finishTip, context),
-    ...totalTimes(recipe, servings, secondsOf),
+    ...timesWith(tables, recipe, choice),
     makes: plainText(renderText(recipe.makes ?? '', { ...context, isYield: true })) || null,
     leftover: spare && leftoverRecipeId ? { ...spare, recipeId: leftoverRecipeId } : null,
   };

@@ -21,7 +21,11 @@ import type { ShownDish } from './useDish';
 interface Props {
   dish: ShownDish;
   scroll: ScrollTracker;
+  /** False for the first frame, which draws only what a phone has in view. */
+  isWhole: boolean;
 }
+
+const ROWS_IN_VIEW = 4;
 
 function IngredientRow({
   recipe,
@@ -44,27 +48,34 @@ function IngredientRow({
 }
 
 /** What to have at hand: the ingredients, then the tools. */
-export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Props) {
+export function Ingredients({ dish: { recipe, scaled, servings }, scroll, isWhole }: Props) {
   const surfaces = useSurfaces();
   return (
     <View style={layout.stack}>
       <Section title={t('recipe.ingredients')}>
         <IngredientOptions recipe={recipe} servings={servings} scroll={scroll} />
         <TickList>
-          {scaled.ingredients.map((line) => (
+          {scaled.ingredients.slice(0, isWhole ? undefined : ROWS_IN_VIEW).map((line) => (
             <IngredientRow key={line.key} recipe={recipe} line={line} measures={scaled.measures} />
           ))}
         </TickList>
-        <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>
-        <AddToShoppingList recipeId={recipe.id} />
-        <View>
-          {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
-          <ShareButtons recipe={recipe} />
-        </View>
+        {isWhole && (
+          <>
+            {' '}
+            <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>
+            <AddToShoppingList recipeId={recipe.id} />
+            <View>
+              {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
+              <ShareButtons recipe={recipe} />
+            </View>
+          </>
+        )}
       </Section>
-      <Section title={t('recipe.tools')}>
-        <Text style={[surfaces.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
-      </Section>
+      {isWhole && (
+        <Section title={t('recipe.tools')}>
+          <Text style={[surfaces.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
+        </Section>
+      )}
     </View>
   );
 }

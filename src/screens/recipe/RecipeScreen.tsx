@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { app } from '@/application/app';
+import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import { findRecipe } from '@/content/cookbook';
@@ -23,12 +24,13 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   const { scroll, isOnStep } = useStepScroll(recipe, screen);
   const dish = useDish(recipe);
   const isWide = useWindowDimensions().width >= size.twoPanes;
+  const isWhole = useIsPastFirstRender() || isOnStep || isWide;
 
   useEffect(() => app.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => app.dishes.revisit(id), [id]));
   usePrinting(recipe);
 
-  const ingredients = <Ingredients dish={dish} scroll={scroll} />;
+  const ingredients = <Ingredients dish={dish} scroll={scroll} isWhole={isWhole} />;
 
   return (
     <Screen
@@ -49,7 +51,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
     >
       <View style={styles.panes}>
         {isWide && <SidePane>{ingredients}</SidePane>}
-        <RecipePage dish={dish} scroll={scroll} needsSteps={isOnStep || isWide}>
+        <RecipePage dish={dish} scroll={scroll} hasSteps={isWhole}>
           {!isWide && ingredients}
         </RecipePage>
       </View>

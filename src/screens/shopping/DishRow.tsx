@@ -8,8 +8,9 @@ import { Touchable } from '@/components/common/Touchable';
 import { useLinesHeight } from '@/components/layout/largeText';
 import { durationText } from '@/components/recipes/durationText';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
-import { scaleRecipe } from '@/content/scaleRecipe';
+import { tables } from '@/content/scaleRecipe';
 import type { Recipe } from '@/domain/recipe';
+import { timesWith } from '@/domain/scaling/scaleRecipe';
 import { t } from '@/i18n';
 import { openRecipe } from '@/navigation/actions';
 import { size, spacing, useFontScale, useSurfaces } from '@/theme';
@@ -30,7 +31,7 @@ export function DishRow({ recipe, isListed, onRemove }: Props) {
   const servings = useSaved((state) => servingsOf(state, recipe));
   const measures = useSaved(({ settings }) => settings.measures);
   const boil = useSaved((state) => state.boil);
-  const { totalMinutes } = scaleRecipe(recipe, { servings, measures, boil });
+  const { totalMinutes } = timesWith(tables, recipe, { servings, measures, boil });
   const isStacked = width < size.fullHeader || fontScale > 1;
   const minHeight = Math.max(size.button, oneLine);
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Section } from '@/components/common/Section';
+import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TickList, TickRow } from '@/components/recipes/TickList';
@@ -16,6 +17,9 @@ import { openTab } from '@/navigation/actions';
 import { spacing } from '@/theme';
 import { DishRow } from './DishRow';
 import { lineText, sharedList } from './shoppingText';
+
+/** Fewer dishes than this leave the first aisle in view. */
+const SCREENFUL_OF_DISHES = 10;
 
 export function ShoppingScreen() {
   const dishes = useSaved((state) => state.dishes);
@@ -27,6 +31,11 @@ export function ShoppingScreen() {
   const isListed = ({ id }: { id: string }) => !!dishes[id]?.onShoppingList;
   const shown = recipes.filter((recipe) => isListed(recipe) || removedIds.includes(recipe.id));
   const groups = shoppingListOf({ dishes, settings });
+  const isWhole = useIsPastFirstRender();
+  const drawnDishes = isWhole ? shown : shown.slice(0, SCREENFUL_OF_DISHES);
+  const drawnGroups = isWhole
+    ? groups
+    : groups.slice(0, shown.length < SCREENFUL_OF_DISHES ? 1 : 0);
 
   function remove(id: string) {
     setRemovedIds((ids) => [...ids, id]);
@@ -55,7 +64,7 @@ export function ShoppingScreen() {
           </EmptyState>
         ) : (
           <Section title={t('shopping.dishes')}>
-            {shown.map((recipe) => (
+            {drawnDishes.map((recipe) => (
               <DishRow
                 key={recipe.id}
                 recipe={recipe}
@@ -67,7 +76,7 @@ export function ShoppingScreen() {
         )}
         {/* A scrolled page that lost a dish's lines would otherwise slide down under the thumb. */}
         <View style={[styles.groups, !shown.every(isListed) && { minHeight: height }]}>
-          {groups.map(({ group, lines }) => (
+          {drawnGroups.map(({ group, lines }) => (
             <Section key={group} title={t(`shopping.groups.${group}`)}>
               <TickList>
                 {lines.map((line) => (
