@@ -11,7 +11,6 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#EFE6DA" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#2A1D15" />
     <meta name="apple-mobile-web-app-title" content="Egg Recipes" />
-    <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <style id="expo-reset">
       html,

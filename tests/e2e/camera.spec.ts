@@ -169,7 +169,7 @@ test.describe('when the camera’s code', () => {
     'arrives as a page': (route) =>
       route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }),
   })) {
-    test(`${fault}, a retry fetches it again and the note is kept`, async ({ page }) => {
+    test(`${fault}, Try again reloads the page and the note is kept`, async ({ page }) => {
       // The browser logs these failures, so the console is not checked.
       const cook = cookOn(page);
       await page.route(CAMERA_CODE, answer, { times: 2 });

@@ -8,6 +8,7 @@ test('Chromium finds the app installable', async ({ playwright, launchOptions, b
   const profile = await playwright.chromium.launchPersistentContext('', launchOptions);
   const page = await profile.newPage();
   await page.goto(`${baseURL}/recipes/shakshuka`);
+  await expect(page.locator('link[rel="manifest"]')).toBeAttached();
   const session = await profile.newCDPSession(page);
   expect((await session.send('Page.getAppManifest')).errors).toEqual([]);
   expect(await session.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });

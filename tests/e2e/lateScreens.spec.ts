@@ -74,3 +74,17 @@ for (const [state, answer] of Object.entries({
     await expect(cook.button('Pause')).toBeVisible();
   });
 }
+
+test('offline, Try again does not reload a page that could not come back', async ({
+  page,
+  context,
+}) => {
+  const cook = cookOn(page);
+  await page.route(LATE_CODE, (route) => route.abort());
+  await page.goto('/recipes');
+  await expect(cook.button('Try again')).toBeVisible();
+  await context.setOffline(true);
+  await cook.tap('Try again');
+  await cook.openTab('Timers');
+  await expect(cook.button('Add timer').first()).toBeVisible();
+});

@@ -20,7 +20,7 @@ export function TextField({ label, hint, error: ownError, style, onChangeText, .
   const styles = useInputStyles();
   const messageId = useId();
   const [isRefused, setRefused] = useState(false);
-  const error = isRefused ? t('input.farTooLong') : ownError;
+  const error = isRefused ? t('input.farTooLong', { field: label }) : ownError;
 
   function change(text: string) {
     setRefused(text.length > MOST_CODE_UNITS);

@@ -35,7 +35,7 @@ export const input = {
   negative: '{{field}} cannot be negative.',
   ambiguous: '{{field}} could be read two ways. Leave out the separator, or use fewer decimals.',
   overlong: '{{field}} is far too long to be a number.',
-  farTooLong: 'That text is far too long, so it was not added.',
+  farTooLong: '{{field}} would be far too long, so that text was not added.',
   tooMany: '{{field}} can be {{most}} characters at most. This is {{over}} too many.',
 } as const;
 

@@ -1,5 +1,5 @@
 // scripts/service-worker.ts bundles this into sw.js.
-import { cacheNames } from 'workbox-core';
+import { cacheNames, copyResponse } from 'workbox-core';
 import {
   addPlugins,
   matchPrecache,
@@ -41,9 +41,13 @@ declare const FILES: PrecacheEntry[];
 
 const OUTGOING_RELEASE = 'outgoing-release';
 
-/** These have a hash of their content in their names, so the address alone is their key in the cache. */
-const isHashed = ({ url }: { url: string }) =>
-  /^\/(_expo\/static|assets)\//.test(new URL(url, location.origin).pathname);
+/** Their files have a content hash in their names, so the address alone is their key in a cache. */
+const HASHED_FOLDERS = ['/_expo/static/', '/assets/'];
+
+const pathOf = ({ url }: { url: string }) => new URL(url, location.origin).pathname;
+
+const isHashed = (file: { url: string }) =>
+  HASHED_FOLDERS.some((folder) => pathOf(file).startsWith(folder));
 
 /** Workbox drops the old files when a release takes over, but an open page may still need them. */
 async function keepOutgoingRelease() {
@@ -53,19 +57,21 @@ async function keepOutgoingRelease() {
   for (const request of (await precache.keys()).filter(isHashed)) {
     const reply = await precache.match(request);
     // The keys of 1.1.0 have a revision in their query.
-    if (reply) await outgoing.put(new URL(request.url).pathname, reply);
+    if (reply) await outgoing.put(pathOf(request), reply);
   }
 }
 
-/** With these the browser reads a file from the cache without waking the worker. They serve no ranges. */
-const staticRoutes = () =>
-  FILES.filter((file) => isHashed(file) && !file.url.endsWith('.wav')).map(({ url }) => ({
-    condition: { urlPattern: { pathname: `/${url}` } },
-    source: { cacheName: cacheNames.precache },
-  }));
+/**
+ * With these the browser reads hashed files without asking the worker, but for the sound's ranges.
+ * They search every cache, because an open page keeps its routes when its files become outgoing.
+ */
+const STATIC_ROUTES = [
+  { condition: { urlPattern: '/*.wav' }, source: 'fetch-event' },
+  ...HASHED_FOLDERS.map((folder) => ({ condition: { urlPattern: `${folder}*` }, source: 'cache' })),
+];
 
 async function hashedFile(request: Request) {
-  const kept = await caches.match(new URL(request.url).pathname, { ignoreVary: true });
+  const kept = await caches.match(pathOf(request), { ignoreVary: true });
   if (!kept) return fetch(request);
   // Safari plays a sound only from a 206 reply, and Chromium needs one to seek in it.
   return request.headers.has('Range') ? createPartialResponse(request, kept) : kept;
@@ -83,7 +89,7 @@ self.addEventListener('install', (event) => {
   void self.skipWaiting();
   if (self.registration.active) event.waitUntil(keepOutgoingRelease());
   // A browser that lacks or refuses them is served by the listener below.
-  if (event.addRoutes) event.waitUntil(event.addRoutes(staticRoutes()).catch(() => {}));
+  if (event.addRoutes) event.waitUntil(event.addRoutes(STATIC_ROUTES).catch(() => {}));
 });
 
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
@@ -92,9 +98,18 @@ self.addEventListener('fetch', (event) => {
   if (isHashed(event.request)) event.respondWith(hashedFile(event.request));
 });
 
-// The HTTP cache may hold a wrong reply from a half-finished deploy, for a year.
 addPlugins([
-  { requestWillFetch: async ({ request }) => new Request(request, { cache: 'reload' }) },
+  {
+    // The HTTP cache may hold a wrong reply from a half-finished deploy, for a year.
+    requestWillFetch: async ({ request }) => new Request(request, { cache: 'reload' }),
+    // A static route cannot ignore Vary, and would miss the file.
+    fetchDidSucceed: ({ response }) =>
+      copyResponse(response, (init) => {
+        const headers = new Headers(init.headers);
+        headers.delete('Vary');
+        return { ...init, headers };
+      }),
+  },
 ]);
 precacheAndRoute(FILES.map((file) => (isHashed(file) ? { ...file, revision: null } : file)));
 

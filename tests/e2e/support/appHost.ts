@@ -26,6 +26,8 @@ async function startHost(folder: string, context: BrowserContext) {
   const server = await serveOnLoopback((request, reply) => {
     const path = request.url ?? '';
     if (isOffline) return reply.destroy();
+    // As many hosts and CDNs do.
+    reply.setHeader('Vary', 'Accept, Origin');
     const wrong = host.wrongFiles.get(path);
     if (wrong) return reply.writeHead(200, { 'Cache-Control': 'max-age=31536000' }).end(wrong);
     if (!path.startsWith('/pictures/')) return answer(request, reply);
