@@ -5,6 +5,6 @@ export default defineConfig({
   ...base,
   testDir: '.',
   outputDir: '../../test-results/upgrade',
-  globalSetup: ['../../scripts/build-first-release.ts', '../e2e/support/buildAndServe.ts'],
+  globalSetup: ['../../scripts/build-last-release.ts', '../e2e/support/buildAndServe.ts'],
   timeout: 240_000,
 });

@@ -1,7 +1,7 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, mergeTests } from '@playwright/test';
-import { FIRST_RELEASE } from '../../scripts/build-first-release';
+import { LAST_RELEASE } from '../../scripts/build-last-release';
 import { test as withHost } from '../e2e/support/appHost';
 import { test as withCook } from '../e2e/support/cook';
 import { expectAllDownloaded, expectDrawn, untilKeptOffline } from '../e2e/support/pictureChecks';
@@ -10,6 +10,7 @@ import { installRelease } from '../e2e/support/releases';
 const test = mergeTests(withHost, withCook);
 
 const NOTE = 'Thinner next time 🥞';
+const UNSAVED_NOTE = 'Less cumin';
 const START = Date.now();
 
 const mainScript = (site) =>
@@ -29,22 +30,23 @@ const photoBytes = (page) =>
       return [...new Uint8Array(sum)];
     });
 
-test('a running 1.0.0 becomes this release and loses nothing', async ({ page, cook, host }) => {
+test('a running 1.1.0 becomes this release and loses nothing', async ({ page, cook, host }) => {
   const open = (path) => page.goto(host.url + path);
   const setClock = (seconds) => page.clock.setFixedTime(START + seconds * 1000);
   const expectRunning = (release) =>
     expect(page.locator(`script[src="${mainScript(release)}"]`)).toBeAttached();
   const expectTimers = (times) =>
     expect.poll(async () => (await cook.countdowns().allTextContents()).sort()).toEqual(times);
+  const currentStep = page.locator('[aria-current="step"]');
   let photo;
 
-  await test.step('cook with 1.0.0', async () => {
-    deploy(FIRST_RELEASE, host.folder);
+  await test.step('cook with 1.1.0', async () => {
+    deploy(LAST_RELEASE, host.folder);
     await setClock(0);
     await open('/settings');
     await expectAllDownloaded(page);
     await untilKeptOffline(page);
-    await expectRunning(FIRST_RELEASE);
+    await expectRunning(LAST_RELEASE);
 
     await open('/recipes/crepes/log');
     await cook.field('Note').fill(NOTE);
@@ -78,6 +80,20 @@ test('a running 1.0.0 becomes this release and loses nothing', async ({ page, co
     await cook.tap('Dough');
     await cook.tap('Pause');
     await expect(cook.button('Resume')).toBeVisible();
+
+    await open('/recipes/shakshuka/log');
+    await cook.field('Note').fill(UNSAVED_NOTE);
+    for (const words of ['Take photo', 'Take photo', 'Save to Photos']) await cook.tap(words);
+    await expect(cook.button('Remove photo')).toBeVisible();
+
+    await open('/recipes/eggs-benedict');
+    for (let taps = 0; taps < 4; taps++) await cook.tap('More servings');
+    for (const words of ['Step 6 of', 'Another round']) await cook.tap(words);
+    await currentStep.getByRole('button', { name: /^Start timer/ }).click();
+    await expect(currentStep).toContainText('Round 2 of 2');
+    await page.getByTestId('step-7').scrollIntoViewIfNeeded();
+    await open('/progress');
+    await expect(cook.text(/^20 eggs$/)).toBeVisible();
     await open('/timers');
   });
 
@@ -85,8 +101,8 @@ test('a running 1.0.0 becomes this release and loses nothing', async ({ page, co
     deploy(process.env.E2E_DIST, host.folder);
     expect(await installRelease(page)).toBe('activated');
     await setClock(120);
-    await expectTimers(['18:00', '44:30', '6:00']);
-    await expectRunning(FIRST_RELEASE);
+    await expectTimers(['18:00', '3:00', '44:30', '6:00']);
+    await expectRunning(LAST_RELEASE);
   });
 
   await test.step('the next load runs it, offline, with everything there', async () => {
@@ -94,12 +110,12 @@ test('a running 1.0.0 becomes this release and loses nothing', async ({ page, co
     await setClock(180);
     await page.reload();
     await expectRunning(process.env.E2E_DIST);
-    await expectTimers(['17:00', '44:30', '5:00']);
+    await expectTimers(['17:00', '2:00', '44:30', '5:00']);
     await expect(page.getByRole('alert')).toHaveCount(0);
 
     await open('/progress');
-    await expect(cook.text(/^15 eggs$/)).toBeVisible();
-    await expect(cook.text('1 of 41 recipes read')).toBeVisible();
+    await expect(cook.text(/^20 eggs$/)).toBeVisible();
+    await expect(cook.text('2 of 41 recipes read')).toBeVisible();
     await expect(cook.button('First crack, Read a recipe, unlocked')).toBeVisible();
     await expect(page.getByTestId('log-entry')).toContainText([NOTE]);
     expect(await photoBytes(page)).toEqual(photo);
@@ -113,7 +129,16 @@ test('a running 1.0.0 becomes this release and loses nothing', async ({ page, co
     await expectDrawn(page, 'deviled-eggs');
   });
 
-  await test.step('the egg that 1.0.0 started rings on time and earns its eggs', async () => {
+  await test.step('the dish is in its second round, whose alarm leads on', async () => {
+    await open('/recipes/eggs-benedict');
+    await expect(currentStep).toContainText(/Step 6 of.*Round 2 of 2/);
+    await expect(currentStep.getByRole('timer')).toHaveText('2:00');
+    await setClock(300);
+    await cook.tap('Next:');
+    await expect(currentStep).toContainText('Step 7 of');
+  });
+
+  await test.step('the egg that 1.1.0 started rings on time and earns its eggs', async () => {
     await open('/');
     await cook.openTab('Timers');
     await setClock(479);
@@ -124,7 +149,13 @@ test('a running 1.0.0 becomes this release and loses nothing', async ({ page, co
     await cook.tap('Stop');
     await cook.expectSounding(false);
     await open('/progress');
-    await expect(cook.text(/^17 eggs$/)).toBeVisible();
+    await expect(cook.text(/^22 eggs$/)).toBeVisible();
     expect(await photoBytes(page)).toEqual(photo);
+  });
+
+  await test.step('the unsaved entry waits, and is saved with its photo', async () => {
+    for (const words of ['Not saved yet: Shakshuka', 'Save']) await cook.tap(words);
+    const entry = page.getByTestId('log-entry').filter({ hasText: UNSAVED_NOTE });
+    await expect(entry.getByAltText('Your framed photo')).toHaveJSProperty('naturalWidth', 1080);
   });
 });

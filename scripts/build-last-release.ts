@@ -1,16 +1,16 @@
-// Builds the browser version of 1.0.0 from the history, once, for the upgrade test.
+// Builds the browser version of 1.1.0 from the history, once, for the upgrade test.
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-const COMMIT = 'd7863d8';
+const COMMIT = 'a008ded';
 const root = resolve(__dirname, '..');
 
-export const FIRST_RELEASE = join(root, '.cache/release-1.0.0');
+export const LAST_RELEASE = join(root, '.cache/release-1.1.0');
 
-export default function buildFirstRelease() {
-  if (existsSync(FIRST_RELEASE)) return;
+export default function buildLastRelease() {
+  if (existsSync(LAST_RELEASE)) return;
   // Outside the project, where neither Metro can find the other's packages.
   const source = mkdtempSync(join(tmpdir(), 'release-'));
   const env = { ...process.env, EXPO_PUBLIC_ASSET_URL: '', EXPO_PUBLIC_STATS_URL: '' };
@@ -20,8 +20,8 @@ export default function buildFirstRelease() {
     run(root, 'git', 'archive', '--output', join(source, 'source.tar'), COMMIT);
     run(source, 'tar', '-xf', 'source.tar');
     run(source, 'npm', 'run', 'build');
-    cpSync(join(source, 'dist'), `${FIRST_RELEASE}.part`, { recursive: true });
-    renameSync(`${FIRST_RELEASE}.part`, FIRST_RELEASE);
+    cpSync(join(source, 'dist'), `${LAST_RELEASE}.part`, { recursive: true });
+    renameSync(`${LAST_RELEASE}.part`, LAST_RELEASE);
   } finally {
     rmSync(source, { recursive: true });
   }
