@@ -21,11 +21,7 @@ import type { ShownDish } from './useDish';
 interface Props {
   dish: ShownDish;
   scroll: ScrollTracker;
-  /** False for the first frame, which draws only what a phone has in view. */
-  isWhole: boolean;
 }
-
-const ROWS_IN_VIEW = 4;
 
 function IngredientRow({
   recipe,
@@ -48,34 +44,27 @@ function IngredientRow({
 }
 
 /** What to have at hand: the ingredients, then the tools. */
-export function Ingredients({ dish: { recipe, scaled, servings }, scroll, isWhole }: Props) {
+export function Ingredients({ dish: { recipe, scaled, servings }, scroll }: Props) {
   const surfaces = useSurfaces();
   return (
     <View style={layout.stack}>
       <Section title={t('recipe.ingredients')}>
         <IngredientOptions recipe={recipe} servings={servings} scroll={scroll} />
         <TickList>
-          {scaled.ingredients.slice(0, isWhole ? undefined : ROWS_IN_VIEW).map((line) => (
+          {scaled.ingredients.map((line) => (
             <IngredientRow key={line.key} recipe={recipe} line={line} measures={scaled.measures} />
           ))}
         </TickList>
-        {isWhole && (
-          <>
-            {' '}
-            <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>
-            <AddToShoppingList recipeId={recipe.id} />
-            <View>
-              {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
-              <ShareButtons recipe={recipe} />
-            </View>
-          </>
-        )}
+        <Text variant="caption">{t(`recipe.assumes.${scaled.measures}`)}</Text>
+        <AddToShoppingList recipeId={recipe.id} />
+        <View>
+          {scaled.leftover && <LeftoverLink {...scaled.leftover} />}
+          <ShareButtons recipe={recipe} />
+        </View>
       </Section>
-      {isWhole && (
-        <Section title={t('recipe.tools')}>
-          <Text style={[surfaces.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
-        </Section>
-      )}
+      <Section title={t('recipe.tools')}>
+        <Text style={[surfaces.card, layout.padded]}>{scaled.tools.join('\n')}</Text>
+      </Section>
     </View>
   );
 }

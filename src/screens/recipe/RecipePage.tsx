@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { app, useSaved } from '@/application/app';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Section';
+import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { usePageProps } from '@/components/layout/Page';
 import { t } from '@/i18n';
 import { openLogEntry } from '@/navigation/actions';
@@ -19,14 +20,14 @@ interface Props {
   dish: ShownDish;
   scroll: ScrollTracker;
   /** False while the steps are below the fold, where they can come a moment later. */
-  hasSteps: boolean;
+  needsSteps: boolean;
   /** What stands between the introduction and the steps. */
   children: ReactNode;
 }
 
 const SCROLL_CHECK_MS = 100;
 
-export function RecipePage({ dish, scroll, hasSteps, children }: Props) {
+export function RecipePage({ dish, scroll, needsSteps, children }: Props) {
   const surfaces = useSurfaces();
   const { contentContainerStyle, ...page } = usePageProps();
   const viewMode = useSaved(({ settings }) => settings.viewMode);
@@ -35,6 +36,7 @@ export function RecipePage({ dish, scroll, hasSteps, children }: Props) {
   const isCooking = !!place || hasTimers;
   const { height } = useWindowDimensions();
   const [inView, setInView] = useState(['intro']);
+  const hasSteps = useIsPastFirstRender() || needsSteps;
   const { steps } = scaled;
 
   useLayoutEffect(() => scroll.restore(), [scroll, scaled, viewMode, place?.round]);

@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { app } from '@/application/app';
-import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { Screen } from '@/components/layout/Screen';
 import { ServingsStepper } from '@/components/recipes/ServingsStepper';
 import { findRecipe } from '@/content/cookbook';
@@ -24,13 +23,12 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
   const { scroll, isOnStep } = useStepScroll(recipe, screen);
   const dish = useDish(recipe);
   const isWide = useWindowDimensions().width >= size.twoPanes;
-  const isWhole = useIsPastFirstRender() || isOnStep || isWide;
 
   useEffect(() => app.rewards.countOpening(id), [id]);
   useFocusEffect(useCallback(() => app.dishes.revisit(id), [id]));
   usePrinting(recipe);
 
-  const ingredients = <Ingredients dish={dish} scroll={scroll} isWhole={isWhole} />;
+  const ingredients = <Ingredients dish={dish} scroll={scroll} />;
 
   return (
     <Screen
@@ -51,7 +49,7 @@ function RecipeDetail({ recipe, ...screen }: ScreenProps<'Recipe'> & { recipe: R
     >
       <View style={styles.panes}>
         {isWide && <SidePane>{ingredients}</SidePane>}
-        <RecipePage dish={dish} scroll={scroll} hasSteps={isWhole}>
+        <RecipePage dish={dish} scroll={scroll} needsSteps={isOnStep || isWide}>
           {!isWide && ingredients}
         </RecipePage>
       </View>

@@ -18,8 +18,8 @@ import { spacing } from '@/theme';
 import { DishRow } from './DishRow';
 import { lineText, sharedList } from './shoppingText';
 
-/** Fewer dishes than this leave the first aisle in view. */
-const SCREENFUL_OF_DISHES = 10;
+/** The first frame draws only about this many rows, which is more than a phone shows. */
+const SCREENFUL = 14;
 
 export function ShoppingScreen() {
   const dishes = useSaved((state) => state.dishes);
@@ -31,11 +31,10 @@ export function ShoppingScreen() {
   const isListed = ({ id }: { id: string }) => !!dishes[id]?.onShoppingList;
   const shown = recipes.filter((recipe) => isListed(recipe) || removedIds.includes(recipe.id));
   const groups = shoppingListOf({ dishes, settings });
-  const isWhole = useIsPastFirstRender();
-  const drawnDishes = isWhole ? shown : shown.slice(0, SCREENFUL_OF_DISHES);
-  const drawnGroups = isWhole
-    ? groups
-    : groups.slice(0, shown.length < SCREENFUL_OF_DISHES ? 1 : 0);
+  const rows = useIsPastFirstRender() ? Infinity : SCREENFUL;
+  const rowsAbove = (index: number) =>
+    shown.length + groups.slice(0, index).flatMap(({ lines }) => lines).length;
+  const drawnGroups = groups.filter((_, index) => rowsAbove(index) < rows);
 
   function remove(id: string) {
     setRemovedIds((ids) => [...ids, id]);
@@ -64,7 +63,7 @@ export function ShoppingScreen() {
           </EmptyState>
         ) : (
           <Section title={t('shopping.dishes')}>
-            {drawnDishes.map((recipe) => (
+            {shown.slice(0, rows).map((recipe) => (
               <DishRow
                 key={recipe.id}
                 recipe={recipe}

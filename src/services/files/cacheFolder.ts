@@ -10,7 +10,7 @@ export function cacheFolder(name: string) {
   const get = async (file: string) => (await openCache()).match(prefix + file);
   return {
     get,
-    put: async (file: string, content: Blob | ReadableStream) =>
+    put: async (file: string, content: BodyInit) =>
       (await openCache()).put(prefix + file, new Response(content)),
 
     async open(file: string): Promise<OpenPicture | null> {

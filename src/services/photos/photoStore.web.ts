@@ -10,7 +10,8 @@ export const photoStore: PhotoStore = {
     const kept = await get(name);
     return kept ? new Uint8Array(await kept.arrayBuffer()) : null;
   },
-  write: (name, bytes) => put(name, new Blob([bytes], { type: 'image/jpeg' })),
+  // Not as a Blob: those of a long restore would pile up in memory until they are collected.
+  write: put,
   // A temporary picture is a data URI here, which goes with its last reference.
   discard() {},
 };
