@@ -115,10 +115,11 @@ export function createLog(context: Context, rewards: Rewards) {
       await sync();
     },
 
-    /** Resolves to false, with nothing changed, while storage is failing. */
+    /** Resolves to false, with nothing changed, while the stored state cannot be read. */
     async resetProgress() {
       await saved.sync();
-      if (session.getState().storageFault) return false;
+      const { storageFault } = session.getState();
+      if (storageFault === 'unreadable' || storageFault === 'newer') return false;
       const logBook = device.uuid();
       const cleared = { progress: NO_PROGRESS, drafts: {}, trash: [], losses: [] };
       saved.update((state) => ({ ...state, ...cleared, logBook, resetTo: logBook }));

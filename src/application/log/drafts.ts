@@ -62,6 +62,7 @@ export function createDrafts({ services, saved, toasts }: Context, emptyTrash: (
 
   /** The draft is stored first and the file named after it, so a kill leaves no file without an owner. */
   async function attach(recipeId: string, frameId: string | null, copy: (name: string) => unknown) {
+    withdrawUndo();
     saved.update(withDraft(recipeId, device.uuid()));
     await saved.sync();
     const id = draftOf(recipeId)?.id ?? device.uuid();
@@ -123,7 +124,6 @@ export function createDrafts({ services, saved, toasts }: Context, emptyTrash: (
       edit(recipeId, { photo: null });
       if (!bytes) return;
       undoRemoval = () => {
-        withdrawUndo();
         void attach(recipeId, photo.frameId, (name) => photoStore.write(name, bytes));
       };
       toasts.show(t('photo.removed'), 'info', undoRemoval);

@@ -40,7 +40,7 @@ test.each([
   await phone.launch();
   phone.app.timers.startCustom('Rice', 1);
   await phone.clock.advance(1000);
-  expect(await phone.app.log.resetProgress()).toBe(false);
+  expect(await phone.app.log.resetProgress()).toBe(expected === 'full');
   expect([fault(phone), phone.sound.sounding]).toEqual([expected, true]);
   expect([phone.storage.entries, phone.photoStore.files.size]).toEqual([before, 60]);
 });
@@ -110,6 +110,19 @@ test.each([
   await settle();
   expect(storedText(phone)).not.toContain('Note 60.');
   expect([phone.photoStore.files.size, fault(phone)]).toEqual([59, null]);
+});
+
+test('Reset makes room in full storage', async () => {
+  const phone = await openQuietly(fullKitchen());
+  const { set, entries } = phone.storage;
+  const room = entries.get('kitchen').length;
+  phone.storage.set = (key, text) =>
+    text.length > room ? Promise.reject(new Error()) : set(key, text);
+  phone.app.rewards.markRead('crepes');
+  await settle();
+  expect(fault(phone)).toBe('full');
+  await phone.app.log.resetProgress();
+  expect([[...entries.keys()], fault(phone)]).toEqual([['kitchen'], null]);
 });
 
 test('nine timers, full storage and one more in each of two tabs: none vanishes', async () => {
