@@ -27,7 +27,8 @@ export async function writeServiceWorker(folder: string) {
     globDirectory: folder,
     globPatterns: ['**/*'],
     // This replaces Workbox's default, which would skip Expo's assets/node_modules.
-    globIgnores: ['pictures/**', 'icons/**', 'metadata.json', 'sw.js'],
+    // Chromium fetches that one icon at every launch.
+    globIgnores: ['pictures/**', 'icons/!(icon-192.png)', 'metadata.json', 'sw.js'],
     manifestTransforms: [withChecksums(folder)],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   });

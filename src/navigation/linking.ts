@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { RootRoutes } from './routes';
 
 export const linking: LinkingOptions<RootRoutes> = {
@@ -19,5 +19,14 @@ export const linking: LinkingOptions<RootRoutes> = {
       Privacy: 'privacy',
       NotFound: '*',
     },
+  },
+
+  /** After a reload, Back from Photo frame still leads to the entry that has the shot. */
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const top = state?.routes.at(-1);
+    if (!state || top?.name !== 'PhotoFrame') return state;
+    const routes = [...state.routes.slice(0, -1), { name: 'LogEntry', params: top.params }, top];
+    return { routes, index: routes.length - 1 };
   },
 };

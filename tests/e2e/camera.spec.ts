@@ -72,7 +72,8 @@ test('a shot outlasts a relaunch before Save to Photos', async ({ page, cook }) 
   await cook.tap('Take photo');
   await expect(cook.button('Save to Photos')).toBeVisible();
   await page.reload();
-  await cook.tap('Save to Photos');
+  await expect(cook.button('Save to Photos')).toBeVisible();
+  for (const words of ['Back', 'Add a frame', 'Save to Photos']) await cook.tap(words);
   await expect(page.getByAltText('Your framed photo')).toHaveJSProperty('naturalWidth', 1080);
 });
 
