@@ -70,6 +70,16 @@ const STATIC_ROUTES = [
   ...HASHED_FOLDERS.map((folder) => ({ condition: { urlPattern: `${folder}*` }, source: 'cache' })),
 ];
 
+/** A static route cannot ignore Vary. Only such replies are copied, as a copy's script is compiled anew. */
+function withoutVary(response: Response) {
+  if (/^(accept-encoding)?$/i.test(response.headers.get('Vary') ?? '')) return response;
+  return copyResponse(response, (init) => {
+    const headers = new Headers(init.headers);
+    headers.delete('Vary');
+    return { ...init, headers };
+  });
+}
+
 async function hashedFile(request: Request) {
   const kept = await caches.match(pathOf(request), { ignoreVary: true });
   if (!kept) return fetch(request);
@@ -102,13 +112,7 @@ addPlugins([
   {
     // The HTTP cache may hold a wrong reply from a half-finished deploy, for a year.
     requestWillFetch: async ({ request }) => new Request(request, { cache: 'reload' }),
-    // A static route cannot ignore Vary, and would miss the file.
-    fetchDidSucceed: ({ response }) =>
-      copyResponse(response, (init) => {
-        const headers = new Headers(init.headers);
-        headers.delete('Vary');
-        return { ...init, headers };
-      }),
+    fetchDidSucceed: async ({ response }) => withoutVary(response),
   },
 ]);
 precacheAndRoute(FILES.map((file) => (isHashed(file) ? { ...file, revision: null } : file)));
