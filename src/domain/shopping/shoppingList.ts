@@ -1,7 +1,7 @@
 import type { Dish } from '../dish';
 import { AISLES, type Aisle, type Food } from '../food';
 import type { Recipe } from '../recipe';
-import { scaleIngredient } from '../scaling/ingredientLine';
+import { scaleIngredient, type LineContext } from '../scaling/ingredientLine';
 import type { Measures } from '../scaling/options';
 import { lineContext, rewordFor, type Tables } from '../scaling/scaleRecipe';
 import { isCoveredBy } from '../scaling/ticks';
@@ -37,13 +37,14 @@ export function shoppingList(
   function needsByFood(servingsFor: (dish: ListedDish, foodId: string) => number | undefined) {
     const needs: Record<string, Need[]> = {};
     for (const dish of dishes) {
+      const contexts: Record<number, LineContext> = {};
       for (const ingredient of dish.recipe.ingredients) {
         const food = tables.foods[ingredient.food];
         const foodId = (food?.boughtAs ?? food?.cookedFrom ?? ingredient).food;
         const servings = servingsFor(dish, foodId);
         if (!food || !servings) continue;
-        const context = lineContext(tables, dish.recipe, { servings, measures });
-        const line = scaleIngredient(ingredient, context);
+        contexts[servings] ??= lineContext(tables, dish.recipe, { servings, measures });
+        const line = scaleIngredient(ingredient, contexts[servings]);
         (needs[foodId] ??= []).push(uncooked({ ingredient, food, line }, tables.foods, measures));
       }
     }

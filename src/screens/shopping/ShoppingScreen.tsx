@@ -7,7 +7,6 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Section } from '@/components/common/Section';
-import { useIsPastFirstRender } from '@/components/common/useIsPastFirstRender';
 import { Page } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
 import { TickList, TickRow } from '@/components/recipes/TickList';
@@ -17,9 +16,6 @@ import { openTab } from '@/navigation/actions';
 import { spacing } from '@/theme';
 import { DishRow } from './DishRow';
 import { lineText, sharedList } from './shoppingText';
-
-/** The first frame draws only about this many rows, which is more than a phone shows. */
-const SCREENFUL = 14;
 
 export function ShoppingScreen() {
   const dishes = useSaved((state) => state.dishes);
@@ -31,10 +27,6 @@ export function ShoppingScreen() {
   const isListed = ({ id }: { id: string }) => !!dishes[id]?.onShoppingList;
   const shown = recipes.filter((recipe) => isListed(recipe) || removedIds.includes(recipe.id));
   const groups = shoppingListOf({ dishes, settings });
-  const rows = useIsPastFirstRender() ? Infinity : SCREENFUL;
-  const rowsAbove = (index: number) =>
-    shown.length + groups.slice(0, index).flatMap(({ lines }) => lines).length;
-  const drawnGroups = groups.filter((_, index) => rowsAbove(index) < rows);
 
   function remove(id: string) {
     setRemovedIds((ids) => [...ids, id]);
@@ -63,7 +55,7 @@ export function ShoppingScreen() {
           </EmptyState>
         ) : (
           <Section title={t('shopping.dishes')}>
-            {shown.slice(0, rows).map((recipe) => (
+            {shown.map((recipe) => (
               <DishRow
                 key={recipe.id}
                 recipe={recipe}
@@ -75,7 +67,7 @@ export function ShoppingScreen() {
         )}
         {/* A scrolled page that lost a dish's lines would otherwise slide down under the thumb. */}
         <View style={[styles.groups, !shown.every(isListed) && { minHeight: height }]}>
-          {drawnGroups.map(({ group, lines }) => (
+          {groups.map(({ group, lines }) => (
             <Section key={group} title={t(`shopping.groups.${group}`)}>
               <TickList>
                 {lines.map((line) => (
