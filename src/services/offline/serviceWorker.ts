@@ -2,8 +2,9 @@
 import { cacheNames, copyResponse } from 'workbox-core';
 import {
   addPlugins,
+  getCacheKeyForURL,
   matchPrecache,
-  precacheAndRoute,
+  precache,
   type PrecacheEntry,
 } from 'workbox-precaching';
 import { createPartialResponse } from 'workbox-range-requests';
@@ -53,9 +54,9 @@ const isHashed = (file: { url: string }) =>
 async function keepOutgoingRelease() {
   await caches.delete(OUTGOING_RELEASE);
   const outgoing = await caches.open(OUTGOING_RELEASE);
-  const precache = await caches.open(cacheNames.precache);
-  for (const request of (await precache.keys()).filter(isHashed)) {
-    const reply = await precache.match(request);
+  const current = await caches.open(cacheNames.precache);
+  for (const request of (await current.keys()).filter(isHashed)) {
+    const reply = await current.match(request);
     // The keys of 1.1.0 have a revision in their query.
     if (reply) await outgoing.put(pathOf(request), reply);
   }
@@ -87,7 +88,8 @@ async function hashedFile(request: Request) {
   return request.headers.has('Range') ? createPartialResponse(request, kept) : kept;
 }
 
-const page = async (request: Request) => (await matchPrecache('index.html')) ?? fetch(request);
+const precachedFile = async (url: string, request: Request) =>
+  (await matchPrecache(url)) ?? fetch(request);
 
 async function focusApp(clickedTag: string) {
   const [lastFocused] = await self.clients.matchAll({ type: 'window' });
@@ -105,7 +107,10 @@ self.addEventListener('install', (event) => {
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 
 self.addEventListener('fetch', (event) => {
-  if (isHashed(event.request)) event.respondWith(hashedFile(event.request));
+  const { request } = event;
+  if (isHashed(request)) event.respondWith(hashedFile(request));
+  else if (getCacheKeyForURL(request.url)) event.respondWith(precachedFile(request.url, request));
+  else if (request.mode === 'navigate') event.respondWith(precachedFile('index.html', request));
 });
 
 addPlugins([
@@ -115,12 +120,7 @@ addPlugins([
     fetchDidSucceed: async ({ response }) => withoutVary(response),
   },
 ]);
-precacheAndRoute(FILES.map((file) => (isHashed(file) ? { ...file, revision: null } : file)));
-
-// The first listener that answers wins, so this gets only the paths that are no file.
-self.addEventListener('fetch', (event) => {
-  if (event.request.mode === 'navigate') event.respondWith(page(event.request));
-});
+precache(FILES.map((file) => (isHashed(file) ? { ...file, revision: null } : file)));
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
