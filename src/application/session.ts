@@ -19,6 +19,10 @@ export interface SessionState {
   hasRecovered: boolean;
 }
 
+/** What is stored could not be read, so the state in memory may lack some of it. */
+export const isStoredStateUnknown = ({ storageFault }: SessionState) =>
+  storageFault === 'unreadable' || storageFault === 'newer';
+
 export const createSession = () =>
   createStore<SessionState>(() => ({
     permission: null,

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import { createQueue } from '../queue';
 import type { Rewards } from '../rewards';
 import type { SavedState } from '../saved/state';
+import { isStoredStateUnknown } from '../session';
 import { withDraft } from './drafts';
 import { createLogPages } from './logPages';
 import { recount, recoverSetAside } from './recovery';
@@ -118,8 +119,7 @@ export function createLog(context: Context, rewards: Rewards) {
     /** Resolves to false, with nothing changed, while the stored state cannot be read. */
     async resetProgress() {
       await saved.sync();
-      const { storageFault } = session.getState();
-      if (storageFault === 'unreadable' || storageFault === 'newer') return false;
+      if (isStoredStateUnknown(session.getState())) return false;
       const logBook = device.uuid();
       const cleared = { progress: NO_PROGRESS, drafts: {}, trash: [], losses: [] };
       saved.update((state) => ({ ...state, ...cleared, logBook, resetTo: logBook }));

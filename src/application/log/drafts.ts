@@ -3,17 +3,17 @@ import { findRecipeEntry } from '@/content/recipeIndex';
 import { t } from '@/i18n';
 import type { LibraryOutcome } from '@/services/photos/types';
 import type { Context } from '../context';
+import { servingsOf } from '../dishes';
 import type { Change, Draft, SavedState } from '../saved/state';
 import { intoTrash, photoName } from './trash';
 
 type Content = Omit<Draft, 'id'>;
 
 /** What Log entry shows for a recipe that has no draft. */
-export const blankDraft = ({ dishes }: SavedState, recipeId: string): Content => ({
-  servings: dishes[recipeId]?.servings ?? findRecipeEntry(recipeId)?.baseServings ?? 1,
-  note: '',
-  photo: null,
-});
+export function blankDraft(state: SavedState, recipeId: string): Content {
+  const recipe = findRecipeEntry(recipeId) ?? { id: recipeId, baseServings: 1 };
+  return { servings: servingsOf(state, recipe), note: '', photo: null };
+}
 
 /** `newId` is for a recipe that has no draft yet. */
 export const withDraft =

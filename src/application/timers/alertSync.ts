@@ -1,6 +1,7 @@
 import type { Alert, ListedAlert } from '@/services/alerts/types';
 import type { Context } from '../context';
 import type { SavedState } from '../saved/state';
+import { isStoredStateUnknown } from '../session';
 import { alertChanges } from './alertChanges';
 import { mapTimers } from './changes';
 import { createCountdownMatcher } from './matchCountdowns';
@@ -57,8 +58,7 @@ export function createAlertSync({ services, saved, session }: Context) {
 
   /** While the stored timers cannot be read, an unknown alert may well belong to one of them. */
   function ownAlerts(listed: ListedAlert[]) {
-    const { storageFault } = session.getState();
-    const areTimersUnknown = storageFault === 'unreadable' || storageFault === 'newer';
+    const areTimersUnknown = isStoredStateUnknown(session.getState());
     if (!areTimersUnknown) seenIds.clear();
     for (const { id } of timersNow()) seenIds.add(id);
     return areTimersUnknown ? listed.filter(({ timerId }) => seenIds.has(timerId)) : listed;
