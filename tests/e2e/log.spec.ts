@@ -259,3 +259,16 @@ test('a huge paste is refused and loses nothing, and many line breaks make a sho
   await expect(card).toContainText('Top Foot');
   expect((await card.boundingBox()).height).toBeLessThan(200);
 });
+
+test('the recipes and the log fill without scrolling, though the browser is never idle', async ({
+  page,
+  cook,
+}) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await cook.store(storedKitchen({ logs: 8 }));
+  await page.goto('/');
+  await cook.openTab('Recipes');
+  await expect(page.getByRole('button', { name: / · (Easy|Medium|Hard)/ })).toHaveCount(41);
+  await cook.openTab('Progress');
+  await expect(page.getByTestId('log-entry')).toHaveCount(8);
+});

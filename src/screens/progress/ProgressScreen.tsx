@@ -1,13 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type ViewProps } from 'react-native';
 import { app, useLog } from '@/application/app';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { usePageProps } from '@/components/layout/Page';
 import { Screen } from '@/components/layout/Screen';
-import type { CookLog } from '@/domain/cookLog';
 import { t } from '@/i18n';
 import { layout, makeStyles } from '@/theme';
 import { BadgeGrid } from './BadgeGrid';
@@ -16,8 +15,8 @@ import { ProgressSummary } from './ProgressSummary';
 import { useScrollToNewEntry } from './useScrollToNewEntry';
 import { WaitingDrafts } from './WaitingDrafts';
 
-const Summary = () => (
-  <View style={layout.stack}>
+const Summary = ({ onLayout }: Pick<ViewProps, 'onLayout'>) => (
+  <View onLayout={onLayout} style={layout.stack}>
     <ProgressSummary />
     <BadgeGrid />
     <Section title={t('log.title')}>
@@ -25,9 +24,6 @@ const Summary = () => (
     </Section>
   </View>
 );
-
-/** The summary is a row too, because a FlatList that starts out empty can stay stuck that way. */
-type Row = CookLog | { id: 'summary' };
 
 function LogFoot() {
   const styles = useStyles();
@@ -46,23 +42,24 @@ function LogFoot() {
 function Log() {
   const entries = useLog((log) => log.entries);
   const { contentContainerStyle, ...page } = usePageProps();
-  const list = useRef<FlatList<Row>>(null);
+  const list = useRef<FlatList>(null);
   useScrollToTop(list);
-  const onRowLayout = useScrollToNewEntry(list);
+  const { onSummaryLayout, onEntryLayout } = useScrollToNewEntry(list);
   return (
-    <FlatList<Row>
+    <FlatList
       {...page}
       ref={list}
       contentContainerStyle={[contentContainerStyle, layout.stack]}
-      data={[{ id: 'summary' }, ...entries]}
+      data={entries}
       renderItem={({ item }) => (
-        <View onLayout={(event) => onRowLayout(item.id, event)}>
-          {'note' in item ? <LogCard entry={item} /> : <Summary />}
+        <View onLayout={(event) => onEntryLayout(item.id, event)}>
+          <LogCard entry={item} />
         </View>
       )}
       initialNumToRender={2}
       maxToRenderPerBatch={4}
       windowSize={7}
+      ListHeaderComponent={<Summary onLayout={onSummaryLayout} />}
       ListFooterComponent={LogFoot}
     />
   );

@@ -5,7 +5,7 @@ import { app, useSession } from '@/application/app';
 import { spacing } from '@/theme';
 
 /** Brings a just saved entry to the top, once it and the summary above it have been laid out. */
-export function useScrollToNewEntry<Row>(list: RefObject<FlatList<Row> | null>) {
+export function useScrollToNewEntry(list: RefObject<FlatList | null>) {
   const newId = useSession((session) => session.newestEntryId);
   const isFocused = useIsFocused();
   const [summaryHeight, setSummaryHeight] = useState(0);
@@ -18,10 +18,12 @@ export function useScrollToNewEntry<Row>(list: RefObject<FlatList<Row> | null>) 
     app.session.setState({ newestEntryId: null });
   }, [isFocused, summaryHeight, newId, laidOutId, list]);
 
-  // A browser lays out a screen that is under another with no height.
-  return (rowId: string, { nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (rowId === 'summary') setSummaryHeight(layout.height);
-    else if (layout.height && rowId === app.log.store.getState().entries[0]?.id)
-      setLaidOutId(rowId);
+  return {
+    onSummaryLayout: (event: LayoutChangeEvent) =>
+      setSummaryHeight(event.nativeEvent.layout.height),
+    onEntryLayout(id: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
+      // A browser lays out a screen that is under another with no height.
+      if (layout.height && id === app.log.store.getState().entries[0]?.id) setLaidOutId(id);
+    },
   };
 }
