@@ -37,3 +37,17 @@ test('a backup brings back the log, its photo and the eggs, and a cut one is ref
   await expect(page.getByTestId('log-entry').first()).toContainText('<b>Thinner</b> 👍🏽');
   await expect(page.getByAltText('Your framed photo')).toHaveJSProperty('naturalWidth', 1080);
 });
+
+test('Save a backup says that it leaves out an unsaved entry, while there is one', async ({
+  page,
+  cook,
+}) => {
+  await page.goto('/recipes/crepes/log');
+  await cook.field('Note').fill('Thinner');
+  for (const words of ['Back', 'Settings']) await cook.tap(words);
+  await expect(cook.button('Save a backup')).toContainText('Leaves out 1 unsaved entry');
+  await cook.tap('Back');
+  await cook.openTab('Progress');
+  for (const words of ['Not saved yet', 'Save', 'Settings']) await cook.tap(words);
+  await expect(cook.button('Save a backup')).toContainText('Your log, photos and progress');
+});

@@ -36,7 +36,14 @@ export const MANIFEST = v.object({
 export type Manifest = v.InferOutput<typeof MANIFEST>;
 
 type Reason =
-  'notWhole' | 'lacksPhoto' | 'unsupported' | 'foreign' | 'unsafe' | 'newer' | 'tooLarge';
+  | 'notWhole'
+  | 'lacksPhoto'
+  | 'unsupported'
+  | 'foreign'
+  | 'several'
+  | 'unsafe'
+  | 'newer'
+  | 'tooLarge';
 
 /** Its reason names the message that the cook is shown. */
 export class BackupError extends Error {

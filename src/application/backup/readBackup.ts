@@ -23,12 +23,15 @@ function checkSize(files: ZipEntry[], most: number) {
   if (files.reduce((sum, { size }) => sum + size, 0) > most) throw new BackupError('tooLarge');
 }
 
+const depthOf = ({ name }: ZipEntry) => name.split('/').length;
+
 /** A backup that was unzipped and zipped again lies in a folder, among stray files. */
 async function readManifest(files: ZipEntry[]) {
-  const [file] = files
+  const [file, other] = files
     .filter(({ name }) => name.split('/').at(-1) === MANIFEST_NAME)
-    .sort((a, b) => a.name.length - b.name.length);
+    .sort((a, b) => depthOf(a) - depthOf(b));
   if (!file) throw new BackupError('foreign');
+  if (other && depthOf(other) === depthOf(file)) throw new BackupError('several');
   checkSize([file], MOST_FILE_BYTES);
   const fields = parseFields(strFromU8(await file.read().catch(notWhole))) ?? notWhole();
   if (fields.app !== APP_NAME) throw new BackupError('foreign');
@@ -50,7 +53,7 @@ export async function readBackup(zip: PickedFile) {
   const unclaimed = new Map(files.map((file) => [file.name, file]));
   function claimPhoto(path: string) {
     const file = unclaimed.get(folder + path);
-    if (!file) throw new BackupError('lacksPhoto');
+    if (!file?.size) throw new BackupError('lacksPhoto');
     unclaimed.delete(file.name);
     checkSize([file], MOST_FILE_BYTES);
     return () => file.read().catch(notWhole);

@@ -27,8 +27,9 @@ export async function writeBackup(context: Context, entries: CookLog[], write: W
   for (const entry of entries) {
     const photo = entry.photoPath && (await context.services.photoStore.read(entry.photoPath));
     const path = `photos/${lightFormat(entry.createdAt, 'yyyy-MM-dd')}-${entry.id}.jpg`;
-    if (photo) await zip.add(path, photo);
-    log.push({ ...entry, photoPath: photo ? path : null });
+    const hasPhoto = photo && photo.length > 0;
+    if (hasPhoto) await zip.add(path, photo);
+    log.push({ ...entry, photoPath: hasPhoto ? path : null });
   }
 
   const manifest: Manifest = {

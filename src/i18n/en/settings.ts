@@ -36,7 +36,7 @@ export const settings = {
 export const backup = {
   save: {
     title: 'Save a backup',
-    about: 'Your saved entries, photos and progress',
+    about: 'Your log, photos and progress',
     running: 'Saving…',
   },
   restore: {
@@ -44,6 +44,8 @@ export const backup = {
     about: 'Adds its entries, and takes its egg settings and measures',
     running: 'Restoring…',
   },
+  leavesOut_one: 'Leaves out 1 unsaved entry, which waits on Progress',
+  leavesOut_other: 'Leaves out {{count}} unsaved entries, which wait on Progress',
   downloaded: 'The backup is in your downloads.',
   restored_zero: 'Backup restored, with its egg settings and measures. It had no new log entries.',
   restored_one: 'Backup restored, with its egg settings and measures. 1 log entry was added.',
@@ -52,9 +54,10 @@ export const backup = {
   failed: { save: 'No backup was saved.', restore: 'Nothing was restored.' },
   because: {
     notWhole: 'The file is not a whole backup: it is cut short, damaged or not a zip.',
-    lacksPhoto: 'The backup is not whole: one of its photos is missing.',
+    lacksPhoto: 'The backup is not whole: at least one photo is missing or empty.',
     unsupported: 'The zip has a password, or is a Zip64. Unzip it and zip it again plainly.',
     foreign: 'The zip is not a backup from this app.',
+    several: 'The zip holds more than one backup. Zip and restore each by itself.',
     unsafe: 'The zip has an unsafe file name, which points outside its folder.',
     newer: 'The backup is from a newer version of the app. Update the app first.',
     tooLarge: 'It is too large: a backup unpacks to 2 GB at most, and each file to 32 MB.',

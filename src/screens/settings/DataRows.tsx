@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { backups } from '@/application/backup';
-import { app } from '@/application/app';
+import { app, useSaved } from '@/application/app';
 import { Touchable } from '@/components/common/Touchable';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { t } from '@/i18n';
@@ -11,12 +11,14 @@ const ICONS = { save: 'share-outline', restore: 'folder-open-outline' } as const
 
 export function BackupRow({ job }: { job: keyof typeof ICONS }) {
   const running = useStore(backups.running);
+  const count = useSaved(({ drafts }) => (job === 'save' ? Object.keys(drafts).length : 0));
+  const about = count > 0 ? t('backup.leavesOut', { count }) : t(`backup.${job}.about`);
   return (
     <Touchable disabled={!!running} onPress={backups[job]}>
       <Row
         icon={ICONS[job]}
         title={t(`backup.${job}.title`)}
-        detail={t(`backup.${job}.${running === job ? 'running' : 'about'}`)}
+        detail={running === job ? t(`backup.${job}.running`) : about}
       />
     </Touchable>
   );

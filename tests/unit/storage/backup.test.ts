@@ -68,6 +68,7 @@ test.each([
       ...renamed((name) => `Œufs\\${name.replace('/', '\\')}`),
       'Œufs\\backup.json': strToU8(`\ufeff${JSON.stringify(manifest)}\r\n`),
       'Œufs\\photos\\Thumbs.db': strToU8('stray'),
+      'a\\b\\backup.json': strToU8('stray'),
     }),
   ],
 ])('a backup %s restores whole, and a second time adds nothing', async (_how, zip) => {
@@ -88,6 +89,17 @@ test('the sample of backup format 1 restores', async () => {
 test('a backup holds no timer, draft or statistics', () => {
   expect(Object.keys(manifest)).toEqual(['app', 'version', 'settings', 'boil', 'progress', 'log']);
   expect(manifest.settings).toEqual({ measures: 'us', viewMode: 'compact' });
+});
+
+test('an entry whose photo has gone or is empty is backed up without it', async () => {
+  const old = await launchedPhone();
+  for (const photo of ['gone', 'empty']) await logDish(old, { photo });
+  const [gone, empty] = old.photoStore.files.keys();
+  await old.photoStore.remove(gone);
+  await old.photoStore.write(empty, new Uint8Array());
+  const phone = await launchedPhone();
+  await restore(phone, await backupOf(old));
+  expect(await wholeLog(phone)).toMatchObject([{ photoPath: null }, { photoPath: null }]);
 });
 
 test('a restore only adds, and takes the greater of each count', async () => {
@@ -118,7 +130,17 @@ test.each([
   ['a file that is cut short', backup.subarray(0, -30), /not a whole backup/],
   ['a changed note', flipped(backup.indexOf('Note 30.')), /not a whole backup/],
   ['a changed photo', flipped(backup.indexOf('entry-30.jpg') + 13), /not a whole backup/],
-  ['a missing photo', withEntry({ photoPath: 'photos/gone.jpg' }), /photos is missing/],
+  ['a missing photo', withEntry({ photoPath: 'photos/gone.jpg' }), /photo is missing/],
+  [
+    'an emptied photo',
+    zipSync({ ...files, [manifest.log[0].photoPath]: new Uint8Array() }),
+    /photo is missing/,
+  ],
+  [
+    'a zip of two backups',
+    zipSync({ ...renamed((name) => `old/${name}`), ...renamed((name) => `newer/${name}`) }),
+    /more than one backup/,
+  ],
   ['a zip with a password', flipped(backup.indexOf('PK\x01\x02') + 8), /password/],
   ['an id with ../', withEntry({ id: '../../kitchen' }), /not a whole backup/],
   ['a huge note', withEntry({ note: 'x'.repeat(1e6) }), /not a whole backup/],
