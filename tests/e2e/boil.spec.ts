@@ -214,6 +214,7 @@ test('after a late Stop, Home offers the ice bath for ten minutes and asks nothi
   await cook.tap('Stop');
   await expect(cook.text('2 eggs earned')).toBeVisible();
   await expect(cook.button('Too soft')).toHaveCount(0);
+  await expect(cook.text('needs only a dip')).toBeVisible();
   expect(await cook.button('Again').boundingBox()).toEqual(before);
   await cook.wait(599);
   await page.reload();

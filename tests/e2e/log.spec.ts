@@ -142,6 +142,22 @@ test('an entry opens its recipe, which shows the latest note that is left', asyn
   await expect(page.getByTestId('latest-note')).toContainText('Dish 20.');
 });
 
+test('a double click on a bin only asks, even where Delete comes up under it', async ({
+  page,
+  cook,
+}) => {
+  await cook.store(storedKitchen({ logs: 26 }));
+  await page.goto('/progress');
+  await cook.tap('Delete entry');
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText(/Shakshuka, .*\d{4}\./);
+  await dialog.getByRole('button', { name: 'Delete' }).hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await confirm(page, 'Cancel');
+  await expect(cook.text('Dish 26.')).toBeVisible();
+});
+
 test('a photo whose file has gone, or is no picture, says so', async ({ page, cook }) => {
   const withPhotos = ({ name, value }) => ({
     name,

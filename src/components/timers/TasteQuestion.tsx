@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { app } from '@/application/app';
 import { findDoneness } from '@/content/doneness';
@@ -11,8 +11,14 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useHasLargeText } from '../layout/largeText';
 
+interface Props extends Pick<ViewProps, 'style'> {
+  pot: BoiledPot;
+  /** Shown for a pot that has no egg to ask about. */
+  fallback?: ReactNode;
+}
+
 /** The answer takes the question's place and keeps its height, so that nothing comes under the thumb. */
-export function TasteQuestion({ pot, style }: { pot: BoiledPot } & Pick<ViewProps, 'style'>) {
+export function TasteQuestion({ pot, fallback, style }: Props) {
   const [answer, setAnswer] = useState<string>();
   const [height, setHeight] = useState(0);
   const isStacked = useHasLargeText();
@@ -24,7 +30,7 @@ export function TasteQuestion({ pot, style }: { pot: BoiledPot } & Pick<ViewProp
       </View>
     );
   }
-  if (!name) return null;
+  if (!name) return fallback;
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

@@ -45,7 +45,7 @@ export const log = {
   latestNote: 'Your note from {{date}}',
   delete: 'Delete entry: {{title}}',
   deleteTitle: 'Delete this entry?',
-  deleteMessage: 'Its note and photo are removed. You keep the eggs.',
+  deleteMessage: '{{title}}, {{date}}. Its note and photo are removed. You keep the eggs.',
   deleteConfirm: 'Delete',
 } as const;
 
@@ -56,7 +56,8 @@ export const photo = {
   turn: 'Turn',
   remove: 'Remove photo',
   removed: 'Photo removed',
-  shotKept: 'This shot stays with your entry as it was taken. Save to Photos frames and turns it.',
+  shotKept:
+    'Your entry has this shot as it was taken. Tap Save to Photos to keep it as it is shown here.',
   addFrame: 'Add a frame',
   frames: 'Frame',
   saveToPhotos: 'Save to Photos',

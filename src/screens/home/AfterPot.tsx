@@ -9,6 +9,7 @@ import { FollowUpButton } from '@/components/timers/FollowUpButton';
 import { TasteQuestion } from '@/components/timers/TasteQuestion';
 import { useIceBathOffer } from '@/components/timers/useIceBathOffer';
 import { isOver, type BoiledPot } from '@/domain/boil/boiledPot';
+import { t } from '@/i18n';
 import { layout, size, spacing } from '@/theme';
 
 /**
@@ -42,7 +43,10 @@ export function AfterPot({ pot, style }: { pot: BoiledPot } & Pick<ViewProps, 's
           {iceBath && <FollowUpButton followUp={iceBath} style={layout.fill} />}
         </View>
       </View>
-      <TasteQuestion pot={pot} />
+      <TasteQuestion
+        pot={pot}
+        fallback={<Text variant="caption">{t('timers.potEndedHint')}</Text>}
+      />
     </View>
   );
 }

@@ -19,6 +19,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
   const surfaces = useSurfaces();
   const [isAsking, setAsking] = useState(false);
   const title = recipeTitle(entry.recipeId);
+  const date = dayText(entry.createdAt);
   const recipe = findRecipeEntry(entry.recipeId);
   const open = () => (recipe ? openRecipe(recipe.id) : app.toasts.show(t('log.recipeGone')));
 
@@ -32,7 +33,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
           />
           <View style={layout.fill}>
             <Text variant="label">{title}</Text>
-            <Text variant="caption">{`${dayText(entry.createdAt)} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
+            <Text variant="caption">{`${date} · ${t('recipe.servings', { count: entry.servings })}`}</Text>
           </View>
         </View>
         {entry.note !== '' && <Text>{compactNote(entry.note)}</Text>}
@@ -47,7 +48,7 @@ export function LogCard({ entry }: { entry: CookLog }) {
       {isAsking && (
         <ConfirmDialog
           title={t('log.deleteTitle')}
-          message={t('log.deleteMessage')}
+          message={t('log.deleteMessage', { title, date })}
           confirmTitle={t('log.deleteConfirm')}
           onConfirm={() => app.log.remove(entry)}
           onDismiss={() => setAsking(false)}
